@@ -1,0 +1,28 @@
+// Only marks on Latin and Greek letters are accents. In other scripts a combining mark makes a
+// different letter (Cyrillic "й", Japanese "が"), so it is kept.
+const ACCENTED_LETTER = /([a-zα-ω])[\u0300-\u036f]+/g;
+const UNDECOMPOSABLE_CHARACTER = /[øłđıßæœ‘’]/g;
+const REPLACEMENTS = {
+  ø: "o",
+  ł: "l",
+  đ: "d",
+  ı: "i",
+  ß: "ss",
+  æ: "ae",
+  œ: "oe",
+  "‘": "'",
+  "’": "'"
+};
+
+/**
+ * Returns `text` in lower case, without accents and with straight apostrophes, for comparison.
+ * The result is in NFC, so Hangul syllables stay whole and a substring never matches part of one.
+ */
+export function foldText(text) {
+  return text
+    .toLowerCase()
+    .normalize("NFD")
+    .replace(ACCENTED_LETTER, "$1")
+    .replace(UNDECOMPOSABLE_CHARACTER, (character) => REPLACEMENTS[character])
+    .normalize("NFC");
+}
