@@ -1,0 +1,109 @@
+const path = require("node:path");
+const { pathToFileURL } = require("node:url");
+
+const IDENTIFIER = "app.pencilday";
+const LIGHT_BACKGROUND = "#FCF9F4";
+const DARK_BACKGROUND = "#1F1B19";
+const PRIMARY_COLOR = "#AB4854";
+
+// A restore holds two copies of a diary of up to 100 MB. The rest is SQLite page overhead.
+const STORAGE_SIZE_MB = 400;
+
+// Declared by libraries for features that the app does not use. See docs/release.md.
+const BLOCKED_ANDROID_PERMISSIONS = [
+  "ACCESS_NOTIFICATION_POLICY",
+  "ACCESS_WIFI_STATE",
+  "FOREGROUND_SERVICE",
+  "READ_EXTERNAL_STORAGE",
+  "READ_MEDIA_IMAGES",
+  "READ_MEDIA_VISUAL_USER_SELECTED",
+  "SCHEDULE_EXACT_ALARM",
+  "SYSTEM_ALERT_WINDOW"
+];
+
+// Paths are absolute because dev/ reuses this configuration from another project root.
+const resolveImage = (fileName) => path.join(__dirname, "assets/images", fileName);
+const notifeeDirectory = path.dirname(require.resolve("@notifee/react-native/package.json"));
+
+// Release builds on both platforms refuse cleartext HTTP.
+const sketchApiUrl = process.env.EXPO_PUBLIC_SKETCH_API_URL ?? "";
+if (process.env.EAS_BUILD_PROFILE === "production" && !/^https:\/\/\S+$/.test(sketchApiUrl)) {
+  throw new Error(
+    `EXPO_PUBLIC_SKETCH_API_URL must be an https:// URL in a production build, received "${sketchApiUrl}".`
+  );
+}
+
+module.exports = {
+  name: "Pencilday",
+  slug: "pencilday",
+  scheme: "pencilday",
+  version: require("./package.json").version,
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  primaryColor: PRIMARY_COLOR,
+  icon: resolveImage("icon.png"),
+  ios: {
+    bundleIdentifier: IDENTIFIER,
+    supportsTablet: false,
+    icon: {
+      light: resolveImage("icon.png"),
+      dark: resolveImage("icon-dark.png"),
+      tinted: resolveImage("icon-tinted.png")
+    },
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false }
+  },
+  android: {
+    package: IDENTIFIER,
+    allowBackup: true,
+    adaptiveIcon: {
+      foregroundImage: resolveImage("adaptive-icon.png"),
+      monochromeImage: resolveImage("monochrome-icon.png"),
+      backgroundColor: PRIMARY_COLOR
+    },
+    blockedPermissions: BLOCKED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`)
+  },
+  plugins: [
+    "expo-router",
+    [
+      "expo-splash-screen",
+      {
+        image: resolveImage("splash.png"),
+        imageWidth: 180,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { image: resolveImage("splash-dark.png"), backgroundColor: DARK_BACKGROUND }
+      }
+    ],
+    // The interface is English, so a right-to-left system language must not mirror the layout.
+    ["expo-localization", { supportsRTL: false }],
+    [
+      "expo-local-authentication",
+      { faceIDPermission: "Pencilday uses Face ID to unlock your diary." }
+    ],
+    [
+      "expo-media-library",
+      {
+        savePhotosPermission: "Pencilday adds the diary pages that you save to your photos.",
+        // App Store validation requires this string of any binary that links the read API.
+        photosPermission:
+          "Pencilday only adds the pages that you save. It never reads your photos.",
+        granularPermissions: []
+      }
+    ],
+    "react-native-cloud-storage",
+    [
+      "expo-build-properties",
+      {
+        android: {
+          extraMavenRepos: [pathToFileURL(path.join(notifeeDirectory, "android/libs")).href]
+        }
+      }
+    ],
+    [require.resolve("./plugins/withAsyncStorageSize"), { sizeInMegabytes: STORAGE_SIZE_MB }],
+    [
+      require.resolve("./plugins/withNotificationIcon"),
+      { image: resolveImage("notification-icon.png") }
+    ]
+  ]
+};
