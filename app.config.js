@@ -4,6 +4,7 @@ const { pathToFileURL } = require("node:url");
 const IDENTIFIER = "app.pencilday";
 const LIGHT_BACKGROUND = "#FCF9F4";
 const DARK_BACKGROUND = "#1F1B19";
+const ICON_BACKGROUND = "#E0606E";
 const PRIMARY_COLOR = "#AB4854";
 
 // A restore holds two copies of a diary of up to 100 MB. The rest is SQLite page overhead.
@@ -60,7 +61,7 @@ module.exports = {
     adaptiveIcon: {
       foregroundImage: resolveImage("adaptive-icon.png"),
       monochromeImage: resolveImage("monochrome-icon.png"),
-      backgroundColor: PRIMARY_COLOR
+      backgroundColor: ICON_BACKGROUND
     },
     blockedPermissions: BLOCKED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`)
   },
