@@ -1,7 +1,36 @@
-import { findExactMatches } from "./searchLibrary.js";
+import { searchLibrary } from "./searchLibrary.js";
+import { getCueIndex } from "./suggestion/cueIndex.js";
+import { findMatches } from "./suggestion/findMatches.js";
+import { COMPLETE_WORDS } from "./suggestion/neutralTerms.js";
+import { addScore, scoreMatches } from "./suggestion/scoreMatches.js";
+import { tokenize } from "./suggestion/tokenize.js";
 
-/** Returns the items of `libraryItems` that fit the diary line `text`, best first. */
+const ENDS_IN_WORD = /[a-z]{3}$/i;
+const MAX_COMPLETION_COUNT = 2;
+const COMPLETION_SCORE = 0.4;
+
+/** Returns the items whose name or a tag completes the last token, if it looks half-typed. */
+function findCompletions(text, tokens, matches, libraryItems) {
+  const lastToken = tokens[tokens.length - 1];
+  const isMatched = matches.some(({ endIndex }) => endIndex === tokens.length);
+  if (!ENDS_IN_WORD.test(text) || isMatched || COMPLETE_WORDS.has(lastToken)) return [];
+  return searchLibrary(lastToken, libraryItems).slice(0, MAX_COMPLETION_COUNT);
+}
+
+/**
+ * Returns the items of `libraryItems` that fit the English diary line `text`, best first, or an
+ * empty array. The first call for a `libraryItems` array builds its index, even for empty `text`.
+ */
 export function suggestSketches(text, libraryItems) {
-  const matches = text.split(/\s+/).flatMap((word) => findExactMatches(word, libraryItems));
-  return [...new Set(matches)];
+  const cueIndex = getCueIndex(libraryItems);
+  const tokens = tokenize(text);
+  const matches = findMatches(tokens, cueIndex);
+  const scoresBySlug = scoreMatches(matches, cueIndex.weightsByTerm);
+  for (const { slug } of findCompletions(text, tokens, matches, libraryItems)) {
+    addScore(scoresBySlug, slug, COMPLETION_SCORE);
+  }
+  return [...scoresBySlug]
+    .sort(([, firstScore], [, secondScore]) => secondScore - firstScore)
+    .map(([slug]) => cueIndex.itemsBySlug.get(slug))
+    .filter(Boolean);
 }

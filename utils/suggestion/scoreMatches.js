@@ -1,0 +1,77 @@
+// Drawings that fit many lines rank below the subject of the line.
+const GENERIC_SLUG_FACTORS = {
+  smile: 0.7,
+  briefcase: 0.85,
+  child: 0.85,
+  couple: 0.85,
+  family: 0.85,
+  father: 0.85,
+  friends: 0.85,
+  mother: 0.85,
+  dinner: 0.9,
+  heart: 0.85,
+  house: 0.85,
+  calendar: 0.8,
+  checklist: 0.9
+};
+
+// What a negated cue suggests instead. Other drawings stay, at a lower score, because a line such
+// as "didn't go to the gym" is still about the gym.
+const NEGATED_SLUGS = {
+  smile: "sad",
+  laugh: "bored",
+  calm: "stressed",
+  excited: "bored",
+  grateful: "sad",
+  heart: "sad",
+  trophy: "sad",
+  "lucky-clover": "sad",
+  surprised: "bored",
+  bored: "smile",
+  confused: "calm",
+  tired: "smile",
+  anxious: "calm",
+  stressed: "calm",
+  angry: "calm",
+  sad: "calm",
+  crying: "calm",
+  lonely: "friends",
+  ill: "smile"
+};
+
+const NEGATED_FACTOR = 0.6;
+const CORRECTED_FACTOR = 0.6;
+// Applied per rank among the drawings of one term, so that one word does not fill the top four.
+const ALTERNATIVE_FACTOR = 0.8;
+// Share of the lower score that is added when two terms suggest the same drawing.
+const REPEAT_FACTOR = 0.3;
+
+/** Adds `score` to the entry for `slug` in the map `scoresBySlug`. */
+export function addScore(scoresBySlug, slug, score) {
+  const previousScore = scoresBySlug.get(slug) ?? 0;
+  scoresBySlug.set(
+    slug,
+    Math.max(previousScore, score) + REPEAT_FACTOR * Math.min(previousScore, score)
+  );
+}
+
+/** Returns a map from slug to score for the result of `findMatches`. */
+export function scoreMatches(matches, weightsByTerm) {
+  const scoresBySlug = new Map();
+  for (const { term, isNegated, isCorrected } of matches) {
+    const matchFactor = (isNegated ? NEGATED_FACTOR : 1) * (isCorrected ? CORRECTED_FACTOR : 1);
+    Object.entries(weightsByTerm.get(term))
+      .filter(([, weight]) => weight > 0)
+      .sort(([, firstWeight], [, secondWeight]) => secondWeight - firstWeight)
+      .forEach(([cuedSlug, weight], rank) => {
+        const slug = isNegated ? (NEGATED_SLUGS[cuedSlug] ?? cuedSlug) : cuedSlug;
+        const slugFactor = GENERIC_SLUG_FACTORS[slug] ?? 1;
+        addScore(
+          scoresBySlug,
+          slug,
+          weight * matchFactor * slugFactor * ALTERNATIVE_FACTOR ** rank
+        );
+      });
+  }
+  return scoresBySlug;
+}
