@@ -6,6 +6,7 @@ const LIGHT_BACKGROUND = "#FCF9F4";
 const DARK_BACKGROUND = "#1F1B19";
 const ICON_BACKGROUND = "#E0606E";
 const PRIMARY_COLOR = "#AB4854";
+const DARK_PRIMARY_COLOR = "#E9A0A8";
 
 // A restore holds two copies of a diary of up to 100 MB. The rest is SQLite page overhead.
 const STORAGE_SIZE_MB = 400;
@@ -14,6 +15,7 @@ const STORAGE_SIZE_MB = 400;
 const BLOCKED_ANDROID_PERMISSIONS = [
   "ACCESS_NOTIFICATION_POLICY",
   "ACCESS_WIFI_STATE",
+  "BROADCAST_CLOSE_SYSTEM_DIALOGS",
   "FOREGROUND_SERVICE",
   "READ_EXTERNAL_STORAGE",
   "READ_MEDIA_IMAGES",
@@ -36,7 +38,8 @@ if (process.env.EAS_BUILD_PROFILE === "production" && !/^https:\/\/\S+$/.test(sk
 
 module.exports = {
   name: "Pencilday",
-  slug: "pencilday",
+  // Also the name of the app's directory in iCloud Drive.
+  slug: "Pencilday",
   scheme: "pencilday",
   version: require("./package.json").version,
   platforms: ["ios", "android"],
@@ -100,6 +103,10 @@ module.exports = {
           extraMavenRepos: [pathToFileURL(path.join(notifeeDirectory, "android/libs")).href]
         }
       }
+    ],
+    [
+      require.resolve("./plugins/withAccentColor"),
+      { light: PRIMARY_COLOR, dark: DARK_PRIMARY_COLOR }
     ],
     [require.resolve("./plugins/withAsyncStorageSize"), { sizeInMegabytes: STORAGE_SIZE_MB }],
     [
