@@ -6,7 +6,7 @@ const LIGHT_BACKGROUND = "#FCF9F4";
 const DARK_BACKGROUND = "#1F1B19";
 const ICON_BACKGROUND = "#E0606E";
 const PRIMARY_COLOR = "#AB4854";
-const DARK_PRIMARY_COLOR = "#E9A0A8";
+const DARK_PRIMARY_COLOR = "#EBA3AB";
 
 // A restore holds two copies of a diary of up to 100 MB. The rest is SQLite page overhead.
 const STORAGE_SIZE_MB = 400;
