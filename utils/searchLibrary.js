@@ -39,8 +39,9 @@ function sortByRank(matches) {
  * first. Case and accents are ignored. A blank `query` returns `libraryItems`.
  */
 export function searchLibrary(query, libraryItems) {
+  if (query.trim() === "") return libraryItems;
   const normalizedQuery = normalizeTerm(query);
-  if (normalizedQuery === "") return libraryItems;
+  if (normalizedQuery === "") return [];
   const wordPrefixes = normalizedQuery.split(" ").map((word) => ` ${word}`);
   return sortByRank(
     getSearchRecords(libraryItems)

@@ -7,7 +7,9 @@ import { tokenize } from "./suggestion/tokenize.js";
 
 const ENDS_IN_WORD = /[a-z]{3}$/i;
 const MAX_COMPLETION_COUNT = 2;
-const COMPLETION_SCORE = 0.4;
+const COMPLETION_SCORE = 0.35;
+// Items that score less than this share of the best score are omitted.
+const MIN_RELATIVE_SCORE = 0.18;
 
 /** Returns the items whose name or a tag completes the last token, if it looks half-typed. */
 function findCompletions(text, tokens, matches, libraryItems) {
@@ -29,7 +31,9 @@ export function suggestSketches(text, libraryItems) {
   for (const { slug } of findCompletions(text, tokens, matches, libraryItems)) {
     addScore(scoresBySlug, slug, COMPLETION_SCORE);
   }
+  const minScore = MIN_RELATIVE_SCORE * Math.max(...scoresBySlug.values());
   return [...scoresBySlug]
+    .filter(([, score]) => score >= minScore)
     .sort(([, firstScore], [, secondScore]) => secondScore - firstScore)
     .map(([slug]) => cueIndex.itemsBySlug.get(slug))
     .filter(Boolean);

@@ -40,6 +40,8 @@ const NEGATED_SLUGS = {
 };
 
 const NEGATED_FACTOR = 0.6;
+// The opposite of a weak cue means nothing: "not free" does not imply sadness.
+const MIN_NEGATED_WEIGHT = 0.5;
 const CORRECTED_FACTOR = 0.6;
 // Applied per rank among the drawings of one term, so that one word does not fill the top four.
 const ALTERNATIVE_FACTOR = 0.8;
@@ -61,7 +63,7 @@ export function scoreMatches(matches, weightsByTerm) {
   for (const { term, isNegated, isCorrected } of matches) {
     const matchFactor = (isNegated ? NEGATED_FACTOR : 1) * (isCorrected ? CORRECTED_FACTOR : 1);
     Object.entries(weightsByTerm.get(term))
-      .filter(([, weight]) => weight > 0)
+      .filter(([, weight]) => weight > (isNegated ? MIN_NEGATED_WEIGHT : 0))
       .sort(([, firstWeight], [, secondWeight]) => secondWeight - firstWeight)
       .forEach(([cuedSlug, weight], rank) => {
         const slug = isNegated ? (NEGATED_SLUGS[cuedSlug] ?? cuedSlug) : cuedSlug;

@@ -5,6 +5,7 @@ const MIN_LENGTH_FOR_VOWEL_EDIT = 8;
 const MAX_LENGTH = 16;
 const VOWELS = ["a", "e", "i", "o", "u"];
 const REPEATED_LETTERS = /([a-z])\1{2,}/g;
+const DOUBLED_LAST_LETTER = /([a-z])\1$/;
 
 function listEditsAt(word, index) {
   const head = word.slice(0, index);
@@ -29,14 +30,14 @@ function listEditsAt(word, index) {
 }
 
 /**
- * Returns what `word` may be a misspelling of: letters repeated for emphasis ("sleeepy"), swapped
- * letters ("tierd"), a wrong double letter ("shoping") or a wrong vowel ("delicous").
+ * Returns what `word` may be a misspelling of: letters repeated for emphasis ("sleeepy", "sadd"),
+ * swapped letters ("tierd"), a wrong double letter ("shoping") or a wrong vowel ("delicous").
  */
 export function listSpellingVariants(word) {
   const shortenedWord = word.replace(REPEATED_LETTERS, "$1$1");
   if (shortenedWord !== word) return [shortenedWord, word.replace(REPEATED_LETTERS, "$1")];
   if (word.length > MAX_LENGTH) return [];
-  const variants = [];
+  const variants = [word.replace(DOUBLED_LAST_LETTER, "$1")];
   for (let index = 1; index < word.length; index += 1) variants.push(...listEditsAt(word, index));
   return variants;
 }

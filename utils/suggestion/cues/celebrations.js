@@ -1,30 +1,31 @@
 export default {
   balloons: {
-    direct: `b_day bday birth_day happy_birthday hot_air_balloon quinceanera sweet_16 🎈`,
+    direct: `b_day bday birth_day birthday_celebration birthday_party happy_birthday
+      hot_air_balloon quinceanera sweet_16 🎈`,
     related: `baby_shower bounce_house bouncy_castle celebrate congrats gender_reveal parade
       year_old_today`,
     weak: `anniversary decorate occasion`
   },
   gift: {
     direct: `a_present care_package freebie gift_card gifted giveaway goodie_bag hamper pressie
-      prezzie stocking_stuffer unwrap wrap_present 🎀 🎁`,
+      prezzie send_me_a_gift stocking_stuffer unwrap wrap_present 🎀 🎁`,
     related: `baby_shower bridal_shower bring_me buy_me for_free get_me_a give_me souvenir
-      spoil_me surprise surprise_me surprised_me voucher wrapped`,
+      spoil_me surprise surprise_me surprised_me treat_me voucher wrapped`,
     weak: `anniversary birthday christmas donate free give giving receive reward toy wrap`
   },
   party: {
-    direct: `bachelor_party bachelorette birthday_party congrats farewell_party fiesta gala
-      great_news hen_do house_party housewarming hurrah hurray leaving_do partied partying
-      retirement_party shindig stag_do surprise_party woohoo 🎉 🎊 🥳`,
-    related: `baby_shower bash bridal_shower dinner_party eid festival festivities function
-      gathering get_the_job get_together holi mardi_gras night_out onam parade pongal prom
-      promoted promotion reception retirement reunion tgif yay`,
+    direct: `bachelor_party bachelorette birthday_celebration birthday_party congrats
+      farewell_party fiesta gala great_news hen_do house_party housewarming hurrah hurray
+      leaving_do partied partying retirement_party shindig stag_do surprise_party woohoo 🎉 🎊 🥳`,
+    related: `baby_shower bash bridal_shower congratulate dinner_party eid festival festivities
+      function gathering get_the_job get_together go_out have_fun holi mardi_gras night_out onam
+      pageant parade pongal prom promoted promotion reception retirement reunion tgif yay`,
     weak: `accepted approved birthday ceremony event guest host invite launch milestone occasion`
   },
   champagne: {
     direct: `mimosa raise_a_glass toast_to wedding_anniversary 🍾 🥂`,
-    related: `celebrate congrats congratulations engaged engagement gala get_the_job new_year
-      new_year_eve nye promoted promotion retirement toasted year_married year_together`,
+    related: `anniversary celebrate congrats congratulations engaged engagement gala get_the_job
+      new_year new_year_eve nye promoted promotion retirement toasted year_married year_together`,
     weak: `launch milestone toast`
   },
   fireworks: {
@@ -35,10 +36,10 @@ export default {
   },
   wedding: {
     direct: `best_man bridal bridal_shower bridesmaid elope get_married groomsman maid_of_honor
-      maid_of_honour marry newlywed nikah sangeet tie_the_knot wedding_anniversary wedding_dress
-      👰 💒 🤵`,
+      maid_of_honour marriage_function marry newlywed nikah sangeet tie_the_knot
+      wedding_anniversary wedding_dress wedding_reception 👰 💒 🤵`,
     related: `bachelor_party bachelorette engaged engagement fiance fiancee hen_do honeymoon
-      reception stag_do venue`,
+      married reception stag_do venue`,
     weak: `anniversary ceremony`
   },
   bouquet: {
@@ -51,14 +52,15 @@ export default {
       menorah no_power power_go_out power_out tealight 🏮 🕎 🕯 🪔`,
     related: `advent anniversary_of aromatherapy by_the_fire deepavali diwali fairy_lights
       fireplace memorial outage pooja puja scented shabbat`,
-    weak: `died electricity fire mourning pass_away scent 🔥`
+    weak: `electricity fire mourning scent 🔥`
   },
   "lucky-clover": {
     direct: `fingers_crossed fortunate fortunately jackpot lottery lotto luckiest luckily raffle
       scratch_card scratch_off scratchcard scratcher serendipity st_paddy sweepstakes windfall ☘
       🍀 🤞`,
-    related: `bad_luck by_chance close_call coincidence find_money find_my_lost for_free giveaway
-      ireland irish just_in_time miracle near_miss unlucky`,
+    related: `bad_luck by_chance close_call coincidence find_a_dollar find_a_penny find_it
+      find_money find_my find_my_lost for_free giveaway ireland irish just_in_time miracle
+      near_miss unlucky`,
     weak: `bet casino chance found free hopefully`
   },
   tulips: {
@@ -74,14 +76,14 @@ export default {
   sunglasses: {
     direct: `eyeglasses new_glasses poolside spectacles summer_holiday summer_vacation sunbathe
       👓 🕶 😎`,
-    related: `confident contact_lens eye_test optician optometrist spring_break sunburn sunburnt
-      suncream sunscreen swagger tan`,
+    related: `confident contact_lens eye_test optician optometrist spring_break summer sunburn
+      sunburnt suncream sunscreen swagger tan`,
     weak: `august cool july june sunny vacation`
   },
   "autumn-leaf": {
     direct: `autumnal conker crunchy_leaves fall_color fall_colour fall_day fall_weather
       first_day_of_fall rake_leaves sweater_weather 🍁 🍂`,
-    related: `acorn chestnut fall pumpkin_spice rake thanksgiving`,
+    related: `acorn chestnut fall leaves pumpkin_spice rake thanksgiving`,
     weak: `crisp november october september`
   },
   pumpkin: {

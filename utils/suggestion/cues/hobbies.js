@@ -8,13 +8,13 @@ export default {
     weak: `duolingo fantasy history knowledge language learn research`
   },
   music: {
-    direct: `cello clarinet dj drum drums earbuds earphones edm flute hip_hop itunes jazz k_pop
-      kpop listen_to_music lofi mixtape musician orchestra pandora radio rap record_player reggae
-      saxophone soundtrack spotify symphony techno trumpet vinyl violin 🎧 🎵 🎶 🎷 🎺 🎻 🎼 💿 📻
-      🥁`,
+    direct: `cello clarinet dj drum drummer drums earbuds earphones edm flute hip_hop ipod itunes
+      jazz k_pop kpop listen_to_a_song listen_to_music lofi mixtape musician orchestra pandora
+      radio rap record_player reggae saxophone soundtrack spotify symphony techno trumpet vinyl
+      violin 🎧 🎵 🎶 🎷 🎺 🎻 🎼 💿 📻 🥁`,
     related: `airpods audiobook band beatles beethoven beyonce bts cd choir coldplay compose
-      concert drake festival gig hum instrument listen listening live_music lyrics mozart musical
-      rave recital rhythm sing singer speaker stereo taylor_swift`,
+      concert drake festival gig hum instrument listen listening live_music lyric lyrics mozart
+      musical opera rave recital rhythm sing singer speaker stereo taylor_swift vibe`,
     weak: `artist noise record rehearsal sound track`
   },
   guitar: {
@@ -51,33 +51,39 @@ export default {
     weak: `actor comedy netflix theatre watch`
   },
   television: {
-    direct: `american_idol anime binge binge_watch binged breaking_bad cartoon disney_plus
-      doctor_who documentary eurovision favorite_show favourite_show finale game_of_thrones
-      grey_anatomy hbo hulu iplayer jeopardy kdrama love_island netflix new_season new_show
-      prime_video reality_show rewatch season_finale serial simpsons soap_opera stranger_things
-      walking_dead watch_a_show watch_the_office 📺`,
-    related: `bake_off bbc channel cliffhanger dvd livestream programme shows spoiler the_news
-      the_show watch watch_the_game youtube`,
-    weak: `film movie program remote season show stream video`
+    direct: `american_idol anime better_call_saul big_bang_theory binge binge_watch binged bluey
+      breaking_bad britain_got_talent cartoon coronation_street disney_plus doctor_who documentary
+      eastenders eurovision family_guy favorite_show favorite_tv favourite_show finale
+      game_of_thrones grey_anatomy hbo hulu iplayer jeopardy kdrama love_island masterchef my_show
+      netflix new_season new_show peppa_pig prime_video reality_show rewatch rick_and_morty
+      season_finale serial simpsons snl soap_opera south_park star_trek stranger_things
+      strictly_come_dancing survivor_finale ted_lasso the_bachelor top_gear walking_dead
+      watch_a_show watch_the_office x_factor 📺`,
+    related: `bake_off bbc broadcast channel cliffhanger commercial dvd livestream movie_on
+      programme shows spoiler the_news the_show tv_series watch_a watch_some watch_the_game
+      youtube`,
+    weak: `a_show film movie program remote season stream video watch`
   },
   theatre: {
-    direct: `a_play actress audition cabaret hamilton hamlet improv les_mis nativity
+    direct: `a_play actress audition cabaret hamilton hamlet improv les_mis nativity on_stage
       opening_night panto pantomime playhouse rehearsal rehearse school_play shakespeare the_play
       west_end 🎭`,
-    related: `audience backstage ballet circus comedy_show cosplay drama encore magic_show
-      magician matinee perform performance puppet recital stage talent_show`,
-    weak: `cast costume role show ticket`,
+    related: `a_show acting audience backstage ballet circus comedy_show cosplay drama encore
+      magic_show magician matinee perform puppet recital talent_show`,
+    weak: `cast costume performance role stage ticket`,
     excluded: `play`
   },
   "video-game": {
-    direct: `animal_crossing baldur_gate boss_fight call_of_duty candy_crush clash_of_clans
-      computer_game counter_strike csgo dark_souls dota elden_ring esports final_boss
-      final_fantasy fortnite gta halo hearthstone league_of_legends mario mario_kart minecraft mmo
-      mobile_game multiplayer new_game nintendo nintendo_switch online_game overwatch pc_game
-      playstation pokemon pokemon_go ps3 ps4 ps5 pubg roblox rocket_league rpg sims skyrim
-      speedrun stardew stardew_valley tetris twitch valorant vr warcraft wii world_of_warcraft
-      xbox zelda 🎮 👾 🕹`,
-    related: `fifa games guild high_score level_up pinball quest raid steam`,
+    direct: `animal_crossing apex_legends assassin_creed baldur_gate boss_fight call_of_duty
+      candy_crush clash_of_clans computer_game counter_strike csgo dark_souls destiny_2 dota
+      elden_ring esports fallout final_boss final_fantasy fortnite genshin gta halo hearthstone
+      league_of_legends mario mario_kart mass_effect minecraft mmo mobile_game multiplayer
+      new_game nintendo nintendo_switch online_game overwatch pc_game play_a_game play_game
+      playstation playthrough pokemon pokemon_go ps3 ps4 ps5 pubg roblox rocket_league rpg
+      runescape sims skyrim smash_bros speedrun splatoon stardew stardew_valley steam_deck
+      steam_sale tetris twitch valorant vr warcraft wii witcher world_of_warcraft xbox xbox_live
+      zelda 🎮 👾 🕹`,
+    related: `fifa game games guild high_score level_up pinball quest raid steam`,
     weak: `character level play player`
   },
   dice: {
@@ -85,8 +91,9 @@ export default {
       cluedo d_and_d dnd dungeons_and_dragons gamble jenga jigsaw ludo magic_the_gathering mahjong
       monopoly pictionary play_cards poker roulette rummy scrabble slot_machine solitaire uno
       warhammer yahtzee ♟ 🀄 🃏 🎯 🎰 🎱 🎲 🎳 🧩`,
-    related: `bet billiards bowling crossword darts escape_room game laser_tag lego paintball
-      play_pool pub_quiz puzzle snooker sudoku trivia trivia_night vegas wordle`,
+    related: `bet billiards bowling crossword darts escape_room game games laser_tag lego
+      paintball play_a_game play_game play_pool pub_quiz puzzle snooker sudoku trivia trivia_night
+      vegas wordle`,
     weak: `play quiz`,
     excluded: `chance die`
   },
@@ -100,7 +107,7 @@ export default {
   },
   camera: {
     direct: `canon darkroom dslr filming gopro headshot lens nikon photo_album photoshoot pic
-      pics polaroid selfie take_a_picture vlog 📷 📸 📹 🤳`,
+      pics polaroid selfie take_a_picture vlog wedding_album 📷 📸 📹 🤳`,
     related: `drone footage memories memory nostalgia nostalgic old_album portrait reminisce
       scrapbook shots slideshow throwback`,
     weak: `capture childhood instagram remember scenery video view`
@@ -112,17 +119,19 @@ export default {
     weak: `blanket cardigan hobby pattern`
   },
   gardening: {
-    direct: `compost cut_the_grass garden_center garden_centre greenhouse hedge homegrown
-      landscaping lawn lawnmower mow mowing mulch planted prune raised_bed seeds sow veg_patch
-      vegetable_garden water_the_plant watered weeded weeding weeds yardwork 🌱 🌻 🪴`,
+    direct: `back_yard compost cut_the_grass front_yard garden_center garden_centre greenhouse
+      hedge homegrown landscaping lawn lawnmower mow mowing mulch my_back_garden my_back_yard
+      planted prune raised_bed seeds sow veg_patch vegetable_garden water_the_plant watered weeded
+      weeding weeds yardwork 🌱 🌻 🪴`,
     related: `basil bush courgette crop cucumber dig fertilizer flower_bed grass harvest herb
-      hose rake repot seed seedling shrub soil sprinkler sprout tomato yard zucchini`,
+      hose planter pull_weed rake raking repot rototill seed seedling shrub sod soil sprinkler
+      sprout tomato trellis yard zucchini`,
     weak: `farm grow mint patio pepper ripe weed`
   },
   fishing: {
     direct: `bait carp catch_a_fish catfish crabbing fished go_fishing lure pike reel_in
       tackle_box trout walleye 🎣`,
-    related: `bass pier`,
+    related: `bass pier rod`,
     weak: `creek hunting lake pond river`,
     excluded: `catch hook`
   }

@@ -1,27 +1,30 @@
 export default {
   dinner: {
     direct: `applebees banquet bistro buffet cafeteria canteen cheesecake_factory chilis
-      cracker_barrel cuisine deliveroo dine dine_out diner dinner_party doordash eat_out
-      food_truck grubhub leftovers luncheon nandos olive_garden outback potluck red_lobster
-      restaraunt resteraunt restraunt resturant steak steakhouse swiggy take_out_food takeaway
+      cracker_barrel cuisine deliveroo dine dine_out diner diner_with dinner_party dinning
+      doordash eat_out favorite_food favourite_food food_truck good_meal grubhub leftovers
+      luncheon nandos nice_meal olive_garden outback potluck red_lobster restaraunt restaurent
+      resteraunt restraunt resturant resturaunt steak steakhouse swiggy take_out_food takeaway
       takeout tapas texas_roadhouse uber_eats ubereats zomato 🍲 🍴 🍽 🥩`,
-    related: `appetite appetizer beef breakfast brunch casserole chinese crab delicious dish eat
-      entree ethiopian falafel feast fish_and_chips fondue foodie greek_food gyro ham hungry
-      indian italian kebab korean lamb_chop lebanese lobster mashed_potato meat meatloaf menu
-      mexican mussels mutton order_in overeat oyster pie pork pork_chop potato prawn salmon
-      sausage savory savoury scallop schnitzel seafood shawarma shrimp starving stuffed tasty thai
-      vietnamese waiter waitress yum yummy 😋`,
-    weak: `cheese crave craving fasting flavor flavour portion reservation serve snack spicy
-      table taste treat_myself`
+    related: `appetite appetizer beef breakfast brunch casserole caviar cheese chinese clam crab
+      delicacy delicious din_din dish eat entree entrees ethiopian falafel feast fish_and_chips
+      fondue foodie greek_food grub gyro ham hunger hungry indian italian kebab korean lamb_chop
+      lebanese lobster lunchtime mashed_potato meat meatloaf menu mexican munch mussels mutton nom
+      non_veg nosh om_nom order_in overeat oyster pie platter pork pork_chop potato prawn salmon
+      sausage savory savoury scallop schnitzel seafood shawarma shrimp starve starving stuffed
+      tasty thai veal vietnamese waiter waitress yum yummy 😋`,
+    weak: `crave craving fasting flavor flavour portion reservation serve snack spicy table taste
+      treat_myself wings`
   },
   cooking: {
     direct: `air_fryer batch_cook casserole chef cookbook cookery crock_pot crockpot from_scratch
       home_cooked homecooked instant_pot make_a_meal make_dinner make_food make_lunch make_supper
       marinate prepare_a_meal prepare_dinner prepare_food prepare_lunch pressure_cooker saute
       simmer slow_cooker stir_fry 🍳 🥘`,
-    related: `bake blender boil chili chilli chop curry dish dumpling fry garlic gravy home_made
-      homemade ingredient jam lasagna make_breakfast microwave onion oven pan pickle pot roast
-      sauce seasoning skillet spice stew wok`,
+    related: `bake baked baking blender boil butcher chili chilli chop curry dish dumpling fry
+      garlic ginger gravy home_made homemade ingredient jam kitchen lasagna make_breakfast
+      microwave onion oven pan pea pickle pot refrigerator roast sauce seasoning skillet spice
+      stew toaster wok`,
     weak: `burnt delicious fridge leftovers meal mushroom potato prepare`
   },
   noodles: {
@@ -67,15 +70,15 @@ export default {
   },
   soup: {
     direct: `borscht chili chilli gazpacho goulash gumbo miso 🍲 🥣`,
-    related: `bowl casserole cereal congee dahl dal granola hot_pot lentil oatmeal oats pho
-      porridge sambar`,
-    weak: `yoghurt yogurt`
+    related: `casserole cereal congee dahl dal granola hot_pot lentil oatmeal oats pho porridge
+      sambar`,
+    weak: `bowl yoghurt yogurt`
   },
   rice: {
     direct: `bibimbap biriyani briyani butter_chicken dal indian_restaurant jambalaya jollof
       korma masala nasi_goreng paella paneer poke_bowl pulao tikka vindaloo 🍙 🍚 🍛`,
     related: `burrito_bowl chapati chinese couscous dosa idli indian korean naan paratha parotta
-      roti sambar samosa stir_fry tandoori teriyaki thai`,
+      poha pongal rasam roti sambar samosa stir_fry tandoori teriyaki thai upma`,
     weak: `spicy takeaway`
   },
   sushi: {
@@ -98,7 +101,7 @@ export default {
     direct: `avocado_toast bagel baguette banana_bread brioche challah ciabatta cornbread
       focaccia garlic_bread knead loaves rye yeast 🍞 🥖 🥯 🫓`,
     related: `bake baked baker bun butter chapati crumpet flour gluten naan pretzel roti scone
-      starter`,
+      starter toast`,
     weak: `cheese jam oven`
   },
   "roast-chicken": {

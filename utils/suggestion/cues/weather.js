@@ -2,10 +2,10 @@ export default {
   sun: {
     direct: `bask beautiful_day beautiful_weather blue_sky gorgeous_day gorgeous_weather
       great_weather lovely_weather nice_out nice_outside nice_weather perfect_weather sunbathe
-      sunburn sunburned sunburnt sunlit warm_day warm_weather ☀ 🌞 🌤`,
+      sunbathing sunburn sunburned sunburnt sunlit warm_day warm_weather ☀ 🌞 🌤`,
     related: `bright eclipse glorious lovely_day nice_day outdoors outside shine shining solar
-      summer suncream sunscreen tan vitamin_d warm warmer warmth weather`,
-    weak: `afternoon balcony deck fresh_air look_up patio porch spring sprinkler`
+      suncream sunscreen tan vitamin_d warm warmer warmth weather`,
+    weak: `afternoon balcony deck fresh_air look_up outdoor patio porch spring sprinkler summer`
   },
   cloud: {
     direct: `dreary gray_skies grey_skies ☁ 🌥`,
@@ -32,7 +32,7 @@ export default {
     weak: `bad_mood disaster turbulent worst_day`
   },
   wind: {
-    direct: `blow_away blow_off blow_over kite winds windstorm windswept 🌬 🍃 💨 🪁`,
+    direct: `blow_over kite winds windstorm windswept 🌬 🍃 💨 🪁`,
     related: `air_out blow blowing drafty draught fresh_air hurricane open_the_window tornado
       windmill window_down`,
     weak: `air fan`
@@ -50,6 +50,11 @@ export default {
       sledge sledging sleet slush snow_day snowball wintry`,
     weak: `december february january`
   },
+  rainbow: {
+    direct: `double_rainbow feel_hopeful lgbt lgbtq pride_month pride_parade 🌈`,
+    related: `hope hopeful hopefulness look_up optimism pride silver_lining`,
+    weak: `colorful colourful future hopefully hoping`
+  },
   umbrella: {
     direct: `caught_in_the_rain raincoat ☂ ☔ 🌂`,
     related: `downpour drenched drizzle monsoon pouring rained raining rainy soaked wet`,
@@ -64,13 +69,13 @@ export default {
     direct: `100_degree 90_degree air_con air_conditioner air_conditioning aircon boiling_hot
       drought heatstroke hottest humid humidity muggy scorcher so_hot too_hot 🌡 🥵`,
     related: `ac boiling degrees desert heat hot melt melting roasting sauna stuffy sunburn
-      sunburnt sweat sweating sweaty`,
+      sunburnt sweat sweating sweaty temperature`,
     weak: `fan fever 🔥`
   },
   cold: {
-    direct: `below_zero brr brrr bundle_up cold_day cold_morning cold_outside cold_snap colder
-      coldest freezing_cold frigid mitten nippy scarf shiver so_cold too_cold wrap_up_warm 🥶 🧣
-      🧤`,
+    direct: `below_zero brr brrr bundle_up cold_day cold_morning cold_night cold_outside
+      cold_snap colder coldest freezing_cold frigid have_a_cold_day mitten nippy scarf shiver
+      so_cold too_cold wrap_up_warm 🥶 🧣 🧤`,
     related: `boiler coat freeze frost frosty frozen furnace glove hat heater heating
       hot_water_bottle icy jumper radiator sweater thermals wintry`,
     weak: `blanket crisp ice snow`
@@ -78,21 +83,22 @@ export default {
   sunrise: {
     direct: `first_light sun_come_up sun_go_down sun_rise sun_set sunup twilight 🌄 🌅 🌇`,
     related: `beautiful_morning early_bird fresh_start get_up_early good_morning new_beginning
-      new_chapter start_over up_early wake_up_early`,
-    weak: `5am 6am early hopeful morning this_morning tomorrow view`
+      new_chapter new_start start_over turning_point up_early wake_up_early`,
+    weak: `5am 6am early hopeful morning view`
   },
   moon: {
     direct: `eclipse full_moon goodnight moonlit night_night night_owl nite supermoon 🌑 🌕 🌙 🌚
       🌛 🌜 🌝`,
     related: `1am 2am 3am all_night all_nighter bedtime dream eid iftar insomnia night_shift
-      nightmare not_sleep overnight ramadan stay_up up_late`,
-    weak: `2nite asleep dark evening last_night late night tonight`
+      nightmare nighty_night nite_nite not_sleep overnight ramadan stay_up up_late`,
+    weak: `asleep dark evening late night`
   },
   stars: {
     direct: `astronomy aurora constellation galaxy make_a_wish milky_way northern_lights
       observatory planetarium stargaze starry telescope ☄ ⭐ 🌌 🌟 🌠 💫 🔭 🚀 🪐`,
-    related: `astrology astronaut dream_come_true firefly horoscope jupiter magic magical mars
-      nasa planet rocket saturn space spacex sparkle tarot universe venus ✨`,
+    related: `alien astrology astronaut cosmic dream_come_true firefly horoscope jupiter magic
+      magical mars nasa orbit planet rocket satellite saturn space spaceship spacex sparkle tarot
+      universe venus ✨`,
     weak: `dream wish`
   }
 };

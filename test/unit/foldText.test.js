@@ -1,0 +1,33 @@
+import fc from "fast-check";
+import { foldText } from "../../utils/foldText";
+
+describe("foldText", () => {
+  it.each([
+    ["Café CRÈME", "cafe creme"],
+    ["cafe\u0301", "cafe"],
+    ["Smørrebrød in Łódź", "smorrebrod in lodz"],
+    ["Straße", "strasse"],
+    ["Phở", "pho"],
+    ["καφές", "καφες"],
+    ["Mum’s", "mum's"]
+  ])("folds %s to %s", (text, expected) => {
+    expect(foldText(text)).toBe(expected);
+  });
+
+  it.each(["산책", "がっこう", "чай", "हिंदी", "🍕"])("leaves %s unchanged", (text) => {
+    expect(foldText(text)).toBe(text);
+  });
+
+  it("does not make one Hangul syllable a substring of another", () => {
+    expect(foldText("산")).not.toContain(foldText("사"));
+  });
+
+  it("is idempotent", () => {
+    fc.assert(
+      fc.property(fc.string({ unit: "grapheme-composite" }), (text) => {
+        expect(foldText(foldText(text))).toBe(foldText(text));
+      }),
+      { seed: 1 }
+    );
+  });
+});
