@@ -8,6 +8,8 @@ import {
 } from "./geometry.js";
 import { createLattice, createRandom, sampleNoise, sampleNoise2d } from "./noise.js";
 
+export const MAX_PATH_BYTES = 16_000;
+
 // Lengths are fractions of the unit square.
 const DRAWING_BOX = { left: 0.1, top: 0.1, width: 0.8, height: 0.8 };
 const SAMPLE_SPACING = 0.012;
@@ -95,7 +97,8 @@ function formatStroke(points) {
 
 /**
  * Redraws polylines in the pencil style. The result depends only on the arguments. All
- * displacements together stay below the margin around DRAWING_BOX, so it is within 0..1.
+ * displacements together stay below the margin around DRAWING_BOX, so it is within 0..1. A
+ * drawing that would exceed MAX_PATH_BYTES is simplified more coarsely.
  *
  * @param {number[][][]} polylines Center lines of [x, y] points, in any unit.
  * @param {string} seed
@@ -104,11 +107,15 @@ function formatStroke(points) {
 export function drawSketch(polylines, seed) {
   const getRandom = createRandom(seed);
   const warpPoint = createWarp(getRandom);
-  return fitPolylines(polylines, DRAWING_BOX)
-    .map((polyline) => {
-      const points = resamplePolyline(addOvershoot(polyline), SAMPLE_SPACING);
-      const distortedPoints = addWobble(points, getRandom).map(warpPoint);
-      return formatStroke(simplify(distortedPoints, SIMPLIFY_TOLERANCE, true));
-    })
-    .join(" ");
+  const strokes = fitPolylines(polylines, DRAWING_BOX).map((polyline) => {
+    const points = resamplePolyline(addOvershoot(polyline), SAMPLE_SPACING);
+    return addWobble(points, getRandom).map(warpPoint);
+  });
+  for (let tolerance = SIMPLIFY_TOLERANCE; tolerance < 1; tolerance *= 2) {
+    const svgPath = strokes
+      .map((points) => formatStroke(simplify(points, tolerance, true)))
+      .join(" ");
+    if (svgPath.length <= MAX_PATH_BYTES) return svgPath;
+  }
+  throw new Error(`${strokes.length} strokes do not fit in ${MAX_PATH_BYTES} bytes`);
 }

@@ -1,0 +1,85 @@
+import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
+import path from "node:path";
+import { parseArgs } from "node:util";
+import { drizzle } from "drizzle-orm/node-postgres";
+import { loadConfig, runMain, SetupError } from "../src/config.js";
+import { createLexiconSeed } from "../src/database/lexicon-seed.js";
+import { setupDatabase } from "../src/database/setup-database.js";
+import { useClient } from "../src/database/use-client.js";
+import { LexiconRepository } from "../src/lexicon/lexicon.repository.js";
+import { MatchType } from "../src/lexicon/match-type.js";
+import { sketchRequestSchema } from "../src/sketch/sketch.schemas.js";
+import { SketchService } from "../src/sketch/sketch.service.js";
+import { renderContactSheet } from "./lib/render-contact-sheet.js";
+
+const USAGE = "Usage: evaluate [--variant N] [--size POINTS] WORD_FILE OUTPUT_DIRECTORY";
+const CELLS_PER_SHEET = 60;
+
+function parseOptions() {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { variant: { type: "string", default: "0" }, size: { type: "string", default: "150" } }
+  });
+  const [wordFile, outputDirectory] = positionals;
+  const variant = Number(values.variant);
+  const size = Number(values.size);
+  if (positionals.length !== 2 || !(Number.isInteger(variant) && variant >= 0 && size > 0)) {
+    throw new SetupError(USAGE);
+  }
+  return { wordFile, outputDirectory, variant, size };
+}
+
+async function sketchWords(words, variant, client) {
+  const sketchService = new SketchService(new LexiconRepository(drizzle(client)));
+  const results = [];
+  for (const word of words) {
+    const request = sketchRequestSchema.safeParse({ word });
+    const sketch = request.success
+      ? await sketchService.createSketch(request.data.word, variant)
+      : { matchType: MatchType.REJECTED, subjects: [] };
+    results.push({ word, ...sketch });
+  }
+  return results;
+}
+
+function writeResults(results, { outputDirectory, size }) {
+  mkdirSync(outputDirectory, { recursive: true });
+  const lines = results.map(
+    ({ word, matchType, subjects }) => `${JSON.stringify({ word, matchType, subjects })}\n`
+  );
+  writeFileSync(path.join(outputDirectory, "results.jsonl"), lines.join(""));
+
+  const cells = results.map(({ word, matchType, subjects, svgPath = "" }) => ({
+    label: `${word}\n${subjects.join(" + ")}\n${matchType}`,
+    svgPath
+  }));
+  for (let offset = 0; offset < cells.length; offset += CELLS_PER_SHEET) {
+    const sheetNumber = String(offset / CELLS_PER_SHEET + 1).padStart(2, "0");
+    const image = renderContactSheet(cells.slice(offset, offset + CELLS_PER_SHEET), { size });
+    writeFileSync(path.join(outputDirectory, `sheet-${sheetNumber}.png`), image);
+  }
+}
+
+function printSummary(results) {
+  const counts = {};
+  for (const { matchType } of results) counts[matchType] = (counts[matchType] ?? 0) + 1;
+  console.table(counts);
+  const pictureCount = results.filter(({ subjects }) => subjects.length > 0).length;
+  const percentage = ((100 * pictureCount) / results.length).toFixed(1);
+  console.log(`Pictures: ${pictureCount} of ${results.length} words (${percentage}%)`);
+}
+
+await runMain(async () => {
+  const options = parseOptions();
+  const words = readFileSync(options.wordFile, "utf8")
+    .split("\n")
+    .map((line) => line.trim())
+    .filter(Boolean);
+  const { databaseUrl } = loadConfig();
+  await setupDatabase(databaseUrl, createLexiconSeed());
+  const results = await useClient(databaseUrl, (client) =>
+    sketchWords(words, options.variant, client)
+  );
+  writeResults(results, options);
+  printSummary(results);
+});

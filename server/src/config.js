@@ -1,0 +1,58 @@
+import { fileURLToPath } from "node:url";
+import dotenv from "dotenv";
+import { z } from "zod";
+
+export const CONFIG = Symbol("CONFIG");
+
+/** A fault in the operator's setup. Its message is one line that says what to do. */
+export class SetupError extends Error {}
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.url({
+    protocol: /^postgres(ql)?$/,
+    error: "must be a PostgreSQL URL: copy server/.env.example to server/.env and set it there"
+  }),
+  PORT: z.coerce
+    .number({ error: "must be an integer from 1 to 65535" })
+    .int()
+    .min(1)
+    .max(65535)
+    .default(3000),
+  RATE_LIMIT_PER_MINUTE: z.coerce
+    .number({ error: "must be a positive integer" })
+    .int()
+    .positive()
+    .default(120),
+  TRUST_PROXY: z
+    .string()
+    .refine((value) => !/^(true|false|\d+)$/.test(value), "must list proxy addresses or ranges")
+    .default("")
+});
+
+export function parseConfig(environment) {
+  const { data, error } = environmentSchema.safeParse(environment);
+  if (error) throw new SetupError(`${error.issues[0].path[0]} ${error.issues[0].message}.`);
+  return {
+    databaseUrl: data.DATABASE_URL,
+    port: data.PORT,
+    rateLimitPerMinute: data.RATE_LIMIT_PER_MINUTE,
+    trustProxy: data.TRUST_PROXY || false
+  };
+}
+
+/** Reads the configuration from the environment and from server/.env. */
+export function loadConfig() {
+  dotenv.config({ path: fileURLToPath(new URL("../.env", import.meta.url)), quiet: true });
+  return parseConfig(process.env);
+}
+
+/** Runs the main function of a process, reporting a SetupError without a stack trace. */
+export async function runMain(main) {
+  try {
+    await main();
+  } catch (error) {
+    if (!(error instanceof SetupError)) throw error;
+    console.error(error.message);
+    process.exit(1);
+  }
+}

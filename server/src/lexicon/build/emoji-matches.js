@@ -1,0 +1,111 @@
+import { createRequire } from "node:module";
+import { GENERIC_WORDS, isFunctionWord } from "../function-words.js";
+import { MatchType } from "../match-type.js";
+import { foldAccents, tokenize, toTerm } from "../tokenize.js";
+
+const require = createRequire(import.meta.url);
+
+// Earlier locales win conflicts.
+const LOCALES =
+  "es es-mx fr de pt it nl pl sv da nb fi hu et lt ms vi ru uk zh zh-hant ja ko hi bn th".split(
+    " "
+  );
+const MAX_SPECIFIC_TAG_EMOJI_COUNT = 2;
+const MIN_TAG_SIMILARITY = 0.5;
+const MIN_LATIN_WORD_LENGTH = 3;
+const UNSPECIFIC_LABEL_WORDS = new Set(["face", "person", "people", "button", "symbol", "sign"]);
+
+/** Returns the emoji of a locale. Entries without a group are components, not emoji. */
+function readEmoji(locale) {
+  return require(`emojibase-data/${locale}/compact.json`)
+    .filter(({ group }) => group !== undefined)
+    .map(({ hexcode, unicode, label, tags = [] }) => ({
+      hexcode,
+      term: toTerm(unicode),
+      label: toTerm(label),
+      tags: [...new Set(tags.map(toTerm))]
+    }));
+}
+
+function indexByTag(emojiList) {
+  const hexcodesByTag = new Map();
+  for (const { hexcode, tags } of emojiList) {
+    for (const tag of tags) hexcodesByTag.set(tag, [...(hexcodesByTag.get(tag) ?? []), hexcode]);
+  }
+  return hexcodesByTag;
+}
+
+/** Tries the emoji's own drawing, its label, the ends of its label, then its words and tags. */
+function findEmojiTargets({ hexcode, term, label, tags }, englishMatches, subjectsByArtId) {
+  const subject = subjectsByArtId.get(`openmoji:${hexcode}`);
+  if (subject && !englishMatches.has(term)) return [[subject]];
+
+  const labelWords = tokenize(label);
+  const labelSuffixes = labelWords.map((_, index) => labelWords.slice(index).join(" "));
+  const candidate = [term, ...labelSuffixes, ...labelWords, ...tags].find(
+    (text) =>
+      englishMatches.has(text) &&
+      !UNSPECIFIC_LABEL_WORDS.has(text) &&
+      !GENERIC_WORDS.has(text) &&
+      !isFunctionWord(text)
+  );
+  return englishMatches.get(candidate)?.targets;
+}
+
+/**
+ * Translates a tag to the English tag that marks the most similar set of emoji (Dice coefficient):
+ * "Liebe" marks nearly the same emoji as "love".
+ */
+function translateTag(hexcodes, english) {
+  const sharedCounts = new Map();
+  for (const tag of hexcodes.flatMap((hexcode) => english.tagsByHexcode.get(hexcode))) {
+    sharedCounts.set(tag, (sharedCounts.get(tag) ?? 0) + 1);
+  }
+  return [...sharedCounts]
+    .map(([tag, sharedCount]) => ({
+      tag,
+      similarity: (2 * sharedCount) / (hexcodes.length + english.hexcodesByTag.get(tag).length)
+    }))
+    .filter(({ similarity }) => similarity >= MIN_TAG_SIMILARITY)
+    .sort((first, second) => second.similarity - first.similarity)
+    .at(0)?.tag;
+}
+
+/** Returns {matchType, targets} by term for emoji and for their names in other languages. */
+export function buildEmojiMatches({ englishMatches, subjectsByArtId, isEnglishWord }) {
+  const englishEmoji = readEmoji("en");
+  const english = {
+    tagsByHexcode: new Map(englishEmoji.map(({ hexcode, tags }) => [hexcode, tags])),
+    hexcodesByTag: indexByTag(englishEmoji)
+  };
+
+  const matches = new Map();
+  const targetsByHexcode = new Map();
+  for (const emoji of englishEmoji) {
+    const targets = findEmojiTargets(emoji, englishMatches, subjectsByArtId);
+    targetsByHexcode.set(emoji.hexcode, targets);
+    const isPictograph = !/[a-z0-9]/.test(emoji.term);
+    if (targets && isPictograph) matches.set(emoji.term, { matchType: MatchType.EMOJI, targets });
+  }
+
+  const addTranslation = (term, targets) => {
+    const foldedTerm = foldAccents(term);
+    const isAmbiguous = /^[a-z]*$/.test(foldedTerm) && term.length < MIN_LATIN_WORD_LENGTH;
+    if (!targets || isAmbiguous || /\d/.test(term) || matches.has(term)) return;
+    if (!isEnglishWord(term)) matches.set(term, { matchType: MatchType.TRANSLATION, targets });
+  };
+  const localizedEmoji = LOCALES.map(readEmoji);
+  for (const { hexcode, label } of localizedEmoji.flat()) {
+    addTranslation(label, targetsByHexcode.get(hexcode));
+  }
+  for (const [tag, hexcodes] of localizedEmoji.flatMap((emojiList) => [...indexByTag(emojiList)])) {
+    const targets =
+      hexcodes.length <= MAX_SPECIFIC_TAG_EMOJI_COUNT
+        ? targetsByHexcode.get(hexcodes[0])
+        : englishMatches.get(translateTag(hexcodes, english))?.targets;
+    addTranslation(tag, targets);
+  }
+  for (const [term, { targets }] of [...matches]) addTranslation(foldAccents(term), targets);
+  matches.delete("");
+  return matches;
+}

@@ -1,0 +1,48 @@
+import getEditDistance from "damerau-levenshtein";
+
+const CORRECTABLE_PATTERN = /^[a-z]{4,}$/;
+const MIN_LENGTH_FOR_ONE_EDIT = 5;
+const MIN_LENGTH_FOR_SUBSTITUTION = 6;
+const MIN_LENGTH_FOR_TWO_EDITS = 9;
+
+function collapseRepeats(word) {
+  return word.replace(/(.)\1+/g, "$1");
+}
+
+/**
+ * Returns the index keys of `word`: its form without repeated letters, and that form with one
+ * letter after the first deleted. Words that differ by one edit share a key.
+ */
+export function getSpellingKeys(word) {
+  if (!CORRECTABLE_PATTERN.test(word)) return [];
+  const skeleton = collapseRepeats(word);
+  const keys = new Set([skeleton]);
+  for (let index = 1; index < skeleton.length; index += 1) {
+    keys.add(skeleton.slice(0, index) + skeleton.slice(index + 1));
+  }
+  return [...keys];
+}
+
+function sortLetters(word) {
+  return [...word].sort().join("");
+}
+
+/** Ranks `term` as a correction of `word`; lower is more likely and Infinity is implausible. */
+function getCorrectionCost(word, term) {
+  if (collapseRepeats(word) === collapseRepeats(term)) return 0;
+  const editCount = getEditDistance(word, term).steps;
+  if (editCount === 2 && word.length >= MIN_LENGTH_FOR_TWO_EDITS) return 3;
+  if (editCount > 1 || word.length < MIN_LENGTH_FOR_ONE_EDIT) return Infinity;
+  const isOmissionOrSwap = term.length > word.length || sortLetters(word) === sortLetters(term);
+  if (isOmissionOrSwap) return 1;
+  return word.length >= MIN_LENGTH_FOR_SUBSTITUTION ? 2 : Infinity;
+}
+
+/** Returns the most plausible term among `candidates` ({term, frequency}), or undefined. */
+export function chooseCorrection(word, candidates) {
+  return candidates
+    .map((candidate) => ({ ...candidate, cost: getCorrectionCost(word, candidate.term) }))
+    .filter(({ cost }) => cost < Infinity)
+    .sort((first, second) => first.cost - second.cost || second.frequency - first.frequency)
+    .at(0)?.term;
+}

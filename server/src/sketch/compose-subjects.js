@@ -1,0 +1,94 @@
+import { fitPolylines, getBounds, getLength, transformPolylines } from "../pencil/geometry.js";
+import { eraseCovered, measureClearance } from "../pencil/silhouette.js";
+
+// Subjects that belong in the air: they are drawn small, above the other subject.
+const FLOATING_SUBJECT_PATTERN =
+  /^(sun|sunrise|moon|crescent moon|stars?|sparkles|cloud|partly.cloudy|rain|rainbow|storm|lightning|snow|snowflake|wind|fog|heart|broken.heart|music(al)? notes?|chat|speech bubble|thought bubble|question mark|idea|fireworks|balloons?)$/;
+
+// Subjects that are settings: they are drawn large, behind the other subject.
+const SCENERY_SUBJECT_PATTERN =
+  /^(beach|bed|church|city|forest|house|mountain|office|park|sofa|tent)$/;
+
+// Lengths are relative to the longer side of the large subject.
+const UNIT_BOX = { left: 0, top: 0, width: 1, height: 1 };
+const GAP = 0.05;
+const FLOATING_SIZE = 0.52;
+const FLOATING_OVERHANG = 0.45;
+const FOREGROUND_SIZE = 0.62;
+const FOREGROUND_OVERLAP = 0.16;
+const MIN_FOREGROUND_DROP = 0.1;
+const MAX_FOREGROUND_DROP = 0.34;
+const STACKED_SIZE = 0.58;
+const STACKED_OVERLAP = 0.14;
+const MIN_LONG_STROKE_LENGTH = 0.7;
+
+function fitToSquare(polylines, size, left, top, alignment) {
+  return fitPolylines(polylines, { left, top, width: size, height: size, ...alignment });
+}
+
+/** Lowers `upper` from above the top of `lower` until the gap between them is `gap`. */
+function lowerOnto(upper, lower, gap, extraOffset = 0) {
+  const { top, height } = getBounds(lower);
+  const clearance = Math.min(measureClearance(upper, lower, gap), top + height / 2);
+  return transformPolylines(upper, { offsetY: clearance + extraOffset });
+}
+
+/** The small subject floats over a top corner of the large one without touching it. */
+function composeFloating(large, small, isMirrored) {
+  const { left, width } = getBounds(large);
+  const overhang = FLOATING_SIZE * FLOATING_OVERHANG;
+  const smallLeft = isMirrored ? left - overhang : left + width + overhang - FLOATING_SIZE;
+  const raised = fitToSquare(small, FLOATING_SIZE, smallLeft, -FLOATING_SIZE, { alignY: 1 });
+  return [...large, ...lowerOnto(raised, large, GAP)];
+}
+
+/** The small subject stands in front of a bottom corner of the large one. */
+function composeForeground(large, small, isMirrored) {
+  const { left, top, width, height } = getBounds(large);
+  const overlap = FOREGROUND_OVERLAP * width;
+  const smallLeft = isMirrored ? left + overlap - FOREGROUND_SIZE : left + width - overlap;
+  // A wide pair is arranged along the diagonal, which fills the square better.
+  const excessWidth = width - overlap + FOREGROUND_SIZE - height;
+  const drop = Math.min(MAX_FOREGROUND_DROP, Math.max(MIN_FOREGROUND_DROP, excessWidth / 2));
+  const smallTop = top + height + drop - FOREGROUND_SIZE;
+  const alignment = { alignX: isMirrored ? 1 : 0, alignY: 1 };
+  const foreground = fitToSquare(small, FOREGROUND_SIZE, smallLeft, smallTop, alignment);
+  return [...eraseCovered(large, foreground, GAP), ...foreground];
+}
+
+/** Removes strokes above all long strokes, such as steam or a "z": nothing can rest on them. */
+function removeHoveringDetails(polylines) {
+  const longStrokes = polylines.filter((polyline) => getLength(polyline) >= MIN_LONG_STROKE_LENGTH);
+  if (longStrokes.length === 0) return polylines;
+  const { top } = getBounds(longStrokes);
+  return polylines.filter((polyline) => polyline.some(([, y]) => y >= top));
+}
+
+/** The small subject rests on the large one and covers a little of its top. */
+function composeStacked(large, small) {
+  const raised = fitToSquare(small, STACKED_SIZE, (1 - STACKED_SIZE) / 2, -STACKED_SIZE, {
+    alignY: 1
+  });
+  const body = removeHoveringDetails(large);
+  const foreground = lowerOnto(raised, body, 0, STACKED_OVERLAP);
+  return [...eraseCovered(body, foreground, GAP), ...foreground];
+}
+
+/**
+ * Arranges two subjects ({name, polylines}) as one picture.
+ *
+ * @param {{isStacked?: boolean, isMirrored: boolean}} options `isStacked` puts `main` on top of
+ *   `secondary`; `isMirrored` moves the small subject from the right to the left.
+ */
+export function composeSubjects(main, secondary, { isStacked, isMirrored }) {
+  const compose = (layout, large, small) =>
+    layout(fitPolylines(large.polylines, UNIT_BOX), small.polylines, isMirrored);
+
+  if (FLOATING_SUBJECT_PATTERN.test(secondary.name))
+    return compose(composeFloating, main, secondary);
+  if (FLOATING_SUBJECT_PATTERN.test(main.name)) return compose(composeFloating, secondary, main);
+  if (isStacked) return compose(composeStacked, secondary, main);
+  if (SCENERY_SUBJECT_PATTERN.test(secondary.name))
+    return compose(composeForeground, secondary, main);
+  return compose(composeForeground, main, secondary);
+}

@@ -1,0 +1,41 @@
+import { z } from "zod";
+import { MAX_PATH_BYTES } from "../pencil/draw-sketch.js";
+
+export const MAX_BODY_BYTES = 1024;
+export const MAX_WORD_LENGTH = 30;
+
+const graphemeSegmenter = new Intl.Segmenter("en");
+
+function isWithinLengthLimit(word) {
+  // A grapheme has at least one code unit, so short strings need no segmentation.
+  return (
+    word.length <= MAX_WORD_LENGTH || [...graphemeSegmenter.segment(word)].length <= MAX_WORD_LENGTH
+  );
+}
+
+export const sketchRequestSchema = z
+  .object({
+    word: z
+      .string()
+      .trim()
+      .toLowerCase()
+      .min(1)
+      .refine(isWithinLengthLimit)
+      .describe(`1 to ${MAX_WORD_LENGTH} user-perceived characters after trimming.`),
+    variant: z
+      .int()
+      .min(0)
+      .optional()
+      .describe("Selects another sketch of the same word. Defaults to 0.")
+  })
+  .meta({ id: "SketchRequest" });
+
+export const sketchResultSchema = z
+  .object({
+    word: z.string().describe("The requested word, trimmed and in lower case."),
+    svgPath: z
+      .string()
+      .max(MAX_PATH_BYTES)
+      .describe("SVG path data with absolute M and L commands and coordinates within 0..1.")
+  })
+  .meta({ id: "SketchResult" });

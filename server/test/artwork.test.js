@@ -1,0 +1,57 @@
+import { readFileSync } from "node:fs";
+import { describe, expect, test } from "vitest";
+import { buildLibrary } from "../src/artwork/build-library.js";
+import { readCatalog } from "../src/artwork/catalog.js";
+import { expectValidSvgPath } from "./support/svg-path.js";
+
+const catalog = readCatalog();
+const libraryText = buildLibrary(catalog);
+const library = JSON.parse(libraryText);
+
+describe("the library", () => {
+  test("has 192 drawings with distinct slugs", () => {
+    expect(library).toHaveLength(192);
+    expect(new Set(library.map(({ slug }) => slug)).size).toBe(192);
+  });
+
+  test("has 12 categories", () => {
+    expect(new Set(library.map(({ category }) => category)).size).toBe(12);
+  });
+
+  test("keeps every released slug, which saved diaries refer to", () => {
+    const releasedSlugs = readFileSync("test/released-slugs.txt", "utf8").trim().split("\n");
+    expect(library.map(({ slug }) => slug).sort()).toEqual(releasedSlugs.sort());
+  });
+
+  test("has 8 to 25 distinct tags for each drawing", () => {
+    const violations = library.filter(
+      ({ tags }) => tags.length < 8 || tags.length > 25 || new Set(tags).size < tags.length
+    );
+    expect(violations.map(({ slug }) => slug)).toEqual([]);
+  });
+
+  test("has exactly the fields that the app reads", () => {
+    for (const item of library) {
+      expect(Object.keys(item)).toEqual(["slug", "name", "category", "tags", "svgPath"]);
+    }
+  });
+
+  test("has a valid path for each drawing", () => {
+    for (const { svgPath } of library) expectValidSvgPath(svgPath);
+  });
+
+  test("equals the committed assets/library.json", () => {
+    const isCurrent = readFileSync("../assets/library.json", "utf8") === libraryText;
+    expect(isCurrent, "run npm run generate:library").toBe(true);
+  });
+});
+
+describe("buildLibrary", () => {
+  test("refuses a library over 450 KB", () => {
+    expect(() => buildLibrary([...catalog, ...catalog])).toThrow("the limit is 450000");
+  });
+
+  test("refuses a catalog entry without its SVG file", () => {
+    expect(() => buildLibrary([{ ...catalog[0], filePath: "missing.svg" }])).toThrow("missing.svg");
+  });
+});

@@ -1,0 +1,12 @@
+import { expect } from "vitest";
+
+const COORDINATE = String.raw`(?:0(?:\.\d{1,3})?|1)`;
+const POINT = `${COORDINATE} ${COORDINATE}`;
+const STROKE = `M${POINT}(?: L${POINT})+`;
+const SVG_PATH_PATTERN = new RegExp(`^${STROKE}(?: ${STROKE})*$`);
+
+/** Asserts the contract of svgPath: M and L only, coordinates within 0..1, at most 16 KB. */
+export function expectValidSvgPath(svgPath) {
+  expect(svgPath).toMatch(SVG_PATH_PATTERN);
+  expect(svgPath.length).toBeLessThanOrEqual(16_000);
+}
