@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from "expo-router";
+import EditorLoader from "../components/Editor/EditorLoader";
+
+export default function EditorScreen() {
+  const { date, edit } = useLocalSearchParams();
+  return <EditorLoader key={`${date}-${edit}`} date={date} edit={edit} />;
+}

@@ -1,0 +1,47 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import IconButton from "../components/common/IconButton";
+import LoadingView from "../components/common/LoadingView";
+import ReadErrorView from "../components/common/ReadErrorView";
+import Screen from "../components/common/Screen";
+import TextField from "../components/common/TextField";
+import SearchResults from "../components/Search/SearchResults";
+import useDiaryQuery from "../hooks/useDiaryQuery";
+import { queryAllEntries } from "../storage/queries";
+import { limitInput } from "../utils/entryText";
+import { goBack } from "../utils/navigation";
+
+export default function SearchScreen() {
+  const [query, setQuery] = useState("");
+  const { data: entries, error, retry } = useDiaryQuery(queryAllEntries);
+
+  return (
+    <Screen avoidsKeyboard scrollsToBottomEdge>
+      <View style={styles.bar}>
+        <IconButton icon="chevron-left" label="Back" onPress={goBack} />
+        <TextField
+          label="Search your diary"
+          isSearch
+          value={query}
+          onChangeText={(input) => setQuery(limitInput(input, query))}
+          style={styles.field}
+        />
+      </View>
+      {error && <ReadErrorView onRetry={retry} />}
+      {!error && !entries && <LoadingView />}
+      {entries && <SearchResults entries={entries} query={query} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: 8,
+    paddingRight: 16,
+    paddingTop: 2,
+    paddingBottom: 6
+  },
+  field: { flex: 1 }
+});

@@ -1,0 +1,10 @@
+import DeleteAllForm from "../../components/Settings/DeleteAllForm";
+import SettingsPage from "../../components/Settings/SettingsPage";
+
+export default function DeleteAllScreen() {
+  return (
+    <SettingsPage title="Delete all data">
+      <DeleteAllForm />
+    </SettingsPage>
+  );
+}

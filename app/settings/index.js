@@ -1,0 +1,26 @@
+import { router } from "expo-router";
+import BackupSection from "../../components/Settings/BackupSection";
+import LockSection from "../../components/Settings/LockSection";
+import ReminderSection from "../../components/Settings/ReminderSection";
+import SettingsPage from "../../components/Settings/SettingsPage";
+import SettingsRow from "../../components/Settings/SettingsRow";
+import SettingsSection from "../../components/Settings/SettingsSection";
+
+export default function SettingsScreen() {
+  return (
+    <SettingsPage title="Settings">
+      <ReminderSection />
+      <LockSection />
+      <BackupSection />
+      <SettingsSection title="Pencilday">
+        <SettingsRow icon="info" label="About" onPress={() => router.navigate("/settings/about")} />
+        <SettingsRow
+          icon="trash-2"
+          label="Delete all data"
+          isDestructive
+          onPress={() => router.navigate("/settings/delete")}
+        />
+      </SettingsSection>
+    </SettingsPage>
+  );
+}

@@ -1,0 +1,74 @@
+import { memo, useState } from "react";
+import { View } from "react-native";
+import { useDateFormat } from "../../contexts/CalendarContext";
+import { createThemedStyles, useColors } from "../../contexts/ThemeContext";
+import { getDayNumber } from "../../utils/dates";
+import { describeEntry } from "../../utils/library";
+import { openDay, openEditor } from "../../utils/navigation";
+import AppText from "../common/AppText";
+import Icon from "../common/Icon";
+import Touchable from "../common/Touchable";
+import AnimatedSketch from "../Sketch/AnimatedSketch";
+import PencilSketch from "../Sketch/PencilSketch";
+
+export const DAY_NUMBER_HEIGHT = 16;
+
+function DayCell({ date, entry, sketch, isToday, isFuture, isGhost, sketchSize }) {
+  const colors = useColors();
+  const styles = useStyles();
+  const { formatFullDate } = useDateFormat();
+  // Only a sketch that is saved while the cell is on screen draws itself.
+  const [initialSketchId] = useState(entry?.sketchId);
+  const Sketch = entry?.sketchId === initialSketchId ? PencilSketch : AnimatedSketch;
+
+  // An entry from another time zone can be in the future, and still opens.
+  const isDisabled = isFuture && !entry;
+  const dateLabel = `${isToday ? "Today, " : ""}${formatFullDate(date)}`;
+  const numberColor = isToday ? "primary" : isDisabled ? "textDisabled" : "textSecondary";
+
+  function handlePress() {
+    if (entry) openDay(date);
+    else openEditor(isToday ? {} : { date });
+  }
+
+  return (
+    <Touchable
+      aria-label={`${dateLabel}, ${entry ? describeEntry(entry) : "no entry"}`}
+      disabled={isDisabled}
+      onPress={handlePress}
+      testID={`day-${date}`}
+      style={[styles.cell, isToday && styles.today, isToday && !entry && styles.emptyToday]}
+    >
+      {entry ? (
+        <Sketch key={entry.sketchId} sketch={sketch} size={sketchSize} testID={`sketch-${date}`} />
+      ) : (
+        <View style={[styles.blank, { height: sketchSize }]}>
+          {isToday && <Icon name="plus" size={20} color={colors.primary} />}
+          {!isToday && isGhost && <View style={[styles.ghost, isFuture && styles.futureGhost]} />}
+        </View>
+      )}
+      <AppText variant="dayNumber" color={numberColor} isCompact adjustsFontSizeToFit={false}>
+        {getDayNumber(date)}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export default memo(DayCell);
+
+const useStyles = createThemedStyles((colors) => ({
+  cell: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: 14 },
+  today: { boxShadow: `inset 0 0 0 1.5px ${colors.highlight}` },
+  emptyToday: { backgroundColor: colors.primaryContainer },
+  blank: { alignItems: "center", justifyContent: "center" },
+  ghost: {
+    width: 26,
+    height: 26,
+    borderRadius: 13,
+    borderWidth: 1,
+    borderStyle: "dashed",
+    borderColor: colors.decoration,
+    opacity: 0.6
+  },
+  futureGhost: { opacity: 0.25 }
+}));

@@ -1,0 +1,78 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { RADII } from "../../constants/layout";
+import { useDateFormat, useToday } from "../../contexts/CalendarContext";
+import { useStoredState } from "../../contexts/EntriesContext";
+import { createThemedStyles } from "../../contexts/ThemeContext";
+import useMonthRange from "../../hooks/useMonthRange";
+import { getMonth, getYear, listMonthsOfYear } from "../../utils/dates";
+import AppText from "../common/AppText";
+import ChoiceDialog from "../common/ChoiceDialog";
+import Touchable from "../common/Touchable";
+import YearStepper from "./YearStepper";
+
+/** Calls `onClose` with the chosen month, or with null. A dot marks a month that has entries. */
+export default function MonthChooser({ month: selectedMonth, onClose }) {
+  const styles = useStyles();
+  const today = useToday();
+  const { formatShortMonthName, formatMonthAndYear } = useDateFormat();
+  const { lastMonth } = useMonthRange();
+  const entryMonths = useStoredState((state) => state.months);
+  const [year, setYear] = useState(getYear(selectedMonth));
+
+  function renderMonth(month) {
+    const isSelected = month === selectedMonth;
+    const isDisabled = month > lastMonth;
+    const hasEntries = entryMonths.includes(month);
+    return (
+      <Touchable
+        key={month}
+        aria-label={`${formatMonthAndYear(month)}${hasEntries ? ", has entries" : ""}`}
+        aria-selected={isSelected}
+        disabled={isDisabled}
+        onPress={() => onClose(month)}
+        style={[styles.month, isSelected && styles.selectedMonth]}
+      >
+        <AppText
+          variant="button"
+          color={isDisabled ? "textDisabled" : isSelected ? "primary" : "text"}
+          isCompact
+        >
+          {formatShortMonthName(month)}
+        </AppText>
+        {hasEntries && <View style={styles.dot} />}
+      </Touchable>
+    );
+  }
+
+  return (
+    <ChoiceDialog
+      title="Go to a month"
+      actions={[{ label: "Back to today", value: getMonth(today) }]}
+      onClose={onClose}
+    >
+      <YearStepper year={year} onChange={setYear} />
+      <View style={styles.grid}>{listMonthsOfYear(year).map(renderMonth)}</View>
+    </ChoiceDialog>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  grid: { flexDirection: "row", flexWrap: "wrap" },
+  month: {
+    width: "25%",
+    height: 56,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.small
+  },
+  selectedMonth: { backgroundColor: colors.primaryContainer },
+  dot: {
+    position: "absolute",
+    bottom: 8,
+    width: 4,
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: colors.highlight
+  }
+}));

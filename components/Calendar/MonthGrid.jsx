@@ -1,0 +1,48 @@
+import { Fragment } from "react";
+import { StyleSheet, View } from "react-native";
+import { useDateFormat } from "../../contexts/CalendarContext";
+import { listWeeks } from "../../utils/dates";
+import AppText from "../common/AppText";
+
+export const WEEKDAY_ROW_HEIGHT = 32;
+
+/** Weekday names above the weeks of `month`. `renderDay(date)` returns a cell with flex 1. */
+export default function MonthGrid({ month, rowHeight, allowFontScaling, renderDay }) {
+  const { firstWeekday, listWeekdayNames } = useDateFormat();
+
+  return (
+    <>
+      <View style={styles.weekdayRow} aria-hidden>
+        {listWeekdayNames().map((name) => (
+          <AppText
+            key={name}
+            variant="handwritingSmall"
+            color="textSecondary"
+            isCentered
+            isCompact
+            allowFontScaling={allowFontScaling}
+            style={styles.weekday}
+          >
+            {name}
+          </AppText>
+        ))}
+      </View>
+      {listWeeks(month, firstWeekday).map((week, row) => (
+        <View key={row} style={[styles.week, { height: rowHeight }]}>
+          {week.map((date, column) => (
+            <Fragment key={column}>
+              {date ? renderDay(date) : <View style={styles.spacer} />}
+            </Fragment>
+          ))}
+        </View>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  weekdayRow: { height: WEEKDAY_ROW_HEIGHT, flexDirection: "row", alignItems: "center" },
+  weekday: { flex: 1, paddingHorizontal: 0 },
+  week: { flexDirection: "row" },
+  spacer: { flex: 1 }
+});

@@ -1,0 +1,66 @@
+import { StyleSheet, View } from "react-native";
+import { useDateFormat, useToday } from "../../contexts/CalendarContext";
+import { formatDayCount } from "../../utils/dateFormat";
+import { DAYS_PER_WEEK, getMonth, listMonthsOfYear } from "../../utils/dates";
+import AppText from "../common/AppText";
+import Touchable from "../common/Touchable";
+import MiniMonth, { MAX_WEEK_COUNT } from "./MiniMonth";
+
+const COLUMN_COUNT = 3;
+const ROW_COUNT = 4;
+const COLUMN_GAP = 10;
+const TITLE_HEIGHT = 24;
+
+/**
+ * Twelve months fitted into `width` by `height`. With `onMonthPress`, the months up to `lastMonth`
+ * are buttons and the current one is highlighted.
+ */
+export default function YearGrid({ year, daysByDate, width, height, lastMonth, onMonthPress }) {
+  const today = useToday();
+  const { formatMonthName } = useDateFormat();
+  const monthWidth = Math.floor((width - COLUMN_GAP * (COLUMN_COUNT - 1)) / COLUMN_COUNT);
+  const monthHeight = Math.floor(height / ROW_COUNT);
+  const entryMonths = [...daysByDate.keys()].map(getMonth);
+  const Container = onMonthPress ? Touchable : View;
+
+  function getButtonProps(month) {
+    const dayCount = entryMonths.filter((entryMonth) => entryMonth === month).length;
+    return {
+      "aria-label": `${formatMonthName(month)}, ${formatDayCount(dayCount)} drawn`,
+      disabled: month > lastMonth,
+      onPress: () => onMonthPress(month)
+    };
+  }
+
+  return (
+    <View style={[styles.grid, { width }]}>
+      {listMonthsOfYear(year).map((month) => (
+        <Container
+          key={month}
+          style={{ width: monthWidth, height: monthHeight }}
+          {...(onMonthPress && getButtonProps(month))}
+        >
+          <AppText
+            variant="handwritingSmall"
+            color={onMonthPress && month === getMonth(today) ? "primary" : "textSecondary"}
+            allowFontScaling={false}
+            numberOfLines={1}
+          >
+            {formatMonthName(month)}
+          </AppText>
+          <MiniMonth
+            month={month}
+            daysByDate={daysByDate}
+            today={today}
+            columnWidth={monthWidth / DAYS_PER_WEEK}
+            rowHeight={(monthHeight - TITLE_HEIGHT) / MAX_WEEK_COUNT}
+          />
+        </Container>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" }
+});

@@ -1,0 +1,31 @@
+import { StyleSheet } from "react-native";
+import useMonthRange from "../../hooks/useMonthRange";
+import { getYear } from "../../utils/dates";
+import AppText from "../common/AppText";
+import Stepper from "../common/Stepper";
+
+export default function YearStepper({ year, onChange }) {
+  const { firstMonth, lastMonth } = useMonthRange();
+  return (
+    <Stepper
+      unit="year"
+      onPrevious={year > getYear(firstMonth) ? () => onChange(year - 1) : null}
+      onNext={year < getYear(lastMonth) ? () => onChange(year + 1) : null}
+    >
+      <AppText
+        variant="title"
+        color="textSecondary"
+        role="heading"
+        isCentered
+        isCompact
+        style={styles.year}
+      >
+        {year}
+      </AppText>
+    </Stepper>
+  );
+}
+
+const styles = StyleSheet.create({
+  year: { minWidth: 76 }
+});

@@ -1,0 +1,57 @@
+import { memo } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { SCREEN_PADDING } from "../../constants/layout";
+import useDiaryQuery from "../../hooks/useDiaryQuery";
+import useSafeFrame from "../../hooks/useSafeFrame";
+import { queryDay } from "../../storage/queries";
+import { getSketchName } from "../../utils/library";
+import Card from "../common/Card";
+import EntryLine from "../common/EntryLine";
+import Notice from "../common/Notice";
+import ReadErrorView from "../common/ReadErrorView";
+import PencilSketch from "../Sketch/PencilSketch";
+import DayHeading from "./DayHeading";
+
+function DayPage({ date }) {
+  const { width, height, isCompact } = useSafeFrame();
+  const { data: day, error, retry } = useDiaryQuery(queryDay, date);
+  const sketchSize = Math.floor(Math.min(width - 80, height * (isCompact ? 0.32 : 0.42)));
+  if (error) return <ReadErrorView onRetry={retry} />;
+
+  return (
+    <ScrollView style={styles.page} contentContainerStyle={styles.content}>
+      <DayHeading date={date} />
+      <Card radius="large" style={styles.card}>
+        {day && (
+          <>
+            <View accessible role="img" aria-label={getSketchName(day.entry) || "Your drawing"}>
+              <PencilSketch sketch={day.sketch} size={sketchSize} testID={`large-sketch-${date}`} />
+            </View>
+            <EntryLine
+              text={day.entry.text}
+              variant={isCompact ? "handwriting" : "handwritingTitle"}
+              selectable
+              style={styles.line}
+            />
+            {!day.sketch && (
+              <Notice
+                message="This drawing couldn't be read. Edit the day to give it a new one."
+                style={styles.notice}
+              />
+            )}
+          </>
+        )}
+      </Card>
+    </ScrollView>
+  );
+}
+
+export default memo(DayPage);
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  content: { flexGrow: 1, gap: 14, paddingHorizontal: SCREEN_PADDING, paddingBottom: 10 },
+  card: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 8, padding: 16 },
+  line: { alignSelf: "stretch", textAlign: "center" },
+  notice: { alignSelf: "stretch" }
+});

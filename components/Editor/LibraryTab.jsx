@@ -1,0 +1,96 @@
+import { useCallback, useMemo, useState } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import { SCREEN_PADDING } from "../../constants/layout";
+import { MAX_WORD_LENGTH } from "../../constants/limits";
+import useDiaryQuery from "../../hooks/useDiaryQuery";
+import useSafeFrame from "../../hooks/useSafeFrame";
+import { queryRecentSketchIds } from "../../storage/queries";
+import { limitInput } from "../../utils/entryText";
+import { TILES_PER_ROW, listBrowseRows, listSearchRows } from "../../utils/libraryRows";
+import AppText from "../common/AppText";
+import Button from "../common/Button";
+import TextField from "../common/TextField";
+import SectionLabel from "./SectionLabel";
+import Suggestions from "./Suggestions";
+import TileRow, { TILE_GAP } from "./TileRow";
+
+export default function LibraryTab({ text, selectedId, hidesSearch, onSelect, onSketchWord }) {
+  const { width } = useSafeFrame();
+  const [input, setInput] = useState("");
+  const { data: recentSketchIds } = useDiaryQuery(queryRecentSketchIds, TILES_PER_ROW);
+  const query = hidesSearch ? "" : input.trim();
+  const tileSize = (width - 2 * SCREEN_PADDING - (TILES_PER_ROW - 1) * TILE_GAP) / TILES_PER_ROW;
+
+  const rows = useMemo(
+    () => (query ? listSearchRows(query) : listBrowseRows(recentSketchIds ?? [])),
+    [query, recentSketchIds]
+  );
+  const renderRow = useCallback(
+    ({ item: { title, sketches } }) =>
+      title ? (
+        <SectionLabel title={title} />
+      ) : (
+        <TileRow
+          sketches={sketches}
+          tileSize={tileSize}
+          selectedId={selectedId}
+          onSelect={onSelect}
+        />
+      ),
+    [tileSize, selectedId, onSelect]
+  );
+
+  return (
+    <>
+      {!hidesSearch && (
+        <TextField
+          label="Search drawings"
+          isSearch
+          value={input}
+          onChangeText={(value) => setInput(limitInput(value, input, MAX_WORD_LENGTH))}
+          style={styles.search}
+        />
+      )}
+      <FlatList
+        // A search starts at the top of its results.
+        key={query ? "search" : "browse"}
+        data={rows}
+        renderItem={renderRow}
+        initialNumToRender={7}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          query ? null : (
+            <Suggestions
+              text={text}
+              tileSize={tileSize}
+              selectedId={selectedId}
+              onSelect={onSelect}
+            />
+          )
+        }
+        ListEmptyComponent={
+          <View style={styles.noResult}>
+            <AppText color="textSecondary" isCentered>
+              No drawing of that in the library yet.
+            </AppText>
+            <Button
+              label={`Sketch “${query}”`}
+              icon="edit-2"
+              variant="secondary"
+              onPress={() => onSketchWord(query)}
+            />
+          </View>
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: SCREEN_PADDING, marginBottom: 6 },
+  list: { paddingHorizontal: SCREEN_PADDING, paddingTop: 2, paddingBottom: 8 },
+  noResult: { alignItems: "center", gap: 12, paddingTop: 16 }
+});

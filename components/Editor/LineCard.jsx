@@ -1,0 +1,108 @@
+import { TextInput, View, useWindowDimensions } from "react-native";
+import { RADII } from "../../constants/layout";
+import { MAX_TEXT_LENGTH } from "../../constants/limits";
+import { MAX_COMPACT_FONT_SCALE, getLineStyle } from "../../constants/typography";
+import { createThemedStyles, useColors } from "../../contexts/ThemeContext";
+import useSafeFrame from "../../hooks/useSafeFrame";
+import { countCharacters, limitInput } from "../../utils/entryText";
+import AppText from "../common/AppText";
+import Card from "../common/Card";
+import Icon from "../common/Icon";
+import PencilSketch from "../Sketch/PencilSketch";
+
+// The field has a fixed height, so that the suggestions below it never move while typing.
+const LAYOUTS = {
+  regular: { variant: "handwriting", lineHeight: 27, lineCount: 3, sketchSize: 76 },
+  compact: { variant: "handwritingSmall", lineHeight: 24, lineCount: 2, sketchSize: 56 }
+};
+
+export default function LineCard({ text, sketch, inputRef, onChangeText, onFocusChange }) {
+  const colors = useColors();
+  const styles = useStyles();
+  const { isCompact } = useSafeFrame();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
+  const { variant, lineHeight, lineCount, sketchSize } = LAYOUTS[isCompact ? "compact" : "regular"];
+  const characterCount = countCharacters(text);
+
+  return (
+    <Card style={[styles.card, isCompact && styles.compactCard]}>
+      <View
+        accessible
+        role="img"
+        aria-label={sketch ? `Drawing: ${sketch.label || "your own"}` : "No drawing chosen yet"}
+        style={[
+          styles.sketch,
+          !sketch && styles.noSketch,
+          { width: sketchSize, height: sketchSize }
+        ]}
+      >
+        {sketch ? (
+          <PencilSketch sketch={sketch} size={sketchSize} />
+        ) : (
+          <Icon name="edit-2" size={20} color={colors.decoration} />
+        )}
+      </View>
+      <View style={styles.field}>
+        <TextInput
+          ref={inputRef}
+          aria-label="Your line"
+          placeholder="How was your day?"
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.highlight}
+          autoFocus
+          multiline
+          enterKeyHint="done"
+          submitBehavior="blurAndSubmit"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          value={text}
+          onChangeText={(input) => onChangeText(limitInput(input, text))}
+          onFocus={() => onFocusChange(true)}
+          onBlur={() => onFocusChange(false)}
+          style={[
+            getLineStyle(text, variant),
+            styles.input,
+            { lineHeight, height: Math.ceil(lineHeight * lineCount * fontScale) + 2 }
+          ]}
+        />
+        <AppText
+          variant="caption"
+          color={characterCount === MAX_TEXT_LENGTH ? "primary" : "textSecondary"}
+          aria-label={`${characterCount} of ${MAX_TEXT_LENGTH} characters`}
+          isCompact
+          style={styles.counter}
+        >
+          {characterCount}/{MAX_TEXT_LENGTH}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    paddingLeft: 12,
+    paddingRight: 16,
+    paddingTop: 10,
+    paddingBottom: 8
+  },
+  compactCard: { paddingTop: 6, paddingBottom: 4 },
+  sketch: { alignItems: "center", justifyContent: "center" },
+  noSketch: {
+    borderRadius: RADII.small,
+    borderWidth: 1,
+    borderStyle: "dashed",
+    borderColor: colors.decoration
+  },
+  field: { flex: 1 },
+  input: {
+    paddingVertical: 0,
+    textAlignVertical: "top",
+    color: colors.text,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border
+  },
+  counter: { textAlign: "right", marginTop: 2 }
+}));

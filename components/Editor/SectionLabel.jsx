@@ -1,0 +1,20 @@
+import { StyleSheet } from "react-native";
+import AppText from "../common/AppText";
+
+export default function SectionLabel({ title }) {
+  return (
+    <AppText
+      variant="handwritingSmall"
+      color="textSecondary"
+      role="heading"
+      isCompact
+      style={styles.label}
+    >
+      {title}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { paddingTop: 2, paddingBottom: 4 }
+});

@@ -1,0 +1,50 @@
+import { useMemo } from "react";
+import { View } from "react-native";
+import { RADII } from "../../constants/layout";
+import { createThemedStyles } from "../../contexts/ThemeContext";
+import { libraryItems, toLibrarySketch } from "../../utils/library";
+import { TILES_PER_ROW } from "../../utils/libraryRows";
+import { suggestSketches } from "../../utils/suggestSketches";
+import AppText from "../common/AppText";
+import SectionLabel from "./SectionLabel";
+import TileRow, { TILE_GAP } from "./TileRow";
+
+/** "For your line". It has the same height with and without suggestions. */
+export default function Suggestions({ text, tileSize, selectedId, onSelect }) {
+  const styles = useStyles();
+  const sketches = useMemo(
+    () => suggestSketches(text, libraryItems).slice(0, TILES_PER_ROW).map(toLibrarySketch),
+    [text]
+  );
+
+  return (
+    <>
+      <SectionLabel title="For your line" />
+      {sketches.length > 0 ? (
+        <TileRow
+          sketches={sketches}
+          tileSize={tileSize}
+          selectedId={selectedId}
+          onSelect={onSelect}
+          testID="suggestions"
+        />
+      ) : (
+        <View style={[styles.hint, { height: tileSize }]}>
+          <AppText variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.5}>
+            Drawings that fit appear here as you write.
+          </AppText>
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  hint: {
+    justifyContent: "center",
+    marginBottom: TILE_GAP,
+    paddingHorizontal: 16,
+    borderRadius: RADII.small,
+    backgroundColor: colors.surfaceVariant
+  }
+}));

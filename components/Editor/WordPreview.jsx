@@ -1,0 +1,59 @@
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { useColors } from "../../contexts/ThemeContext";
+import AppText from "../common/AppText";
+import Card from "../common/Card";
+import EntryLine from "../common/EntryLine";
+import Icon from "../common/Icon";
+import AnimatedSketch from "../Sketch/AnimatedSketch";
+
+export default function WordPreview({ word, sketch, isLoading, sketchSize }) {
+  const colors = useColors();
+
+  function renderContent() {
+    if (isLoading) {
+      return (
+        <>
+          <ActivityIndicator aria-label="Sketching" color={colors.primary} size="large" />
+          <AppText variant="handwriting" color="textSecondary">
+            Sketching…
+          </AppText>
+        </>
+      );
+    }
+    if (sketch) {
+      return (
+        <>
+          <AnimatedSketch
+            key={sketch.svgPath}
+            sketch={sketch}
+            size={sketchSize}
+            testID="word-sketch"
+          />
+          <EntryLine text={word} maxFontSizeMultiplier={1.5} style={styles.word} />
+        </>
+      );
+    }
+    return (
+      <>
+        <Icon name="edit-3" size={30} color={colors.decoration} />
+        <AppText variant="handwriting" color="textSecondary" isCentered>
+          Any word can be a drawing
+        </AppText>
+        <AppText variant="caption" color="textSecondary" isCentered>
+          Only that word leaves your phone, never your line.
+        </AppText>
+      </>
+    );
+  }
+
+  return (
+    <Card radius="large" aria-live="polite" style={styles.card}>
+      {renderContent()}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 4, padding: 12 },
+  word: { textAlign: "center" }
+});

@@ -1,0 +1,90 @@
+import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
+import { RADII, SCREEN_PADDING } from "../../constants/layout";
+import { MAX_WORD_LENGTH } from "../../constants/limits";
+import useIsOnline from "../../hooks/useIsOnline";
+import useSafeFrame from "../../hooks/useSafeFrame";
+import useWordSketch from "../../hooks/useWordSketch";
+import { limitInput, normalizeWord } from "../../utils/entryText";
+import Button from "../common/Button";
+import ButtonRow from "../common/ButtonRow";
+import Notice from "../common/Notice";
+import TextField from "../common/TextField";
+import WordPreview from "./WordPreview";
+
+const ERROR_MESSAGES = {
+  rejected: "Can't sketch that word",
+  not_found: "Can't sketch that word",
+  unavailable: "Try again later"
+};
+
+export default function WordTab({ input, selectedSketch, onChangeInput, onUse }) {
+  const { height, isCompact } = useSafeFrame();
+  const isOnline = useIsOnline();
+  const word = normalizeWord(input);
+  const { offer, error, isLoading, requestNextVariant } = useWordSketch(word);
+  const canRequest = isOnline && word !== "" && !isLoading;
+  const isInUse = offer?.sketch.svgPath === selectedSketch?.svgPath;
+
+  function sketchWord() {
+    Keyboard.dismiss();
+    // A library match is already on offer, and needs no request.
+    if (canRequest && offer?.sketch.source !== "library") requestNextVariant();
+  }
+
+  return (
+    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+      <View style={styles.form}>
+        <TextField
+          label="Type any word"
+          enterKeyHint="go"
+          value={input}
+          onChangeText={(value) => onChangeInput(limitInput(value, input, MAX_WORD_LENGTH))}
+          onSubmitEditing={sketchWord}
+          style={styles.field}
+        />
+        <Button
+          label="Sketch it"
+          variant={offer ? "secondary" : "primary"}
+          isCompact
+          disabled={!canRequest}
+          onPress={sketchWord}
+          style={styles.submit}
+        />
+      </View>
+      {!isOnline && <Notice icon="wifi-off" message="Needs a connection; try Library or Draw" />}
+      {isOnline && error && <Notice message={ERROR_MESSAGES[error]} />}
+      <WordPreview
+        word={word}
+        sketch={offer?.sketch}
+        isLoading={isLoading}
+        sketchSize={Math.floor(height * (isCompact ? 0.32 : 0.36) - (isCompact ? 20 : 0))}
+      />
+      {offer && (
+        <ButtonRow
+          buttons={[
+            {
+              label: "Try again",
+              variant: "secondary",
+              disabled: !canRequest,
+              onPress: requestNextVariant
+            },
+            {
+              label: isInUse ? "In use" : "Use",
+              icon: isInUse ? "check" : null,
+              variant: isInUse ? "secondary" : "primary",
+              disabled: isLoading,
+              onPress: () => onUse(offer.selection)
+            }
+          ]}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: 10, paddingHorizontal: SCREEN_PADDING, paddingBottom: 12 },
+  form: { flexDirection: "row", gap: 8 },
+  field: { flex: 1 },
+  submit: { borderRadius: RADII.small }
+});

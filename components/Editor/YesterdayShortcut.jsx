@@ -1,0 +1,32 @@
+import { StyleSheet } from "react-native";
+import { useToday } from "../../contexts/CalendarContext";
+import { useServices } from "../../contexts/ServicesContext";
+import useDiaryQuery from "../../hooks/useDiaryQuery";
+import { queryDay } from "../../storage/queries";
+import { shiftDate } from "../../utils/dates";
+import Button from "../common/Button";
+
+const NIGHT_END_HOUR = 5;
+
+/** After midnight, the day that someone means to record is usually the one that just ended. */
+export default function YesterdayShortcut({ onChange }) {
+  const { clock } = useServices();
+  const yesterday = shiftDate(useToday(), { days: -1 });
+  const { data: day } = useDiaryQuery(queryDay, yesterday);
+  if (day !== null || clock.now().getHours() >= NIGHT_END_HOUR) return null;
+
+  return (
+    <Button
+      label="Write about yesterday"
+      icon="moon"
+      variant="secondary"
+      isCompact
+      onPress={() => onChange(yesterday)}
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignSelf: "center", marginBottom: 6 }
+});

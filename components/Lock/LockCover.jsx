@@ -1,0 +1,36 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+import useSafeFrame from "../../hooks/useSafeFrame";
+import AppText from "../common/AppText";
+import Screen from "../common/Screen";
+import AppMark from "../Sketch/AppMark";
+
+/** The mark on a full page of paper, which hides the diary. */
+export default function LockCover({ message, detail, children }) {
+  const { isCompact } = useSafeFrame();
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Screen>
+        <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+          <AppMark size={isCompact ? 140 : 190} />
+          <AppText variant="handwritingLarge" color="textSecondary" role="heading">
+            Pencilday
+          </AppText>
+          <View accessible aria-live="polite" style={styles.messages}>
+            {message && <AppText isCentered>{message}</AppText>}
+            {detail && (
+              <AppText variant="caption" color="textSecondary" isCentered>
+                {detail}
+              </AppText>
+            )}
+          </View>
+        </ScrollView>
+        {children}
+      </Screen>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: 32 },
+  messages: { minHeight: 72, gap: 6, marginTop: 4 }
+});

@@ -1,0 +1,67 @@
+import { useCallback, useMemo } from "react";
+import { FlatList, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SCREEN_PADDING } from "../../constants/layout";
+import { useDateFormat } from "../../contexts/CalendarContext";
+import { openEditor } from "../../utils/navigation";
+import { createSearchIndex, listQueryTerms, listResultRows } from "../../utils/searchEntries";
+import AppText from "../common/AppText";
+import MessageView from "../common/MessageView";
+import SearchResultRow from "./SearchResultRow";
+
+export default function SearchResults({ entries, query }) {
+  const { bottom } = useSafeAreaInsets();
+  const { formatMonthAndYear } = useDateFormat();
+  const searchIndex = useMemo(() => createSearchIndex(entries), [entries]);
+  const terms = useMemo(() => listQueryTerms(query), [query]);
+  const rows = useMemo(() => listResultRows(searchIndex, terms), [searchIndex, terms]);
+
+  const renderRow = useCallback(
+    ({ item: { entry, month } }) =>
+      entry ? (
+        <SearchResultRow entry={entry} terms={terms} />
+      ) : (
+        <AppText variant="handwriting" color="textSecondary" role="heading" style={styles.heading}>
+          {formatMonthAndYear(month)}
+        </AppText>
+      ),
+    [terms, formatMonthAndYear]
+  );
+
+  if (entries.length === 0) {
+    return (
+      <MessageView
+        slug="book"
+        title="No days yet"
+        message="Every day you record will be listed here."
+        actionLabel="Add your first day"
+        onAction={() => openEditor()}
+      />
+    );
+  }
+  if (rows.length === 0) {
+    return (
+      <MessageView
+        slug="snail"
+        title="Nothing found"
+        message={`No line or drawing matches “${query.trim()}”. Try a shorter word.`}
+      />
+    );
+  }
+  return (
+    <FlatList
+      data={rows}
+      renderItem={renderRow}
+      initialNumToRender={9}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={[styles.list, { paddingBottom: bottom + SCREEN_PADDING }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: 10, paddingHorizontal: SCREEN_PADDING },
+  heading: { marginTop: 8, marginLeft: 6 }
+});

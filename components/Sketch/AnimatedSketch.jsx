@@ -1,0 +1,7 @@
+import useDrawingProgress from "../../hooks/useDrawingProgress";
+import PencilSketch from "./PencilSketch";
+
+/** A PencilSketch that draws itself stroke by stroke when it mounts. */
+export default function AnimatedSketch(props) {
+  return <PencilSketch {...props} progress={useDrawingProgress()} />;
+}

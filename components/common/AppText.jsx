@@ -1,0 +1,29 @@
+import { Text } from "react-native";
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, TEXT_STYLES } from "../../constants/typography";
+import { useColors } from "../../contexts/ThemeContext";
+
+/** `color` is a token name. `isCompact` is for one line in a grid or toolbar that cannot grow. */
+export default function AppText({
+  variant = "body",
+  color = "text",
+  isCentered,
+  isCompact,
+  style,
+  ...props
+}) {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+      numberOfLines={isCompact ? 1 : undefined}
+      adjustsFontSizeToFit={isCompact}
+      style={[
+        TEXT_STYLES[variant],
+        { color: colors[color] },
+        isCentered && { textAlign: "center" },
+        style
+      ]}
+      {...props}
+    />
+  );
+}

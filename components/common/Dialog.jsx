@@ -1,0 +1,70 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createThemedStyles } from "../../contexts/ThemeContext";
+import AppText from "./AppText";
+import Button from "./Button";
+import Card from "./Card";
+
+/** A sheet at the bottom of the screen. `actions` are Button props. Shown through useOverlay. */
+export default function Dialog({ title, message, actions = [], onDismiss, children }) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <Animated.View
+      entering={FadeIn.duration(150)}
+      style={[styles.scrim, { paddingTop: top + 8, paddingBottom: Math.max(bottom, 8) }]}
+    >
+      <Pressable
+        aria-hidden
+        focusable={false}
+        style={StyleSheet.absoluteFill}
+        onPress={onDismiss}
+      />
+      <Card
+        radius="large"
+        role="dialog"
+        aria-modal
+        onAccessibilityEscape={onDismiss}
+        style={styles.card}
+      >
+        <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+          <AppText variant="handwritingTitle" role="heading" isCentered>
+            {title}
+          </AppText>
+          {message && (
+            <AppText color="textSecondary" isCentered style={styles.message}>
+              {message}
+            </AppText>
+          )}
+          {children}
+          <View style={styles.actions}>
+            {actions.map((action) => (
+              <Button key={action.label} {...action} />
+            ))}
+          </View>
+        </ScrollView>
+      </Card>
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  scrim: {
+    position: "absolute",
+    inset: 0,
+    justifyContent: "flex-end",
+    paddingHorizontal: 8,
+    backgroundColor: colors.scrim
+  },
+  card: { flexShrink: 1 },
+  content: { gap: 8, paddingHorizontal: 16, paddingTop: 22, paddingBottom: 14 },
+  message: { paddingHorizontal: 8 },
+  actions: { gap: 8, marginTop: 10 }
+}));

@@ -1,0 +1,17 @@
+import { Text } from "react-native";
+import { MAX_FONT_SCALE, getLineStyle } from "../../constants/typography";
+import { useColors } from "../../contexts/ThemeContext";
+
+/** The user's own `text`, in handwriting where the font has its script. */
+export default function EntryLine({ text, variant = "handwriting", style, children, ...props }) {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[getLineStyle(text, variant), { color: colors.text }, style]}
+      {...props}
+    >
+      {children ?? text}
+    </Text>
+  );
+}

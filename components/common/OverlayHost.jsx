@@ -1,0 +1,79 @@
+import { Fragment, useCallback, useEffect, useMemo, useRef, useState } from "react";
+import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
+import { OverlayContext } from "../../contexts/OverlayContext";
+import ChoiceDialog from "./ChoiceDialog";
+import ProgressDialog from "./ProgressDialog";
+import Toast from "./Toast";
+
+/**
+ * Renders dialogs and toasts above `children`. They are ordinary views and not native modals,
+ * because the lock and the app-switcher protection cannot cover a native modal.
+ */
+export default function OverlayHost({ children }) {
+  const [overlays, setOverlays] = useState([]);
+  const [progress, setProgress] = useState(null);
+  const [toast, setToast] = useState(null);
+  const nextIdRef = useRef(0);
+  const hideToast = useCallback(() => setToast(null), []);
+
+  const functions = useMemo(() => {
+    function showOverlay(renderOverlay) {
+      Keyboard.dismiss();
+      const id = nextIdRef.current++;
+      return new Promise((resolve) => {
+        function close(result) {
+          setOverlays((current) => current.filter((overlay) => overlay.id !== id));
+          resolve(result);
+        }
+        setOverlays((current) => [...current, { id, close, element: renderOverlay(close) }]);
+      });
+    }
+
+    async function runWithProgress(title, runTask) {
+      Keyboard.dismiss();
+      const reportProgress = (fraction) =>
+        setProgress({ title, percent: Math.round(fraction * 100) });
+      reportProgress(0);
+      try {
+        return await runTask(reportProgress);
+      } finally {
+        setProgress(null);
+      }
+    }
+
+    return {
+      showOverlay,
+      runWithProgress,
+      showDialog: (props) => showOverlay((close) => <ChoiceDialog {...props} onClose={close} />),
+      showToast: (message) => setToast({ id: nextIdRef.current++, message })
+    };
+  }, []);
+
+  const topOverlay = overlays.at(-1);
+  const isBlocked = Boolean(topOverlay || progress);
+
+  useEffect(() => {
+    if (!isBlocked) return undefined;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      topOverlay?.close(null);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isBlocked, topOverlay]);
+
+  return (
+    <OverlayContext value={functions}>
+      {/* Without collapsable={false}, toggling aria-hidden would reparent the native screens. */}
+      <View style={styles.content} aria-hidden={isBlocked} collapsable={false}>
+        {children}
+      </View>
+      {toast && <Toast key={toast.id} message={toast.message} onHide={hideToast} />}
+      {progress && <ProgressDialog {...progress} />}
+      {topOverlay && <Fragment key={topOverlay.id}>{topOverlay.element}</Fragment>}
+    </OverlayContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 }
+});

@@ -1,0 +1,58 @@
+import { TextInput, View } from "react-native";
+import { RADII } from "../../constants/layout";
+import { FONTS, MAX_COMPACT_FONT_SCALE } from "../../constants/typography";
+import { createThemedStyles, useColors } from "../../contexts/ThemeContext";
+import Icon from "./Icon";
+import IconButton from "./IconButton";
+
+/** A single-line field. `isSearch` adds the magnifier and a clear button. */
+export default function TextField({ label, isSearch, value, onChangeText, style, ...props }) {
+  const colors = useColors();
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.field, style]}>
+      {isSearch && <Icon name="search" size={18} />}
+      <TextInput
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.textSecondary}
+        selectionColor={colors.highlight}
+        autoCapitalize="none"
+        autoCorrect={!isSearch}
+        enterKeyHint={isSearch ? "search" : "done"}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        value={value}
+        onChangeText={onChangeText}
+        style={styles.input}
+        {...props}
+      />
+      {isSearch && value !== "" && (
+        <IconButton icon="x-circle" label="Clear search" onPress={() => onChangeText("")} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingLeft: 14,
+    borderRadius: RADII.small,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    height: 46,
+    paddingVertical: 0,
+    paddingRight: 8,
+    fontFamily: FONTS.regular,
+    fontSize: 16,
+    color: colors.text
+  }
+}));

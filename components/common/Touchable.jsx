@@ -1,0 +1,12 @@
+import { Pressable, StyleSheet } from "react-native";
+
+/** A Pressable with the button role that dims while it is pressed. */
+export default function Touchable({ style, role = "button", ...props }) {
+  return (
+    <Pressable role={role} style={({ pressed }) => [style, pressed && styles.pressed]} {...props} />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.55 }
+});

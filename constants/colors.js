@@ -1,0 +1,33 @@
+export const LIGHT_COLORS = {
+  background: "#FCF9F4",
+  surface: "#FFFEFE",
+  surfaceVariant: "#F3ECE3",
+  text: "#4A403A",
+  textSecondary: "#7D6252",
+  textDisabled: "#B9A99D",
+  decoration: "#A78C7B",
+  highlight: "#D68089",
+  primary: "#AB4854",
+  onPrimary: "#FFFFFF",
+  primaryContainer: "#F8ECEC",
+  border: "#ECE4DB",
+  scrim: "rgba(42, 32, 26, 0.45)",
+  shadow: "rgba(110, 80, 60, 0.12)"
+};
+
+export const DARK_COLORS = {
+  background: "#1F1B19",
+  surface: "#2B2623",
+  surfaceVariant: "#38312D",
+  text: "#EFE6DC",
+  textSecondary: "#C4AE9E",
+  textDisabled: "#74665D",
+  decoration: "#8A766A",
+  highlight: "#D68089",
+  primary: "#EBA3AB",
+  onPrimary: "#2F1619",
+  primaryContainer: "#402C2D",
+  border: "#3D3632",
+  scrim: "rgba(0, 0, 0, 0.62)",
+  shadow: "rgba(0, 0, 0, 0.3)"
+};

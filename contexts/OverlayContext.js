@@ -1,0 +1,15 @@
+import { createContext, useContext } from "react";
+
+export const OverlayContext = createContext(null);
+
+/**
+ * Returns the functions of OverlayHost:
+ * - `showToast(message)`
+ * - `showDialog({ title, message, actions, cancelLabel })` resolves to the `value` of the chosen
+ *   action, or to null
+ * - `showOverlay((close) => element)` resolves to the value passed to `close`
+ * - `runWithProgress(title, (onProgress) => promise)` blocks the screen until the promise settles
+ */
+export function useOverlay() {
+  return useContext(OverlayContext);
+}

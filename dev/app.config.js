@@ -1,0 +1,3 @@
+const appConfig = require("../app.config");
+
+module.exports = { ...appConfig, platforms: [...appConfig.platforms, "web"] };

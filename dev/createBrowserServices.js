@@ -1,0 +1,51 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { AppState } from "react-native";
+import { appInfo } from "../services/appInfo";
+import { clock } from "../services/clock";
+import { createId } from "../services/createId";
+import { locale } from "../services/locale";
+import { createNetwork } from "../services/network";
+import { createFakeAuthenticator } from "./standIns/authenticator";
+import { createBrowserBackupStore } from "./standIns/browserBackupStore";
+import BrowserDateTimeDialog from "./standIns/BrowserDateTimeDialog";
+import { browserBackupFiles, createBrowserImages } from "./standIns/browserFiles";
+import { createFakeNotifications } from "./standIns/notifications";
+
+const logCall =
+  (name) =>
+  async (...values) =>
+    console.info(`[stand-in] ${name}`, ...values);
+
+function createScenarioAuthenticator(scenarios) {
+  const authenticator = createFakeAuthenticator();
+  if (scenarios.has("no-biometrics")) authenticator.capability = "passcode";
+  if (scenarios.has("no-passcode")) authenticator.capability = "none";
+  if (scenarios.has("face-cancelled")) authenticator.result = "cancelled";
+  return authenticator;
+}
+
+function createFailingLocale() {
+  return { getPreferences: () => ({ ...locale.getPreferences(), languageTag: "invalid tag" }) };
+}
+
+/** The real adapters that work in a browser, and stand-ins for the rest. */
+export function createBrowserServices(scenarios) {
+  return {
+    appInfo,
+    appState: AppState,
+    authenticator: createScenarioAuthenticator(scenarios),
+    backupFiles: browserBackupFiles,
+    backupStore: createBrowserBackupStore(scenarios),
+    clock,
+    createId,
+    DateTimeDialog: BrowserDateTimeDialog,
+    haptics: { playSuccess: () => {}, playSelection: () => {} },
+    images: createBrowserImages({ isDenied: scenarios.has("photos-denied") }),
+    keyValueStore: AsyncStorage,
+    locale: scenarios.has("render-error") ? createFailingLocale() : locale,
+    network: createNetwork(),
+    notifications: createFakeNotifications({ isPermitted: !scenarios.has("notifications-denied") }),
+    screenPrivacy: { setEnabled: logCall("screenPrivacy.setEnabled") },
+    systemSettings: { open: logCall("systemSettings.open") }
+  };
+}

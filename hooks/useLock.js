@@ -1,0 +1,37 @@
+import { useEffect, useRef, useState } from "react";
+import { useStoredState } from "../contexts/EntriesContext";
+import { useServices } from "../contexts/ServicesContext";
+import { hasLockTimedOut, readClocks } from "../utils/lockTimeout";
+import useAppStateChange from "./useAppStateChange";
+
+/**
+ * `isLocked` requires authentication. `isCovered` hides the screen while the app is not in the
+ * foreground, so that no frame of the diary shows before the timeout has been checked.
+ */
+export default function useLock() {
+  const { clock, screenPrivacy } = useServices();
+  const lockOn = useStoredState((state) => state.settings.lockOn);
+  const [isLocked, setIsLocked] = useState(lockOn);
+  const [isActive, setIsActive] = useState(true);
+  const backgroundStartRef = useRef(null);
+
+  useAppStateChange((appState) => {
+    setIsActive(appState === "active");
+    // "inactive" does not start the timeout: the Face ID prompt itself causes it.
+    if (appState === "background") backgroundStartRef.current ??= readClocks(clock);
+    if (appState === "active" && backgroundStartRef.current) {
+      if (lockOn && hasLockTimedOut(backgroundStartRef.current, readClocks(clock))) {
+        setIsLocked(true);
+      }
+      backgroundStartRef.current = null;
+    }
+  });
+
+  useEffect(() => {
+    screenPrivacy
+      .setEnabled(lockOn)
+      .catch((error) => console.warn(`screenPrivacy.setEnabled(${lockOn}) failed`, error));
+  }, [screenPrivacy, lockOn]);
+
+  return { isLocked, isCovered: lockOn && !isActive, unlock: () => setIsLocked(false) };
+}

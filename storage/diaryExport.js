@@ -1,0 +1,67 @@
+import { MAX_BACKUP_BYTES, SCHEMA_VERSION } from "../constants/limits";
+import { BackupFileError } from "../utils/BackupFileError";
+import { toLibraryId } from "../utils/library";
+import { backupSettingsSchema } from "../utils/schemas";
+
+// Stands in for an unreadable sketch, so that its entry's text can still be restored.
+const REPLACEMENT_SKETCH_ID = toLibraryId("writing");
+
+const serializeItems = (items) => items.map((item) => JSON.stringify(item)).join(",");
+const countBytes = (text) => new TextEncoder().encode(text).length;
+
+function toExportedEntry({ date, text, sketchId, createdAt, updatedAt }, sketches) {
+  const exportedSketchId = sketches.get(sketchId) ? sketchId : REPLACEMENT_SKETCH_ID;
+  return { date, text, sketchId: exportedSketchId, createdAt, updatedAt };
+}
+
+/**
+ * Serializes the diary as a BackupFile, one month at a time. Resolves to
+ * `{ text, revision, damagedIds }`, where `damagedIds` lists the unreadable months and sketches.
+ * Rejects with a BackupFileError if the file would be too large to restore.
+ */
+export async function exportDiary(diary, exportedAt, onProgress) {
+  const { months, revision, settings } = diary.getState();
+  const header = `{"schemaVersion":${SCHEMA_VERSION},"exportedAt":"${exportedAt}"`;
+  const footer = `"settings":${JSON.stringify(backupSettingsSchema.parse(settings))}}`;
+  const joinFile = (entries, sketches) =>
+    `${header},"entries":[${entries.join(",")}],"sketches":[${sketches.join(",")}],${footer}`;
+
+  const entryChunks = [];
+  const sketchChunks = [];
+  const exportedSketchIds = new Set();
+  const damagedIds = [];
+  let byteCount = countBytes(joinFile([], []));
+
+  function appendChunk(chunks, items) {
+    if (items.length === 0) return;
+    chunks.push(serializeItems(items));
+    byteCount += countBytes(chunks.at(-1)) + ",".length;
+    if (byteCount > MAX_BACKUP_BYTES) {
+      throw new BackupFileError("too_large", { detail: `larger than ${MAX_BACKUP_BYTES} bytes` });
+    }
+  }
+
+  for (const [index, month] of months.entries()) {
+    const { entries, sketches, damagedValue } = await diary.exportMonth(month);
+    if (damagedValue !== undefined) damagedIds.push(month);
+
+    const newSketches = [];
+    for (const [sketchId, sketch] of sketches) {
+      if (!sketch) damagedIds.push(sketchId);
+      else if (sketch.source !== "library" && !exportedSketchIds.has(sketchId)) {
+        exportedSketchIds.add(sketchId);
+        newSketches.push(sketch);
+      }
+    }
+    appendChunk(sketchChunks, newSketches);
+    appendChunk(
+      entryChunks,
+      entries.map((entry) => toExportedEntry(entry, sketches))
+    );
+    onProgress?.((index + 1) / months.length);
+  }
+
+  // A save between two months could have moved an entry out of the snapshot.
+  if (diary.getState().revision !== revision) return exportDiary(diary, exportedAt, onProgress);
+  return { text: joinFile(entryChunks, sketchChunks), revision, damagedIds };
+}

@@ -1,0 +1,34 @@
+import { isValidDate } from "../utils/dates";
+import { createBlankDraft, createDraftFromDay, resumeDraft } from "../utils/draft";
+import { queryDay } from "./queries";
+
+async function createSession(diary, date, originalDate) {
+  const day = originalDate ? await queryDay(diary, originalDate) : null;
+  const savedDraft = day ? createDraftFromDay(day) : createBlankDraft(date);
+  return { savedDraft, openedDraft: savedDraft, originalSketch: day?.sketch ?? null };
+}
+
+/**
+ * Loads what the editor opens with, for the route parameters `date` (a blank day) and `edit` (an
+ * entry). Resolves to `{ requested, unfinished }`: the session that the parameters ask for and the
+ * one of a stored draft. Either is null if it does not apply; both are null for an invalid request.
+ */
+export async function loadEditorSessions(diary, { date, edit }, today) {
+  const isValidRequest = edit
+    ? isValidDate(edit) && (await diary.readEntries([edit])).length > 0
+    : date === undefined || (isValidDate(date) && date <= today);
+  if (!isValidRequest) return { requested: null, unfinished: null };
+
+  const requested = await createSession(diary, date ?? null, edit);
+  const storedDraft = await diary.readDraft();
+  if (!storedDraft) return { requested, unfinished: null };
+
+  const draft = resumeDraft(storedDraft, today);
+  const session = await createSession(diary, draft.date, draft.originalDate);
+  const requestedDate = edit ?? date;
+  const isSameDay = !requestedDate || requestedDate === (draft.originalDate ?? draft.date ?? today);
+  return {
+    requested: isSameDay ? null : requested,
+    unfinished: { ...session, openedDraft: draft }
+  };
+}

@@ -1,0 +1,53 @@
+import { DAYS_PER_WEEK } from "./dates";
+
+const A_SUNDAY = Date.UTC(2023, 0, 1);
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** Creates the formatters for a region. Date and month strings are formatted in UTC. */
+export function createDateFormat({ languageTag, firstWeekday, uses24HourClock }) {
+  // Constructing an Intl.DateTimeFormat is slow on Hermes, so each is constructed on first use.
+  function createFormatter(options, toTimestamp = Date.parse) {
+    let formatter;
+    return (value) => {
+      formatter ??= new Intl.DateTimeFormat(languageTag, {
+        ...options,
+        calendar: "gregory",
+        timeZone: "UTC"
+      });
+      return formatter.format(toTimestamp(value));
+    };
+  }
+
+  const formatWeekdayIndex = createFormatter(
+    { weekday: "short" },
+    (index) => A_SUNDAY + (firstWeekday + index) * DAY_MS
+  );
+
+  return {
+    firstWeekday,
+    uses24HourClock,
+    formatMonthName: createFormatter({ month: "long" }),
+    formatShortMonthName: createFormatter({ month: "short" }),
+    formatMonthAndYear: createFormatter({ month: "long", year: "numeric" }),
+    formatDay: createFormatter({ month: "long", day: "numeric" }),
+    formatShortDay: createFormatter({ month: "short", day: "numeric" }),
+    formatShortDate: createFormatter({ month: "short", day: "numeric", year: "numeric" }),
+    formatFullDate: createFormatter({
+      weekday: "long",
+      month: "long",
+      day: "numeric",
+      year: "numeric"
+    }),
+    formatWeekday: createFormatter({ weekday: "long" }),
+    formatTime: createFormatter(
+      { hour: "numeric", minute: "2-digit", hourCycle: uses24HourClock ? "h23" : "h12" },
+      (time) => Date.parse(`1970-01-01T${time}:00Z`)
+    ),
+    listWeekdayNames: () =>
+      Array.from({ length: DAYS_PER_WEEK }, (_, index) => formatWeekdayIndex(index))
+  };
+}
+
+export function formatDayCount(dayCount) {
+  return dayCount === 1 ? "1 day" : `${dayCount} days`;
+}
