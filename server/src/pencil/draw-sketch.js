@@ -1,12 +1,6 @@
-import simplify from "simplify-js";
-import {
-  fitPolylines,
-  getDistance,
-  getLength,
-  interpolatePoint,
-  resamplePolyline
-} from "./geometry.js";
+import { getDistance, getFitTransform, getLength, interpolatePoint } from "./geometry.js";
 import { createLattice, createRandom, sampleNoise, sampleNoise2d } from "./noise.js";
+import { StrokeBuffer } from "./stroke-buffer.js";
 
 export const MAX_PATH_BYTES = 16_000;
 
@@ -25,17 +19,16 @@ const MAX_OVERSHOOT_LENGTH = 0.035;
 const MAX_OVERSHOOT_FRACTION = 0.08;
 const SIMPLIFY_TOLERANCE = 0.0012;
 
-// Formatting numbers dominates the cost of a sketch, so the 1,001 possible values are precomputed.
-const COORDINATE_STEPS = 1000;
-const COORDINATE_TEXTS = Array.from({ length: COORDINATE_STEPS + 1 }, (_, step) =>
-  String(step / COORDINATE_STEPS)
-);
+const strokeBuffer = new StrokeBuffer();
 
-/** Continues a closed polyline past its start. */
-function addOvershoot(polyline) {
-  if (getDistance(polyline[0], polyline.at(-1)) > CLOSED_GAP) return polyline;
+/** Continues a closed polyline past its start. `scale` converts its units to the unit square. */
+function addOvershoot(polyline, scale) {
+  if (getDistance(polyline[0], polyline.at(-1)) * scale > CLOSED_GAP) return polyline;
   const points = [...polyline];
-  let remainder = Math.min(MAX_OVERSHOOT_LENGTH, getLength(polyline) * MAX_OVERSHOOT_FRACTION);
+  let remainder = Math.min(
+    MAX_OVERSHOOT_LENGTH / scale,
+    getLength(polyline) * MAX_OVERSHOOT_FRACTION
+  );
   for (let index = 1; remainder > 0; index += 1) {
     const segmentLength = getDistance(polyline[index - 1], polyline[index]);
     const fraction = Math.min(1, remainder / segmentLength);
@@ -45,54 +38,75 @@ function addOvershoot(polyline) {
   return points;
 }
 
-/** Displaces the points by noise that varies with the distance along the stroke. */
-function addWobble(points, getRandom) {
-  const length = getLength(points);
-  const amplitude = WOBBLE_AMPLITUDE * Math.min(1, length / FULL_WOBBLE_LENGTH);
-  const valueCount = Math.floor(length / WOBBLE_INTERVAL) + 2;
-  const latticeX = createLattice(getRandom, valueCount);
-  const latticeY = createLattice(getRandom, valueCount);
-  let distance = 0;
-  return points.map((point, index) => {
-    if (index > 0) distance += getDistance(points[index - 1], point);
-    const position = distance / WOBBLE_INTERVAL;
-    return {
-      x: point[0] + amplitude * sampleNoise(latticeX, position),
-      y: point[1] + amplitude * sampleNoise(latticeY, position)
-    };
-  });
-}
-
-/** Returns the mapping shared by all strokes: low-frequency warp, shear and rotation. */
+/** The random mapping that all strokes share: a low-frequency warp, a shear and a rotation. */
 function createWarp(getRandom) {
   const latticeX = createLattice(getRandom, WARP_LATTICE_SIDE ** 2);
   const latticeY = createLattice(getRandom, WARP_LATTICE_SIDE ** 2);
   const angle = MAX_ROTATION_RADIANS * getRandom();
-  const cosine = Math.cos(angle);
-  const sine = Math.sin(angle);
   const shear = MAX_SHEAR * getRandom();
-  return function warpPoint({ x, y }) {
-    const column = x * (WARP_LATTICE_SIDE - 1);
-    const row = y * (WARP_LATTICE_SIDE - 1);
-    const warpX = WARP_AMPLITUDE * sampleNoise2d(latticeX, WARP_LATTICE_SIDE, column, row);
-    const warpY = WARP_AMPLITUDE * sampleNoise2d(latticeY, WARP_LATTICE_SIDE, column, row);
-    const centeredY = y - 0.5 + warpY;
-    const centeredX = x - 0.5 + warpX + shear * centeredY;
-    return {
-      x: 0.5 + centeredX * cosine - centeredY * sine,
-      y: 0.5 + centeredX * sine + centeredY * cosine
-    };
+  return { latticeX, latticeY, cosine: Math.cos(angle), sine: Math.sin(angle), shear };
+}
+
+/** The random displacement of one stroke, which varies with the distance along it. */
+function createWobble(getRandom, strokeLength) {
+  const valueCount = Math.floor(strokeLength / WOBBLE_INTERVAL) + 2;
+  return {
+    amplitude: WOBBLE_AMPLITUDE * Math.min(1, strokeLength / FULL_WOBBLE_LENGTH),
+    latticeX: createLattice(getRandom, valueCount),
+    latticeY: createLattice(getRandom, valueCount)
   };
 }
 
-function formatStroke(points) {
-  let text = "";
-  for (const { x, y } of points) {
-    text += text ? " L" : "M";
-    text += COORDINATE_TEXTS[Math.round(x * COORDINATE_STEPS)] + " ";
-    text += COORDINATE_TEXTS[Math.round(y * COORDINATE_STEPS)];
+/**
+ * Fills strokeBuffer with samples of `polyline` at most SAMPLE_SPACING apart, each displaced by
+ * `wobble` and `warp`. Every vertex is a sample, so corners stay sharp. The steps share one loop
+ * because this is the hot path of a request.
+ */
+function traceStroke(polyline, { scale, offsetX, offsetY }, wobble, warp) {
+  strokeBuffer.clear();
+  let distance = 0;
+  for (let index = 0; index < polyline.length; index += 1) {
+    const start = polyline[Math.max(0, index - 1)];
+    const end = polyline[index];
+    const segmentLength = getDistance(start, end) * scale;
+    const stepCount = Math.ceil(segmentLength / SAMPLE_SPACING) || 1;
+    for (let step = 1; step <= stepCount; step += 1) {
+      const fraction = step / stepCount;
+      let x = (start[0] + (end[0] - start[0]) * fraction) * scale + offsetX;
+      let y = (start[1] + (end[1] - start[1]) * fraction) * scale + offsetY;
+
+      const position = (distance + segmentLength * fraction) / WOBBLE_INTERVAL;
+      x += wobble.amplitude * sampleNoise(wobble.latticeX, position);
+      y += wobble.amplitude * sampleNoise(wobble.latticeY, position);
+
+      const column = x * (WARP_LATTICE_SIDE - 1);
+      const row = y * (WARP_LATTICE_SIDE - 1);
+      x += WARP_AMPLITUDE * sampleNoise2d(warp.latticeX, WARP_LATTICE_SIDE, column, row);
+      y += WARP_AMPLITUDE * sampleNoise2d(warp.latticeY, WARP_LATTICE_SIDE, column, row);
+
+      const centeredY = y - 0.5;
+      const centeredX = x - 0.5 + warp.shear * centeredY;
+      strokeBuffer.addPoint(
+        0.5 + centeredX * warp.cosine - centeredY * warp.sine,
+        0.5 + centeredX * warp.sine + centeredY * warp.cosine
+      );
+    }
+    distance += segmentLength;
   }
-  return text;
+}
+
+function drawStrokes(polylines, seed, tolerance) {
+  const getRandom = createRandom(seed);
+  const warp = createWarp(getRandom);
+  const transform = getFitTransform(polylines, DRAWING_BOX);
+  return polylines
+    .map((polyline) => {
+      const points = addOvershoot(polyline, transform.scale);
+      const wobble = createWobble(getRandom, getLength(points) * transform.scale);
+      traceStroke(points, transform, wobble, warp);
+      return strokeBuffer.toPathData(tolerance);
+    })
+    .join(" ");
 }
 
 /**
@@ -105,17 +119,9 @@ function formatStroke(points) {
  * @returns {string} SVG path data with absolute M and L commands only.
  */
 export function drawSketch(polylines, seed) {
-  const getRandom = createRandom(seed);
-  const warpPoint = createWarp(getRandom);
-  const strokes = fitPolylines(polylines, DRAWING_BOX).map((polyline) => {
-    const points = resamplePolyline(addOvershoot(polyline), SAMPLE_SPACING);
-    return addWobble(points, getRandom).map(warpPoint);
-  });
   for (let tolerance = SIMPLIFY_TOLERANCE; tolerance < 1; tolerance *= 2) {
-    const svgPath = strokes
-      .map((points) => formatStroke(simplify(points, tolerance, true)))
-      .join(" ");
+    const svgPath = drawStrokes(polylines, seed, tolerance);
     if (svgPath.length <= MAX_PATH_BYTES) return svgPath;
   }
-  throw new Error(`${strokes.length} strokes do not fit in ${MAX_PATH_BYTES} bytes`);
+  throw new Error(`${polylines.length} strokes do not fit in ${MAX_PATH_BYTES} bytes`);
 }

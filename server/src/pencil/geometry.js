@@ -23,21 +23,30 @@ export function transformPolylines(polylines, { scale = 1, offsetX = 0, offsetY 
 }
 
 /**
- * Scales polylines uniformly to the largest size that fits `box`. `alignX` and `alignY`
+ * Returns the uniform transform to the largest size that fits the box. `alignX` and `alignY`
  * distribute the remaining space: 0 is left or top, 1 is right or bottom.
  */
-export function fitPolylines(polylines, { left, top, width, height, alignX = 0.5, alignY = 0.5 }) {
+export function getFitTransform(
+  polylines,
+  { left, top, width, height, alignX = 0.5, alignY = 0.5 }
+) {
   const bounds = getBounds(polylines);
   const scale = Math.min(width / bounds.width, height / bounds.height);
-  return transformPolylines(polylines, {
+  return {
     scale,
     offsetX: left + (width - bounds.width * scale) * alignX - bounds.left * scale,
     offsetY: top + (height - bounds.height * scale) * alignY - bounds.top * scale
-  });
+  };
+}
+
+export function fitPolylines(polylines, box) {
+  return transformPolylines(polylines, getFitTransform(polylines, box));
 }
 
 export function getDistance(start, end) {
-  return Math.sqrt((end[0] - start[0]) ** 2 + (end[1] - start[1]) ** 2);
+  const x = end[0] - start[0];
+  const y = end[1] - start[1];
+  return Math.sqrt(x * x + y * y);
 }
 
 export function getLength(polyline) {
