@@ -9,7 +9,7 @@ import { foldAccents, segmentTokens, tokenize } from "./tokenize.js";
 const MAX_TOKEN_COUNT = 30;
 const MAX_INNER_TERM_TOKEN_COUNT = 4;
 const MIN_UNVERIFIED_COMPOUND_LENGTH = 7;
-const COMPOUND_PART_MATCH_TYPES = new Set([
+const CURATED_MATCH_TYPES = new Set([
   MatchType.ASSOCIATION,
   MatchType.NAME,
   MatchType.TAG,
@@ -18,7 +18,11 @@ const COMPOUND_PART_MATCH_TYPES = new Set([
 
 /** Lists the keys under which `text` may be stored, in order of preference. */
 function listKeys(text) {
-  return [text, foldAccents(text)];
+  const keys = [text, foldAccents(text)];
+  // An open compound such as "tooth brush" may be listed in its closed form.
+  const words = text.split(" ");
+  if (words.length === 2 && !words.some(isFunctionWord)) keys.push(words.join(""));
+  return keys;
 }
 
 /** Lists the whole text and its short runs of tokens. */
@@ -32,9 +36,15 @@ function listTokenRuns(tokens) {
   return runs;
 }
 
+function isCurated(row) {
+  return CURATED_MATCH_TYPES.has(row?.matchType);
+}
+
+/** Returns the row of `text`. Only a curated picture justifies joining two words. */
 function findRow(rowsByTerm, text) {
-  const rows = listKeys(text).map((key) => rowsByTerm.get(key));
-  return rows.find((row) => row?.targets) ?? rows.find(Boolean);
+  const [exactRow, foldedRow, closedRow] = listKeys(text).map((key) => rowsByTerm.get(key));
+  if (exactRow?.targets) return exactRow;
+  return isCurated(closedRow) ? closedRow : (foldedRow ?? exactRow);
 }
 
 /** Resolves a closed compound that WordNet lacks by its head, if both parts are common words. */
@@ -42,8 +52,7 @@ async function resolveCompound(word, repository) {
   if (word.length < MIN_UNVERIFIED_COMPOUND_LENGTH) return undefined;
   const splits = listCompoundSplits(word);
   const rowsByTerm = await repository.findTerms(splits.flatMap(Object.values));
-  const isCommonWord = (part) =>
-    COMPOUND_PART_MATCH_TYPES.has(rowsByTerm.get(part)?.matchType) && !isFunctionWord(part);
+  const isCommonWord = (part) => isCurated(rowsByTerm.get(part)) && !isFunctionWord(part);
   const split = splits.find(({ modifier, head }) => isCommonWord(modifier) && isCommonWord(head));
   if (!split) return undefined;
 

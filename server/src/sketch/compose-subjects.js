@@ -1,13 +1,65 @@
 import { fitPolylines, getBounds, getLength, transformPolylines } from "../pencil/geometry.js";
 import { eraseCovered, measureClearance } from "../pencil/silhouette.js";
 
-// Subjects that belong in the air: they are drawn small, above the other subject.
-const FLOATING_SUBJECT_PATTERN =
-  /^(sun|sunrise|moon|crescent moon|stars?|sparkles|cloud|partly.cloudy|rain|rainbow|storm|lightning|snow|snowflake|wind|fog|heart|broken.heart|music(al)? notes?|chat|speech bubble|thought bubble|question mark|idea|fireworks|balloons?)$/;
+/** Subjects that belong in the air: they are drawn small, above the other subject. */
+export const FLOATING_SUBJECTS = new Set([
+  "aurora",
+  "balloons",
+  "broken heart",
+  "chat",
+  "cloud",
+  "drizzle",
+  "fireworks",
+  "fog",
+  "full moon",
+  "hail",
+  "heart",
+  "idea",
+  "lightning",
+  "moon",
+  "music notes",
+  "night",
+  "partly cloudy",
+  "question mark",
+  "rain",
+  "rainbow",
+  "snow",
+  "snowflake",
+  "sparkles",
+  "speech bubble",
+  "star",
+  "stars",
+  "storm",
+  "sun",
+  "sunrise",
+  "sunset",
+  "thought bubble",
+  "two hearts",
+  "wind"
+]);
 
-// Subjects that are settings: they are drawn large, behind the other subject.
-const SCENERY_SUBJECT_PATTERN =
-  /^(beach|bed|church|city|forest|house|mountain|office|park|sofa|tent)$/;
+/** Subjects that are settings: they are drawn large, behind the other subject. */
+export const SCENERY_SUBJECTS = new Set([
+  "backyard",
+  "beach",
+  "bed",
+  "church",
+  "city",
+  "field",
+  "forest",
+  "hills",
+  "hospital",
+  "house",
+  "lake",
+  "mountain",
+  "office",
+  "park",
+  "river",
+  "sea",
+  "sofa",
+  "tent",
+  "village"
+]);
 
 // Lengths are relative to the longer side of the large subject.
 const UNIT_BOX = { left: 0, top: 0, width: 1, height: 1 };
@@ -84,11 +136,9 @@ export function composeSubjects(main, secondary, { isStacked, isMirrored }) {
   const compose = (layout, large, small) =>
     layout(fitPolylines(large.polylines, UNIT_BOX), small.polylines, isMirrored);
 
-  if (FLOATING_SUBJECT_PATTERN.test(secondary.name))
-    return compose(composeFloating, main, secondary);
-  if (FLOATING_SUBJECT_PATTERN.test(main.name)) return compose(composeFloating, secondary, main);
+  if (FLOATING_SUBJECTS.has(secondary.name)) return compose(composeFloating, main, secondary);
+  if (FLOATING_SUBJECTS.has(main.name)) return compose(composeFloating, secondary, main);
   if (isStacked) return compose(composeStacked, secondary, main);
-  if (SCENERY_SUBJECT_PATTERN.test(secondary.name))
-    return compose(composeForeground, secondary, main);
+  if (SCENERY_SUBJECTS.has(secondary.name)) return compose(composeForeground, secondary, main);
   return compose(composeForeground, main, secondary);
 }

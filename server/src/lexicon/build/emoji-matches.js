@@ -13,7 +13,10 @@ const LOCALES =
 const MAX_SPECIFIC_TAG_EMOJI_COUNT = 2;
 const MIN_TAG_SIMILARITY = 0.5;
 const MIN_LATIN_WORD_LENGTH = 3;
-const UNSPECIFIC_LABEL_WORDS = new Set(["face", "person", "people", "button", "symbol", "sign"]);
+const UNSPECIFIC_LABEL_WORDS = new Set(
+  "face person people man men woman women button symbol sign".split(" ")
+);
+const GENDER_AND_DIRECTION_PATTERN = /(-FE0F)?-200D-(2640|2642|27A1)-FE0F/g;
 
 /** Returns the emoji of a locale. Entries without a group are components, not emoji. */
 function readEmoji(locale) {
@@ -23,6 +26,7 @@ function readEmoji(locale) {
       hexcode,
       term: toTerm(unicode),
       label: toTerm(label),
+      labelParts: label.split(":").map(toTerm),
       tags: [...new Set(tags.map(toTerm))]
     }));
 }
@@ -36,13 +40,19 @@ function indexByTag(emojiList) {
 }
 
 /** Tries the emoji's own drawing, its label, the ends of its label, then its words and tags. */
-function findEmojiTargets({ hexcode, term, label, tags }, englishMatches, subjectsByArtId) {
-  const subject = subjectsByArtId.get(`openmoji:${hexcode}`);
-  if (subject && !englishMatches.has(term)) return [[subject]];
+function findEmojiTargets(emoji, englishMatches, subjectsByArtId) {
+  const { hexcode, term, label, labelParts, tags } = emoji;
+  if (englishMatches.has(term)) return englishMatches.get(term).targets;
+  const subject =
+    subjectsByArtId.get(`openmoji:${hexcode}`) ??
+    subjectsByArtId.get(`openmoji:${hexcode.replace(GENDER_AND_DIRECTION_PATTERN, "")}`);
+  if (subject) return [[subject]];
+  if (englishMatches.has(label)) return englishMatches.get(label).targets;
 
-  const labelWords = tokenize(label);
+  // "flag: Portugal" is about its second part, "family: man, boy" about its first.
+  const labelWords = tokenize(labelParts[0] === "flag" ? label : labelParts[0]);
   const labelSuffixes = labelWords.map((_, index) => labelWords.slice(index).join(" "));
-  const candidate = [term, ...labelSuffixes, ...labelWords, ...tags].find(
+  const candidate = [...labelSuffixes, ...labelWords, ...tags].find(
     (text) =>
       englishMatches.has(text) &&
       !UNSPECIFIC_LABEL_WORDS.has(text) &&
