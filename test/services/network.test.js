@@ -1,7 +1,5 @@
 import { startProcess } from "./support/startProcess";
 
-const flushPromises = () => new Promise((resolve) => setTimeout(resolve));
-
 /** Subscribes through NetInfo's real JavaScript. iOS reports no `isInternetReachable`. */
 async function subscribeToNetwork(isConnected) {
   const { DeviceEventEmitter, NativeModules } = startProcess("ios");
@@ -13,12 +11,13 @@ async function subscribeToNetwork(isConnected) {
   });
   const listener = jest.fn();
   const unsubscribe = require("../../services/network").createNetwork().subscribe(listener);
-  await flushPromises();
+  await jest.advanceTimersByTimeAsync(0);
   const emitState = (state) => DeviceEventEmitter.emit("netInfo.networkStatusDidChange", state);
   return { emitState, listener, unsubscribe };
 }
 
 beforeEach(() => {
+  jest.useFakeTimers();
   global.fetch = jest.fn(() => new Promise(() => {}));
 });
 
