@@ -16,6 +16,13 @@ const logCall =
   async (...values) =>
     console.info(`[stand-in] ${name}`, ...values);
 
+const offlineNetwork = {
+  subscribe(listener) {
+    listener(false);
+    return () => {};
+  }
+};
+
 function createScenarioAuthenticator(scenarios) {
   const authenticator = createFakeAuthenticator();
   if (scenarios.has("no-biometrics")) authenticator.capability = "passcode";
@@ -43,7 +50,7 @@ export function createBrowserServices(scenarios) {
     images: createBrowserImages({ isDenied: scenarios.has("photos-denied") }),
     keyValueStore: AsyncStorage,
     locale: scenarios.has("render-error") ? createFailingLocale() : locale,
-    network: createNetwork(),
+    network: scenarios.has("offline") ? offlineNetwork : createNetwork(),
     notifications: createFakeNotifications({ isPermitted: !scenarios.has("notifications-denied") }),
     screenPrivacy: { setEnabled: logCall("screenPrivacy.setEnabled") },
     systemSettings: { open: logCall("systemSettings.open") }

@@ -1,1 +1,5 @@
-require("react-native-reanimated").setUpTests();
+// expo-router's testing library replaces Reanimated with this mock, which lacks useReducedMotion.
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  useReducedMotion: jest.fn(() => true)
+}));

@@ -1,0 +1,64 @@
+// Usage: npm run screenshots [-- PATTERN]. PATTERN is a regular expression for "variant/scene".
+import pLimit from "p-limit";
+import { startDevStack } from "../../test/browser/support/devStack.mjs";
+import { PHONES, launchBrowser, openPhonePage } from "../../test/browser/support/phonePage.mjs";
+import { scaleFonts } from "./scaleFonts.mjs";
+import { SCENES } from "./scenes.mjs";
+
+const DEFAULT_TIME = "2026-10-22T20:14";
+const ANIMATION_MS = 1100;
+const CONCURRENCY = 3;
+
+const VARIANTS = {
+  light: { hasAllScenes: true },
+  dark: { hasAllScenes: true, colorScheme: "dark" },
+  "320x568": { phone: PHONES.small },
+  "430x932": { phone: PHONES.large },
+  "font-scale-1.5": { fontScale: 1.5 },
+  "320x568-font-scale-2": { phone: PHONES.small, fontScale: 2 }
+};
+
+async function captureScene(browser, appUrl, { name, scene, variant }) {
+  const { phone, colorScheme, fontScale } = variant;
+  const { page } = await openPhonePage(browser, { phone, colorScheme, timezoneId: "UTC" });
+  try {
+    const url = new URL(scene.path, appUrl);
+    url.searchParams.set("scenarios", scene.scenarios);
+    await page.clock.setSystemTime(`${scene.time ?? DEFAULT_TIME}Z`);
+    await page.goto(url.href);
+    await page.getByRole("button").first().waitFor();
+    await scene.prepare(page);
+    // A phone shows neither focus rings nor a pointer.
+    await page.addStyleTag({ content: "* { outline: none !important }" });
+    await page.waitForTimeout(ANIMATION_MS);
+    if (fontScale) {
+      await page.evaluate(scaleFonts, fontScale);
+      await page.waitForTimeout(ANIMATION_MS / 4);
+    }
+  } catch (error) {
+    console.error(`${name}: ${error.message}`);
+    process.exitCode = 1;
+  }
+  await page.screenshot({ path: `screenshots/${name}.png` });
+  await page.context().close();
+}
+
+const pattern = new RegExp(process.argv[2] ?? "");
+const shots = Object.entries(VARIANTS)
+  .flatMap(([variantName, variant]) =>
+    Object.entries(SCENES)
+      .filter(([, scene]) => variant.hasAllScenes || scene.isMain)
+      .map(([sceneName, scene]) => ({ name: `${variantName}/${sceneName}`, scene, variant }))
+  )
+  .filter(({ name }) => pattern.test(name));
+
+const browser = await launchBrowser();
+const stack = await startDevStack(["--no-dev", "--minify"]);
+try {
+  const limit = pLimit(CONCURRENCY);
+  await Promise.all(shots.map((shot) => limit(captureScene, browser, stack.appUrl, shot)));
+  console.log(`Wrote ${shots.length} images to screenshots/`);
+} finally {
+  await browser.close();
+  await stack.stop();
+}

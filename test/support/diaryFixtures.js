@@ -1,0 +1,49 @@
+import { openDiaryStore } from "../../storage/diaryStore";
+import { queryAllEntries } from "../../storage/queries";
+import { DEFAULT_DEVICE_STATE } from "../../storage/records";
+import { DEFAULT_SETTINGS } from "../../utils/schemas";
+import { createFakeKeyValueStore } from "./fakeKeyValueStore";
+
+export const SAVED_AT = "2026-01-01T20:00:00.000Z";
+
+export function createEntry(date, text = `Line of ${date}`, sketchId = "lib:cloud") {
+  return { date, text, sketchId, createdAt: SAVED_AT, updatedAt: SAVED_AT };
+}
+
+export function createDrawnSketch(id) {
+  const points = [
+    [0.1, 0.1],
+    [0.5, 0.8],
+    [0.9, 0.1]
+  ];
+  const strokes = [{ points, width: 0.015 }];
+  return { id, source: "drawn", label: "", strokes, svgPath: null, createdAt: SAVED_AT };
+}
+
+export function createGeneratedSketch(id, label = "seagull") {
+  const svgPath = "M0.1 0.5 L0.3 0.3 L0.5 0.5 L0.7 0.3 L0.9 0.5";
+  return { id, source: "generated", label, strokes: null, svgPath, createdAt: SAVED_AT };
+}
+
+/** Stores a diary in `keyValueStore`, as an earlier run of the app would have. */
+export async function seedDiary(keyValueStore, { entries = [], sketches = [], settings } = {}) {
+  const diary = await openDiaryStore(keyValueStore);
+  await diary.replaceDiary({
+    entries,
+    sketches,
+    settings: { ...DEFAULT_SETTINGS, ...settings },
+    deviceState: DEFAULT_DEVICE_STATE
+  });
+}
+
+/** Reads what a restart would find, without changing `keyValueStore`. */
+export async function readStoredDiary({ values }) {
+  const diary = await openDiaryStore(createFakeKeyValueStore({ values: new Map(values) }));
+  const sketchKeys = [...values.keys()].filter((key) => key.includes(":sketch:"));
+  return {
+    entries: await queryAllEntries(diary),
+    sketches: sketchKeys.map((key) => JSON.parse(values.get(key)).sketch),
+    settings: diary.getState().settings,
+    draft: await diary.readDraft()
+  };
+}
