@@ -8,8 +8,12 @@ export const PRIVACY_TOPICS = [
     text: "When you ask for a sketch in the Word tab, that word goes to our server. It keeps neither the word nor your address."
   },
   {
+    title: "The lock keeps it private",
+    text: "With the face lock on, the diary is hidden in the app switcher. On Android this also blocks screenshots."
+  },
+  {
     title: "Backups are yours",
-    text: "The diary is part of your phone's own system backup, so it can move with you to a new phone. Pencilday's backup goes only to the storage that you choose. That file has no password, so keep it somewhere private."
+    text: "The diary is included in your phone's own system backup, so it can move with you to a new phone, though Android leaves out a very large diary. Pencilday's backup goes only to the storage that you choose. That file has no password, so keep it somewhere private."
   }
 ];
 

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, usePathname } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useDiaryStore } from "../contexts/EntriesContext";
 import { useServices } from "../contexts/ServicesContext";
@@ -20,11 +20,13 @@ export function useTappedReminder() {
 /** Leads to Month after an unlock, and to the editor if a draft or a tapped reminder is waiting. */
 export function useStartRoute({ wasLocked, tappedReminder }) {
   const diary = useDiaryStore();
+  const pathname = usePathname();
   const [isStarted, setIsStarted] = useState(false);
 
   const start = useEffectEvent((draft) => {
     if (wasLocked) router.dismissTo("/");
-    if (draft && !tappedReminder.date) openEditor();
+    const isEditorRequested = tappedReminder.date || (pathname === "/editor" && !wasLocked);
+    if (draft && !isEditorRequested) openEditor();
     setIsStarted(true);
   });
 

@@ -14,7 +14,7 @@ export const MAX_WEEK_COUNT = 6;
 function MiniMonth({ month, daysByDate, today, columnWidth, rowHeight }) {
   const colors = useColors();
   const { firstWeekday } = useDateFormat();
-  const sketchSize = Math.min(columnWidth, rowHeight) * 1.08;
+  const sketchSize = Math.min(columnWidth, rowHeight);
   const thumbnails = [];
   let pastDots = "";
   let futureDots = "";

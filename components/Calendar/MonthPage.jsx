@@ -14,7 +14,7 @@ import MonthGrid, { WEEKDAY_ROW_HEIGHT } from "./MonthGrid";
 
 const CARD_PADDING = 4;
 const CARD_VERTICAL_SPACE = 32;
-const MAX_ROW_HEIGHT = 74;
+const MAX_ROW_HEIGHT = 70;
 const MIN_ROW_HEIGHT = 50;
 
 function computeLayout(width, height, weekCount) {

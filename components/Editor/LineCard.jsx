@@ -100,9 +100,7 @@ const useStyles = createThemedStyles((colors) => ({
   input: {
     paddingVertical: 0,
     textAlignVertical: "top",
-    color: colors.text,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border
+    color: colors.text
   },
   counter: { textAlign: "right", marginTop: 2 }
 }));

@@ -1,12 +1,12 @@
 import { useDateFormat, useToday } from "../../contexts/CalendarContext";
 import { useDiaryStore, useStoredState } from "../../contexts/EntriesContext";
 import { useServices } from "../../contexts/ServicesContext";
-import useBackupFlow, { BACKUP_FAILURE_DIALOG } from "../../hooks/useBackupFlow";
 import useExclusiveAction from "../../hooks/useExclusiveAction";
-import useRestoreFlow from "../../hooks/useRestoreFlow";
 import { describeBackupStatus } from "../../utils/backupMessages";
 import SettingsRow from "./SettingsRow";
 import SettingsSection from "./SettingsSection";
+import useBackupFlow, { BACKUP_FAILURE_DIALOG } from "./useBackupFlow";
+import useRestoreFlow from "./useRestoreFlow";
 
 export default function BackupSection() {
   const { backupStore } = useServices();

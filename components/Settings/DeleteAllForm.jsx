@@ -4,13 +4,13 @@ import { StyleSheet } from "react-native";
 import { useBackupManager, useStoredState } from "../../contexts/EntriesContext";
 import { useOverlay } from "../../contexts/OverlayContext";
 import { useServices } from "../../contexts/ServicesContext";
-import useBackupFlow, { BACKUP_FAILURE_DIALOG } from "../../hooks/useBackupFlow";
 import useExclusiveAction from "../../hooks/useExclusiveAction";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import Notice from "../common/Notice";
 import TextField from "../common/TextField";
+import useBackupFlow, { BACKUP_FAILURE_DIALOG } from "./useBackupFlow";
 
 const CONFIRMATION_WORD = "DELETE";
 

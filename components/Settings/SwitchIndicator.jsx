@@ -22,8 +22,15 @@ export default function SwitchIndicator({ isOn }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  track: { width: 50, padding: 3, borderRadius: 15, backgroundColor: colors.decoration },
-  activeTrack: { backgroundColor: colors.primary },
-  thumb: { width: 24, height: 24, borderRadius: 12, backgroundColor: colors.surface },
+  track: {
+    width: 50,
+    padding: 2.5,
+    borderRadius: 15,
+    backgroundColor: colors.surfaceVariant,
+    borderWidth: 1.5,
+    borderColor: colors.decoration
+  },
+  activeTrack: { backgroundColor: colors.primary, borderColor: colors.primary },
+  thumb: { width: 22, height: 22, borderRadius: 11, backgroundColor: colors.decoration },
   activeThumb: { backgroundColor: colors.onPrimary }
 }));

@@ -127,3 +127,8 @@ export function getSketchPaths(testId) {
   const paths = screen.getByTestId(testId).findAll((node) => node.type === "RNSVGPath");
   return [...new Set(paths.map((node) => node.props.d))];
 }
+
+/** Silences the warning that the app logs for a failure that a test injects. */
+export function silenceWarnings() {
+  jest.spyOn(console, "warn").mockImplementation(() => {});
+}

@@ -3,3 +3,8 @@ jest.mock("react-native-reanimated/mock", () => ({
   ...jest.requireActual("react-native-reanimated/mock"),
   useReducedMotion: jest.fn(() => true)
 }));
+
+afterEach(() => {
+  console.warn.mockRestore?.();
+  console.error.mockRestore?.();
+});

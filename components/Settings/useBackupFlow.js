@@ -1,10 +1,10 @@
-import { useDateFormat } from "../contexts/CalendarContext";
-import { useBackupManager, useDiaryStore } from "../contexts/EntriesContext";
-import { useOverlay } from "../contexts/OverlayContext";
-import { useServices } from "../contexts/ServicesContext";
-import { exportDiary } from "../storage/diaryExport";
-import { BackupFileError } from "../utils/BackupFileError";
-import { toDateString } from "../utils/dates";
+import { useDateFormat } from "../../contexts/CalendarContext";
+import { useBackupManager, useDiaryStore } from "../../contexts/EntriesContext";
+import { useOverlay } from "../../contexts/OverlayContext";
+import { useServices } from "../../contexts/ServicesContext";
+import { exportDiary } from "../../storage/diaryExport";
+import { BackupFileError } from "../../utils/BackupFileError";
+import { toDateString } from "../../utils/dates";
 import useRestoreFlow from "./useRestoreFlow";
 
 export const BACKUP_FAILURE_DIALOG = {
@@ -63,7 +63,8 @@ export default function useBackupFlow() {
   }
 
   async function askAboutForeignFile() {
-    const modifiedAt = await backupStore.lastModified();
+    // Some Android storage providers report no modification time.
+    const modifiedAt = await backupStore.lastModified().catch(() => null);
     const age = modifiedAt ? ` from ${formatShortDate(toDateString(new Date(modifiedAt)))}` : "";
     return showDialog({
       title: "A backup is already there",

@@ -1,18 +1,19 @@
-import { useDateFormat } from "../contexts/CalendarContext";
-import { useBackupManager, useDiaryStore } from "../contexts/EntriesContext";
-import { useOverlay } from "../contexts/OverlayContext";
-import { useServices } from "../contexts/ServicesContext";
-import { queryAllEntries } from "../storage/queries";
-import { parseBackupFileInBatches } from "../utils/backupFile";
-import { BackupFileError } from "../utils/BackupFileError";
-import { describeBackupFileError, describeEntries } from "../utils/backupMessages";
+import { useDateFormat } from "../../contexts/CalendarContext";
+import { useBackupManager, useDiaryStore } from "../../contexts/EntriesContext";
+import { useOverlay } from "../../contexts/OverlayContext";
+import { useServices } from "../../contexts/ServicesContext";
+import { queryAllEntries } from "../../storage/queries";
+import { parseBackupFileInBatches } from "../../utils/backupFile";
+import { BackupFileError } from "../../utils/BackupFileError";
+import { describeBackupFileError } from "../../utils/backupMessages";
+import RestoreDialog from "./RestoreDialog";
 
 const READING_TITLE = "Reading the backup";
 
 /** The dialogs of a restore. Each function resolves when its last dialog has closed. */
 export default function useRestoreFlow() {
   const { backupStore, backupFiles, notifications, haptics } = useServices();
-  const { showDialog, showToast, runWithProgress } = useOverlay();
+  const { showDialog, showOverlay, showToast, runWithProgress } = useOverlay();
   const diary = useDiaryStore();
   const backupManager = useBackupManager();
   const dateFormat = useDateFormat();
@@ -21,16 +22,13 @@ export default function useRestoreFlow() {
   async function confirmRestore(backupFile) {
     // An unreadable diary must not block the restore that repairs it.
     const localEntries = await queryAllEntries(diary).catch(() => null);
-    const localSummary = localEntries ? describeEntries(localEntries, dateFormat) : "unreadable";
-    return showDialog({
-      title: "Restore this backup?",
-      message: [
-        `In the backup: ${describeEntries(backupFile.entries, dateFormat)}.`,
-        `On this phone: ${localSummary}.`,
-        "Everything on this phone will be replaced."
-      ].join("\n\n"),
-      actions: [{ label: "Replace and restore", value: true }]
-    });
+    return showOverlay((close) => (
+      <RestoreDialog
+        backupEntries={backupFile.entries}
+        localEntries={localEntries}
+        onClose={close}
+      />
+    ));
   }
 
   /** `readText` resolves to the file's text, or to null if there is nothing to restore. */
@@ -69,7 +67,7 @@ export default function useRestoreFlow() {
     if (text === null) {
       await showDialog({
         title: "No backup found",
-        message: `There is no Pencilday backup in ${destinationName}. If you have a backup file, restore from the file instead.`
+        message: `There is no Pencilday backup in ${destinationName}. On a new phone it can take a few minutes to appear. You can also restore from a file.`
       });
     }
     return text;

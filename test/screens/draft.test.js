@@ -1,0 +1,104 @@
+import { screen } from "@testing-library/react-native";
+import {
+  TODAY,
+  advanceTime,
+  changeAppState,
+  killApp,
+  launchApp,
+  leaveAndReturn,
+  pressControl,
+  recordToday,
+  selectLibrarySketch,
+  typeText
+} from "../support/appDriver";
+import { readStoredDiary } from "../support/diaryFixtures";
+
+async function startDraft(options) {
+  const services = await launchApp(options);
+  await pressControl("Add today");
+  await selectLibrarySketch("cloud");
+  await typeText("Your line", "Half a thou");
+  return services;
+}
+
+async function killWithDraft() {
+  const services = await startDraft();
+  await advanceTime(1000);
+  await killApp(services);
+  return services;
+}
+
+function expectDraftOnScreen() {
+  expect(screen.getByLabelText("Your line")).toHaveDisplayValue("Half a thou");
+  expect(screen.getByLabelText("Drawing: cloud")).toBeOnTheScreen();
+}
+
+test("closing without changes does not ask", async () => {
+  await launchApp();
+  await pressControl("Add today");
+  await pressControl("Close");
+  expect(screen).toHavePathname("/");
+});
+
+test("closing with changes asks, and Keep editing keeps them", async () => {
+  await startDraft();
+  await pressControl("Close");
+  await pressControl("Keep editing");
+  expectDraftOnScreen();
+});
+
+test("discarding leaves the editor and removes the draft", async () => {
+  const { keyValueStore } = await startDraft();
+  await advanceTime(1000);
+  await pressControl("Close");
+  await pressControl("Discard");
+  await advanceTime(1000);
+  expect(screen).toHavePathname("/");
+  expect((await readStoredDiary(keyValueStore)).draft).toBeNull();
+});
+
+test("saving leaves no draft", async () => {
+  const { keyValueStore } = await launchApp();
+  await recordToday("Finished");
+  await advanceTime(1000);
+  expect((await readStoredDiary(keyValueStore)).draft).toBeNull();
+});
+
+test("the draft returns after a kill", async () => {
+  await launchApp({ services: await killWithDraft() });
+  expectDraftOnScreen();
+});
+
+test("the last keystroke before the background survives a kill", async () => {
+  const services = await startDraft();
+  await changeAppState(services, "background");
+  await killApp(services);
+  await launchApp({ services });
+  expectDraftOnScreen();
+});
+
+test("the draft returns after the lock", async () => {
+  const services = await startDraft({ diary: { settings: { lockOn: true } } });
+  await leaveAndReturn(services, 61 * 1000);
+  expectDraftOnScreen();
+});
+
+test("a draft that returns the next morning stays on the day it was written", async () => {
+  const services = await launchApp({ services: await killWithDraft(), time: "2026-10-23T08:00" });
+  await pressControl("Save");
+  expect((await readStoredDiary(services.keyValueStore)).entries[0].date).toBe(TODAY);
+});
+
+test("a reminder for another date does not overwrite the draft", async () => {
+  const services = await killWithDraft();
+  services.notifications.tap("2026-10-23");
+  await launchApp({ services, time: "2026-10-23T21:00" });
+  await pressControl("Finish it");
+  expectDraftOnScreen();
+});
+
+test("a link to the editor on another date asks about the draft", async () => {
+  await launchApp({ services: await killWithDraft(), url: "/editor?date=2026-10-05" });
+  await pressControl("Discard it");
+  expect(screen.getByRole("button", { name: "Oct 5" })).toBeOnTheScreen();
+});

@@ -1,0 +1,107 @@
+import { screen } from "@testing-library/react-native";
+import { TODAY, launchApp, pressControl, pressDay, swipePager } from "../support/appDriver";
+import { createEntry } from "../support/diaryFixtures";
+import { createTestServices } from "../support/testServices";
+
+const launchWithDates = (...dates) =>
+  launchApp({ diary: { entries: dates.map((date) => createEntry(date)) } });
+
+function launchInRegion(preferences) {
+  return launchApp({
+    services: createTestServices({ locale: { getPreferences: () => preferences } })
+  });
+}
+
+describe("calendar", () => {
+  test("a future day is disabled", async () => {
+    await launchApp();
+    expect(screen.getByTestId("day-2026-10-23")).toBeDisabled();
+  });
+
+  test("a blank past day opens the editor on that date", async () => {
+    await launchApp();
+    await pressDay("2026-10-05");
+    expect(screen.getByRole("button", { name: "Oct 5" })).toBeOnTheScreen();
+  });
+
+  test("a day cell reads its date, sketch name and line", async () => {
+    await launchApp({ diary: { entries: [createEntry("2026-10-05", "Grey all day")] } });
+    expect(screen.getByTestId("day-2026-10-05")).toHaveAccessibleName(
+      "Monday, October 5, 2026, cloud, Grey all day"
+    );
+  });
+
+  test("the week starts on the device's first weekday", async () => {
+    await launchInRegion({ languageTag: "en-GB", firstWeekday: 1, uses24HourClock: true });
+    const [firstName] = screen.getAllByText(/^(Sun|Mon)$/, { includeHiddenElements: true });
+    expect(firstName).toHaveTextContent("Mon");
+  });
+
+  test("dates follow the device's region", async () => {
+    await launchInRegion({ languageTag: "en-GB", firstWeekday: 1, uses24HourClock: true });
+    expect(screen.getByText("22 October")).toBeOnTheScreen();
+  });
+});
+
+describe("changing the month", () => {
+  test("a swipe to the right shows the previous month", async () => {
+    await launchApp();
+    await swipePager("month-pager", 400);
+    expect(screen.getByText("September 2026")).toBeOnTheScreen();
+  });
+
+  test("a short swipe stays on the month", async () => {
+    await launchApp();
+    await swipePager("month-pager", 30);
+    expect(screen.getByText("October 2026")).toBeOnTheScreen();
+  });
+
+  test("a future month cannot be reached", async () => {
+    await launchApp();
+    await swipePager("month-pager", -400);
+    expect(screen.getByText("October 2026")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Next month" })).toBeDisabled();
+  });
+
+  test("the picker goes to a month of another year", async () => {
+    await launchApp();
+    await pressControl("October 2026");
+    await pressControl("Previous year");
+    await pressControl("March 2025");
+    expect(screen.getByTestId("day-2025-03-01")).toBeOnTheScreen();
+  });
+
+  test("one tap returns to today", async () => {
+    await launchApp();
+    await pressControl("Previous month");
+    await pressControl("Today");
+    expect(screen.getByTestId(`day-${TODAY}`)).toBeOnTheScreen();
+  });
+});
+
+describe("On this day", () => {
+  test("prefers an earlier year to a month ago", async () => {
+    await launchWithDates("2023-10-22", "2026-09-22");
+    expect(screen.getByText("3 years ago today")).toBeOnTheScreen();
+    expect(screen.queryByText("One month ago")).toBeNull();
+  });
+
+  test("expands to every earlier year", async () => {
+    await launchWithDates("2023-10-22", "2025-10-22");
+    await pressControl("Earlier years");
+    expect(screen.getAllByText(/ago today$/)).toHaveLength(2);
+  });
+
+  test.each([
+    ["2026-09-22", "One month ago"],
+    ["2026-10-15", "One week ago"]
+  ])("falls back to %s as %s", async (date, caption) => {
+    await launchWithDates(date);
+    expect(screen.getByText(caption)).toBeOnTheScreen();
+  });
+
+  test("is absent when no such day has an entry", async () => {
+    await launchWithDates("2026-10-16");
+    expect(screen.queryByText(/ago/)).toBeNull();
+  });
+});
