@@ -16,8 +16,7 @@ import { getMonth, getYear, shiftMonth } from "../utils/dates";
 
 // TodayBar, MonthTitle and MonthActions.
 const BARS_HEIGHT = 182;
-// The first-day prompt or the top of the "On this day" card.
-const BELOW_GRID_HEIGHT = { regular: 130, compact: 62 };
+const FIRST_DAY_PROMPT_HEIGHT = 62;
 
 export default function MonthScreen() {
   const today = useToday();
@@ -27,8 +26,7 @@ export default function MonthScreen() {
   const isDiaryEmpty = useStoredState((state) => state.months.length === 0);
   const previousMonth = month > firstMonth ? shiftMonth(month, -1) : null;
   const nextMonth = month < lastMonth ? shiftMonth(month, 1) : null;
-  const pageHeight =
-    frame.height - BARS_HEIGHT - BELOW_GRID_HEIGHT[frame.isCompact ? "compact" : "regular"];
+  const pageHeight = frame.height - BARS_HEIGHT - (isDiaryEmpty ? FIRST_DAY_PROMPT_HEIGHT : 0);
 
   return (
     <Screen>

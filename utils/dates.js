@@ -8,6 +8,7 @@ import { parseISO } from "date-fns/parseISO";
 import { MIN_DATE } from "../constants/limits";
 
 export const DAYS_PER_WEEK = 7;
+export const MAX_WEEK_COUNT = 6;
 
 const padNumber = (value) => String(value).padStart(2, "0");
 

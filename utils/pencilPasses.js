@@ -3,7 +3,7 @@
 import { STROKE_WIDTHS } from "../constants/limits";
 import { toSvgPath, truncateSvgPath } from "./svgPath";
 
-export const SMALL_STROKE_WIDTH = 0.042;
+export const SMALL_STROKE_WIDTH = 0.038;
 const MAX_SMALL_SIZE = 30;
 const MAX_MEDIUM_SIZE = 100;
 
@@ -17,10 +17,10 @@ const MEDIUM_PASSES = [
 // The dash patterns have unrelated lengths, so their overlap looks like graphite on paper grain.
 const LARGE_PASSES = [
   { width: 0.017, opacity: 0.13 },
-  { width: 0.0085, opacity: 0.55 },
+  { width: 0.007, opacity: 0.55 },
   {
     width: 0.004,
-    opacity: 0.5,
+    opacity: 0.62,
     offset: [0.0028, -0.0018],
     dashes: [0.031, 0.009, 0.007, 0.013, 0.052, 0.007, 0.016, 0.019]
   },

@@ -2,10 +2,8 @@ import { memo } from "react";
 import Svg, { Path } from "react-native-svg";
 import { useDateFormat } from "../../contexts/CalendarContext";
 import { useColors } from "../../contexts/ThemeContext";
-import { DAYS_PER_WEEK, listWeeks } from "../../utils/dates";
+import { DAYS_PER_WEEK, MAX_WEEK_COUNT, listWeeks } from "../../utils/dates";
 import { SMALL_STROKE_WIDTH, getSketchPath } from "../../utils/pencilPasses";
-
-export const MAX_WEEK_COUNT = 6;
 
 /**
  * A month as one Svg root. Each sketch keeps its stored path and is placed by a transform, and all

@@ -5,7 +5,7 @@ import { useDateFormat, useToday } from "../../contexts/CalendarContext";
 import { useStoredState } from "../../contexts/EntriesContext";
 import useDiaryQuery from "../../hooks/useDiaryQuery";
 import { queryMonth } from "../../storage/queries";
-import { DAYS_PER_WEEK, listWeeks } from "../../utils/dates";
+import { DAYS_PER_WEEK, MAX_WEEK_COUNT, listWeeks } from "../../utils/dates";
 import Card from "../common/Card";
 import Notice from "../common/Notice";
 import ReadErrorView from "../common/ReadErrorView";
@@ -14,18 +14,17 @@ import MonthGrid, { WEEKDAY_ROW_HEIGHT } from "./MonthGrid";
 
 const CARD_PADDING = 4;
 const CARD_VERTICAL_SPACE = 32;
-const MAX_ROW_HEIGHT = 70;
-const MIN_ROW_HEIGHT = 50;
+// Every month has the same height, so nothing below the grid moves when the month changes.
+const MAX_GRID_HEIGHT = 360;
+const MIN_GRID_HEIGHT = MAX_WEEK_COUNT * TOUCH_TARGET_SIZE;
 
 function computeLayout(width, height, weekCount) {
   // A narrow screen gives up its margins so that each column stays a full touch target.
   const spareWidth = width - DAYS_PER_WEEK * TOUCH_TARGET_SIZE - 2 * CARD_PADDING;
   const margin = Math.max(0, Math.min(SCREEN_PADDING, spareWidth / 2));
   const columnWidth = (width - 2 * (margin + CARD_PADDING)) / DAYS_PER_WEEK;
-  const fittingRowHeight = (height - WEEKDAY_ROW_HEIGHT - CARD_VERTICAL_SPACE) / weekCount;
-  const rowHeight = Math.floor(
-    Math.max(MIN_ROW_HEIGHT, Math.min(MAX_ROW_HEIGHT, fittingRowHeight))
-  );
+  const fittingHeight = height - WEEKDAY_ROW_HEIGHT - CARD_VERTICAL_SPACE;
+  const rowHeight = Math.max(MIN_GRID_HEIGHT, Math.min(MAX_GRID_HEIGHT, fittingHeight)) / weekCount;
   const sketchSize = Math.floor(Math.min(columnWidth - 2, rowHeight - DAY_NUMBER_HEIGHT - 2));
   return { margin, rowHeight, sketchSize };
 }

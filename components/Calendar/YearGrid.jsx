@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import { useDateFormat, useToday } from "../../contexts/CalendarContext";
 import { formatDayCount } from "../../utils/dateFormat";
-import { DAYS_PER_WEEK, getMonth, listMonthsOfYear } from "../../utils/dates";
+import { DAYS_PER_WEEK, MAX_WEEK_COUNT, getMonth, listMonthsOfYear } from "../../utils/dates";
 import AppText from "../common/AppText";
 import Touchable from "../common/Touchable";
-import MiniMonth, { MAX_WEEK_COUNT } from "./MiniMonth";
+import MiniMonth from "./MiniMonth";
 
 const COLUMN_COUNT = 3;
 const ROW_COUNT = 4;

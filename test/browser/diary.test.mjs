@@ -127,10 +127,19 @@ test("an exported file restores the diary after Delete all", async (context) => 
   assert.deepEqual(errors, []);
 });
 
-for (const path of ["/", "/year/2026", "/day/2026-10-20", "/editor", "/search", "/settings"]) {
+const LOADED_TEXT_BY_PATH = {
+  "/": "One year ago today",
+  "/year/2026": "days drawn",
+  "/day/2026-10-20": "Edit",
+  "/editor": "Recent",
+  "/search": "Wednesday, Oct 21",
+  "/settings": "About"
+};
+
+for (const [path, loadedText] of Object.entries(LOADED_TEXT_BY_PATH)) {
   test(`every control of ${path} is at least 44 pt on a 320 pt phone`, async (context) => {
     const { page } = await openApp(context, `${path}?scenarios=sample-diary`, PHONES.small);
-    await page.locator("svg path, [role=switch]").filter({ visible: true }).first().waitFor();
+    await page.getByText(loadedText).filter({ visible: true }).first().waitFor();
 
     const controls = page
       .getByRole("button")
