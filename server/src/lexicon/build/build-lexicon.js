@@ -73,7 +73,9 @@ export function buildLexicon() {
       englishMatches.has(term) ||
       wordNet.sensesByTerm.has(term) ||
       wordLists.givenNames.has(term) ||
-      wordLists.getFrequency(term) >= MIN_COMMON_WORD_FREQUENCY
+      wordLists.getFrequency(term) >= MIN_COMMON_WORD_FREQUENCY,
+    isRareEnglishWord: (term) =>
+      wordLists.dictionaryWords.has(term) || wordLists.isUsuallyName(term)
   });
 
   return {

@@ -12,7 +12,9 @@ const LOCALES =
   );
 const MAX_SPECIFIC_TAG_EMOJI_COUNT = 2;
 const MIN_TAG_SIMILARITY = 0.5;
-const MIN_LATIN_WORD_LENGTH = 3;
+// Numbers and short Latin words mean different things in different languages.
+const AMBIGUOUS_LABEL_PATTERN = /\d|^[a-z]{0,2}$/;
+const AMBIGUOUS_TAG_PATTERN = /\d|^[a-z]{0,3}$/;
 const UNSPECIFIC_LABEL_WORDS = new Set(
   "face person people man men woman women button symbol sign".split(" ")
 );
@@ -81,8 +83,40 @@ function translateTag(hexcodes, english) {
     .at(0)?.tag;
 }
 
+/** Maps the localized labels, then the tags, to targets. An untranslatable tag maps to undefined. */
+function buildTranslations({ english, targetsByHexcode, englishMatches, isRareEnglishWord }) {
+  const translations = new Map();
+  const addTranslation = (term, targets) => {
+    if (!translations.has(term)) translations.set(term, targets);
+  };
+  const localizedEmoji = LOCALES.map(readEmoji);
+  for (const { hexcode, label } of localizedEmoji.flat()) {
+    const targets = targetsByHexcode.get(hexcode);
+    if (targets && !AMBIGUOUS_LABEL_PATTERN.test(label)) addTranslation(label, targets);
+  }
+  for (const [tag, hexcodes] of localizedEmoji.flatMap((emojiList) => [...indexByTag(emojiList)])) {
+    const isSpecific = hexcodes.length <= MAX_SPECIFIC_TAG_EMOJI_COUNT;
+    // No other emoji confirms the meaning of a specific tag, so any doubt excludes it.
+    if (isSpecific && (AMBIGUOUS_TAG_PATTERN.test(tag) || isRareEnglishWord(tag))) continue;
+    if (AMBIGUOUS_LABEL_PATTERN.test(tag)) continue;
+    const targets = isSpecific
+      ? targetsByHexcode.get(hexcodes[0])
+      : englishMatches.get(translateTag(hexcodes, english))?.targets;
+    addTranslation(tag, targets);
+  }
+  for (const [term, targets] of [...translations]) {
+    if (!AMBIGUOUS_TAG_PATTERN.test(foldAccents(term))) addTranslation(foldAccents(term), targets);
+  }
+  return translations;
+}
+
 /** Returns {matchType, targets} by term for emoji and for their names in other languages. */
-export function buildEmojiMatches({ englishMatches, subjectsByArtId, isEnglishWord }) {
+export function buildEmojiMatches({
+  englishMatches,
+  subjectsByArtId,
+  isEnglishWord,
+  isRareEnglishWord
+}) {
   const englishEmoji = readEmoji("en");
   const english = {
     tagsByHexcode: new Map(englishEmoji.map(({ hexcode, tags }) => [hexcode, tags])),
@@ -98,24 +132,16 @@ export function buildEmojiMatches({ englishMatches, subjectsByArtId, isEnglishWo
     if (targets && isPictograph) matches.set(emoji.term, { matchType: MatchType.EMOJI, targets });
   }
 
-  const addTranslation = (term, targets) => {
-    const foldedTerm = foldAccents(term);
-    const isAmbiguous = /^[a-z]*$/.test(foldedTerm) && term.length < MIN_LATIN_WORD_LENGTH;
-    if (!targets || isAmbiguous || /\d/.test(term) || matches.has(term)) return;
-    if (!isEnglishWord(term)) matches.set(term, { matchType: MatchType.TRANSLATION, targets });
-  };
-  const localizedEmoji = LOCALES.map(readEmoji);
-  for (const { hexcode, label } of localizedEmoji.flat()) {
-    addTranslation(label, targetsByHexcode.get(hexcode));
+  const translations = buildTranslations({
+    english,
+    targetsByHexcode,
+    englishMatches,
+    isRareEnglishWord
+  });
+  for (const [term, targets] of translations) {
+    if (!targets || matches.has(term) || isEnglishWord(term)) continue;
+    matches.set(term, { matchType: MatchType.TRANSLATION, targets });
   }
-  for (const [tag, hexcodes] of localizedEmoji.flatMap((emojiList) => [...indexByTag(emojiList)])) {
-    const targets =
-      hexcodes.length <= MAX_SPECIFIC_TAG_EMOJI_COUNT
-        ? targetsByHexcode.get(hexcodes[0])
-        : englishMatches.get(translateTag(hexcodes, english))?.targets;
-    addTranslation(tag, targets);
-  }
-  for (const [term, { targets }] of [...matches]) addTranslation(foldAccents(term), targets);
   matches.delete("");
   return matches;
 }

@@ -25,12 +25,15 @@ export function readWordLists() {
   const reliableWords = subtitleWords
     .filter(({ count }) => count >= MIN_RELIABLE_SUBTITLE_COUNT)
     .map(({ word }) => toTerm(word));
+  const names = new Set(Object.keys(require("humannames")).map(toTerm));
 
   return {
     getFrequency: (term) => frequencies.get(term) ?? 0,
     dictionaryWords: new Set([...require("an-array-of-english-words"), ...reliableWords]),
     /** Given names and surnames, including many that are also ordinary words. */
-    names: new Set(Object.keys(require("humannames")).map(toTerm)),
+    names,
+    /** True for a name that the corpus mostly capitalizes: "smith", but not "baker". */
+    isUsuallyName: (term) => names.has(term) && frequencies.has(term) && !lowerCaseWords.has(term),
     /** Common given names that are rarely ordinary words: "john", but not "hope". */
     givenNames: new Set(readGivenNames().filter((name) => !lowerCaseWords.has(name)))
   };

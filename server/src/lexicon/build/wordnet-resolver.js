@@ -1,45 +1,59 @@
 import { listCompoundSplits } from "../compound.js";
+import { isFunctionWord } from "../function-words.js";
 import { MatchType } from "../match-type.js";
 import { tokenize } from "../tokenize.js";
 import { getDominantSense, getEverydaySynsets, isConcrete, isInstance } from "./rank-senses.js";
-import { Pointer } from "./wordnet.js";
+import { LexicographerFile, Pointer } from "./wordnet.js";
 
 const MAX_PARENT_DISTANCE = 10;
-// A class with more descendants than this is too diverse for one picture ("device", "person").
+// A class with more descendants than these limits is too diverse for one picture ("device").
 const MAX_DESCENDANT_COUNT = 60;
-const MAX_DESCENDANT_COUNT_FOR_GRANDCHILDREN = 25;
+const MAX_NARROW_DESCENDANT_COUNT = 15;
+// The kinds of these classes resemble each other. Those of an abstract class or a verb do not.
+const HOMOGENEOUS_FILES = new Set([
+  LexicographerFile.NOUN_FEELING,
+  LexicographerFile.NOUN_OBJECT,
+  LexicographerFile.NOUN_PHENOMENON,
+  LexicographerFile.VERB_EMOTION,
+  LexicographerFile.VERB_WEATHER
+]);
 
 /** Resolves words that have no curated entry through their WordNet relations. */
 export class WordNetResolver {
   #wordNet;
   #curatedMatches;
-  /** Maps a synset to the picture that stands for it: {targets, maxDistance}. */
+  /** Maps a synset to the picture that stands for it and for kinds up to `maxDistance` below. */
   #anchors = new Map();
   #broadClasses = new Map();
 
   constructor({ wordNet, data, curatedMatches }) {
     this.#wordNet = wordNet;
     this.#curatedMatches = curatedMatches;
-    for (const { name, senses } of data.subjects) {
-      for (const sense of senses) this.#addAnchor(wordNet.findSynset(sense), [[name]], 2);
-    }
     for (const { sense, maxDistance, subject } of data.parents) {
       this.#broadClasses.set(wordNet.findSynset(sense), { targets: [[subject]], maxDistance });
     }
-    this.#addCuratedAnchors(data.subjects);
+    this.#addSubjectAnchors(data.subjects);
+    this.#addWordAnchors(data.subjects);
   }
 
   #addAnchor(synset, targets, maxDistance) {
-    if (this.#anchors.has(synset)) return;
-    const descendantCount = this.#wordNet.countDescendants(synset);
-    let allowedDistance = maxDistance;
-    if (descendantCount > MAX_DESCENDANT_COUNT_FOR_GRANDCHILDREN) allowedDistance = 1;
-    if (descendantCount > MAX_DESCENDANT_COUNT) allowedDistance = 0;
-    this.#anchors.set(synset, { targets, maxDistance: allowedDistance });
+    if (!this.#anchors.has(synset)) this.#anchors.set(synset, { targets, maxDistance });
+  }
+
+  #addSubjectAnchors(subjects) {
+    for (const { name, senses } of subjects) {
+      for (const synset of senses.map((sense) => this.#wordNet.findSynset(sense))) {
+        const descendantCount = this.#wordNet.countDescendants(synset);
+        let maxDistance = 0;
+        if (descendantCount <= MAX_DESCENDANT_COUNT) maxDistance = 1;
+        if (descendantCount <= MAX_NARROW_DESCENDANT_COUNT) maxDistance = 2;
+        this.#addAnchor(synset, [[name]], maxDistance);
+      }
+    }
   }
 
   /** A curated word lends its picture to its dominant sense. The least ambiguous word wins. */
-  #addCuratedAnchors(subjects) {
+  #addWordAnchors(subjects) {
     const namesWithSenses = new Set(
       subjects.filter(({ senses }) => senses.length > 0).map(({ name }) => name)
     );
@@ -48,11 +62,17 @@ export class WordNetResolver {
       .map(([term, { targets }]) => ({ targets, ...getDominantSense(term, this.#wordNet) }))
       .filter(({ synset }) => synset)
       .sort((first, second) => second.share - first.share);
-    for (const { synset, targets } of candidates) this.#addAnchor(synset, targets, 1);
+    for (const { synset, targets } of candidates) {
+      this.#addAnchor(synset, targets, this.#hasSimilarKinds(synset) ? 1 : 0);
+    }
   }
 
-  #findAnchorTargets(synsets) {
-    return synsets.map((synset) => this.#anchors.get(synset)).find(Boolean)?.targets;
+  #hasSimilarKinds(synset) {
+    const descendantCount = this.#wordNet.countDescendants(synset);
+    if (isConcrete(synset) || HOMOGENEOUS_FILES.has(synset.lexicographerFile)) {
+      return descendantCount <= MAX_DESCENDANT_COUNT;
+    }
+    return synset.partOfSpeech === "n" && descendantCount <= MAX_NARROW_DESCENDANT_COUNT;
   }
 
   /** The synset itself, then the same idea in another word class or as a similar adjective. */
@@ -63,7 +83,7 @@ export class WordNetResolver {
       related.push(...this.#wordNet.getRelated(synset, symbols, term));
     }
     if (synset.isSatellite) related.push(...this.#wordNet.getRelated(synset, [Pointer.SIMILAR]));
-    return this.#findAnchorTargets(related);
+    return related.map((candidate) => this.#anchors.get(candidate)).find(Boolean)?.targets;
   }
 
   #findParent(synset) {
@@ -80,22 +100,24 @@ export class WordNetResolver {
     return undefined;
   }
 
-  /** Accepts a part of a closed compound if WordNet uses it to describe the whole: not "carpet". */
+  /**
+   * Accepts a part of a closed compound, the head first, if it names a subject and WordNet uses it
+   * to describe the whole: the "hole" of "rathole", but not the "pet" of "carpet".
+   */
   #findCompoundPart(synset, term) {
-    if (term.includes(" ") || isInstance(synset)) return undefined;
-    const hypernyms = this.#wordNet.getRelated(synset, [Pointer.HYPERNYM]);
-    const description = [
-      synset.definition,
-      ...[synset, ...hypernyms].flatMap(({ terms }) => terms)
-    ];
-    const descriptionWords = new Set(tokenize(description.join(" ")));
+    if (term.includes(" ") || synset.partOfSpeech !== "n" || isInstance(synset)) return undefined;
     const splits = listCompoundSplits(term).filter(({ modifier, head }) =>
-      [modifier, head].every((part) => this.#wordNet.sensesByTerm.has(part))
+      [modifier, head].every(
+        (part) => this.#wordNet.sensesByTerm.has(part) && !isFunctionWord(part)
+      )
     );
-    const part = [...splits.map(({ head }) => head), ...splits.map(({ modifier }) => modifier)]
-      .filter((word) => descriptionWords.has(word) || descriptionWords.has(`${word}s`))
-      .find((word) => this.#curatedMatches.has(word));
-    return this.#curatedMatches.get(part)?.targets;
+    const hypernyms = this.#wordNet.getRelated(synset, [Pointer.HYPERNYM]);
+    const description = [synset.definition, ...hypernyms.flatMap(({ terms }) => terms)];
+    const descriptionWords = new Set(tokenize(description.join(" ")));
+    return [...splits.map(({ head }) => head), ...splits.map(({ modifier }) => modifier)]
+      .filter((part) => descriptionWords.has(part) || descriptionWords.has(`${part}s`))
+      .map((part) => this.#curatedMatches.get(part))
+      .find((match) => match?.matchType === MatchType.NAME)?.targets;
   }
 
   /** Returns {matchType, targets} for the most likely sense that has a picture, or undefined. */
@@ -106,6 +128,8 @@ export class WordNetResolver {
       [MatchType.COMPOUND, (synset) => this.#findCompoundPart(synset, term)]
     ];
     for (const synset of getEverydaySynsets(term, this.#wordNet)) {
+      const isPerson = synset.lexicographerFile === LexicographerFile.NOUN_PERSON;
+      if (isPerson && isInstance(synset)) continue;
       for (const [matchType, findTargets] of steps) {
         const targets = findTargets(synset);
         if (targets) return { matchType, targets };

@@ -18,6 +18,21 @@ export const Pointer = Object.freeze({
 });
 const USED_POINTERS = new Set(Object.values(Pointer));
 
+/** The semantic fields in use, numbered as in lexnames(5). */
+export const LexicographerFile = Object.freeze({
+  NOUN_ANIMAL: 5,
+  NOUN_ARTIFACT: 6,
+  NOUN_FEELING: 12,
+  NOUN_FOOD: 13,
+  NOUN_LOCATION: 15,
+  NOUN_OBJECT: 17,
+  NOUN_PERSON: 18,
+  NOUN_PHENOMENON: 19,
+  NOUN_PLANT: 20,
+  VERB_EMOTION: 37,
+  VERB_WEATHER: 43
+});
+
 function readLines(fileName) {
   return readFileSync(path.join(wordNetDatabase.path, fileName), "utf8")
     .split("\n")
@@ -46,7 +61,6 @@ function parseSynset(line, partOfSpeech) {
     partOfSpeech,
     lexicographerFile: Number(fields[1]),
     isSatellite: fields[2] === "s",
-    lemmas,
     terms: lemmas.map(toTerm),
     pointers: pointers.filter(({ symbol }) => USED_POINTERS.has(symbol)),
     definition: line.slice(glossIndex + 3).split(";")[0]
