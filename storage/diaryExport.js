@@ -6,7 +6,9 @@ import { backupSettingsSchema } from "../utils/schemas";
 // Stands in for an unreadable sketch, so that its entry's text can still be restored.
 const REPLACEMENT_SKETCH_ID = toLibraryId("writing");
 
-const serializeItems = (items) => items.map((item) => JSON.stringify(item)).join(",");
+// The parser takes a literal U+FFFD for a decoding error, so one that the user entered is escaped.
+const serializeItem = (item) => JSON.stringify(item).replaceAll("\ufffd", "\\ufffd");
+const serializeItems = (items) => items.map(serializeItem).join(",");
 const countBytes = (text) => new TextEncoder().encode(text).length;
 
 function toExportedEntry({ date, text, sketchId, createdAt, updatedAt }, sketches) {
@@ -43,7 +45,8 @@ export async function exportDiary(diary, exportedAt, onProgress) {
 
   for (const [index, month] of months.entries()) {
     const { entries, sketches, damagedValue } = await diary.exportMonth(month);
-    if (damagedValue !== undefined) damagedIds.push(month);
+    // The length tells new damage to a month from damage that the user has already accepted.
+    if (damagedValue !== undefined) damagedIds.push(`${month}:${damagedValue.length}`);
 
     const newSketches = [];
     for (const [sketchId, sketch] of sketches) {

@@ -1,7 +1,7 @@
 import pLimit from "p-limit";
 import { getMonth } from "../utils/dates";
 import { getLibrarySketch, isLibraryId } from "../utils/library";
-import { entrySchema, userSketchSchema } from "../utils/schemas";
+import { entrySchema, settingsSchema, userSketchSchema } from "../utils/schemas";
 import {
   changeMonthIndex,
   changeMonthRecords,
@@ -98,7 +98,7 @@ export async function openDiaryStore(keyValueStore) {
 
   async function updateState(getChanges) {
     const changes = getChanges(state);
-    const settings = { ...state.settings, ...changes.settings };
+    const settings = settingsSchema.parse({ ...state.settings, ...changes.settings });
     const deviceState = { ...state.deviceState, ...changes.deviceState };
     await store.commit([
       [keys.settings, encodeRecord(settings)],

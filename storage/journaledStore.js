@@ -1,5 +1,17 @@
 import { JOURNAL_KEY, decodeRecord, encodeRecord, journalSchema } from "./records";
 
+// Android writes a larger value but cannot read it back: a row must fit a 2 MiB CursorWindow.
+const MAX_VALUE_BYTES = 2000000;
+const MAX_BYTES_PER_CODE_UNIT = 3;
+
+function assertReadableSize(key, value) {
+  if (value.length * MAX_BYTES_PER_CODE_UNIT <= MAX_VALUE_BYTES) return;
+  const byteCount = new TextEncoder().encode(value).length;
+  if (byteCount > MAX_VALUE_BYTES) {
+    throw new Error(`The value of ${key} has ${byteCount} bytes, more than ${MAX_VALUE_BYTES}`);
+  }
+}
+
 /**
  * Adds atomic multi-key commits to AsyncStorage, whose multiSet is not atomic on iOS.
  *
@@ -16,8 +28,9 @@ export async function openJournaledStore(keyValueStore) {
   async function applyChanges(changes) {
     const writes = changes.filter(([, value]) => value !== null);
     const removedKeys = changes.filter(([, value]) => value === null).map(([key]) => key);
-    if (writes.length > 0) await keyValueStore.multiSet(writes);
+    // Removals go first, because on a full disk they free the space for the writes.
     if (removedKeys.length > 0) await keyValueStore.multiRemove(removedKeys);
+    if (writes.length > 0) await keyValueStore.multiSet(writes);
   }
 
   async function flushJournal() {
@@ -48,16 +61,22 @@ export async function openJournaledStore(keyValueStore) {
 
     /** Applies all of `changes` or none. */
     async commit(changes) {
+      const journalValue = encodeRecord({ changes });
+      assertReadableSize(JOURNAL_KEY, journalValue);
       await flushJournal();
-      // A rejected write can still reach the disk. The empty map makes the next flush remove it.
+      // A rejected write can still reach the disk. The empty map makes the flush remove it.
       pendingChanges = new Map();
-      await keyValueStore.setItem(JOURNAL_KEY, encodeRecord({ changes }));
-      pendingChanges = new Map(changes);
-      await tryFlushJournal();
+      try {
+        await keyValueStore.setItem(JOURNAL_KEY, journalValue);
+        pendingChanges = new Map(changes);
+      } finally {
+        await tryFlushJournal();
+      }
     },
 
     /** Applies `changes` without atomicity. */
     async write(changes) {
+      changes.forEach(([key, value]) => value !== null && assertReadableSize(key, value));
       await flushJournal();
       await applyChanges(changes);
     }

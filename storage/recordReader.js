@@ -4,6 +4,9 @@ import { decodeRecord, monthSchema, sketchRecordSchema, storedEntrySchema } from
 
 const SKETCH_CACHE_SIZE = 400;
 
+const isFirstOfDate = ({ date }, index, entries) =>
+  entries.findIndex((entry) => entry.date === date) === index;
+
 /**
  * Returns `{ entries, damagedValue }`. `damagedValue` is set if part of the month is unreadable.
  * It holds the original value, and is written back with the month so that it is never lost.
@@ -14,7 +17,8 @@ function decodeMonth(month, value) {
 
   const entries = record.entries
     .map((entry) => storedEntrySchema.safeParse(entry).data)
-    .filter((entry) => entry && getMonth(entry.date) === month);
+    .filter((entry) => entry && getMonth(entry.date) === month)
+    .filter(isFirstOfDate);
   const isComplete = entries.length === record.entries.length;
   return { entries, damagedValue: isComplete ? record.damagedValue : value };
 }

@@ -3,6 +3,7 @@ import { MAX_BACKUP_BYTES, SCHEMA_VERSION } from "../constants/limits";
 import { BackupFileError } from "./BackupFileError";
 import { splitIntoBatches, yieldToEventLoop } from "./batches";
 import { isValidDate } from "./dates";
+import { replaceLineBreaks } from "./entryText";
 import { getLibrarySketch } from "./library";
 import { backupSettingsSchema, entrySchema, timestampSchema, userSketchSchema } from "./schemas";
 
@@ -14,6 +15,11 @@ const envelopeSchema = z.object({
   entries: z.array(z.unknown()),
   sketches: z.array(z.unknown()),
   settings: z.unknown()
+});
+
+// A file that was edited elsewhere gets the editor's text rules, except that nothing is cut.
+const backupEntrySchema = entrySchema.extend({
+  text: z.string().overwrite(replaceLineBreaks).trim().pipe(entrySchema.shape.text)
 });
 
 function parseValue(schema, value, errorCode, findDate) {
@@ -48,6 +54,10 @@ function parseEnvelope(text) {
       detail: `schemaVersion ${value.schemaVersion} is newer than ${SCHEMA_VERSION}. Update the app to restore`
     });
   }
+  // Decoding as UTF-8 turns the letters of any other encoding into U+FFFD.
+  if (json.includes("\ufffd")) {
+    throw new BackupFileError("not_a_backup", { detail: "the encoding is not UTF-8" });
+  }
   return parseValue(envelopeSchema, value, "not_a_backup");
 }
 
@@ -74,7 +84,7 @@ function* validateBackupFile(text) {
 
   for (const batch of splitIntoBatches(envelope.entries, BATCH_SIZE)) {
     for (const value of batch) {
-      const entry = parseValue(entrySchema, value, "invalid_entry", () => value?.date);
+      const entry = parseValue(backupEntrySchema, value, "invalid_entry", () => value?.date);
       const { date, sketchId } = entry;
       if (entriesByDate.has(date)) {
         throw new BackupFileError("duplicate_date", { detail: `duplicate date ${date}`, date });

@@ -8,6 +8,8 @@ const MAX_UNITS_PER_GRAPHEME = 32;
 /** Counts user-perceived characters. */
 export const countCharacters = countGraphemes;
 
+export const replaceLineBreaks = (text) => text.replace(LINE_BREAKS, " ");
+
 export function isWithinLength(text, maxLength) {
   if (text.length <= maxLength) return true;
   return text.length <= maxLength * MAX_UNITS_PER_GRAPHEME && countGraphemes(text) <= maxLength;
@@ -40,7 +42,7 @@ function findTextAfterInsertion(previousText, text) {
  * unchanged, because rewriting a controlled value interrupts IME composition.
  */
 export function limitInput(input, previousText, maxLength = MAX_TEXT_LENGTH) {
-  const text = input.replace(LINE_BREAKS, " ");
+  const text = replaceLineBreaks(input);
   if (isWithinLength(text, maxLength)) return text;
 
   const suffix = findTextAfterInsertion(previousText, text);

@@ -15,6 +15,11 @@ import { isWithinLength } from "./entryText";
 import { isLibraryId } from "./library";
 import { isValidSvgPath } from "./svgPath";
 
+// 200 strokes of 500 rounded points take 1.4 MB. Only a file from elsewhere has longer numbers.
+const MAX_STROKES_JSON_LENGTH = 1500000;
+const MAX_POINT_JSON_LENGTH = 52;
+const MAX_TIMESTAMP_LENGTH = 40;
+
 const isCoordinate = (value) => typeof value === "number" && value >= 0 && value <= 1;
 const isPoint = (value) =>
   Array.isArray(value) && value.length === 2 && isCoordinate(value[0]) && isCoordinate(value[1]);
@@ -25,8 +30,16 @@ const isPointList = (value) =>
   value.length <= MAX_STROKE_POINT_COUNT &&
   value.every(isPoint);
 
+function isWithinStorageLimit(strokes) {
+  const pointCount = strokes.reduce((total, stroke) => total + stroke.points.length, 0);
+  return (
+    pointCount * MAX_POINT_JSON_LENGTH <= MAX_STROKES_JSON_LENGTH ||
+    JSON.stringify(strokes).length <= MAX_STROKES_JSON_LENGTH
+  );
+}
+
 export const dateSchema = z.iso.date().refine((date) => date >= MIN_DATE);
-export const timestampSchema = z.iso.datetime({ offset: true });
+export const timestampSchema = z.iso.datetime({ offset: true }).max(MAX_TIMESTAMP_LENGTH);
 export const svgPathSchema = z.custom(isValidSvgPath);
 const sketchIdSchema = z.string().regex(/^[\w:-]{1,64}$/);
 
@@ -37,7 +50,8 @@ export const strokesSchema = z
       width: z.number().min(MIN_STROKE_WIDTH).max(MAX_STROKE_WIDTH)
     })
   )
-  .max(MAX_STROKE_COUNT);
+  .max(MAX_STROKE_COUNT)
+  .refine(isWithinStorageLimit, `longer than ${MAX_STROKES_JSON_LENGTH} characters as JSON`);
 
 export const entrySchema = z.object({
   date: dateSchema,
