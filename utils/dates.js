@@ -1,7 +1,7 @@
 // A date is a "YYYY-MM-DD" string and a month is a "YYYY-MM" string. Both sort chronologically and
 // have no time zone, so a time zone change cannot move them.
 import { add } from "date-fns/add";
-import { getDaysInMonth } from "date-fns/getDaysInMonth";
+import { millisecondsInDay } from "date-fns/constants";
 import { isValid } from "date-fns/isValid";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
@@ -45,8 +45,13 @@ export function shiftDate(date, duration) {
   return toDateString(add(toInstant(date), duration));
 }
 
+// In UTC, because date-fns measures a month by its local last day, which a time zone can skip.
+function getMonthStart(month, monthOffset = 0) {
+  return new Date(Date.UTC(getYear(month), Number(month.slice(5)) - 1 + monthOffset));
+}
+
 export function shiftMonth(month, monthCount) {
-  return getMonth(shiftDate(`${month}-15`, { months: monthCount }));
+  return getMonth(getMonthStart(month, monthCount).toISOString());
 }
 
 export function listMonthsOfYear(year) {
@@ -55,9 +60,9 @@ export function listMonthsOfYear(year) {
 
 /** Returns the rows of a month grid. Cells outside `month` are null. `firstWeekday` 0 is Sunday. */
 export function listWeeks(month, firstWeekday) {
-  const monthStart = toInstant(`${month}-01`);
-  const leadingCount = (monthStart.getDay() - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
-  const dayCount = getDaysInMonth(monthStart);
+  const monthStart = getMonthStart(month);
+  const leadingCount = (monthStart.getUTCDay() - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const dayCount = (getMonthStart(month, 1) - monthStart) / millisecondsInDay;
   const weekCount = Math.ceil((leadingCount + dayCount) / DAYS_PER_WEEK);
 
   return Array.from({ length: weekCount }, (_, row) =>
