@@ -1,0 +1,151 @@
+// Injects each type of fault at every storage step of every operation.
+import { getLibrarySketch } from "../../utils/library";
+import { createDrawnSketch, createGeneratedSketch } from "../support/diaryFixtures";
+import {
+  EMPTY_MODEL,
+  createDay,
+  createDelete,
+  createDeleteAll,
+  createDraftWrite,
+  createEdit,
+  createRestore,
+  createSave,
+  createSettingsChange,
+  listAllowedModels,
+  listOrphanKeys,
+  readModel
+} from "./support/diaryModel";
+import { FAULT_TYPES, createFaultyStore, waitForOutcome } from "./support/faultInjection";
+import { createDraft, openStorage } from "./support/storageHarness";
+
+const sharedSketch = createDrawnSketch("shared");
+const newSketch = createDrawnSketch("new");
+
+const SETUP = [
+  createRestore([
+    createDay("2026-01-01", sharedSketch),
+    createDay("2026-01-02", sharedSketch),
+    createDay("2026-01-03", getLibrarySketch("lib:cloud")),
+    createDay("2026-02-01", createDrawnSketch("drawn")),
+    createDay("2026-03-01", createGeneratedSketch("word"))
+  ]),
+  createSettingsChange({ lockOn: true }),
+  createDraftWrite(createDraft())
+];
+
+// 25 sketches in 25 months and three more records need two write batches.
+const largeFileDays = Array.from({ length: 25 }, (_, index) =>
+  createDay(`${2000 + index}-05-05`, createDrawnSketch(`restored-${index}`))
+);
+
+const CASES = [
+  ["the first save", createSave("2026-01-01", newSketch), []],
+  ["a save in a new month", createSave("2026-04-01", newSketch), SETUP],
+  ["a replace", createSave("2026-02-01", newSketch), SETUP],
+  ["an edit of the sketch", createEdit("2026-03-01", "2026-03-01", newSketch), SETUP],
+  ["a move to another month", createEdit("2026-02-01", "2026-04-01"), SETUP],
+  ["a move onto an entry", createEdit("2026-01-01", "2026-03-01", newSketch), SETUP],
+  ["a delete of a month's last entry", createDelete("2026-02-01"), SETUP],
+  ["a delete of an entry with a shared sketch", createDelete("2026-01-01"), SETUP],
+  ["a settings change", createSettingsChange({ lockOn: false }), SETUP],
+  ["a draft write", createDraftWrite(createDraft({ text: "A whole line" })), SETUP],
+  ["a restore onto a new installation", createRestore([createDay("2020-01-01", newSketch)]), []],
+  ["a restore", createRestore(largeFileDays), SETUP],
+  ["delete all", createDeleteAll(), SETUP]
+];
+
+async function runSetup(operations) {
+  const storage = await openStorage();
+  let model = EMPTY_MODEL;
+  for (const operation of operations) {
+    await operation.run(storage, model);
+    model = operation.apply(model);
+  }
+  return { values: storage.keyValueStore.values, model };
+}
+
+/** Yields `{ storage, allowedModels }` after a fault of `type` at each step of `operation`. */
+async function* runWithEachFault(operation, setup, type) {
+  const { values, model } = await runSetup(setup);
+  for (let stepIndex = 0; ; stepIndex += 1) {
+    const keyValueStore = createFaultyStore(values);
+    const storage = await openStorage({ keyValueStore });
+    keyValueStore.injectFault({ type, stepIndex });
+    const isResolved = await waitForOutcome(operation.run(storage, model));
+    keyValueStore.recover();
+    if (!keyValueStore.hasFaultOccurred) return;
+    yield { storage, allowedModels: listAllowedModels(operation, model, isResolved) };
+  }
+}
+
+async function expectModelAfterRestart(storage, allowedModels) {
+  const restartedStorage = await openStorage(storage);
+  const model = await readModel(restartedStorage);
+  expect(allowedModels).toContainEqual(model);
+  expect(listOrphanKeys(restartedStorage, model)).toEqual([]);
+}
+
+beforeEach(() => expect.hasAssertions());
+
+describe.each(CASES)("%s", (_name, operation, setup) => {
+  test.each(FAULT_TYPES)("is whole or absent after a %s at any step", async (type) => {
+    for await (const { storage, allowedModels } of runWithEachFault(operation, setup, type)) {
+      await expectModelAfterRestart(storage, allowedModels);
+    }
+  });
+
+  // Here "kill" stands for an outage: every step fails, and then the same store works again.
+  test.each(FAULT_TYPES)("leaves the open store usable after a %s at any step", async (type) => {
+    const nextSave = createSave("2026-01-02", createGeneratedSketch("next"));
+    for await (const { storage, allowedModels } of runWithEachFault(operation, setup, type)) {
+      const model = await readModel(storage);
+      expect(allowedModels).toContainEqual(model);
+
+      await nextSave.run(storage);
+
+      await expectModelAfterRestart(storage, [nextSave.apply(model)]);
+    }
+  });
+});
+
+test.each([
+  ["a move", createEdit("2026-01-01", "2026-03-01", newSketch)],
+  ["a restore", createRestore([createDay("2020-01-01", newSketch)])]
+])(
+  "recovery from a kill during %s survives a second kill at any step",
+  async (_name, operation) => {
+    for await (const { storage, allowedModels } of runWithEachFault(operation, SETUP, "kill")) {
+      for (let stepIndex = 0; ; stepIndex += 1) {
+        const keyValueStore = createFaultyStore(storage.keyValueStore.values);
+        keyValueStore.injectFault({ type: "kill", stepIndex });
+        await waitForOutcome(openStorage({ keyValueStore }));
+        keyValueStore.recover();
+        if (!keyValueStore.hasFaultOccurred) break;
+        await expectModelAfterRestart({ keyValueStore }, allowedModels);
+      }
+    }
+  }
+);
+
+test("a launch whose read fails, at any step, rejects and writes nothing", async () => {
+  const { values } = await runSetup(SETUP);
+  for (let stepIndex = 0; ; stepIndex += 1) {
+    const keyValueStore = createFaultyStore(values);
+    keyValueStore.injectFault({ type: "failure", stepIndex });
+    const isResolved = await waitForOutcome(openStorage({ keyValueStore }));
+    if (!keyValueStore.hasFaultOccurred) break;
+    expect(isResolved).toBe(false);
+    expect(keyValueStore.values).toEqual(values);
+  }
+});
+
+test("a save whose read fails rejects and writes nothing", async () => {
+  const { values } = await runSetup(SETUP);
+  const keyValueStore = createFaultyStore(values);
+  const storage = await openStorage({ keyValueStore });
+  keyValueStore.failSteps("read");
+
+  await expect(createSave("2026-01-09", newSketch).run(storage)).rejects.toThrow("read failure");
+
+  expect(keyValueStore.values).toEqual(values);
+});

@@ -1,0 +1,86 @@
+import { createBackupManager } from "../../../storage/backupManager";
+import { exportDiary } from "../../../storage/diaryExport";
+import { openDiaryStore } from "../../../storage/diaryStore";
+import { queryAllEntries } from "../../../storage/queries";
+import { getLibrarySketch } from "../../../utils/library";
+import { SAVED_AT, createDrawnSketch, seedDiary } from "../../support/diaryFixtures";
+import { createFakeBackupStore } from "../../support/fakeBackupStore";
+import { createFakeKeyValueStore } from "../../support/fakeKeyValueStore";
+
+export const HOUR_MS = 60 * 60 * 1000;
+
+export function createTestClock(time = "2026-10-22T20:00:00.000Z") {
+  let timestamp = Date.parse(time);
+  return {
+    now: () => new Date(timestamp),
+    advance(durationMs) {
+      timestamp += durationMs;
+    }
+  };
+}
+
+/** Opens the storage layer as the app does at launch. Passing an earlier result is a restart. */
+export async function openStorage({
+  keyValueStore = createFakeKeyValueStore(),
+  backupStore = createFakeBackupStore(),
+  clock = createTestClock()
+} = {}) {
+  const diary = await openDiaryStore(keyValueStore);
+  const backupManager = createBackupManager({ diary, backupStore, clock });
+  return { keyValueStore, backupStore, clock, diary, backupManager };
+}
+
+/** Stores `contents`, which is `{ entries, sketches, settings }`, and then opens it. */
+export async function openSeededStorage(contents, services) {
+  const keyValueStore = createFakeKeyValueStore();
+  await seedDiary(keyValueStore, contents);
+  return openStorage({ ...services, keyValueStore });
+}
+
+/** `overrides` replaces fields of the input of `diary.saveEntry`. */
+export function saveDay(diary, date, overrides) {
+  const sketch = getLibrarySketch("lib:cloud");
+  const input = { date, text: `Line of ${date}`, sketch, originalDate: null, savedAt: SAVED_AT };
+  return diary.saveEntry({ ...input, ...overrides });
+}
+
+/** Resolves to each entry, oldest first, with its Sketch in place of `sketchId`. */
+export async function readDays(diary) {
+  const entries = await queryAllEntries(diary);
+  const sketches = await diary.readSketches(entries.map((entry) => entry.sketchId));
+  return entries.map(({ date, text, sketchId, createdAt, updatedAt }) => {
+    return { date, text, sketch: sketches.get(sketchId), createdAt, updatedAt };
+  });
+}
+
+export async function listDates(diary) {
+  return (await queryAllEntries(diary)).map((entry) => entry.date);
+}
+
+export async function exportText(diary, exportedAt = SAVED_AT) {
+  return (await exportDiary(diary, exportedAt)).text;
+}
+
+export function findKey({ values }, suffix) {
+  return [...values.keys()].find((key) => key.endsWith(suffix));
+}
+
+/** Replaces the value whose key ends in `suffix`, then restarts. */
+export function restartWithValue(storage, suffix, value) {
+  storage.keyValueStore.values.set(findKey(storage.keyValueStore, suffix), value);
+  return openStorage(storage);
+}
+
+export function createDraft(overrides) {
+  const content = { text: "Half a line", strokes: [], selection: null };
+  return { date: null, writtenOn: "2026-10-22", originalDate: null, ...content, ...overrides };
+}
+
+/** The defaults are the largest drawing that the editor can produce. */
+export function createLargeSketch(
+  id,
+  { strokeCount = 200, pointCount = 500, point = [0.123, 0.456] } = {}
+) {
+  const stroke = { points: Array(pointCount).fill(point), width: 0.015 };
+  return { ...createDrawnSketch(id), strokes: Array(strokeCount).fill(stroke) };
+}

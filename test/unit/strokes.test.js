@@ -1,0 +1,60 @@
+import * as fc from "fast-check";
+import { strokesSchema } from "../../utils/schemas";
+import { appendPoint, createStroke, isCompleteDrawing, smoothPoints } from "../../utils/strokes";
+
+const WIDTH = 0.015;
+
+const createPoints = (length, getPoint) => Array.from({ length }, (_, index) => getPoint(index));
+const createLine = (length) => createPoints(length, (index) => [index / length, 0.5]);
+
+test("a touch outside the canvas is clamped to its edge", () => {
+  expect(appendPoint([], -0.2, 1.3)).toEqual([[0, 1]]);
+});
+
+test("a touch next to the last point returns the same array", () => {
+  const points = [[0.5, 0.5]];
+  expect(appendPoint(points, 0.501, 0.5)).toBe(points);
+});
+
+test("smoothing keeps both end points", () => {
+  const points = smoothPoints(createPoints(3, (index) => [index / 2, index % 2]));
+  expect({ first: points[0], last: points.at(-1) }).toEqual({ first: [0, 0], last: [1, 0] });
+});
+
+test("smoothing rounds off a corner", () => {
+  const points = smoothPoints(createPoints(3, (index) => [index / 2, index % 2]));
+  expect(Math.max(...points.map(([, y]) => y))).toBeLessThan(1);
+});
+
+test("coordinates are rounded to three decimals", () => {
+  expect(createStroke([[1 / 3, 2 / 3]], WIDTH).points).toEqual([[0.333, 0.667]]);
+});
+
+test("a straight line is simplified to the three points that a drawing needs", () => {
+  expect(createStroke(createLine(100), WIDTH).points).toHaveLength(3);
+});
+
+test("a very long scribble is simplified to at most 500 points", () => {
+  const points = createPoints(3000, (index) => [
+    Math.sin(index / 7) ** 2,
+    Math.cos(index / 11) ** 2
+  ]);
+  expect(createStroke(points, WIDTH).points.length).toBeLessThanOrEqual(500);
+});
+
+test.each([
+  [2, false],
+  [3, true]
+])("isCompleteDrawing of a stroke with %d touch points is %p", (pointCount, isComplete) => {
+  expect(isCompleteDrawing([createStroke(createLine(pointCount), WIDTH)])).toBe(isComplete);
+});
+
+test("any touches give a stroke that can be stored", () => {
+  const coordinate = fc.double({ min: -0.5, max: 1.5, noNaN: true });
+  const touchList = fc.array(fc.tuple(coordinate, coordinate), { minLength: 1, size: "medium" });
+  const property = fc.property(touchList, (touches) => {
+    const points = touches.reduce((previous, [x, y]) => appendPoint(previous, x, y), []);
+    expect(strokesSchema.safeParse([createStroke(points, WIDTH)]).error).toBeUndefined();
+  });
+  fc.assert(property, { seed: 1 });
+});
