@@ -9,6 +9,7 @@ import { createFakeAuthenticator } from "./standIns/authenticator";
 import { createBrowserBackupStore } from "./standIns/browserBackupStore";
 import BrowserDateTimeDialog from "./standIns/BrowserDateTimeDialog";
 import { browserBackupFiles, createBrowserImages } from "./standIns/browserFiles";
+import { cancelClicksAfterDrag } from "./standIns/dragCancelsPress";
 import { createFakeNotifications } from "./standIns/notifications";
 
 const logCall =
@@ -37,6 +38,7 @@ function createFailingLocale() {
 
 /** The real adapters that work in a browser, and stand-ins for the rest. */
 export function createBrowserServices(scenarios) {
+  cancelClicksAfterDrag();
   return {
     appInfo,
     appState: AppState,

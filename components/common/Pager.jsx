@@ -42,7 +42,6 @@ export default function Pager({ current, previous, next, onChange, renderPage, s
     setStrip({ key: current, index: strip.index + (current > strip.key ? 1 : -1) });
   }
 
-  const [isDragging, setIsDragging] = useState(false);
   const restingOffset = -strip.index * width;
   const offset = useSharedValue(0);
   useEffect(() => {
@@ -53,7 +52,6 @@ export default function Pager({ current, previous, next, onChange, renderPage, s
     .withTestId(testID)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => scheduleOnRN(setIsDragging, true))
     .onUpdate(({ translationX }) => {
       const target = translationX > 0 ? previous : next;
       offset.set(restingOffset + translationX * (target ? 1 : EDGE_RESISTANCE));
@@ -63,13 +61,12 @@ export default function Pager({ current, previous, next, onChange, renderPage, s
       const target = distance > 0 ? previous : next;
       const turnsPage = isCompleted && target && Math.abs(distance) > width * PAGE_TURN_FRACTION;
       offset.set(withTiming(restingOffset + (turnsPage ? Math.sign(distance) * width : 0), SLIDE));
-      scheduleOnRN(setIsDragging, false);
       if (turnsPage) scheduleOnRN(onChange, target);
     });
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <View style={[styles.viewport, isDragging && styles.dragging, style]} collapsable={false}>
+      <View style={[styles.viewport, style]} collapsable={false}>
         {[previous, current, next].map(
           (key, slotIndex) =>
             key && (
@@ -90,8 +87,6 @@ export default function Pager({ current, previous, next, onChange, renderPage, s
 
 const styles = StyleSheet.create({
   viewport: { overflow: "hidden" },
-  // The cell under the finger moves with it, and must not be pressed when the finger lifts.
-  dragging: { pointerEvents: "box-only" },
   currentPage: { flexGrow: 1 },
   neighbourPage: { position: "absolute", inset: 0 }
 });

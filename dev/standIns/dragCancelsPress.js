@@ -1,0 +1,16 @@
+const DRAG_DISTANCE = 14;
+
+/** On a phone, a pan cancels the press under it. A browser still sends a click after a drag. */
+export function cancelClicksAfterDrag() {
+  let startX = 0;
+  document.addEventListener("pointerdown", (event) => (startX = event.clientX), { capture: true });
+  document.addEventListener(
+    "click",
+    (event) => {
+      const isPointerClick = event.detail > 0;
+      if (isPointerClick && Math.abs(event.clientX - startX) > DRAG_DISTANCE)
+        event.stopPropagation();
+    },
+    { capture: true }
+  );
+}
