@@ -27,15 +27,17 @@ export const STOP_WORDS = createWordSet(`
 
 /** Generic words that are drawn only when a phrase has nothing more specific. */
 export const GENERIC_WORDS = createWordSet(`
-  afternoon again amazing ate awesome back bad beautiful best better big black blue bought brown
-  came class come cool cute day days early eat eating evening favorite favourite feel feeling felt
-  few finally finished first found four fresh full fun get getting go going good got gray great green
-  grey half high homemade hot hour huge iced large last late lesson life little local long lovely made
-  make making many met morning new next nice old one outside perfect pink play played playing pretty
-  purple quick quiet red saw second see session short slow small special started stuff sweet take
-  taking thing things three time tiny today tomorrow tonight took tried two visit visited visiting
-  warm watch watched watching week weekend went white whole wild year yellow yesterday
-  monday tuesday wednesday thursday friday saturday sunday
+  afternoon again amazing appointment ate awesome back bad beautiful best better big black blue
+  bought break brown built came case class club come cool cover cute day days done early eat
+  eating evening favorite favourite feel feeling felt few finally finished first fixed found four
+  fresh friday full fun get getting go going good got gray great green grey group half high holder
+  homemade hot hour huge iced kit large last late lesson life little local long lost lovely made
+  make maker making many match meet met missed monday morning new next nice night old one outside
+  pad pair perfect piece pink planning play played playing practice pretty purple put quick quiet
+  rack red saturday saw second see service session set short show slice slow small sorted special
+  stand started stuff sunday sweet take taking thing things three thursday time tiny today
+  tomorrow tonight took training tried trip tuesday two visit visited visiting warm watch watched
+  watching wednesday week weekend went white whole wild year yellow yesterday
 `);
 
 export function isFunctionWord(word) {

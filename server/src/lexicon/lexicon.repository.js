@@ -3,7 +3,7 @@ import { sql } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 import { spellingKeys, subjects, terms } from "../database/schema.js";
 
-const MAX_CACHED_POINT_COUNT = 400_000;
+const MAX_CACHED_SUBJECT_COUNT = 3000;
 const CACHE_TTL_MS = 10 * 60 * 1000;
 
 /** Creates a loader that reads the keys requested in one event loop iteration with one query. */
@@ -26,16 +26,20 @@ async function findRows(loader, keys) {
   return rows.filter(Boolean);
 }
 
+function toPolyline(coordinates) {
+  const points = [];
+  for (let index = 0; index < coordinates.length; index += 2) {
+    points.push([coordinates[index], coordinates[index + 1]]);
+  }
+  return points;
+}
+
 /** Reads the seeded tables. Only drawings are cached; requested words are never retained. */
 export class LexiconRepository {
   #termLoader;
   #spellingKeyLoader;
   #subjectLoader;
-  #drawingsCache = new LRUCache({
-    maxSize: MAX_CACHED_POINT_COUNT,
-    sizeCalculation: (drawings) => drawings.flat(2).length,
-    ttl: CACHE_TTL_MS
-  });
+  #drawingsCache = new LRUCache({ max: MAX_CACHED_SUBJECT_COUNT, ttl: CACHE_TTL_MS });
 
   constructor(database) {
     this.#termLoader = createRowLoader(database, terms, "term");
@@ -55,12 +59,13 @@ export class LexiconRepository {
     return rows.flatMap((row) => row.candidates);
   }
 
-  /** Returns the drawings of a subject as polylines, best first. */
-  async getDrawings(subjectName) {
-    const cachedDrawings = this.#drawingsCache.get(subjectName);
-    if (cachedDrawings) return cachedDrawings;
-    const { drawings } = await this.#subjectLoader.load(subjectName);
-    this.#drawingsCache.set(subjectName, drawings);
-    return drawings;
+  /** Returns a drawing of a subject as polylines. `index` wraps around; 0 is the best drawing. */
+  async getDrawing(subjectName, index) {
+    let drawings = this.#drawingsCache.get(subjectName);
+    if (!drawings) {
+      ({ drawings } = await this.#subjectLoader.load(subjectName));
+      this.#drawingsCache.set(subjectName, drawings);
+    }
+    return drawings[index % drawings.length].map(toPolyline);
   }
 }

@@ -34,10 +34,10 @@ export class SketchService {
     const subjects = targets[variant % targets.length];
     const cycleIndex = Math.floor(variant / targets.length);
     const [main, secondary] = await Promise.all(
-      subjects.map(async (name) => {
-        const drawings = await this.#repository.getDrawings(name);
-        return { name, polylines: drawings[cycleIndex % drawings.length] };
-      })
+      subjects.map(async (name) => ({
+        name,
+        polylines: await this.#repository.getDrawing(name, cycleIndex)
+      }))
     );
     const polylines = secondary
       ? composeSubjects(main, secondary, { isStacked, isMirrored: cycleIndex % 2 === 1 })

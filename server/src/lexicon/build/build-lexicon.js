@@ -21,7 +21,7 @@ const MIN_COMMON_WORD_FREQUENCY = 300;
 function loadDrawing(artId) {
   return fitPolylines(loadArt(artId), STORAGE_BOX).map((polyline) => {
     const points = polyline.map(([x, y]) => ({ x: Math.round(x), y: Math.round(y) }));
-    return simplify(points, STORAGE_TOLERANCE, true).map(({ x, y }) => [x, y]);
+    return simplify(points, STORAGE_TOLERANCE, true).flatMap(({ x, y }) => [x, y]);
   });
 }
 

@@ -5,6 +5,7 @@ import { tokenize } from "../tokenize.js";
 import { getDominantSense, getEverydaySynsets, isConcrete, isInstance } from "./rank-senses.js";
 import { LexicographerFile, Pointer } from "./wordnet.js";
 
+const STEM_LENGTH = 4;
 const MAX_PARENT_DISTANCE = 10;
 // A class with more descendants than these limits is too diverse for one picture ("device").
 const MAX_DESCENDANT_COUNT = 60;
@@ -68,21 +69,32 @@ export class WordNetResolver {
   }
 
   #hasSimilarKinds(synset) {
-    const descendantCount = this.#wordNet.countDescendants(synset);
-    if (isConcrete(synset) || HOMOGENEOUS_FILES.has(synset.lexicographerFile)) {
-      return descendantCount <= MAX_DESCENDANT_COUNT;
-    }
-    return synset.partOfSpeech === "n" && descendantCount <= MAX_NARROW_DESCENDANT_COUNT;
+    const isHomogeneous = isConcrete(synset) || HOMOGENEOUS_FILES.has(synset.lexicographerFile);
+    return isHomogeneous && this.#wordNet.countDescendants(synset) <= MAX_DESCENDANT_COUNT;
   }
 
-  /** The synset itself, then the same idea in another word class or as a similar adjective. */
+  #describesFeeling(adjectiveSynset) {
+    return this.#wordNet
+      .getRelated(adjectiveSynset, [Pointer.DERIVATION])
+      .some(({ lexicographerFile }) => lexicographerFile === LexicographerFile.NOUN_FEELING);
+  }
+
+  /** The synset itself, the same stem in another word class, or a similar adjective of feeling. */
   #findSynonym(synset, term) {
     const related = [synset];
     if (!isConcrete(synset) && !isInstance(synset)) {
-      const symbols = [Pointer.DERIVATION, Pointer.PERTAINYM];
-      related.push(...this.#wordNet.getRelated(synset, symbols, term));
+      const stem = term.slice(0, STEM_LENGTH);
+      const derivations = this.#wordNet.getRelated(
+        synset,
+        [Pointer.DERIVATION, Pointer.PERTAINYM],
+        term
+      );
+      related.push(...derivations.filter(({ terms }) => terms[0].startsWith(stem)));
     }
-    if (synset.isSatellite) related.push(...this.#wordNet.getRelated(synset, [Pointer.SIMILAR]));
+    if (synset.isSatellite) {
+      const heads = this.#wordNet.getRelated(synset, [Pointer.SIMILAR]);
+      related.push(...heads.filter((head) => this.#describesFeeling(head)));
+    }
     return related.map((candidate) => this.#anchors.get(candidate)).find(Boolean)?.targets;
   }
 
@@ -105,7 +117,7 @@ export class WordNetResolver {
    * to describe the whole: the "hole" of "rathole", but not the "pet" of "carpet".
    */
   #findCompoundPart(synset, term) {
-    if (term.includes(" ") || synset.partOfSpeech !== "n" || isInstance(synset)) return undefined;
+    if (term.includes(" ") || !isConcrete(synset) || isInstance(synset)) return undefined;
     const splits = listCompoundSplits(term).filter(({ modifier, head }) =>
       [modifier, head].every(
         (part) => this.#wordNet.sensesByTerm.has(part) && !isFunctionWord(part)
