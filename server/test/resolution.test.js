@@ -35,6 +35,7 @@ describe("the seeded lexicon", () => {
     ["whinchat", "bird", "parent"],
     ["catsofa", "cat sofa", "compound"],
     ["elephent", "elephant", "spelling"],
+    ["bannana", "banana", "spelling"],
     ["umbrela", "umbrella", "spelling"],
     ["pizzzaaa", "pizza", "spelling"],
     ["🦒", "giraffe", "emoji"],
@@ -49,7 +50,7 @@ describe("the seeded lexicon", () => {
     });
   });
 
-  test.each(["john", "molly", "james", "priya", "marek", "siobhan", "xyzzy"])(
+  test.each(["john", "molly", "james", "smith", "priya", "marek", "siobhan", "xyzzy"])(
     "letters %s",
     async (word) => {
       expect((await sketchWord(word)).matchType).toBe("lettering");

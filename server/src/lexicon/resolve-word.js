@@ -3,7 +3,7 @@ import { isFunctionWord } from "./function-words.js";
 import { isRejected } from "./is-rejected.js";
 import { MatchType } from "./match-type.js";
 import { resolvePhrase } from "./resolve-phrase.js";
-import { chooseCorrection, getSpellingKeys } from "./spelling.js";
+import { chooseCorrection, Cost, getSpellingKeys } from "./spelling.js";
 import { foldAccents, segmentTokens, tokenize } from "./tokenize.js";
 
 const MAX_TOKEN_COUNT = 30;
@@ -64,20 +64,23 @@ async function resolveCompound(word, repository) {
   return match && { ...match, matchType: MatchType.COMPOUND };
 }
 
-async function resolveMisspelling(word, repository) {
-  const keys = getSpellingKeys(word);
-  if (keys.length === 0) return undefined;
-  const term = chooseCorrection(word, await repository.findSpellingCandidates(keys));
-  if (!term) return undefined;
-  const { targets } = (await repository.findTerms([term])).get(term);
-  return { matchType: MatchType.SPELLING, targets };
+async function resolveUnknownWord(word, repository) {
+  const candidates = await repository.findSpellingCandidates(getSpellingKeys(word));
+  const correction = chooseCorrection(word, candidates);
+  // A word one edit from a known word is not a compound: "bannana" is not "ban" and "nana".
+  if (!correction || correction.cost === Cost.TWO_EDITS) {
+    const compound = await resolveCompound(word, repository);
+    if (compound || !correction) return compound;
+  }
+  const rowsByTerm = await repository.findTerms([correction.term]);
+  return { matchType: MatchType.SPELLING, targets: rowsByTerm.get(correction.term).targets };
 }
 
 /** Applies the steps that cannot be precomputed to a segment whose row, if any, has no picture. */
 async function resolveSegment(text, row, repository) {
   if (row?.targets) return row;
   if (row) return row.isSplittable ? resolveCompound(text, repository) : undefined;
-  return (await resolveCompound(text, repository)) ?? resolveMisspelling(text, repository);
+  return resolveUnknownWord(text, repository);
 }
 
 /**

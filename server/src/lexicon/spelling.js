@@ -5,6 +5,14 @@ const MIN_LENGTH_FOR_ONE_EDIT = 5;
 const MIN_LENGTH_FOR_SUBSTITUTION = 6;
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
 
+/** Kinds of misspelling, from the most to the least likely. */
+export const Cost = Object.freeze({
+  REPEATED_LETTER: 0,
+  OMISSION_OR_TRANSPOSITION: 1,
+  INSERTION_OR_SUBSTITUTION: 2,
+  TWO_EDITS: 3
+});
+
 function collapseRepeats(word) {
   return word.replace(/(.)\1+/g, "$1");
 }
@@ -27,22 +35,22 @@ function sortLetters(word) {
   return [...word].sort().join("");
 }
 
-/** Ranks `term` as a correction of `word`; lower is more likely and Infinity is implausible. */
+/** Returns the Cost of correcting `word` to `term`, or Infinity if that is implausible. */
 function getCorrectionCost(word, term) {
-  if (collapseRepeats(word) === collapseRepeats(term)) return 0;
+  if (collapseRepeats(word) === collapseRepeats(term)) return Cost.REPEATED_LETTER;
   const editCount = getEditDistance(word, term).steps;
-  if (editCount === 2 && word.length >= MIN_LENGTH_FOR_TWO_EDITS) return 3;
+  if (editCount === 2 && word.length >= MIN_LENGTH_FOR_TWO_EDITS) return Cost.TWO_EDITS;
   if (editCount > 1 || word.length < MIN_LENGTH_FOR_ONE_EDIT) return Infinity;
   const isOmissionOrSwap = term.length > word.length || sortLetters(word) === sortLetters(term);
-  if (isOmissionOrSwap) return 1;
-  return word.length >= MIN_LENGTH_FOR_SUBSTITUTION ? 2 : Infinity;
+  if (isOmissionOrSwap) return Cost.OMISSION_OR_TRANSPOSITION;
+  return word.length >= MIN_LENGTH_FOR_SUBSTITUTION ? Cost.INSERTION_OR_SUBSTITUTION : Infinity;
 }
 
-/** Returns the most plausible term among `candidates` ({term, frequency}), or undefined. */
+/** Returns the most plausible of `candidates` ({term, frequency}) with its cost, if any. */
 export function chooseCorrection(word, candidates) {
   return candidates
     .map((candidate) => ({ ...candidate, cost: getCorrectionCost(word, candidate.term) }))
     .filter(({ cost }) => cost < Infinity)
     .sort((first, second) => first.cost - second.cost || second.frequency - first.frequency)
-    .at(0)?.term;
+    .at(0);
 }
