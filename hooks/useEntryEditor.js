@@ -16,8 +16,8 @@ import useExclusiveAction from "./useExclusiveAction";
 
 const DISCARD_DIALOG = {
   title: "Leave without saving?",
-  message: "What you just wrote and drew won't be kept.",
-  actions: [{ label: "Discard", value: "discard" }],
+  message: "Your changes won't be kept.",
+  actions: [{ label: "Discard", value: "discard", isRisky: true }],
   cancelLabel: "Keep editing"
 };
 

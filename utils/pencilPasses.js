@@ -6,6 +6,8 @@ import { toSvgPath, truncateSvgPath } from "./svgPath";
 export const SMALL_STROKE_WIDTH = 0.038;
 const MAX_SMALL_SIZE = 30;
 const MAX_MEDIUM_SIZE = 100;
+// Between MAX_MEDIUM_SIZE and this size the large passes keep their width in points.
+const FULL_GRAIN_SIZE = 240;
 
 const SMALL_PASSES = [{ width: SMALL_STROKE_WIDTH, opacity: 0.9 }];
 
@@ -60,8 +62,9 @@ export function getSketchPath(sketch) {
  * the part that has been drawn so far.
  */
 export function listSketchLayers(sketch, size, progress = 1) {
+  const sizeScale = size > MAX_MEDIUM_SIZE ? Math.max(1, FULL_GRAIN_SIZE / size) : 1;
   if (sketch.source !== "drawn" || size < MAX_SMALL_SIZE) {
-    return [{ svgPath: truncateSvgPath(getSketchPath(sketch), progress), widthScale: 1 }];
+    return [{ svgPath: truncateSvgPath(getSketchPath(sketch), progress), widthScale: sizeScale }];
   }
 
   const pathsByWidth = new Map();
@@ -72,6 +75,6 @@ export function listSketchLayers(sketch, size, progress = 1) {
   const exponent = size <= MAX_MEDIUM_SIZE ? 0.5 : 1;
   return [...pathsByWidth].map(([width, svgPath]) => ({
     svgPath: truncateSvgPath(svgPath, progress),
-    widthScale: (width / STROKE_WIDTHS.medium) ** exponent
+    widthScale: sizeScale * (width / STROKE_WIDTHS.medium) ** exponent
   }));
 }

@@ -47,7 +47,7 @@ function DayCell({ date, entry, sketch, isToday, isFuture, isGhost, sketchSize }
           {!isToday && isGhost && <View style={[styles.ghost, isFuture && styles.futureGhost]} />}
         </View>
       )}
-      <AppText variant="dayNumber" color={numberColor} isCompact adjustsFontSizeToFit={false}>
+      <AppText variant="dayNumber" color={numberColor} isCompact>
         {getDayNumber(date)}
       </AppText>
     </Touchable>
@@ -58,7 +58,7 @@ export default memo(DayCell);
 
 const useStyles = createThemedStyles((colors) => ({
   cell: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: 14 },
-  today: { boxShadow: `inset 0 0 0 1.5px ${colors.highlight}` },
+  today: { borderWidth: 1.5, borderColor: colors.highlight },
   emptyToday: { backgroundColor: colors.primaryContainer },
   blank: { alignItems: "center", justifyContent: "center" },
   ghost: {

@@ -9,7 +9,8 @@ import MiniMonth from "./MiniMonth";
 const COLUMN_COUNT = 3;
 const ROW_COUNT = 4;
 const COLUMN_GAP = 10;
-const TITLE_HEIGHT = 24;
+// The month name and the gap below the last week.
+const MONTH_TITLE_SPACE = 27;
 
 /**
  * Twelve months fitted into `width` by `height`. With `onMonthPress`, the months up to `lastMonth`
@@ -53,7 +54,7 @@ export default function YearGrid({ year, daysByDate, width, height, lastMonth, o
             daysByDate={daysByDate}
             today={today}
             columnWidth={monthWidth / DAYS_PER_WEEK}
-            rowHeight={(monthHeight - TITLE_HEIGHT) / MAX_WEEK_COUNT}
+            rowHeight={(monthHeight - MONTH_TITLE_SPACE) / MAX_WEEK_COUNT}
           />
         </Container>
       ))}

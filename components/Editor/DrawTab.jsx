@@ -113,7 +113,7 @@ export default function DrawTab({ strokes, onChange, onDone }) {
 }
 
 const styles = StyleSheet.create({
-  tab: { flex: 1, gap: 8, paddingHorizontal: SCREEN_PADDING, paddingBottom: 12 },
+  tab: { flex: 1, gap: 10, paddingHorizontal: SCREEN_PADDING, paddingBottom: 12 },
   canvasArea: { flex: 1, minHeight: MIN_CANVAS_SIZE, alignItems: "center" },
   card: { alignItems: "center", justifyContent: "center" },
   hint: { position: "absolute", maxWidth: "94%" },

@@ -23,12 +23,13 @@ export default function EntryEditor({ session }) {
   const isDrawingSelected = sketch?.source === "drawn";
   const [tab, setTab] = useState(isDrawingSelected ? "Draw" : "Library");
   const [wordInput, setWordInput] = useState("");
-  const [isLineFocused, setIsLineFocused] = useState(false);
+  const [wasLineFocusedLast, setWasLineFocusedLast] = useState(true);
   const lineInputRef = useRef(null);
   const { isCompact } = useSafeFrame();
   const isCramped = useKeyboardVisible() && isCompact;
 
   const updateDraft = (changes) => setDraft((current) => ({ ...current, ...changes }));
+  const handleTabFieldFocus = () => setWasLineFocusedLast(false);
   const changeDate = (date) => updateDraft({ date });
 
   const selectSketch = useCallback(
@@ -59,7 +60,7 @@ export default function EntryEditor({ session }) {
   }
 
   return (
-    <Screen avoidsKeyboard>
+    <Screen avoidsKeyboard scrollsToBottomEdge={tab === "Library"}>
       <TopBar
         isModal
         action={
@@ -71,13 +72,13 @@ export default function EntryEditor({ session }) {
       {draft.date === null && !draft.originalDate && <YesterdayShortcut onChange={changeDate} />}
       <View style={[styles.header, isCompact && styles.compactHeader]}>
         {/* On a small phone the keyboard leaves room for only the field that is being typed in. */}
-        <View style={isCramped && !isLineFocused && styles.hidden}>
+        <View style={isCramped && !wasLineFocusedLast && styles.hidden}>
           <LineCard
             text={draft.text}
             sketch={sketch}
             inputRef={lineInputRef}
             onChangeText={(text) => updateDraft({ text })}
-            onFocusChange={setIsLineFocused}
+            onFocus={() => setWasLineFocusedLast(true)}
           />
         </View>
         <SketchTabs tab={tab} onChange={changeTab} />
@@ -86,8 +87,9 @@ export default function EntryEditor({ session }) {
         <LibraryTab
           text={draft.text}
           selectedId={sketch?.id}
-          hidesSearch={isCramped && isLineFocused}
+          hidesSearch={isCramped && wasLineFocusedLast}
           onSelect={selectLibrarySketch}
+          onFieldFocus={handleTabFieldFocus}
           onSketchWord={openWordTab}
         />
       )}
@@ -96,6 +98,7 @@ export default function EntryEditor({ session }) {
           input={wordInput}
           selectedSketch={sketch}
           onChangeInput={setWordInput}
+          onFieldFocus={handleTabFieldFocus}
           onUse={confirmSketch}
         />
       )}

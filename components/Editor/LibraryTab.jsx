@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCREEN_PADDING } from "../../constants/layout";
 import { MAX_WORD_LENGTH } from "../../constants/limits";
 import useDiaryQuery from "../../hooks/useDiaryQuery";
@@ -14,8 +15,16 @@ import SectionLabel from "./SectionLabel";
 import Suggestions from "./Suggestions";
 import TileRow, { TILE_GAP } from "./TileRow";
 
-export default function LibraryTab({ text, selectedId, hidesSearch, onSelect, onSketchWord }) {
+export default function LibraryTab({
+  text,
+  selectedId,
+  hidesSearch,
+  onSelect,
+  onFieldFocus,
+  onSketchWord
+}) {
   const { width } = useSafeFrame();
+  const { bottom } = useSafeAreaInsets();
   const [input, setInput] = useState("");
   const { data: recentSketchIds } = useDiaryQuery(queryRecentSketchIds, TILES_PER_ROW);
   const query = hidesSearch ? "" : input.trim();
@@ -48,6 +57,7 @@ export default function LibraryTab({ text, selectedId, hidesSearch, onSelect, on
           isSearch
           value={input}
           onChangeText={(value) => setInput(limitInput(value, input, MAX_WORD_LENGTH))}
+          onFocus={onFieldFocus}
           style={styles.search}
         />
       )}
@@ -60,7 +70,7 @@ export default function LibraryTab({ text, selectedId, hidesSearch, onSelect, on
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.list}
+        contentContainerStyle={[styles.list, { paddingBottom: bottom + TILE_GAP }]}
         ListHeaderComponent={
           query ? null : (
             <Suggestions
@@ -91,6 +101,6 @@ export default function LibraryTab({ text, selectedId, hidesSearch, onSelect, on
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: SCREEN_PADDING, marginBottom: 6 },
-  list: { paddingHorizontal: SCREEN_PADDING, paddingTop: 2, paddingBottom: 8 },
+  list: { paddingHorizontal: SCREEN_PADDING, paddingTop: 2 },
   noResult: { alignItems: "center", gap: 12, paddingTop: 16 }
 });

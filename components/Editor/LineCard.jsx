@@ -16,7 +16,7 @@ const LAYOUTS = {
   compact: { variant: "handwritingSmall", lineHeight: 24, lineCount: 2, sketchSize: 56 }
 };
 
-export default function LineCard({ text, sketch, inputRef, onChangeText, onFocusChange }) {
+export default function LineCard({ text, sketch, inputRef, onChangeText, onFocus }) {
   const colors = useColors();
   const styles = useStyles();
   const { isCompact } = useSafeFrame();
@@ -56,8 +56,7 @@ export default function LineCard({ text, sketch, inputRef, onChangeText, onFocus
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           value={text}
           onChangeText={(input) => onChangeText(limitInput(input, text))}
-          onFocus={() => onFocusChange(true)}
-          onBlur={() => onFocusChange(false)}
+          onFocus={onFocus}
           style={[
             getLineStyle(text, variant),
             styles.input,
@@ -85,8 +84,8 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 10,
     paddingLeft: 12,
     paddingRight: 16,
-    paddingTop: 10,
-    paddingBottom: 8
+    paddingTop: 12,
+    paddingBottom: 6
   },
   compactCard: { paddingTop: 6, paddingBottom: 4 },
   sketch: { alignItems: "center", justifyContent: "center" },

@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { View } from "react-native";
 import { RADII } from "../../constants/layout";
 import { createThemedStyles } from "../../contexts/ThemeContext";
@@ -12,10 +12,12 @@ import TileRow, { TILE_GAP } from "./TileRow";
 /** "For your line". It has the same height with and without suggestions. */
 export default function Suggestions({ text, tileSize, selectedId, onSelect }) {
   const styles = useStyles();
-  const sketches = useMemo(
-    () => suggestSketches(text, libraryItems).slice(0, TILES_PER_ROW).map(toLibrarySketch),
-    [text]
-  );
+  // Keystrokes render first. The first call builds an index, so it waits for the first frame too.
+  const deferredText = useDeferredValue(text, null);
+  const sketches = useMemo(() => {
+    const items = deferredText === null ? [] : suggestSketches(deferredText, libraryItems);
+    return items.slice(0, TILES_PER_ROW).map(toLibrarySketch);
+  }, [deferredText]);
 
   return (
     <>

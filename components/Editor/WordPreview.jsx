@@ -1,10 +1,11 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { useColors } from "../../contexts/ThemeContext";
+import { getLibrarySketch } from "../../utils/library";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import EntryLine from "../common/EntryLine";
-import Icon from "../common/Icon";
 import AnimatedSketch from "../Sketch/AnimatedSketch";
+import PencilSketch from "../Sketch/PencilSketch";
 
 export default function WordPreview({ word, sketch, isLoading, sketchSize }) {
   const colors = useColors();
@@ -35,7 +36,11 @@ export default function WordPreview({ word, sketch, isLoading, sketchSize }) {
     }
     return (
       <>
-        <Icon name="edit-3" size={30} color={colors.decoration} />
+        <PencilSketch
+          sketch={getLibrarySketch("lib:writing")}
+          size={Math.floor(sketchSize / 2)}
+          color={colors.decoration}
+        />
         <AppText variant="handwriting" color="textSecondary" isCentered>
           Any word can be a drawing
         </AppText>

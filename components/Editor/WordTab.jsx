@@ -17,7 +17,7 @@ const ERROR_MESSAGES = {
   unavailable: "Try again later"
 };
 
-export default function WordTab({ input, selectedSketch, onChangeInput, onUse }) {
+export default function WordTab({ input, selectedSketch, onChangeInput, onFieldFocus, onUse }) {
   const { height, isCompact } = useSafeFrame();
   const isOnline = useIsOnline();
   const word = normalizeWord(input);
@@ -39,6 +39,7 @@ export default function WordTab({ input, selectedSketch, onChangeInput, onUse })
           enterKeyHint="go"
           value={input}
           onChangeText={(value) => onChangeInput(limitInput(value, input, MAX_WORD_LENGTH))}
+          onFocus={onFieldFocus}
           onSubmitEditing={sketchWord}
           style={styles.field}
         />
@@ -51,13 +52,15 @@ export default function WordTab({ input, selectedSketch, onChangeInput, onUse })
           style={styles.submit}
         />
       </View>
-      {!isOnline && <Notice icon="wifi-off" message="Needs a connection; try Library or Draw" />}
-      {isOnline && error && <Notice message={ERROR_MESSAGES[error]} />}
+      {!isOnline && (
+        <Notice icon="wifi-off" variant="label" message="Needs a connection; try Library or Draw" />
+      )}
+      {isOnline && error && <Notice variant="label" message={ERROR_MESSAGES[error]} />}
       <WordPreview
         word={word}
         sketch={offer?.sketch}
         isLoading={isLoading}
-        sketchSize={Math.floor(height * (isCompact ? 0.32 : 0.36) - (isCompact ? 20 : 0))}
+        sketchSize={Math.floor(height * (isCompact ? 0.28 : 0.35))}
       />
       {offer && (
         <ButtonRow

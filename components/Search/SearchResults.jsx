@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from "react";
+import { memo, useCallback, useMemo } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCREEN_PADDING } from "../../constants/layout";
@@ -9,7 +9,7 @@ import AppText from "../common/AppText";
 import MessageView from "../common/MessageView";
 import SearchResultRow from "./SearchResultRow";
 
-export default function SearchResults({ entries, query }) {
+function SearchResults({ entries, query }) {
   const { bottom } = useSafeAreaInsets();
   const { formatMonthAndYear } = useDateFormat();
   const searchIndex = useMemo(() => createSearchIndex(entries), [entries]);
@@ -60,6 +60,8 @@ export default function SearchResults({ entries, query }) {
     />
   );
 }
+
+export default memo(SearchResults);
 
 const styles = StyleSheet.create({
   list: { gap: 10, paddingHorizontal: SCREEN_PADDING },

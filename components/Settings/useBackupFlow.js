@@ -21,7 +21,7 @@ const TOO_LARGE_DIALOG = {
 const createDamageDialog = (consequence) => ({
   title: "Some days can't be read",
   message: `They will be missing from this backup. ${consequence}`,
-  actions: [{ label: "Continue without them", value: true }]
+  actions: [{ label: "Continue without them", value: true, isRisky: true }]
 });
 
 /** The dialogs of a backup. Each function resolves when its last dialog has closed. */

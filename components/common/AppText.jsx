@@ -1,4 +1,4 @@
-import { Text } from "react-native";
+import { PixelRatio, Text } from "react-native";
 import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, TEXT_STYLES } from "../../constants/typography";
 import { useColors } from "../../contexts/ThemeContext";
 
@@ -16,7 +16,9 @@ export default function AppText({
     <Text
       maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
       numberOfLines={isCompact ? 1 : undefined}
-      adjustsFontSizeToFit={isCompact}
+      // Compact text fits at the default size, and fitting costs a native layout pass.
+      adjustsFontSizeToFit={isCompact && PixelRatio.getFontScale() > 1}
+      minimumFontScale={isCompact ? 0.6 : undefined}
       style={[
         TEXT_STYLES[variant],
         { color: colors[color] },

@@ -1,18 +1,21 @@
 import Dialog from "./Dialog";
 
-/** Calls `onClose` with the `value` of the chosen action, or with null. */
+/**
+ * Calls `onClose` with the `value` of the chosen action, or with null. An action with `isRisky` is
+ * never the prominent button.
+ */
 export default function ChoiceDialog({ actions = [], cancelLabel, onClose, ...props }) {
   const hasChoices = actions.length > 0;
   const dismiss = () => onClose(null);
   const buttons = [
-    ...actions.map(({ label, value }, index) => ({
+    ...actions.map(({ label, value, isRisky }, index) => ({
       label,
-      variant: index === 0 ? "primary" : "secondary",
+      variant: index === 0 && !isRisky ? "primary" : "secondary",
       onPress: () => onClose(value)
     })),
     {
       label: cancelLabel ?? (hasChoices ? "Cancel" : "OK"),
-      variant: hasChoices ? "plain" : "primary",
+      variant: actions.some((action) => !action.isRisky) ? "plain" : "primary",
       onPress: dismiss
     }
   ];

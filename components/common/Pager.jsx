@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useDeferredValue, useEffect, useState } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
@@ -42,6 +42,10 @@ export default function Pager({ current, previous, next, onChange, renderPage, s
     setStrip({ key: current, index: strip.index + (current > strip.key ? 1 : -1) });
   }
 
+  // The neighbours mount after the first frame, so that they do not delay the current page.
+  const areNeighboursMounted = useDeferredValue(true, false);
+  const pageKeys = areNeighboursMounted ? [previous, current, next] : [null, current, null];
+
   const restingOffset = -strip.index * width;
   const offset = useSharedValue(0);
   useEffect(() => {
@@ -67,7 +71,7 @@ export default function Pager({ current, previous, next, onChange, renderPage, s
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View style={[styles.viewport, style]} collapsable={false}>
-        {[previous, current, next].map(
+        {pageKeys.map(
           (key, slotIndex) =>
             key && (
               <Page

@@ -20,7 +20,7 @@ const VARIANTS = {
 
 async function captureScene(browser, appUrl, { name, scene, variant }) {
   const { phone, colorScheme, fontScale } = variant;
-  const { page } = await openPhonePage(browser, { phone, colorScheme, timezoneId: "UTC" });
+  const { page, errors } = await openPhonePage(browser, { phone, colorScheme, timezoneId: "UTC" });
   try {
     const url = new URL(scene.path, appUrl);
     url.searchParams.set("scenarios", scene.scenarios);
@@ -36,7 +36,7 @@ async function captureScene(browser, appUrl, { name, scene, variant }) {
       await page.waitForTimeout(ANIMATION_MS / 4);
     }
   } catch (error) {
-    console.error(`${name}: ${error.message}`);
+    console.error([`${name}: ${error.message}`, ...errors].join("\n"));
     process.exitCode = 1;
   }
   await page.screenshot({ path: `screenshots/${name}.png` });
@@ -53,7 +53,8 @@ const shots = Object.entries(VARIANTS)
   .filter(({ name }) => pattern.test(name));
 
 const browser = await launchBrowser();
-const stack = await startDevStack(["--no-dev", "--minify"]);
+// A production bundle inlines the server port, so a cached one would call an earlier server.
+const stack = await startDevStack(["--no-dev", "--minify", "--clear"]);
 try {
   const limit = pLimit(CONCURRENCY);
   await Promise.all(shots.map((shot) => limit(captureScene, browser, stack.appUrl, shot)));

@@ -1,7 +1,7 @@
 /**
  * Runs in the page. react-native-web has no system font scale, so this applies `fontScale` as a
  * phone does: to each text, limited by its allowFontScaling and maxFontSizeMultiplier props, and
- * shrunk again until it fits if it has adjustsFontSizeToFit.
+ * shrunk again until it fits if it has a minimumFontScale.
  */
 export function scaleFonts(fontScale) {
   function findTextProps(element) {
@@ -28,7 +28,7 @@ export function scaleFonts(fontScale) {
         element.tagName === "TEXTAREA" ? `${parseFloat(height) * scale}px` : element.style.height
     });
   }
-  for (const { element } of texts.filter(({ props }) => props.adjustsFontSizeToFit)) {
+  for (const { element } of texts.filter(({ props }) => props.minimumFontScale)) {
     while (element.scrollWidth > element.clientWidth && parseFloat(element.style.fontSize) > 8) {
       element.style.fontSize = `${parseFloat(element.style.fontSize) - 0.5}px`;
     }

@@ -26,8 +26,12 @@ export async function startDevStack(expoArguments = []) {
   let output = "";
   for (const stream of [child.stdout, child.stderr]) stream.on("data", (data) => (output += data));
 
+  const interruptChild = () => child.exitCode === null && process.kill(-child.pid, "SIGINT");
+  process.once("exit", interruptChild);
+
   async function stop() {
-    if (child.exitCode === null) process.kill(-child.pid, "SIGINT");
+    process.off("exit", interruptChild);
+    interruptChild();
     await closed;
     await database.drop();
   }
