@@ -4,7 +4,8 @@ jest.mock("react-native-reanimated/mock", () => ({
   useReducedMotion: jest.fn(() => true)
 }));
 
-afterEach(() => {
+// Not afterEach: unmounting after a test can still log a failure that the test injected.
+beforeEach(() => {
   console.warn.mockRestore?.();
   console.error.mockRestore?.();
 });
