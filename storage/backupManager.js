@@ -65,6 +65,9 @@ export function createBackupManager({ diary, backupStore, clock }) {
 
   function restoreBackup(backupFile, { isCloudFile, onProgress }) {
     const { entries, sketches, settings, exportedAt } = backupFile;
+    // An automatic backup can overwrite the cloud file while the user confirms the restore.
+    const { ownedBackupTimes } = diary.getState().deviceState;
+    const isOverwritten = ownedBackupTimes.some((time) => time > exportedAt);
     const contents = {
       entries,
       sketches,
@@ -75,7 +78,7 @@ export function createBackupManager({ diary, backupStore, clock }) {
       },
       deviceState: {
         ...DEFAULT_DEVICE_STATE,
-        isBackupPending: !isCloudFile,
+        isBackupPending: !isCloudFile || isOverwritten,
         ownedBackupTimes: [exportedAt]
       }
     };

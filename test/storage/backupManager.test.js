@@ -155,6 +155,19 @@ describe("concurrent operations", () => {
     expect(backupStore.putCount).toBe(1);
   });
 
+  test.each([
+    ["is backed up", false],
+    ["is pending if a backup overwrote that file after it was read", true]
+  ])("a diary restored from the cloud file %s", async (_name, isOverwritten) => {
+    const storage = await openBackedUpStorage();
+    const backupFile = parseBackupFile(storage.backupStore.text);
+    if (isOverwritten) await storage.backupManager.backUpNow();
+
+    await storage.backupManager.restoreBackup(backupFile, { isCloudFile: true });
+
+    expect(getDeviceState(storage).isBackupPending).toBe(isOverwritten);
+  });
+
   test("a save during a restore is added to the restored diary", async () => {
     const storage = await openSeededStorage(CONTENTS);
     const onProgress = jest.fn().mockImplementationOnce(() => saveDay(storage.diary, "2026-03-01"));

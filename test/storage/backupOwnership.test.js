@@ -72,6 +72,15 @@ describe("ownership of the cloud file", () => {
     expect(await backupManager.backUpNow()).toBeNull();
   });
 
+  test("an upload that wrote nothing keeps ownership of the previous file", async () => {
+    const { backupManager, backupStore } = await openBackedUpStorage();
+    backupStore.failure = "silent";
+    await backupManager.backUpNow();
+    backupStore.failure = null;
+
+    expect(await backupManager.backUpNow()).toBeNull();
+  });
+
   test("a kill at any storage step of a backup keeps ownership", async () => {
     expect.hasAssertions();
     for (let stepIndex = 0; ; stepIndex += 1) {

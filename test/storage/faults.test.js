@@ -127,6 +127,15 @@ test.each([
   }
 );
 
+test("a restore takes over no key of an interrupted restore", async () => {
+  const interruptedRestore = createRestore([createDay("2020-01-01", newSketch)]);
+  const nextRestore = createRestore([createDay("2021-01-01", sharedSketch)]);
+  for await (const { storage } of runWithEachFault(interruptedRestore, [], "kill")) {
+    await nextRestore.run(storage);
+    await expectModelAfterRestart(storage, [nextRestore.apply(EMPTY_MODEL)]);
+  }
+});
+
 test("a launch whose read fails, at any step, rejects and writes nothing", async () => {
   const { values } = await runSetup(SETUP);
   for (let stepIndex = 0; ; stepIndex += 1) {
