@@ -1,3 +1,4 @@
+import { once } from "node:events";
 import { describe, expect, inject, onTestFinished, test, vi } from "vitest";
 import { setupDatabase } from "../src/database/setup-database.js";
 import { startApp } from "./support/start-app.js";
@@ -67,6 +68,17 @@ test("logs nothing for served and refused requests", async () => {
   await app.postSketch({ word: "porn" }).expect(422);
   await app.client.post("/sketch").type("json").send('{"word":confidential}').expect(400);
   expect(getOutput()).toBe("");
+});
+
+test("answers an open request before shutting down", async () => {
+  const proxy = await startTcpProxy(inject("databaseUrl"));
+  onTestFinished(proxy.stop);
+  const app = await startApp({ databaseUrl: proxy.url });
+  captureOutput();
+  proxy.stall();
+  const shutdown = once(app.httpServer, "request").then(app.close);
+  await app.postSketch({ word: "cat" }).expect(503, UNAVAILABLE);
+  await shutdown;
 });
 
 describe("GET /health", () => {

@@ -12,24 +12,28 @@ const SPACE_WIDTH = 300;
 const LINE_HEIGHT = 950;
 const MIN_ORNAMENT_WIDTH = 1500;
 const ORNAMENT_GAP = 90;
-const MAX_LINE_LENGTH = 11;
+
+// A block of n lines looks best with about 4.5 n characters a line.
+const COLUMNS_PER_LINE_COUNT = 4.5;
+const MAX_HYPHENATED_PART_LENGTH = 11;
 const MAX_UNBROKEN_WORD_LENGTH = 14;
 const MAX_CHARACTER_COUNT = 40;
 
 function hyphenate(word) {
   if (word.length <= MAX_UNBROKEN_WORD_LENGTH) return [word];
-  const partLength = Math.ceil(word.length / Math.ceil(word.length / MAX_LINE_LENGTH));
+  const partLength = Math.ceil(word.length / Math.ceil(word.length / MAX_HYPHENATED_PART_LENGTH));
   const parts = word.match(new RegExp(`.{1,${partLength}}`, "gu"));
   return parts.map((part, index) => (index < parts.length - 1 ? `${part}-` : part));
 }
 
 /** Groups words into short lines, so that the block is close to square and the letters large. */
 function breakLines(text) {
+  const maxLineLength = Math.sqrt(text.length * COLUMNS_PER_LINE_COUNT);
   const lines = [];
   for (const word of text.split(/\s+|(?<=\p{Letter}-)(?=\p{Letter})/u).flatMap(hyphenate)) {
     const line = lines.at(-1);
     const isJoinable = line && !line.at(-1).endsWith("-");
-    if (isJoinable && [...line, word].join(" ").length <= MAX_LINE_LENGTH) line.push(word);
+    if (isJoinable && [...line, word].join(" ").length <= maxLineLength) line.push(word);
     else lines.push([word]);
   }
   return lines;

@@ -42,7 +42,6 @@ export const FLOATING_SUBJECTS = new Set([
 export const SCENERY_SUBJECTS = new Set([
   "backyard",
   "beach",
-  "bed",
   "church",
   "city",
   "field",
@@ -56,7 +55,6 @@ export const SCENERY_SUBJECTS = new Set([
   "park",
   "river",
   "sea",
-  "sofa",
   "tent",
   "village"
 ]);
@@ -126,19 +124,22 @@ function composeStacked(large, small) {
   return [...eraseCovered(body, foreground, GAP), ...foreground];
 }
 
+/** Returns the layout function, the large subject and the small subject. */
+function selectLayout(main, secondary, isStacked) {
+  if (FLOATING_SUBJECTS.has(secondary.name)) return [composeFloating, main, secondary];
+  if (FLOATING_SUBJECTS.has(main.name)) return [composeFloating, secondary, main];
+  if (SCENERY_SUBJECTS.has(secondary.name)) return [composeForeground, secondary, main];
+  if (isStacked) return [composeStacked, secondary, main];
+  return [composeForeground, main, secondary];
+}
+
 /**
  * Arranges two subjects ({name, polylines}) as one picture.
  *
  * @param {{isStacked?: boolean, isMirrored: boolean}} options `isStacked` puts `main` on top of
- *   `secondary`; `isMirrored` moves the small subject from the right to the left.
+ *   `secondary`, unless that is scenery; `isMirrored` moves the small subject to the left.
  */
 export function composeSubjects(main, secondary, { isStacked, isMirrored }) {
-  const compose = (layout, large, small) =>
-    layout(fitPolylines(large.polylines, UNIT_BOX), small.polylines, isMirrored);
-
-  if (FLOATING_SUBJECTS.has(secondary.name)) return compose(composeFloating, main, secondary);
-  if (FLOATING_SUBJECTS.has(main.name)) return compose(composeFloating, secondary, main);
-  if (isStacked) return compose(composeStacked, secondary, main);
-  if (SCENERY_SUBJECTS.has(secondary.name)) return compose(composeForeground, secondary, main);
-  return compose(composeForeground, main, secondary);
+  const [compose, large, small] = selectLayout(main, secondary, isStacked);
+  return compose(fitPolylines(large.polylines, UNIT_BOX), small.polylines, isMirrored);
 }

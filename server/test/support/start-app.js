@@ -14,6 +14,7 @@ export async function startApp(configOverrides = {}) {
   const client = supertest(app.getHttpServer());
   return {
     client,
+    httpServer: app.getHttpServer(),
     postSketch: (body) => client.post("/sketch").send(body),
     close: () => app.close()
   };
