@@ -24,7 +24,7 @@ export const CREDITS = [
   },
   {
     title: "Words and lettering",
-    text: "WordNet by Princeton University (WordNet licence), Emojibase (MIT) with Unicode CLDR data, SUBTLEX-US word frequencies by Brysbaert and New, and the Hershey fonts by Dr. A. V. Hershey."
+    text: "WordNet by Princeton University (WordNet licence), Emojibase (MIT) with Unicode CLDR data, SUBTLEX-US word frequencies (ISC), and the List of Dirty, Naughty, Obscene, and Otherwise Bad Words (CC BY 4.0, with changes). Lettering uses EMS Allure and EMS Elfin by Sheldon B. Michaels (SIL Open Font License)."
   },
   {
     title: "Type and icons",

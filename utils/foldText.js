@@ -1,7 +1,8 @@
 // Only marks on Latin and Greek letters are accents. In other scripts a combining mark makes a
 // different letter (Cyrillic "й", Japanese "が"), so it is kept.
 const ACCENTED_LETTER = /([a-zα-ω])[\u0300-\u036f]+/g;
-const UNDECOMPOSABLE_CHARACTER = /[øłđıßæœ‘’]/g;
+const UNDECOMPOSABLE_CHARACTER = /[øłđıßæœς‘’]/g;
+const NON_ASCII_CHARACTER = /[^ -~\n]/;
 const REPLACEMENTS = {
   ø: "o",
   ł: "l",
@@ -10,6 +11,7 @@ const REPLACEMENTS = {
   ß: "ss",
   æ: "ae",
   œ: "oe",
+  ς: "σ",
   "‘": "'",
   "’": "'"
 };
@@ -19,6 +21,7 @@ const REPLACEMENTS = {
  * The result is in NFC, so Hangul syllables stay whole and a substring never matches part of one.
  */
 export function foldText(text) {
+  if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase();
   return text
     .toLowerCase()
     .normalize("NFD")

@@ -31,3 +31,7 @@ describe("foldText", () => {
     );
   });
 });
+
+test("foldText treats a final sigma as a sigma, so a Greek prefix matches", () => {
+  expect(foldText("ΚΟΣΜΟΣ")).toContain(foldText("ΚΟΣ"));
+});
