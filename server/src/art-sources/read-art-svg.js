@@ -7,10 +7,14 @@ const require = createRequire(import.meta.url);
 const ARTWORK_DIRECTORY = fileURLToPath(new URL("../../artwork", import.meta.url));
 const ART_ID_PATTERN = /^(?<source>[a-z]+):(?<name>[A-Za-z0-9-]+)$/;
 
+const artworkPathsBySlug = new Map(
+  readdirSync(ARTWORK_DIRECTORY, { recursive: true })
+    .filter((relativePath) => relativePath.endsWith(".svg"))
+    .map((relativePath) => [path.basename(relativePath, ".svg"), relativePath])
+);
+
 function readOwnSvg(slug) {
-  const relativePath = readdirSync(ARTWORK_DIRECTORY, { recursive: true }).find(
-    (candidate) => path.basename(candidate) === `${slug}.svg`
-  );
+  const relativePath = artworkPathsBySlug.get(slug);
   if (!relativePath) throw new Error(`No ${slug}.svg under ${ARTWORK_DIRECTORY}`);
   return readFileSync(path.join(ARTWORK_DIRECTORY, relativePath), "utf8");
 }

@@ -1,0 +1,66 @@
+import { readdirSync } from "node:fs";
+import path from "node:path";
+import { describe, expect, test } from "vitest";
+import { loadArt } from "../src/art-sources/load-art.js";
+import { readDataFiles } from "../src/lexicon/build/read-data-files.js";
+import { getBounds } from "../src/pencil/geometry.js";
+
+function listDiameters(polylines) {
+  return polylines.map((polyline) => getBounds([polyline]).width);
+}
+
+describe("loadArt", () => {
+  test.each([
+    "own:cat",
+    "own:colander",
+    "openmoji:1F415",
+    "hugeicons:apron",
+    "lucide:cat",
+    "lab:igloo",
+    "tabler:acorn",
+    "iconpark:dolphin"
+  ])("returns polylines for %s", (artId) => {
+    expect(loadArt(artId).length).toBeGreaterThan(1);
+  });
+
+  test.each(["own:missing", "openmoji:0000", "hugeicons:missing", "tabler:missing"])(
+    "names the unknown id %s in its error",
+    (artId) => {
+      expect(() => loadArt(artId)).toThrow(`Cannot read art id "${artId}"`);
+    }
+  );
+
+  test.each(["cat", "clipart:cat", "lucide:../package"])("rejects the malformed id %s", (artId) => {
+    expect(() => loadArt(artId)).toThrow(`Invalid art id "${artId}"`);
+  });
+
+  test("omits the unpainted 24-unit square of a Tabler icon", () => {
+    expect(getBounds(loadArt("tabler:acorn")).width).toBeLessThan(24);
+  });
+
+  test("shrinks the filled 6-unit eyes of an OpenMoji face", () => {
+    const diameters = listDiameters(loadArt("openmoji:1F600"));
+    expect(diameters.filter((diameter) => diameter < 3)).toHaveLength(2);
+  });
+
+  test("keeps the size of an OpenMoji outline", () => {
+    expect(Math.max(...listDiameters(loadArt("openmoji:1F600")))).toBeCloseTo(46, 1);
+  });
+});
+
+describe("the artwork directory", () => {
+  const listSlugs = (directory) =>
+    readdirSync(new URL(directory, import.meta.url), { recursive: true })
+      .filter((fileName) => fileName.endsWith(".svg"))
+      .map((fileName) => path.basename(fileName, ".svg"));
+
+  test("uses each slug once", () => {
+    const slugs = listSlugs("../artwork");
+    expect(slugs.filter((slug, index) => slugs.indexOf(slug) !== index)).toEqual([]);
+  });
+
+  test("has a subject for every extra drawing", () => {
+    const artIds = new Set(readDataFiles().subjects.flatMap((subject) => subject.artIds));
+    expect(listSlugs("../artwork/extra").filter((slug) => !artIds.has(`own:${slug}`))).toEqual([]);
+  });
+});
