@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import IconButton from "../components/common/IconButton";
 import LoadingView from "../components/common/LoadingView";
@@ -13,6 +13,8 @@ import { goBack } from "../utils/navigation";
 
 export default function SearchScreen() {
   const [query, setQuery] = useState("");
+  // The field shows a keystroke first, and the next keystroke can interrupt the list's render.
+  const deferredQuery = useDeferredValue(query);
   const { data: entries, error, retry } = useDiaryQuery(queryAllEntries);
 
   return (
@@ -29,7 +31,7 @@ export default function SearchScreen() {
       </View>
       {error && <ReadErrorView onRetry={retry} />}
       {!error && !entries && <LoadingView />}
-      {entries && <SearchResults entries={entries} query={query} />}
+      {entries && <SearchResults entries={entries} query={deferredQuery} />}
     </Screen>
   );
 }

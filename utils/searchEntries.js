@@ -19,12 +19,14 @@ export function createSearchIndex(entries) {
     .reverse();
 }
 
+const filterByTerm = (records, term) =>
+  records.filter((record) => record.searchText.includes(term));
+
 /** Returns the records whose line or sketch name has every term, each month after a heading row. */
 export function listResultRows(searchIndex, terms) {
   const rows = [];
   let currentMonth = null;
-  for (const record of searchIndex) {
-    if (!terms.every((term) => record.searchText.includes(term))) continue;
+  for (const record of terms.reduce(filterByTerm, searchIndex)) {
     if (record.month !== currentMonth) {
       currentMonth = record.month;
       rows.push({ key: currentMonth, month: currentMonth });
