@@ -41,13 +41,15 @@ export const monthSchema = z.object({
   damagedValue: z.string().optional()
 });
 
+// The next two schemas are compiled, because Search and Year validate thousands of records.
 // sketchLabel repeats a user sketch's label, so that search reads no sketch.
-export const storedEntrySchema = entrySchema.extend({ sketchLabel: z.string().optional() });
+export const storedEntrySchema = z.compile(
+  entrySchema.extend({ sketchLabel: z.string().optional() })
+);
 
-export const sketchRecordSchema = z.object({
-  sketch: userSketchSchema,
-  referenceCount: z.int().min(1)
-});
+export const sketchRecordSchema = z.compile(
+  z.object({ sketch: userSketchSchema, referenceCount: z.int().min(1) })
+);
 
 /** State that belongs to this installation and is not part of a backup. */
 export const deviceStateSchema = z.object({
