@@ -63,7 +63,10 @@ function parseEnvelope(text) {
 
 /** Validates `text` in batches. Yields the completed fraction and returns the BackupFile. */
 function* validateBackupFile(text) {
+  // JSON.parse cannot be divided, so it gets a step of its own, after the progress is on screen.
+  yield 0;
   const envelope = parseEnvelope(text);
+  yield 0;
   const settings = parseValue(backupSettingsSchema, envelope.settings, "invalid_settings");
   const sketchesById = new Map();
   const entriesByDate = new Map();

@@ -100,7 +100,7 @@ test("parsing in batches gives the same result and reports progress", async () =
   const onProgress = jest.fn();
 
   expect(await parseBackupFileInBatches(text, onProgress)).toEqual(parseBackupFile(text));
-  expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
+  expect(onProgress.mock.calls).toEqual([[0], [0], [0.5], [1]]);
 });
 
 test("findExportedAt ignores a line that quotes the key", () => {
