@@ -16,7 +16,8 @@ import { getMonth, getYear, shiftMonth } from "../utils/dates";
 
 // TodayBar, MonthTitle and MonthActions.
 const BARS_HEIGHT = 182;
-const FIRST_DAY_PROMPT_HEIGHT = 62;
+// On a small phone, room for the first-day prompt or the top of the "On this day" card.
+const BELOW_GRID_HEIGHT = 32;
 
 export default function MonthScreen() {
   const today = useToday();
@@ -26,7 +27,7 @@ export default function MonthScreen() {
   const isDiaryEmpty = useStoredState((state) => state.months.length === 0);
   const previousMonth = month > firstMonth ? shiftMonth(month, -1) : null;
   const nextMonth = month < lastMonth ? shiftMonth(month, 1) : null;
-  const pageHeight = frame.height - BARS_HEIGHT - (isDiaryEmpty ? FIRST_DAY_PROMPT_HEIGHT : 0);
+  const pageHeight = frame.height - BARS_HEIGHT - BELOW_GRID_HEIGHT;
 
   return (
     <Screen>
@@ -37,7 +38,7 @@ export default function MonthScreen() {
         nextMonth={nextMonth}
         onChange={showMonth}
       />
-      <ScrollView alwaysBounceVertical={false} showsVerticalScrollIndicator={false}>
+      <ScrollView alwaysBounceVertical={false}>
         <Pager
           current={month}
           previous={previousMonth}

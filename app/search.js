@@ -20,7 +20,7 @@ export default function SearchScreen() {
   return (
     <Screen avoidsKeyboard scrollsToBottomEdge>
       <View style={styles.bar}>
-        <IconButton icon="chevron-left" label="Back" onPress={goBack} />
+        <IconButton icon="arrow-left" label="Back" onPress={goBack} />
         <TextField
           label="Search your diary"
           isSearch

@@ -26,7 +26,14 @@ export const TEXT_STYLES = {
   dayNumber: { fontFamily: FONTS.semiBold, fontSize: 11, lineHeight: 14 }
 };
 
-export const MAX_FONT_SCALE = 2;
+const MAX_FONT_SCALE = 2;
+const MAX_FONT_SIZE = 46;
+
+/** Text that is already large grows less, as in the system's own text styles. */
+export function getMaxFontScale(variant) {
+  return Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / TEXT_STYLES[variant].fontSize);
+}
+
 // For text in a grid or a toolbar, which cannot wrap or scroll.
 export const MAX_COMPACT_FONT_SCALE = 1.25;
 

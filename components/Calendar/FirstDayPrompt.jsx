@@ -1,21 +1,24 @@
-import { StyleSheet } from "react-native";
-import { openEditor } from "../../utils/navigation";
+import { StyleSheet, View } from "react-native";
+import useSafeFrame from "../../hooks/useSafeFrame";
 import AppText from "../common/AppText";
-import Touchable from "../common/Touchable";
 
+/** Stands directly above the add button. */
 export default function FirstDayPrompt() {
+  const { isCompact } = useSafeFrame();
   return (
-    <Touchable onPress={() => openEditor()} style={styles.prompt}>
-      <AppText variant="handwritingTitle" isCentered isCompact>
+    <View accessible>
+      <AppText variant={isCompact ? "handwriting" : "handwritingTitle"} isCentered isCompact>
         Add your first day
       </AppText>
-      <AppText variant="caption" color="textSecondary" isCentered isCompact>
-        One line, one drawing.
-      </AppText>
-    </Touchable>
+      {!isCompact && (
+        <AppText color="textSecondary" isCentered isCompact style={styles.tagline}>
+          One line, one drawing.
+        </AppText>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  prompt: { paddingBottom: 8 }
+  tagline: { marginBottom: 12 }
 });

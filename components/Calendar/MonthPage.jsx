@@ -15,7 +15,7 @@ import MonthGrid, { WEEKDAY_ROW_HEIGHT } from "./MonthGrid";
 const CARD_PADDING = 4;
 const CARD_VERTICAL_SPACE = 32;
 // Every month has the same height, so nothing below the grid moves when the month changes.
-const MAX_GRID_HEIGHT = 360;
+const MAX_GRID_ASPECT_RATIO = 0.94;
 const MIN_GRID_HEIGHT = MAX_WEEK_COUNT * TOUCH_TARGET_SIZE;
 
 function computeLayout(width, height, weekCount) {
@@ -24,7 +24,8 @@ function computeLayout(width, height, weekCount) {
   const margin = Math.max(0, Math.min(SCREEN_PADDING, spareWidth / 2));
   const columnWidth = (width - 2 * (margin + CARD_PADDING)) / DAYS_PER_WEEK;
   const fittingHeight = height - WEEKDAY_ROW_HEIGHT - CARD_VERTICAL_SPACE;
-  const rowHeight = Math.max(MIN_GRID_HEIGHT, Math.min(MAX_GRID_HEIGHT, fittingHeight)) / weekCount;
+  const rowHeight =
+    Math.max(MIN_GRID_HEIGHT, Math.min(width * MAX_GRID_ASPECT_RATIO, fittingHeight)) / weekCount;
   const sketchSize = Math.floor(Math.min(columnWidth - 2, rowHeight - DAY_NUMBER_HEIGHT - 2));
   return { margin, rowHeight, sketchSize };
 }

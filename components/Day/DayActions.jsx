@@ -7,7 +7,7 @@ import BottomActions from "../common/BottomActions";
 const DELETE_DIALOG = {
   title: "Delete this day?",
   message: "Its line and drawing will be removed. This can't be undone.",
-  actions: [{ label: "Delete day", value: "delete", isRisky: true }],
+  actions: [{ label: "Delete day", value: "delete" }],
   cancelLabel: "Keep it"
 };
 

@@ -13,6 +13,7 @@ import TextField from "../common/TextField";
 import useBackupFlow, { BACKUP_FAILURE_DIALOG } from "./useBackupFlow";
 
 const CONFIRMATION_WORD = "DELETE";
+const CONFIRMATION_LABEL = `Type ${CONFIRMATION_WORD} to confirm`;
 
 const FAILURE_DIALOG = {
   title: "Couldn't delete your data",
@@ -46,8 +47,12 @@ export default function DeleteAllForm() {
           Every day, drawing and setting on this phone will be erased for good. A backup in your
           cloud storage is not touched.
         </AppText>
+        <AppText variant="label" aria-hidden>
+          {CONFIRMATION_LABEL}
+        </AppText>
         <TextField
-          label={`Type ${CONFIRMATION_WORD} to confirm`}
+          label={CONFIRMATION_LABEL}
+          placeholder=""
           autoCapitalize="characters"
           autoCorrect={false}
           value={input}
@@ -76,5 +81,5 @@ export default function DeleteAllForm() {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 14, padding: 18 }
+  card: { gap: 10, padding: 18 }
 });

@@ -1,5 +1,5 @@
 import { PixelRatio, Text } from "react-native";
-import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, TEXT_STYLES } from "../../constants/typography";
+import { MAX_COMPACT_FONT_SCALE, TEXT_STYLES, getMaxFontScale } from "../../constants/typography";
 import { useColors } from "../../contexts/ThemeContext";
 
 /** `color` is a token name. `isCompact` is for one line in a grid or toolbar that cannot grow. */
@@ -14,7 +14,7 @@ export default function AppText({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : getMaxFontScale(variant)}
       numberOfLines={isCompact ? 1 : undefined}
       // Compact text fits at the default size, and fitting costs a native layout pass.
       adjustsFontSizeToFit={isCompact && PixelRatio.getFontScale() > 1}

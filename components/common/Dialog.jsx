@@ -63,7 +63,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 8,
     backgroundColor: colors.scrim
   },
-  card: { flexShrink: 1 },
+  card: { flexShrink: 1, overflow: "hidden" },
   content: { gap: 8, paddingHorizontal: 16, paddingTop: 22, paddingBottom: 14 },
   message: { paddingHorizontal: 8 },
   actions: { gap: 8, marginTop: 10 }

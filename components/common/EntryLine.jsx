@@ -1,5 +1,5 @@
 import { Text } from "react-native";
-import { MAX_FONT_SCALE, getLineStyle } from "../../constants/typography";
+import { getLineStyle, getMaxFontScale } from "../../constants/typography";
 import { useColors } from "../../contexts/ThemeContext";
 
 /** The user's own `text`, in handwriting where the font has its script. */
@@ -7,7 +7,7 @@ export default function EntryLine({ text, variant = "handwriting", style, childr
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[getLineStyle(text, variant), { color: colors.text }, style]}
       {...props}
     >

@@ -11,7 +11,7 @@ export default function TopBar({ title, isModal, action, children }) {
   return (
     <View style={styles.bar}>
       <IconButton
-        icon={isModal ? "x" : "chevron-left"}
+        icon={isModal ? "x" : "arrow-left"}
         label={isModal ? "Close" : "Back"}
         onPress={goBack}
       />

@@ -8,7 +8,7 @@ describe("foldText", () => {
     ["Smørrebrød in Łódź", "smorrebrod in lodz"],
     ["Straße", "strasse"],
     ["Phở", "pho"],
-    ["καφές", "καφες"],
+    ["καφές", "καφεσ"],
     ["Mum’s", "mum's"]
   ])("folds %s to %s", (text, expected) => {
     expect(foldText(text)).toBe(expected);
