@@ -1,0 +1,49 @@
+import { act, screen } from "@testing-library/react-native";
+import { isLibraryId } from "../../utils/library";
+import { advanceTime, pressControl, settleApp, typeText } from "../support/appDriver";
+import { launchDiary, recordTraffic } from "./support/launchDiary";
+import { ROW_HEIGHT, VIEWPORT_HEIGHT, reportListLayout } from "./support/listLayout";
+
+function listMountedEntries() {
+  const rows = screen.UNSAFE_root.findAll((node) => node.type.name === "SearchResultRow");
+  return rows.map((row) => row.props.entry);
+}
+
+async function search(query) {
+  await typeText("Search your diary", query);
+  act(() => reportListLayout(screen.UNSAFE_root));
+  await advanceTime(1000);
+  await settleApp();
+}
+
+let keyValueStore;
+let openingTraffic;
+
+beforeEach(async () => {
+  ({ keyValueStore } = await launchDiary("10 years"));
+  openingTraffic = await recordTraffic(keyValueStore, () => pressControl("Search"));
+});
+
+test("loading ten years of lines reads no sketch", () => {
+  // The first rows are this month's, whose sketches the Month screen has already read.
+  expect(listMountedEntries()).not.toHaveLength(0);
+  expect(openingTraffic.sketchIds).toEqual([]);
+});
+
+test("a query reads the sketches of mounted rows only", async () => {
+  const { sketchIds } = await recordTraffic(keyValueStore, () => search("coffee"));
+
+  const userSketchIds = listMountedEntries()
+    .map((entry) => entry.sketchId)
+    .filter((sketchId) => !isLibraryId(sketchId));
+  expect(sketchIds).not.toHaveLength(0);
+  expect(userSketchIds).toEqual(expect.arrayContaining(sketchIds));
+});
+
+test("thousands of results mount at most one screen of rows below the visible ones", async () => {
+  await search("e");
+
+  expect(listMountedEntries().length).toBeLessThanOrEqual(
+    Math.ceil((2 * VIEWPORT_HEIGHT) / ROW_HEIGHT)
+  );
+});

@@ -1,0 +1,80 @@
+// Deterministic diaries with one entry a day. All end on the same date and a date always has the
+// same entry, so a short diary is the end of a long one and both show the same screens.
+import { STROKE_WIDTHS } from "../../../constants/limits";
+import sampleLines from "../../../dev/sampleLines.json";
+import { shiftDate } from "../../../utils/dates";
+import { libraryItems, toLibraryId } from "../../../utils/library";
+import { createStroke } from "../../../utils/strokes";
+
+/** The day after the last entry. Its month and its year are otherwise full. */
+export const TODAY = "2026-12-31";
+export const LAUNCH_TIME = `${TODAY}T20:14`;
+
+/** Of every 20 days, 14 have a library sketch, 3 a word sketch and 3 a finger drawing. */
+export const SOURCE_CYCLE = Array.from({ length: 20 }, (_, index) => {
+  if (index % 7 === 1) return "generated";
+  return index % 7 === 4 ? "drawn" : "library";
+});
+
+const TYPICAL_STROKE_COUNT = 12;
+const HEAVY_STROKE_COUNT = 100;
+const TOUCH_POINT_COUNT = 40;
+// A prime, so that stepping through a list visits every item.
+const INDEX_STEP = 7919;
+
+const pickItem = (items, index) => items[(index * INDEX_STEP) % items.length];
+
+/** Returns the touch positions of a curved stroke, in unit coordinates. */
+export function generateTouchPoints(seed) {
+  return Array.from({ length: TOUCH_POINT_COUNT }, (_, index) => [
+    0.5 + 0.2 * Math.sin(seed * 1.7) + 0.2 * Math.sin(seed + index * 0.11),
+    0.5 + 0.2 * Math.cos(seed * 2.3) + 0.2 * Math.cos(seed * 3 + index * 0.17)
+  ]);
+}
+
+const STROKES = Array.from({ length: 211 }, (_, seed) =>
+  createStroke(generateTouchPoints(seed), pickItem(Object.values(STROKE_WIDTHS), seed))
+);
+
+export function generateStrokes(strokeCount, seed = 0) {
+  return Array.from({ length: strokeCount }, (_, index) => pickItem(STROKES, seed * 13 + index));
+}
+
+/** Returns `{ entry, sketch }` for the day `age` days before TODAY. A library sketch is null. */
+export function generateDay(age, source, strokeCount = TYPICAL_STROKE_COUNT) {
+  const date = shiftDate(TODAY, { days: -age });
+  const createdAt = `${date}T20:00:00.000Z`;
+  const id = `00000000-0000-4000-8000-${String(age).padStart(12, "0")}`;
+  // The word service draws with the library's pencil, so its paths have the same size.
+  const { slug, name, svgPath } = pickItem(libraryItems, age);
+  const content =
+    source === "drawn"
+      ? { label: "", strokes: generateStrokes(strokeCount, age), svgPath: null }
+      : { label: name, strokes: null, svgPath };
+  const sketch = source === "library" ? null : { id, source, ...content, createdAt };
+  const [, text] = pickItem(sampleLines, age);
+  const sketchId = sketch ? id : toLibraryId(slug);
+  return { entry: { date, text, sketchId, createdAt, updatedAt: createdAt }, sketch };
+}
+
+/** Returns `{ entries, sketches }`. With `isHeavy`, every day is a drawing of 100 strokes. */
+export function generateDiary({ dayCount, isHeavy }) {
+  const days = Array.from({ length: dayCount }, (_, index) => {
+    const age = dayCount - index;
+    return isHeavy
+      ? generateDay(age, "drawn", HEAVY_STROKE_COUNT)
+      : generateDay(age, SOURCE_CYCLE[age % SOURCE_CYCLE.length]);
+  });
+  return {
+    entries: days.map((day) => day.entry),
+    sketches: days.map((day) => day.sketch).filter(Boolean)
+  };
+}
+
+export const DIARY_SIZES = {
+  "30 days": { dayCount: 30 },
+  "1 year": { dayCount: 365 },
+  "10 years": { dayCount: 3652 },
+  "30 years": { dayCount: 10957 },
+  heavy: { dayCount: 365, isHeavy: true }
+};
