@@ -30,6 +30,7 @@ describe("the seeded lexicon", () => {
 
   test.each([
     ["giraffes", "giraffe", "inflection"],
+    ["snowglobe", "snow globe", "inflection"],
     ["knitted", "knitting", "inflection"],
     ["camelopard", "giraffe", "synonym"],
     ["whinchat", "bird", "parent"],
@@ -82,6 +83,7 @@ describe("phrases", () => {
     ["giraffe with an ice cream", ["giraffe", "ice cream"]],
     ["great time at the beach", ["beach"]],
     ["priya's giraffe", ["giraffe"]],
+    ["roll of stickers", ["sticker"]],
     ["pizza without beer", ["pizza"]],
     ["elephent and giraffe", ["elephant", "giraffe"]],
     ["🦒🍕", ["pizza", "giraffe"]]

@@ -40,6 +40,12 @@ export const GENERIC_WORDS = createWordSet(`
   watching wednesday week weekend went white whole wild year yellow yesterday
 `);
 
+/** Words that only quantify what follows "of": "a roll of stickers". */
+export const MEASURE_WORDS = createWordSet(`
+  bag bar bottle bowl box bunch can cup glass jar loaf mug pack packet pile pint plate pot roll slice
+  spool stack stick tin tub tube
+`);
+
 export function isFunctionWord(word) {
   return STOP_WORDS.has(word) || CONNECTORS.has(word) || NEGATIONS.has(word);
 }

@@ -2,18 +2,20 @@ import {
   CONNECTORS,
   GENERIC_WORDS,
   isFunctionWord,
+  MEASURE_WORDS,
   NEGATIONS,
   SUPPORT_CONNECTORS
 } from "./function-words.js";
 import { MatchType } from "./match-type.js";
 
-/** Returns the segments that have a picture, without function words and negated words. */
+/** Returns the segments that have a picture, without function, measure and negated words. */
 function listDrawableParts(segments) {
   const parts = [];
   let isNegated = false;
   for (const [index, { text, match }] of segments.entries()) {
     if (NEGATIONS.has(text)) isNegated = true;
-    if (isFunctionWord(text)) continue;
+    const isMeasure = MEASURE_WORDS.has(text) && segments[index + 1]?.text === "of";
+    if (isFunctionWord(text) || isMeasure) continue;
     if (match && !isNegated) parts.push({ index, text, targets: match.targets });
     isNegated &&= GENERIC_WORDS.has(text);
   }

@@ -81,9 +81,9 @@ export function buildEnglishMatches({ data, curatedMatches, wordNet, wordLists }
   addInflectionsOf(curatedMatches);
   for (const [term, match] of curatedMatches) {
     for (const form of listDerivedForms(term)) {
-      const isListed = [wordNet.sensesByTerm, wordLists.names, wordLists.dictionaryWords].some(
-        (list) => list.has(form)
-      );
+      // A regular plural in the dictionary was handled above; any other entry is a different word.
+      const isOtherWord = !term.includes(" ") && wordLists.dictionaryWords.has(form);
+      const isListed = isOtherWord || wordNet.sensesByTerm.has(form) || wordLists.names.has(form);
       if (!isListed && isUnresolved(form)) addInflection(form, match);
     }
   }
