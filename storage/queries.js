@@ -1,11 +1,19 @@
 // Read-only questions about the diary. A Day is `{ entry, sketch }`; sketch is null if unreadable.
+import { splitIntoBatches } from "../utils/batches";
 import { getMonth, getYear, listMonthsOfYear } from "../utils/dates";
 import { isLibraryId } from "../utils/library";
 import { listAnniversaryDates, listFallbackMemories } from "../utils/memories";
 
+// A month fits in one batch. A year of large drawings does not block the screen in one task.
+const SKETCH_BATCH_SIZE = 50;
+
 async function attachSketches(diary, entries) {
-  const sketches = await diary.readSketches(entries.map((entry) => entry.sketchId));
-  return entries.map((entry) => ({ entry, sketch: sketches.get(entry.sketchId) }));
+  const days = [];
+  for (const batch of splitIntoBatches(entries, SKETCH_BATCH_SIZE)) {
+    const sketches = await diary.readSketches(batch.map((entry) => entry.sketchId));
+    days.push(...batch.map((entry) => ({ entry, sketch: sketches.get(entry.sketchId) })));
+  }
+  return days;
 }
 
 const listEntries = (monthRecords) => [...monthRecords.values()].flatMap(({ entries }) => entries);

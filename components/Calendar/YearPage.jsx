@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import useLayoutSize from "../../hooks/useLayoutSize";
 import useMonthRange from "../../hooks/useMonthRange";
@@ -13,7 +14,9 @@ const PADDING = 12;
 // The bars, paddings and day count around the grid. An exact estimate saves a second render.
 const SURROUNDING_HEIGHT = 186;
 
-export default function YearPage({ year, daysByDate, onMonthPress }) {
+export default function YearPage({ year, daysByDate: loadedDaysByDate, onMonthPress }) {
+  // A deferred render yields between months, so that a year of large drawings blocks no touch.
+  const daysByDate = useDeferredValue(loadedDaysByDate);
   const frame = useSafeFrame();
   const { lastMonth } = useMonthRange();
   const [size, handleLayout] = useLayoutSize({
