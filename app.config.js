@@ -69,7 +69,7 @@ module.exports = {
     blockedPermissions: BLOCKED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`)
   },
   plugins: [
-    "expo-router",
+    ["expo-router", { sitemap: false }],
     [
       "expo-splash-screen",
       {

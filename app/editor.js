@@ -2,6 +2,6 @@ import { useLocalSearchParams } from "expo-router";
 import EditorLoader from "../components/Editor/EditorLoader";
 
 export default function EditorScreen() {
-  const { date, edit } = useLocalSearchParams();
-  return <EditorLoader key={`${date}-${edit}`} date={date} edit={edit} />;
+  const { date, edit, resume } = useLocalSearchParams();
+  return <EditorLoader key={`${date}-${edit}`} date={date} edit={edit} resume={resume} />;
 }

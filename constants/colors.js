@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 export const LIGHT_COLORS = {
   background: "#FCF9F4",
   surface: "#FFFEFE",
@@ -31,3 +33,13 @@ export const DARK_COLORS = {
   scrim: "rgba(0, 0, 0, 0.62)",
   shadow: "rgba(0, 0, 0, 0.3)"
 };
+
+/** Returns the colour props of a TextInput. iOS makes the selection translucent; Android does not. */
+export function getSelectionProps({ highlight }) {
+  if (Platform.OS !== "android") return { selectionColor: highlight };
+  return {
+    selectionColor: `${highlight}55`,
+    cursorColor: highlight,
+    selectionHandleColor: highlight
+  };
+}

@@ -21,6 +21,8 @@ export const TEXT_STYLES = {
   heading: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 23 },
   button: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 23 },
+  // Without lineHeight, which misaligns the text of a single-line field on iOS.
+  field: { fontFamily: FONTS.regular, fontSize: 16 },
   label: { fontFamily: FONTS.semiBold, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
   dayNumber: { fontFamily: FONTS.semiBold, fontSize: 11, lineHeight: 14 }

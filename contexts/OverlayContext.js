@@ -8,6 +8,7 @@ export const OverlayContext = createContext(null);
  * - `showDialog({ title, message, actions, cancelLabel })` resolves to the `value` of the chosen
  *   action, or to null
  * - `showOverlay((close) => element)` resolves to the value passed to `close`
+ * - `closeOverlays()` dismisses every dialog and overlay
  * - `runWithProgress(title, (onProgress) => promise)` blocks the screen until the promise settles
  */
 export function useOverlay() {

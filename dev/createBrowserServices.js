@@ -3,6 +3,7 @@ import { AppState } from "react-native";
 import { appInfo } from "../services/appInfo";
 import { clock } from "../services/clock";
 import { createId } from "../services/createId";
+import { fontScale } from "../services/fontScale";
 import { locale } from "../services/locale";
 import { createNetwork } from "../services/network";
 import { createFakeAuthenticator } from "./standIns/authenticator";
@@ -32,6 +33,10 @@ function createScenarioAuthenticator(scenarios) {
   return authenticator;
 }
 
+function getScenarioFontScale(scenarios) {
+  return [1.5, 2].find((scale) => scenarios.has(`font-scale-${scale}`)) ?? 1;
+}
+
 function createFailingLocale() {
   return { getPreferences: () => ({ ...locale.getPreferences(), languageTag: "invalid tag" }) };
 }
@@ -48,6 +53,7 @@ export function createBrowserServices(scenarios) {
     clock,
     createId,
     DateTimeDialog: BrowserDateTimeDialog,
+    fontScale: { ...fontScale, get: () => getScenarioFontScale(scenarios) },
     haptics: { playSuccess: () => {}, playSelection: () => {} },
     images: createBrowserImages({ isDenied: scenarios.has("photos-denied") }),
     keyValueStore: AsyncStorage,

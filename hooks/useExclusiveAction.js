@@ -1,5 +1,6 @@
-import { useRef } from "react";
+import { useContext, useRef } from "react";
 import { useOverlay } from "../contexts/OverlayContext";
+import { RunningActionsContext } from "../contexts/RunningActionsContext";
 
 /**
  * Returns `runAction(action, failureDialog)`. It ignores a call while another is running, such as
@@ -7,11 +8,13 @@ import { useOverlay } from "../contexts/OverlayContext";
  */
 export default function useExclusiveAction() {
   const { showDialog } = useOverlay();
+  const runningActions = useContext(RunningActionsContext);
   const isRunningRef = useRef(false);
 
   return async function runAction(action, failureDialog) {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
+    runningActions.add(action);
     try {
       await action();
     } catch (error) {
@@ -19,6 +22,7 @@ export default function useExclusiveAction() {
       showDialog(failureDialog);
     } finally {
       isRunningRef.current = false;
+      runningActions.delete(action);
     }
   };
 }

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from "react";
+import { Platform } from "react-native";
 import { useStoredState } from "../contexts/EntriesContext";
 import { useServices } from "../contexts/ServicesContext";
 import { hasLockTimedOut, readClocks } from "../utils/lockTimeout";
@@ -9,11 +10,21 @@ import useAppStateChange from "./useAppStateChange";
  * foreground, so that no frame of the diary shows before the timeout has been checked.
  */
 export default function useLock() {
-  const { clock, screenPrivacy } = useServices();
+  const { backupFiles, clock, screenPrivacy } = useServices();
   const lockOn = useStoredState((state) => state.settings.lockOn);
   const [isLocked, setIsLocked] = useState(lockOn);
   const [isActive, setIsActive] = useState(true);
   const backgroundStartRef = useRef(null);
+
+  function lockDiary() {
+    setIsLocked(true);
+    // An open iOS share sheet stays above the lock screen, so the file that it offers is removed.
+    if (Platform.OS === "ios") {
+      backupFiles
+        .clearTemporaryFiles()
+        .catch((error) => console.warn("clearTemporaryFiles failed", error));
+    }
+  }
 
   useAppStateChange((appState) => {
     setIsActive(appState === "active");
@@ -21,7 +32,7 @@ export default function useLock() {
     if (appState === "background") backgroundStartRef.current ??= readClocks(clock);
     if (appState === "active" && backgroundStartRef.current) {
       if (lockOn && hasLockTimedOut(backgroundStartRef.current, readClocks(clock))) {
-        setIsLocked(true);
+        lockDiary();
       }
       backgroundStartRef.current = null;
     }

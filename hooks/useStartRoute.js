@@ -1,32 +1,26 @@
 import { router, usePathname } from "expo-router";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useContext, useEffect, useEffectEvent, useState } from "react";
 import { useDiaryStore } from "../contexts/EntriesContext";
-import { useServices } from "../contexts/ServicesContext";
-import { isValidDate } from "../utils/dates";
+import { useOverlay } from "../contexts/OverlayContext";
+import { RunningActionsContext } from "../contexts/RunningActionsContext";
 import { openEditor } from "../utils/navigation";
 
-/** Holds the date of a tapped reminder until the navigator, which the lock unmounts, takes it. */
-export function useTappedReminder() {
-  const { notifications } = useServices();
-  const [date, setDate] = useState(null);
-
-  useEffect(
-    () => notifications.subscribeToPress((value) => isValidDate(value) && setDate(value)),
-    [notifications]
-  );
-  return { date, clear: () => setDate(null) };
-}
-
 /** Leads to Month after an unlock, and to the editor if a draft or a tapped reminder is waiting. */
-export function useStartRoute({ wasLocked, tappedReminder }) {
+export default function useStartRoute({ wasLocked, reminderDate, onReminderOpened }) {
   const diary = useDiaryStore();
   const pathname = usePathname();
+  const runningActions = useContext(RunningActionsContext);
+  const { closeOverlays, showToast } = useOverlay();
   const [isStarted, setIsStarted] = useState(false);
 
   const start = useEffectEvent((draft) => {
-    if (wasLocked) router.dismissTo("/");
-    const isEditorRequested = tappedReminder.date || (pathname === "/editor" && !wasLocked);
-    if (draft && !isEditorRequested) openEditor();
+    // An editor that a link has opened offers the draft itself.
+    const isDraftOffered = draft && pathname === "/editor";
+    if (wasLocked && !isDraftOffered) router.dismissTo("/");
+    if (draft && !isDraftOffered && !reminderDate) openEditor({ resume: "draft" });
+
+    if (runningActions.size > 0) showToast("The diary locked before that was finished");
+    runningActions.clear();
     setIsStarted(true);
   });
 
@@ -43,11 +37,12 @@ export function useStartRoute({ wasLocked, tappedReminder }) {
   }, [diary]);
 
   const openReminder = useEffectEvent((date) => {
+    closeOverlays();
     openEditor({ date });
-    tappedReminder.clear();
+    onReminderOpened();
   });
 
   useEffect(() => {
-    if (isStarted && tappedReminder.date) openReminder(tappedReminder.date);
-  }, [isStarted, tappedReminder.date]);
+    if (isStarted && reminderDate) openReminder(reminderDate);
+  }, [isStarted, reminderDate]);
 }

@@ -9,6 +9,7 @@ import { iCloudBackupStore } from "./backup/iCloudBackupStore";
 import { clock } from "./clock";
 import { createId } from "./createId";
 import DateTimeDialog from "./DateTimeDialog";
+import { fontScale } from "./fontScale";
 import { haptics } from "./haptics";
 import { images } from "./images";
 import { locale } from "./locale";
@@ -30,6 +31,7 @@ export function createDeviceServices() {
     clock,
     createId,
     DateTimeDialog,
+    fontScale,
     haptics,
     images,
     keyValueStore: AsyncStorage,

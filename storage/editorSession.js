@@ -9,11 +9,12 @@ async function createSession(diary, date, originalDate) {
 }
 
 /**
- * Loads what the editor opens with, for the route parameters `date` (a blank day) and `edit` (an
- * entry). Resolves to `{ requested, unfinished }`: the session that the parameters ask for and the
- * one of a stored draft. Either is null if it does not apply; both are null for an invalid request.
+ * Loads what the editor opens with, for the route parameters `date` (a blank day), `edit` (an
+ * entry) and `resume` (the stored draft). Resolves to `{ requested, unfinished }`: the session that
+ * the parameters ask for and the one of a stored draft. Either is null if it does not apply; both
+ * are null for an invalid request.
  */
-export async function loadEditorSessions(diary, { date, edit }, today) {
+export async function loadEditorSessions(diary, { date, edit, resume }, today) {
   const isValidRequest = edit
     ? isValidDate(edit) && (await diary.readEntries([edit])).length > 0
     : date === undefined || (isValidDate(date) && date <= today);
@@ -25,10 +26,10 @@ export async function loadEditorSessions(diary, { date, edit }, today) {
 
   const draft = resumeDraft(storedDraft, today);
   const session = await createSession(diary, draft.date, draft.originalDate);
-  const requestedDate = edit ?? date;
-  const isSameDay = !requestedDate || requestedDate === (draft.originalDate ?? draft.date ?? today);
+  const draftDate = draft.originalDate ?? draft.date ?? today;
+  const isDraftRequested = Boolean(resume) || (edit ?? date ?? today) === draftDate;
   return {
-    requested: isSameDay ? null : requested,
+    requested: isDraftRequested ? null : requested,
     unfinished: { ...session, openedDraft: draft }
   };
 }

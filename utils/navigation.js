@@ -16,7 +16,7 @@ export function openPicture(period) {
   router.navigate(`/picture/${period}`);
 }
 
-/** `params` is `{ date }` for a blank day, `{ edit }` for an entry, or empty for today. */
+/** `params` is empty for today, or has `date`, `edit` or `resume`. See loadEditorSessions. */
 export function openEditor(params = {}) {
   router.navigate({ pathname: "/editor", params });
 }

@@ -7,7 +7,7 @@ import AppText from "../common/AppText";
 export const WEEKDAY_ROW_HEIGHT = 32;
 
 /** Weekday names above the weeks of `month`. `renderDay(date)` returns a cell with flex 1. */
-export default function MonthGrid({ month, rowHeight, allowFontScaling, renderDay }) {
+export default function MonthGrid({ month, rowHeight, renderDay }) {
   const { firstWeekday, listWeekdayNames } = useDateFormat();
 
   return (
@@ -20,7 +20,6 @@ export default function MonthGrid({ month, rowHeight, allowFontScaling, renderDa
             color="textSecondary"
             isCentered
             isCompact
-            allowFontScaling={allowFontScaling}
             style={styles.weekday}
           >
             {name}

@@ -44,7 +44,7 @@ export default function YearGrid({ year, daysByDate, width, height, lastMonth, o
           <AppText
             variant="handwritingSmall"
             color={onMonthPress && month === getMonth(today) ? "primary" : "textSecondary"}
-            allowFontScaling={false}
+            maxScale={1}
             numberOfLines={1}
           >
             {formatMonthName(month)}

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, Platform, StyleSheet, View } from "react-native";
 import { RADII, SCREEN_PADDING, TOUCH_TARGET_SIZE } from "../../constants/layout";
 import { MAX_STROKE_COUNT, STROKE_WIDTHS } from "../../constants/limits";
 import { useOverlay } from "../../contexts/OverlayContext";
@@ -14,11 +14,16 @@ import StrokeWidthPicker from "./StrokeWidthPicker";
 
 // With the keyboard up, the canvas keeps this size and the keyboard covers the tools.
 const MIN_CANVAS_SIZE = 160;
+// Keeps the canvas out of the screen edges where Android starts its back gesture.
+const CANVAS_MARGIN = Platform.OS === "android" ? 16 : 0;
 
 export default function DrawTab({ strokes, onChange, onDone }) {
   const { showToast } = useOverlay();
   const { width, isNarrow } = useSafeFrame();
-  const [area, handleLayout] = useLayoutSize({ width: width - 2 * SCREEN_PADDING, height: width });
+  const [area, handleLayout] = useLayoutSize({
+    width: width - 2 * (SCREEN_PADDING + CANVAS_MARGIN),
+    height: width
+  });
   const [strokeWidth, setStrokeWidth] = useState(STROKE_WIDTHS.medium);
   const [isFinished, setIsFinished] = useState(false);
   // Lets Undo bring back a cleared drawing.
@@ -114,7 +119,12 @@ export default function DrawTab({ strokes, onChange, onDone }) {
 
 const styles = StyleSheet.create({
   tab: { flex: 1, gap: 10, paddingHorizontal: SCREEN_PADDING, paddingBottom: 12 },
-  canvasArea: { flex: 1, minHeight: MIN_CANVAS_SIZE, alignItems: "center" },
+  canvasArea: {
+    flex: 1,
+    minHeight: MIN_CANVAS_SIZE,
+    marginHorizontal: CANVAS_MARGIN,
+    alignItems: "center"
+  },
   card: { alignItems: "center", justifyContent: "center" },
   hint: { position: "absolute", maxWidth: "94%" },
   tools: { height: TOUCH_TARGET_SIZE, justifyContent: "center" },

@@ -13,14 +13,14 @@ import TopBar from "../common/TopBar";
 import EntryEditor from "./EntryEditor";
 
 /** Opens the requested day or the stored draft, and asks which if they are different days. */
-export default function EditorLoader({ date, edit }) {
+export default function EditorLoader({ date, edit, resume }) {
   const { clock } = useServices();
   const diary = useDiaryStore();
   const [chosenSession, setChosenSession] = useState(null);
   const { data, error, retry } = useAsyncValue(
     useCallback(
-      () => loadEditorSessions(diary, { date, edit }, toDateString(clock.now())),
-      [diary, clock, date, edit]
+      () => loadEditorSessions(diary, { date, edit, resume }, toDateString(clock.now())),
+      [diary, clock, date, edit, resume]
     )
   );
 

@@ -27,6 +27,7 @@ export default function EntryEditor({ session }) {
   const lineInputRef = useRef(null);
   const { isCompact } = useSafeFrame();
   const isCramped = useKeyboardVisible() && isCompact;
+  const isLineHidden = isCramped && !wasLineFocusedLast;
 
   const updateDraft = (changes) => setDraft((current) => ({ ...current, ...changes }));
   const handleTabFieldFocus = () => setWasLineFocusedLast(false);
@@ -72,7 +73,7 @@ export default function EntryEditor({ session }) {
       {draft.date === null && !draft.originalDate && <YesterdayShortcut onChange={changeDate} />}
       <View style={[styles.header, isCompact && styles.compactHeader]}>
         {/* On a small phone the keyboard leaves room for only the field that is being typed in. */}
-        <View style={isCramped && !wasLineFocusedLast && styles.hidden}>
+        <View aria-hidden={isLineHidden} collapsable={false} style={isLineHidden && styles.hidden}>
           <LineCard
             text={draft.text}
             sketch={sketch}
@@ -118,6 +119,7 @@ export default function EntryEditor({ session }) {
 const styles = StyleSheet.create({
   save: { marginRight: SCREEN_PADDING - 8, paddingHorizontal: 20 },
   header: { gap: 12, paddingHorizontal: SCREEN_PADDING, paddingTop: 6, paddingBottom: 10 },
-  hidden: { display: "none" },
+  // With display "none", iOS would recreate the field and focus it again.
+  hidden: { height: 0, overflow: "hidden" },
   compactHeader: { gap: 6, paddingTop: 0, paddingBottom: 6 }
 });

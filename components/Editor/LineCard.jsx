@@ -1,7 +1,9 @@
-import { TextInput, View, useWindowDimensions } from "react-native";
+import { TextInput, View } from "react-native";
+import { getSelectionProps } from "../../constants/colors";
 import { RADII } from "../../constants/layout";
 import { MAX_TEXT_LENGTH } from "../../constants/limits";
 import { MAX_COMPACT_FONT_SCALE, getLineStyle } from "../../constants/typography";
+import { useScaledTextStyle } from "../../contexts/FontScaleContext";
 import { createThemedStyles, useColors } from "../../contexts/ThemeContext";
 import useSafeFrame from "../../hooks/useSafeFrame";
 import { countCharacters, limitInput } from "../../utils/entryText";
@@ -20,8 +22,11 @@ export default function LineCard({ text, sketch, inputRef, onChangeText, onFocus
   const colors = useColors();
   const styles = useStyles();
   const { isCompact } = useSafeFrame();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
   const { variant, lineHeight, lineCount, sketchSize } = LAYOUTS[isCompact ? "compact" : "regular"];
+  const textStyle = useScaledTextStyle(
+    { ...getLineStyle(text, variant), lineHeight },
+    MAX_COMPACT_FONT_SCALE
+  );
   const characterCount = countCharacters(text);
 
   return (
@@ -48,19 +53,19 @@ export default function LineCard({ text, sketch, inputRef, onChangeText, onFocus
           aria-label="Your line"
           placeholder="How was your day?"
           placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.highlight}
+          {...getSelectionProps(colors)}
           autoFocus
           multiline
           enterKeyHint="done"
           submitBehavior="blurAndSubmit"
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          allowFontScaling={false}
           value={text}
           onChangeText={(input) => onChangeText(limitInput(input, text))}
           onFocus={onFocus}
           style={[
-            getLineStyle(text, variant),
+            textStyle,
             styles.input,
-            { lineHeight, height: Math.ceil(lineHeight * lineCount * fontScale) + 2 }
+            { height: Math.ceil(textStyle.lineHeight * lineCount) + 2 }
           ]}
         />
         <AppText

@@ -1,10 +1,12 @@
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { RADII, TOUCH_TARGET_SIZE } from "../../constants/layout";
 import { createThemedStyles } from "../../contexts/ThemeContext";
 import AppText from "../common/AppText";
 import Touchable from "../common/Touchable";
 
 const TABS = ["Library", "Word", "Draw"];
+// iOS has no tab trait. Its own segmented control reads as selected buttons.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export default function SketchTabs({ tab, onChange }) {
   const styles = useStyles();
@@ -13,7 +15,7 @@ export default function SketchTabs({ tab, onChange }) {
       {TABS.map((name) => (
         <Touchable
           key={name}
-          role="tab"
+          role={TAB_ROLE}
           aria-selected={name === tab}
           onPress={() => onChange(name)}
           style={styles.tab}

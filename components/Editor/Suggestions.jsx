@@ -32,7 +32,7 @@ export default function Suggestions({ text, tileSize, selectedId, onSelect }) {
         />
       ) : (
         <View style={[styles.hint, { height: tileSize }]}>
-          <AppText variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.5}>
+          <AppText variant="caption" color="textSecondary" isCentered maxScale={1.5}>
             Drawings that fit appear here as you write.
           </AppText>
         </View>

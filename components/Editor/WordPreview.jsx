@@ -30,7 +30,7 @@ export default function WordPreview({ word, sketch, isLoading, sketchSize }) {
             size={sketchSize}
             testID="word-sketch"
           />
-          <EntryLine text={word} maxFontSizeMultiplier={1.5} style={styles.word} />
+          <EntryLine text={word} maxScale={1.5} style={styles.word} />
         </>
       );
     }
@@ -52,7 +52,7 @@ export default function WordPreview({ word, sketch, isLoading, sketchSize }) {
   }
 
   return (
-    <Card radius="large" aria-live="polite" style={styles.card}>
+    <Card radius="large" style={styles.card}>
       {renderContent()}
     </Card>
   );

@@ -1,6 +1,7 @@
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { RADII, SCREEN_PADDING } from "../../constants/layout";
 import { MAX_WORD_LENGTH } from "../../constants/limits";
+import useAnnouncement from "../../hooks/useAnnouncement";
 import useIsOnline from "../../hooks/useIsOnline";
 import useSafeFrame from "../../hooks/useSafeFrame";
 import useWordSketch from "../../hooks/useWordSketch";
@@ -11,6 +12,7 @@ import Notice from "../common/Notice";
 import TextField from "../common/TextField";
 import WordPreview from "./WordPreview";
 
+const OFFLINE_MESSAGE = "Needs a connection; try Library or Draw";
 const ERROR_MESSAGES = {
   rejected: "Can't sketch that word",
   not_found: "Can't sketch that word",
@@ -24,6 +26,8 @@ export default function WordTab({ input, selectedSketch, onChangeInput, onFieldF
   const { offer, error, isLoading, requestNextVariant } = useWordSketch(word);
   const canRequest = isOnline && word !== "" && !isLoading;
   const isInUse = offer?.sketch.svgPath === selectedSketch?.svgPath;
+  const message = isOnline ? ERROR_MESSAGES[error] : OFFLINE_MESSAGE;
+  useAnnouncement(message ?? (offer && !isLoading ? `Sketch of ${word} ready` : null));
 
   function sketchWord() {
     Keyboard.dismiss();
@@ -52,10 +56,9 @@ export default function WordTab({ input, selectedSketch, onChangeInput, onFieldF
           style={styles.submit}
         />
       </View>
-      {!isOnline && (
-        <Notice icon="wifi-off" variant="label" message="Needs a connection; try Library or Draw" />
+      {message && (
+        <Notice icon={isOnline ? "alert-circle" : "wifi-off"} variant="label" message={message} />
       )}
-      {isOnline && error && <Notice variant="label" message={ERROR_MESSAGES[error]} />}
       <WordPreview
         word={word}
         sketch={offer?.sketch}

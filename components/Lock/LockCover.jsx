@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from "react-native";
+import useAnnouncement from "../../hooks/useAnnouncement";
 import useSafeFrame from "../../hooks/useSafeFrame";
 import AppText from "../common/AppText";
 import Screen from "../common/Screen";
@@ -7,6 +8,7 @@ import AppMark from "../Sketch/AppMark";
 /** The mark on a full page of paper, which hides the diary. */
 export default function LockCover({ message, detail, children }) {
   const { isCompact } = useSafeFrame();
+  useAnnouncement([message, detail].filter(Boolean).join(". "));
   return (
     <View style={StyleSheet.absoluteFill}>
       <Screen>
@@ -15,7 +17,7 @@ export default function LockCover({ message, detail, children }) {
           <AppText variant="handwritingLarge" color="textSecondary" role="heading">
             Pencilday
           </AppText>
-          <View accessible aria-live="polite" style={styles.messages}>
+          <View accessible style={styles.messages}>
             {message && <AppText isCentered>{message}</AppText>}
             {detail && (
               <AppText variant="caption" color="textSecondary" isCentered>

@@ -37,7 +37,7 @@ export function MonthPicture({ period, data: { daysByDate }, ...frameProps }) {
     return (
       <View style={styles.monthCell}>
         {sketch && <PencilSketch sketch={sketch} size={MONTH_SKETCH_SIZE} />}
-        <AppText variant="dayNumber" color="textSecondary" allowFontScaling={false}>
+        <AppText variant="dayNumber" color="textSecondary">
           {getDayNumber(date)}
         </AppText>
       </View>
@@ -46,7 +46,7 @@ export function MonthPicture({ period, data: { daysByDate }, ...frameProps }) {
 
   return (
     <PictureFrame title={formatMonthName(period)} subtitle={getYear(period)} {...frameProps}>
-      <MonthGrid month={period} rowHeight={62} allowFontScaling={false} renderDay={renderDay} />
+      <MonthGrid month={period} rowHeight={62} renderDay={renderDay} />
     </PictureFrame>
   );
 }
@@ -58,12 +58,7 @@ export function DayPicture({ period, data: { entry, sketch }, ...frameProps }) {
     <PictureFrame title={formatDay(period)} subtitle={subtitle} {...frameProps}>
       <View style={styles.day}>
         <PencilSketch sketch={sketch} size={260} />
-        <EntryLine
-          text={entry.text}
-          variant="handwritingTitle"
-          allowFontScaling={false}
-          style={styles.line}
-        />
+        <EntryLine text={entry.text} variant="handwritingTitle" style={styles.line} />
       </View>
     </PictureFrame>
   );

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { LIGHT_COLORS } from "../../constants/colors";
+import { FontScaleContext } from "../../contexts/FontScaleContext";
 import { ThemeContext } from "../../contexts/ThemeContext";
 import AppText from "../common/AppText";
 import AppMark from "../Sketch/AppMark";
@@ -11,21 +12,29 @@ export const PICTURE_CONTENT_WIDTH = 328;
 export default function PictureFrame({ ref, title, subtitle, onLayout, children }) {
   return (
     <ThemeContext value={LIGHT_COLORS}>
-      <View ref={ref} collapsable={false} onLayout={onLayout} style={styles.paper} testID="picture">
-        <AppText variant="handwritingLarge" color="textSecondary" allowFontScaling={false}>
-          {title}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" allowFontScaling={false}>
-          {subtitle}
-        </AppText>
-        <View style={styles.content}>{children}</View>
-        <View style={styles.signature}>
-          <AppMark size={30} />
-          <AppText variant="handwritingSmall" color="textSecondary" allowFontScaling={false}>
-            Pencilday
+      <FontScaleContext value={1}>
+        <View
+          ref={ref}
+          collapsable={false}
+          onLayout={onLayout}
+          style={styles.paper}
+          testID="picture"
+        >
+          <AppText variant="handwritingLarge" color="textSecondary">
+            {title}
           </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+          <View style={styles.content}>{children}</View>
+          <View style={styles.signature}>
+            <AppMark size={30} />
+            <AppText variant="handwritingSmall" color="textSecondary">
+              Pencilday
+            </AppText>
+          </View>
         </View>
-      </View>
+      </FontScaleContext>
     </ThemeContext>
   );
 }

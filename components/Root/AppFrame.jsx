@@ -2,6 +2,7 @@ import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { FontScaleProvider } from "../../contexts/FontScaleContext";
 import { ThemeProvider, useColors } from "../../contexts/ThemeContext";
 
 function Paper({ children }) {
@@ -23,7 +24,9 @@ function Paper({ children }) {
 export default function AppFrame({ children }) {
   return (
     <ThemeProvider>
-      <Paper>{children}</Paper>
+      <FontScaleProvider>
+        <Paper>{children}</Paper>
+      </FontScaleProvider>
     </ThemeProvider>
   );
 }

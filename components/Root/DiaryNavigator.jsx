@@ -1,8 +1,8 @@
-import { Stack } from "expo-router";
+import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import { useMemo } from "react";
 import { useColors } from "../../contexts/ThemeContext";
 import { VisibleMonthProvider } from "../../contexts/VisibleMonthContext";
-import { useStartRoute } from "../../hooks/useStartRoute";
-import OverlayHost from "../common/OverlayHost";
+import useStartRoute from "../../hooks/useStartRoute";
 
 // A card that slides up, because the app-switcher protection does not cover a native modal.
 // Without the dismiss gesture, no finger stroke can close the editor.
@@ -14,25 +14,25 @@ const MODAL_OPTIONS = {
 // The day pager uses horizontal swipes, so only the screen's edge swipes back.
 const DAY_OPTIONS = { fullScreenGestureEnabled: false };
 
-export default function DiaryNavigator({ wasLocked, tappedReminder }) {
-  const colors = useColors();
-  useStartRoute({ wasLocked, tappedReminder });
+export default function DiaryNavigator(startRouteProps) {
+  const { background } = useColors();
+  // The native stack shows this background during transitions.
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background]
+  );
+  useStartRoute(startRouteProps);
 
   return (
     <VisibleMonthProvider>
-      <OverlayHost>
-        <Stack
-          screenOptions={{
-            headerShown: false,
-            contentStyle: { backgroundColor: colors.background }
-          }}
-        >
+      <ThemeProvider value={theme}>
+        <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="index" />
           <Stack.Screen name="day/[date]" options={DAY_OPTIONS} />
           <Stack.Screen name="editor" options={MODAL_OPTIONS} />
           <Stack.Screen name="picture/[period]" options={MODAL_OPTIONS} />
         </Stack>
-      </OverlayHost>
+      </ThemeProvider>
     </VisibleMonthProvider>
   );
 }

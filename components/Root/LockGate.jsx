@@ -1,9 +1,11 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { RunningActionsContext } from "../../contexts/RunningActionsContext";
 import useAutomaticBackup from "../../hooks/useAutomaticBackup";
 import useLock from "../../hooks/useLock";
 import useReminderSync from "../../hooks/useReminderSync";
-import { useTappedReminder } from "../../hooks/useStartRoute";
+import useTappedReminder from "../../hooks/useTappedReminder";
+import OverlayHost from "../common/OverlayHost";
 import LockCover from "../Lock/LockCover";
 import LockScreen from "../Lock/LockScreen";
 import DiaryNavigator from "./DiaryNavigator";
@@ -12,6 +14,7 @@ import DiaryNavigator from "./DiaryNavigator";
 export default function LockGate() {
   const { isLocked, isCovered, unlock } = useLock();
   const [wasLocked, setWasLocked] = useState(false);
+  const [runningActions] = useState(() => new Set());
   const tappedReminder = useTappedReminder();
   useReminderSync();
   useAutomaticBackup();
@@ -23,12 +26,19 @@ export default function LockGate() {
 
   if (isLocked) return <LockScreen onUnlock={handleUnlock} />;
   return (
-    <>
+    <RunningActionsContext value={runningActions}>
       <View style={styles.content} aria-hidden={isCovered} collapsable={false}>
-        <DiaryNavigator wasLocked={wasLocked} tappedReminder={tappedReminder} />
+        <OverlayHost>
+          <DiaryNavigator
+            wasLocked={wasLocked}
+            // Android delivers a tap before the app is active, when the lock may still follow.
+            reminderDate={isCovered ? null : tappedReminder.date}
+            onReminderOpened={tappedReminder.clear}
+          />
+        </OverlayHost>
       </View>
       {isCovered && <LockCover />}
-    </>
+    </RunningActionsContext>
   );
 }
 

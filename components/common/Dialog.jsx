@@ -1,8 +1,8 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles } from "../../contexts/ThemeContext";
+import useAnnouncement from "../../hooks/useAnnouncement";
 import AppText from "./AppText";
 import Button from "./Button";
 import Card from "./Card";
@@ -11,10 +11,7 @@ import Card from "./Card";
 export default function Dialog({ title, message, actions = [], onDismiss, children }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <Animated.View

@@ -1,17 +1,11 @@
-import { Text } from "react-native";
-import { getLineStyle, getMaxFontScale } from "../../constants/typography";
-import { useColors } from "../../contexts/ThemeContext";
+import { getLineStyle } from "../../constants/typography";
+import AppText from "./AppText";
 
 /** The user's own `text`, in handwriting where the font has its script. */
-export default function EntryLine({ text, variant = "handwriting", style, children, ...props }) {
-  const colors = useColors();
+export default function EntryLine({ text, variant = "handwriting", children, ...props }) {
   return (
-    <Text
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
-      style={[getLineStyle(text, variant), { color: colors.text }, style]}
-      {...props}
-    >
+    <AppText variant={variant} textStyle={getLineStyle(text, variant)} {...props}>
       {children ?? text}
-    </Text>
+    </AppText>
   );
 }

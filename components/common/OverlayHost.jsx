@@ -14,6 +14,7 @@ export default function OverlayHost({ children }) {
   const [progress, setProgress] = useState(null);
   const [toast, setToast] = useState(null);
   const nextIdRef = useRef(0);
+  const closersRef = useRef(new Set());
   const hideToast = useCallback(() => setToast(null), []);
 
   const functions = useMemo(() => {
@@ -23,8 +24,10 @@ export default function OverlayHost({ children }) {
       return new Promise((resolve) => {
         function close(result) {
           setOverlays((current) => current.filter((overlay) => overlay.id !== id));
+          closersRef.current.delete(close);
           resolve(result);
         }
+        closersRef.current.add(close);
         setOverlays((current) => [...current, { id, close, element: renderOverlay(close) }]);
       });
     }
@@ -44,6 +47,7 @@ export default function OverlayHost({ children }) {
     return {
       showOverlay,
       runWithProgress,
+      closeOverlays: () => closersRef.current.forEach((close) => close(null)),
       showDialog: (props) => showOverlay((close) => <ChoiceDialog {...props} onClose={close} />),
       showToast: (message) => setToast({ id: nextIdRef.current++, message })
     };

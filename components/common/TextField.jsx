@@ -1,6 +1,8 @@
 import { TextInput, View } from "react-native";
+import { getSelectionProps } from "../../constants/colors";
 import { RADII } from "../../constants/layout";
-import { FONTS, MAX_COMPACT_FONT_SCALE } from "../../constants/typography";
+import { MAX_COMPACT_FONT_SCALE, TEXT_STYLES } from "../../constants/typography";
+import { useScaledTextStyle } from "../../contexts/FontScaleContext";
 import { createThemedStyles, useColors } from "../../contexts/ThemeContext";
 import Icon from "./Icon";
 import IconButton from "./IconButton";
@@ -9,6 +11,7 @@ import IconButton from "./IconButton";
 export default function TextField({ label, isSearch, value, onChangeText, style, ...props }) {
   const colors = useColors();
   const styles = useStyles();
+  const textStyle = useScaledTextStyle(TEXT_STYLES.field, MAX_COMPACT_FONT_SCALE);
 
   return (
     <View style={[styles.field, style]}>
@@ -17,14 +20,14 @@ export default function TextField({ label, isSearch, value, onChangeText, style,
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.highlight}
+        {...getSelectionProps(colors)}
         autoCapitalize="none"
         autoCorrect={!isSearch}
         enterKeyHint={isSearch ? "search" : "done"}
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        allowFontScaling={false}
         value={value}
         onChangeText={onChangeText}
-        style={styles.input}
+        style={[textStyle, styles.input]}
         {...props}
       />
       {isSearch && value !== "" && (
@@ -51,8 +54,6 @@ const useStyles = createThemedStyles((colors) => ({
     height: 46,
     paddingVertical: 0,
     paddingRight: 8,
-    fontFamily: FONTS.regular,
-    fontSize: 16,
     color: colors.text
   }
 }));

@@ -1,9 +1,10 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADII } from "../../constants/layout";
 import { createThemedStyles } from "../../contexts/ThemeContext";
+import useAnnouncement from "../../hooks/useAnnouncement";
 import AppText from "./AppText";
 
 const DURATION_MS = 2600;
@@ -13,12 +14,12 @@ const BOTTOM_OFFSET = 92;
 export default function Toast({ message, onHide }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  useAnnouncement(message);
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(onHide, DURATION_MS);
     return () => clearTimeout(timer);
-  }, [message, onHide]);
+  }, [onHide]);
 
   return (
     <View style={[styles.container, { bottom: bottom + BOTTOM_OFFSET }]}>

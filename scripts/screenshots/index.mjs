@@ -2,7 +2,6 @@
 import pLimit from "p-limit";
 import { startDevStack } from "../../test/browser/support/devStack.mjs";
 import { PHONES, launchBrowser, openPhonePage } from "../../test/browser/support/phonePage.mjs";
-import { scaleFonts } from "./scaleFonts.mjs";
 import { SCENES } from "./scenes.mjs";
 
 const DEFAULT_TIME = "2026-10-22T20:14";
@@ -14,16 +13,16 @@ const VARIANTS = {
   dark: { hasAllScenes: true, colorScheme: "dark" },
   "320x568": { phone: PHONES.small },
   "430x932": { phone: PHONES.large },
-  "font-scale-1.5": { fontScale: 1.5 },
-  "320x568-font-scale-2": { phone: PHONES.small, fontScale: 2 }
+  "font-scale-1.5": { scenario: "font-scale-1.5" },
+  "320x568-font-scale-2": { phone: PHONES.small, scenario: "font-scale-2" }
 };
 
 async function captureScene(browser, appUrl, { name, scene, variant }) {
-  const { phone, colorScheme, fontScale } = variant;
+  const { phone, colorScheme, scenario = "" } = variant;
   const { page, errors } = await openPhonePage(browser, { phone, colorScheme, timezoneId: "UTC" });
   try {
     const url = new URL(scene.path, appUrl);
-    url.searchParams.set("scenarios", scene.scenarios);
+    url.searchParams.set("scenarios", `${scene.scenarios},${scenario}`);
     await page.clock.setSystemTime(`${scene.time ?? DEFAULT_TIME}Z`);
     await page.goto(url.href);
     await page.getByRole("button").first().waitFor();
@@ -31,10 +30,6 @@ async function captureScene(browser, appUrl, { name, scene, variant }) {
     // A phone shows neither focus rings nor a pointer.
     await page.addStyleTag({ content: "* { outline: none !important }" });
     await page.waitForTimeout(ANIMATION_MS);
-    if (fontScale) {
-      await page.evaluate(scaleFonts, fontScale);
-      await page.waitForTimeout(ANIMATION_MS / 4);
-    }
   } catch (error) {
     console.error([`${name}: ${error.message}`, ...errors].join("\n"));
     process.exitCode = 1;

@@ -58,7 +58,7 @@ test("acceptance 5: two strokes and one undo save a one-stroke sketch", async ()
   const { keyValueStore } = await launchApp();
   await pressControl("Add today");
   await typeText("Your line", "Doodle");
-  await pressControl("Draw", "tab");
+  await pressControl("Draw");
 
   await drawStroke([
     [20, 20],
@@ -83,12 +83,12 @@ test("acceptance 6: offline, Sketch it is disabled with a message and Library wo
   await launchApp({ services, url: "/editor" });
   await typeText("Your line", "On the plane");
 
-  await pressControl("Word", "tab");
+  await pressControl("Word");
   await typeText("Type any word", "seagull");
   expect(screen.getByRole("button", { name: "Sketch it" })).toBeDisabled();
   expect(screen.getByText("Needs a connection; try Library or Draw")).toBeOnTheScreen();
 
-  await pressControl("Library", "tab");
+  await pressControl("Library");
   await selectLibrarySketch("cloud");
   expect(screen.getByRole("button", { name: "Save" })).toBeEnabled();
   expect(services.sketchService.requestSketch).not.toHaveBeenCalled();
@@ -98,7 +98,7 @@ test("acceptance 7: a rejected word shows the message and keeps the entry text",
   await launchApp({ url: "/editor" });
   await typeText("Your line", "A strange day");
 
-  await pressControl("Word", "tab");
+  await pressControl("Word");
   await typeText("Type any word", "xyzzy");
   await pressControl("Sketch it");
 

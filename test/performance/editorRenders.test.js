@@ -46,7 +46,7 @@ describe("a touch move", () => {
   }
 
   beforeEach(async () => {
-    await pressControl("Draw", "tab");
+    await pressControl("Draw");
     await drawStroke([
       [10, 10],
       [80, 120],

@@ -102,3 +102,19 @@ test("a link to the editor on another date asks about the draft", async () => {
   await pressControl("Discard it");
   expect(screen.getByRole("button", { name: "Oct 5" })).toBeOnTheScreen();
 });
+
+test("adding today asks about another day's draft instead of opening it", async () => {
+  const services = await killWithDraft();
+  await launchApp({ services, time: "2026-10-23T21:00", url: "/editor?date=2026-10-05" });
+  await pressControl("Close");
+  await pressControl("Add today");
+  expect(screen.getByText("Another day is unfinished")).toBeOnTheScreen();
+});
+
+test("a link to the editor shows the draft after the lock, without asking to discard it", async () => {
+  const services = await startDraft({ diary: { settings: { lockOn: true } } });
+  await advanceTime(1000);
+  await killApp(services);
+  await launchApp({ services, url: "/editor" });
+  expectDraftOnScreen();
+});

@@ -187,7 +187,7 @@ describe("editing an entry", () => {
 
   test("removes the old user sketch when another is chosen", async () => {
     const { keyValueStore } = await openEditor();
-    await pressControl("Library", "tab");
+    await pressControl("Library");
     await selectLibrarySketch("sun");
     await pressControl("Save");
     expect((await readStoredDiary(keyValueStore)).sketches).toEqual([]);

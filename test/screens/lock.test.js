@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import {
   TODAY,
   advanceTime,
@@ -80,6 +80,25 @@ describe("while locked", () => {
 });
 
 describe("unlocking", () => {
+  test("leads to the editor if the reminder tap arrived before the app was active", async () => {
+    const services = await launchApp({ diary });
+    await changeAppState(services, "background");
+    await advanceTime(61 * 1000);
+    await act(async () => services.notifications.tap("2026-10-21"));
+    await changeAppState(services, "active");
+    expect(screen).toHavePathnameWithParams("/editor?date=2026-10-21");
+  });
+
+  test("says so if the lock interrupted a restore", async () => {
+    const services = await launchApp({ diary });
+    services.backupFiles.pick.mockReturnValue(new Promise(() => {}));
+    await pressControl("Settings");
+    await pressControl("Restore");
+    await pressControl("From a file");
+    await leaveAndReturn(services, 61 * 1000);
+    expect(screen.getByText("The diary locked before that was finished")).toBeOnTheScreen();
+  });
+
   test("leads to Month, also after a deep link", async () => {
     await unlock(await launchLocked({ url: "/search" }));
     expect(screen).toHavePathname("/");

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import {
   TODAY,
   chooseDateTime,
@@ -59,6 +59,14 @@ test("last night's notification, tapped at 00:20, opens the editor on its date",
   services.notifications.tap(TODAY);
   await launchApp({ services, time: "2026-10-23T00:20" });
   expect(screen.getByText("Yesterday, Oct 22")).toBeOnTheScreen();
+});
+
+test("a tap dismisses a dialog that was about another day", async () => {
+  const diary = { entries: [createEntry("2026-10-20")] };
+  const { notifications } = await launchApp({ diary, url: "/day/2026-10-20" });
+  await pressControl("Delete");
+  await act(async () => notifications.tap(TODAY));
+  expect(screen.queryByText("Delete this day?")).toBeNull();
 });
 
 test("denied permission leaves the toggle off and links to the system settings", async () => {

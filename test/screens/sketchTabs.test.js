@@ -24,7 +24,7 @@ const getButton = (name) => screen.getByRole("button", { name });
 async function openTab(name, options) {
   const services = await launchApp({ url: "/editor", ...options });
   await typeText("Your line", "A day");
-  await pressControl(name, "tab");
+  await pressControl(name);
   return services;
 }
 
@@ -136,9 +136,9 @@ describe("Word", () => {
 
   test("a reply is ignored after the tab was left", async () => {
     const services = await sketchWord("seagull", createDelayedServices());
-    await pressControl("Draw", "tab");
+    await pressControl("Draw");
     await services.sendReply();
-    await pressControl("Word", "tab");
+    await pressControl("Word");
     expect(screen.queryByTestId("word-sketch")).toBeNull();
   });
 });

@@ -59,6 +59,7 @@ export function createTestServices(overrides = {}) {
     clock,
     createId: randomUUID,
     DateTimeDialog: FakeDateTimeDialog,
+    fontScale: { get: () => 1, subscribe: () => () => {} },
     haptics: { playSuccess: jest.fn(), playSelection: jest.fn() },
     images: {
       capture: jest.fn(async () => "file:///cache/capture.png"),

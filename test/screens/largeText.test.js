@@ -1,0 +1,24 @@
+import { screen } from "@testing-library/react-native";
+import { fontScale } from "../../services/fontScale";
+import { launchApp } from "../support/appDriver";
+import { createTestServices } from "../support/testServices";
+
+function launchWithFontScale(scale, url) {
+  const services = createTestServices({ fontScale: { ...fontScale, get: () => scale } });
+  return launchApp({ services, url });
+}
+
+test("body text and its line height follow the system's text size", async () => {
+  await launchWithFontScale(2, "/settings");
+  expect(screen.getByText("Evening reminder")).toHaveStyle({ fontSize: 32, lineHeight: 46 });
+});
+
+test("text in the month grid grows only as far as its row allows", async () => {
+  await launchWithFontScale(2, "/");
+  expect(screen.getByText("22")).toHaveStyle({ fontSize: 13.75, lineHeight: 17.5 });
+});
+
+test("an exported picture ignores the system's text size", async () => {
+  await launchWithFontScale(2, "/picture/2026");
+  expect(screen.getByText("Pencilday")).toHaveStyle({ fontSize: 20 });
+});

@@ -1,0 +1,23 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Dimensions, Keyboard } from "react-native";
+import { launchApp, pressControl, typeText } from "../support/appDriver";
+
+beforeAll(() => {
+  Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 1 } });
+  jest.spyOn(Keyboard, "isVisible").mockReturnValue(true);
+});
+
+test("while the line is typed, the suggestions take the place of the search field", async () => {
+  await launchApp({ url: "/editor" });
+  await typeText("Your line", "Coffee");
+  expect(screen.getByTestId("suggestions")).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Search drawings")).toBeNull();
+});
+
+test("while a word is typed, the line makes room and Save stays", async () => {
+  await launchApp({ url: "/editor" });
+  await pressControl("Word");
+  fireEvent(screen.getByLabelText("Type any word"), "focus");
+  expect(screen.queryByLabelText("Your line")).toBeNull();
+  expect(screen.getByRole("button", { name: "Save" })).toBeOnTheScreen();
+});
