@@ -1,7 +1,7 @@
 import { REMINDER_DAY_COUNT } from "../constants/limits";
 import { shiftDate, toDateString, toInstant } from "./dates";
 
-export const REMINDER_TEXT = "How was today? One line, one drawing.";
+const REMINDER_TEXT = "How was today? One line, one drawing.";
 
 /** Returns a Map from date to timestamp for each reminder that should be pending at `now`. */
 async function listExpectedReminders(diary, reminderTime, now) {

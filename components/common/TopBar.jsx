@@ -4,7 +4,7 @@ import { goBack } from "../../utils/navigation";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
 
-export const TOP_BAR_HEIGHT = 52;
+const TOP_BAR_HEIGHT = 52;
 
 /** A back button, a centered `title` or `children`, and an optional `action` on the right. */
 export default function TopBar({ title, isModal, action, children }) {
