@@ -44,7 +44,12 @@ export default function DateButton({ date, onChange }) {
 
   return (
     <Touchable accessibilityHint="Change the date" onPress={chooseDate} style={styles.button}>
-      <AppText variant="button" isCompact style={styles.label}>
+      <AppText
+        variant="button"
+        isCompact
+        maxScale={isNarrow ? 1.1 : undefined}
+        style={styles.label}
+      >
         {getLabel()}
       </AppText>
       <Icon name="chevron-down" size={18} />

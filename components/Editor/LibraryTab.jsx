@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCREEN_PADDING } from "../../constants/layout";
@@ -29,6 +29,12 @@ export default function LibraryTab({
   const { data: recentSketchIds } = useDiaryQuery(queryRecentSketchIds, TILES_PER_ROW);
   const query = hidesSearch ? "" : input.trim();
   const tileSize = (width - 2 * SCREEN_PADDING - (TILES_PER_ROW - 1) * TILE_GAP) / TILES_PER_ROW;
+
+  // Typing the line brings its suggestions, at the top of the list, back into view.
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [text]);
 
   const rows = useMemo(
     () => (query ? listSearchRows(query) : listBrowseRows(recentSketchIds ?? [])),
@@ -64,6 +70,7 @@ export default function LibraryTab({
       <FlatList
         // A search starts at the top of its results.
         key={query ? "search" : "browse"}
+        ref={listRef}
         data={rows}
         renderItem={renderRow}
         initialNumToRender={7}

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { useBackupManager, useStoredState } from "../../contexts/EntriesContext";
 import { useOverlay } from "../../contexts/OverlayContext";
 import { useServices } from "../../contexts/ServicesContext";
+import { useColors } from "../../contexts/ThemeContext";
 import useExclusiveAction from "../../hooks/useExclusiveAction";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
@@ -21,6 +22,7 @@ const FAILURE_DIALOG = {
 };
 
 export default function DeleteAllForm() {
+  const colors = useColors();
   const { backupFiles } = useServices();
   const { showToast, runWithProgress } = useOverlay();
   const backupManager = useBackupManager();
@@ -57,6 +59,7 @@ export default function DeleteAllForm() {
           autoCorrect={false}
           value={input}
           onChangeText={setInput}
+          style={{ borderColor: colors.decoration }}
         />
       </Card>
       {hasDaysWithoutBackup && (

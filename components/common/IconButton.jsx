@@ -1,14 +1,17 @@
 import { StyleSheet } from "react-native";
 import { TOUCH_TARGET_SIZE } from "../../constants/layout";
-import { useColors } from "../../contexts/ThemeContext";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
 export default function IconButton({ icon, label, disabled, style, ...props }) {
-  const colors = useColors();
   return (
-    <Touchable aria-label={label} disabled={disabled} style={[styles.button, style]} {...props}>
-      <Icon name={icon} color={disabled ? colors.textDisabled : colors.textSecondary} />
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      style={[styles.button, disabled && styles.disabled, style]}
+      {...props}
+    >
+      <Icon name={icon} />
     </Touchable>
   );
 }
@@ -19,5 +22,6 @@ const styles = StyleSheet.create({
     height: TOUCH_TARGET_SIZE,
     alignItems: "center",
     justifyContent: "center"
-  }
+  },
+  disabled: { opacity: 0.3 }
 });

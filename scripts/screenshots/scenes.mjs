@@ -23,7 +23,8 @@ const selectTab = (name) => (page) => pressControl(page, name, "tab");
 const toggle = (name) => (page) => pressControl(page, name, "switch");
 const waitForText = (text) => (page) => page.getByText(text).first().waitFor();
 const drawFace = (page) => drawStrokes(page, FACE_STROKES);
-const writeLine = (text) => runSteps(fill("Your line", text), "rain");
+const selectRainSuggestion = (page) => pressControl(page.getByTestId("suggestions"), "rain");
+const writeLine = (text) => runSteps(fill("Your line", text), selectRainSuggestion);
 const sketchWord = (word) =>
   runSteps(fill("Your line", LINE), selectTab("Word"), fill("Type any word", word), "Sketch it");
 const reopen = (path, scenarios) => (page) =>
@@ -114,7 +115,12 @@ export const SCENES = {
   "picture-year": createMainScene("/picture/2025", SAMPLE),
   "picture-month": createScene("/picture/2026-09", SAMPLE),
   "picture-day": createScene("/picture/2026-10-21", SAMPLE),
-  "picture-denied": createScene("/picture/2026", `${SAMPLE},photos-denied`, "Save to Photos"),
+  "picture-denied": createScene(
+    "/picture/2026",
+    `${SAMPLE},photos-denied`,
+    "Save to Photos",
+    waitForText("No access")
+  ),
   settings: createMainScene("/settings", SAMPLE, toggle("Evening reminder"), enableBackup),
   "settings-android": createScene("/settings", "backup-directory"),
   "reminder-time": createScene("/settings", "", /^Time/),
