@@ -10,8 +10,8 @@ import { createFakeAuthenticator } from "./standIns/authenticator";
 import { createBrowserBackupStore } from "./standIns/browserBackupStore";
 import BrowserDateTimeDialog from "./standIns/BrowserDateTimeDialog";
 import { browserBackupFiles, createBrowserImages } from "./standIns/browserFiles";
-import { cancelClicksAfterDrag } from "./standIns/dragCancelsPress";
 import { createFakeNotifications } from "./standIns/notifications";
+import { cancelClicksAfterDrag, hideFieldOutlines } from "./standIns/phoneInput";
 
 const logCall =
   (name) =>
@@ -44,6 +44,7 @@ function createFailingLocale() {
 /** The real adapters that work in a browser, and stand-ins for the rest. */
 export function createBrowserServices(scenarios) {
   cancelClicksAfterDrag();
+  hideFieldOutlines();
   return {
     appInfo,
     appState: AppState,

@@ -22,7 +22,7 @@ const serverEnv = existsSync(SERVER_ENV_FILE)
   ? parseEnv(readFileSync(SERVER_ENV_FILE, "utf8"))
   : {};
 const server = startServer();
-const expo = spawn("expo", ["start", "dev", ...process.argv.slice(2)], {
+const expo = spawn("expo", ["start", "dev", "--dev-client", ...process.argv.slice(2)], {
   env: { ...process.env, EXPO_PUBLIC_SERVER_PORT: process.env.PORT ?? serverEnv.PORT },
   stdio: "inherit"
 });

@@ -11,7 +11,7 @@ import Touchable from "../common/Touchable";
 import AnimatedSketch from "../Sketch/AnimatedSketch";
 import PencilSketch from "../Sketch/PencilSketch";
 
-export const DAY_NUMBER_HEIGHT = 16;
+export const DAY_NUMBER_HEIGHT = 12;
 
 function DayCell({ date, entry, sketch, isToday, isFuture, isGhost, sketchSize }) {
   const colors = useColors();
@@ -47,7 +47,7 @@ function DayCell({ date, entry, sketch, isToday, isFuture, isGhost, sketchSize }
           {!isToday && isGhost && <View style={[styles.ghost, isFuture && styles.futureGhost]} />}
         </View>
       )}
-      <AppText variant="dayNumber" color={numberColor} isCompact>
+      <AppText variant="dayNumber" color={numberColor} isCompact style={styles.number}>
         {getDayNumber(date)}
       </AppText>
     </Touchable>
@@ -60,6 +60,7 @@ const useStyles = createThemedStyles((colors) => ({
   cell: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: 14 },
   today: { borderWidth: 1.5, borderColor: colors.highlight },
   emptyToday: { backgroundColor: colors.primaryContainer },
+  number: { marginTop: -2 },
   blank: { alignItems: "center", justifyContent: "center" },
   ghost: {
     width: 26,

@@ -14,6 +14,8 @@ import MonthGrid, { WEEKDAY_ROW_HEIGHT } from "./MonthGrid";
 
 const CARD_PADDING = 4;
 const CARD_VERTICAL_SPACE = 32;
+// The remaining gap shows that a number belongs to the sketch above it, not the one below.
+const SKETCH_FILL_RATIO = 0.88;
 // Every month has the same height, so nothing below the grid moves when the month changes.
 const MAX_GRID_ASPECT_RATIO = 0.94;
 const MIN_GRID_HEIGHT = MAX_WEEK_COUNT * TOUCH_TARGET_SIZE;
@@ -26,7 +28,9 @@ function computeLayout(width, height, weekCount) {
   const fittingHeight = height - WEEKDAY_ROW_HEIGHT - CARD_VERTICAL_SPACE;
   const rowHeight =
     Math.max(MIN_GRID_HEIGHT, Math.min(width * MAX_GRID_ASPECT_RATIO, fittingHeight)) / weekCount;
-  const sketchSize = Math.floor(Math.min(columnWidth - 2, rowHeight - DAY_NUMBER_HEIGHT - 2));
+  const sketchSize = Math.floor(
+    Math.min(columnWidth - 2, (rowHeight - DAY_NUMBER_HEIGHT) * SKETCH_FILL_RATIO)
+  );
   return { margin, rowHeight, sketchSize };
 }
 

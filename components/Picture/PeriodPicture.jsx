@@ -46,7 +46,7 @@ export function MonthPicture({ period, data: { daysByDate }, ...frameProps }) {
 
   return (
     <PictureFrame title={formatMonthName(period)} subtitle={getYear(period)} {...frameProps}>
-      <MonthGrid month={period} rowHeight={62} renderDay={renderDay} />
+      <MonthGrid month={period} rowHeight={68} renderDay={renderDay} />
     </PictureFrame>
   );
 }

@@ -27,8 +27,6 @@ async function captureScene(browser, appUrl, { name, scene, variant }) {
     await page.goto(url.href);
     await page.getByRole("button").first().waitFor();
     await scene.prepare(page);
-    // A phone shows neither focus rings nor a pointer.
-    await page.addStyleTag({ content: "* { outline: none !important }" });
     await page.waitForTimeout(ANIMATION_MS);
   } catch (error) {
     console.error([`${name}: ${error.message}`, ...errors].join("\n"));

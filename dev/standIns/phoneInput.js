@@ -14,3 +14,9 @@ export function cancelClicksAfterDrag() {
     { capture: true }
   );
 }
+
+/** A phone draws no focus ring around a text field. */
+export function hideFieldOutlines() {
+  const textContent = "input, textarea { outline: none }";
+  document.head.append(Object.assign(document.createElement("style"), { textContent }));
+}
