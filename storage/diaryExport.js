@@ -1,5 +1,6 @@
 import { MAX_BACKUP_BYTES, SCHEMA_VERSION } from "../constants/limits";
 import { BackupFileError } from "../utils/BackupFileError";
+import { countBytes } from "../utils/countBytes";
 import { toLibraryId } from "../utils/library";
 import { backupSettingsSchema } from "../utils/schemas";
 
@@ -9,7 +10,6 @@ const REPLACEMENT_SKETCH_ID = toLibraryId("writing");
 // The parser takes a literal U+FFFD for a decoding error, so one that the user entered is escaped.
 const serializeItem = (item) => JSON.stringify(item).replaceAll("\ufffd", "\\ufffd");
 const serializeItems = (items) => items.map(serializeItem).join(",");
-const countBytes = (text) => new TextEncoder().encode(text).length;
 
 function toExportedEntry({ date, text, sketchId, createdAt, updatedAt }, sketches) {
   const exportedSketchId = sketches.get(sketchId) ? sketchId : REPLACEMENT_SKETCH_ID;

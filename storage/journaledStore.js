@@ -1,3 +1,4 @@
+import { countBytes } from "../utils/countBytes";
 import { JOURNAL_KEY, decodeRecord, encodeRecord, journalSchema } from "./records";
 
 // Android writes a larger value but cannot read it back: a row must fit a 2 MiB CursorWindow.
@@ -6,7 +7,7 @@ const MAX_BYTES_PER_CODE_UNIT = 3;
 
 function assertReadableSize(key, value) {
   if (value.length * MAX_BYTES_PER_CODE_UNIT <= MAX_VALUE_BYTES) return;
-  const byteCount = new TextEncoder().encode(value).length;
+  const byteCount = countBytes(value);
   if (byteCount > MAX_VALUE_BYTES) {
     throw new Error(`The value of ${key} has ${byteCount} bytes, more than ${MAX_VALUE_BYTES}`);
   }

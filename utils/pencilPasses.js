@@ -1,6 +1,7 @@
 // Describes how a sketch is painted. Widths, dashes and offsets are fractions of the sketch size.
 // Nothing here is random, so a stored sketch looks the same on every render.
 import { STROKE_WIDTHS } from "../constants/limits";
+import { memoizeByReference } from "./memoizeByReference";
 import { toSvgPath, truncateSvgPath } from "./svgPath";
 
 export const SMALL_STROKE_WIDTH = 0.038;
@@ -45,12 +46,7 @@ export function getPencilPasses(size) {
   return size <= MAX_MEDIUM_SIZE ? MEDIUM_PASSES : LARGE_PASSES;
 }
 
-const pathsByStroke = new WeakMap();
-
-function getStrokePath(stroke) {
-  if (!pathsByStroke.has(stroke)) pathsByStroke.set(stroke, toSvgPath(stroke.points));
-  return pathsByStroke.get(stroke);
-}
+const getStrokePath = memoizeByReference((stroke) => toSvgPath(stroke.points));
 
 /** Returns all strokes of `sketch` as one path. */
 export function getSketchPath(sketch) {

@@ -1,5 +1,5 @@
 import { foldText } from "./foldText.js";
-import { memoizeByReference } from "./suggestion/memoizeByReference.js";
+import { memoizeByReference } from "./memoizeByReference.js";
 
 const WORD_SEPARATOR = /[\s.,;:!?"()/&-]+/g;
 

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { useColors } from "../../contexts/ThemeContext";
-import { getLibrarySketch } from "../../utils/library";
+import { getLibrarySketch, toLibraryId } from "../../utils/library";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import EntryLine from "../common/EntryLine";
@@ -37,7 +37,7 @@ export default function WordPreview({ word, sketch, isLoading, sketchSize }) {
     return (
       <>
         <PencilSketch
-          sketch={getLibrarySketch("lib:writing")}
+          sketch={getLibrarySketch(toLibraryId("writing"))}
           size={Math.floor(sketchSize / 2)}
           color={colors.decoration}
         />

@@ -1,13 +1,14 @@
 import { Directory, File } from "expo-file-system";
 
 import { readBackupLocation, writeBackupLocation } from "../../storage/backupLocation";
+import { countBytes } from "../../utils/countBytes";
 import { assertBackupSize, BACKUP_FILE_NAME, BACKUP_MIME_TYPE } from "./fileFormat";
 import { findDocument } from "./findDocument";
 
 // expo-file-system opens documents in mode "w", which does not truncate on Android 10 and later.
 // Trailing spaces cover the rest of the previous content and are valid JSON.
 function overwriteFile(file, text) {
-  const paddingLength = Math.max(0, file.size - new TextEncoder().encode(text).length);
+  const paddingLength = Math.max(0, file.size - countBytes(text));
   file.write(text + " ".repeat(paddingLength));
 }
 

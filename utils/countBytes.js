@@ -1,0 +1,4 @@
+/** Returns the length of `text` in UTF-8. */
+export function countBytes(text) {
+  return new TextEncoder().encode(text).length;
+}
