@@ -11,8 +11,8 @@ import Screen from "../components/common/Screen";
 import AppFrame from "../components/Root/AppFrame";
 import LockGate from "../components/Root/LockGate";
 import { CalendarProvider } from "../contexts/CalendarContext";
-import { EntriesContext } from "../contexts/EntriesContext";
-import useOpenedDiary from "../hooks/useOpenedDiary";
+import { StorageContext } from "../contexts/StorageContext";
+import useOpenedDiary from "../hooks/diary/useOpenedDiary";
 
 const FONT_SOURCES = { Caveat_600SemiBold, Inter_400Regular, Inter_600SemiBold, ...Feather.font };
 
@@ -54,11 +54,11 @@ export default function RootLayout() {
         </Screen>
       )}
       {isReady && openedDiary && (
-        <EntriesContext value={openedDiary}>
+        <StorageContext value={openedDiary}>
           <CalendarProvider>
             <LockGate />
           </CalendarProvider>
-        </EntriesContext>
+        </StorageContext>
       )}
     </AppFrame>
   );

@@ -8,11 +8,11 @@ import TodayBar from "../components/Calendar/TodayBar";
 import Pager from "../components/common/Pager";
 import Screen from "../components/common/Screen";
 import { useToday } from "../contexts/CalendarContext";
-import { useStoredState } from "../contexts/EntriesContext";
+import { useStoredState } from "../contexts/StorageContext";
 import { useVisibleMonth } from "../contexts/VisibleMonthContext";
-import useMonthRange from "../hooks/useMonthRange";
-import useSafeFrame from "../hooks/useSafeFrame";
-import { getMonth, getYear, shiftMonth } from "../utils/dates";
+import useMonthRange from "../hooks/diary/useMonthRange";
+import useSafeFrame from "../hooks/common/useSafeFrame";
+import { getMonth, getYear, shiftMonth } from "../utils/dates/dates";
 
 // TodayBar, MonthTitle and MonthActions.
 const BARS_HEIGHT = 182;

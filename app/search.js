@@ -6,10 +6,10 @@ import ReadErrorView from "../components/common/ReadErrorView";
 import Screen from "../components/common/Screen";
 import TextField from "../components/common/TextField";
 import SearchResults from "../components/Search/SearchResults";
-import useDiaryQuery from "../hooks/useDiaryQuery";
-import { queryAllEntries } from "../storage/queries";
-import { limitInput } from "../utils/entryText";
-import { goBack } from "../utils/navigation";
+import useDiaryQuery from "../hooks/diary/useDiaryQuery";
+import { queryAllEntries } from "../storage/diary/queries";
+import { limitInput } from "../utils/text/entryText";
+import { goBack } from "../hooks/common/navigation";
 
 export default function SearchScreen() {
   const [query, setQuery] = useState("");

@@ -1,9 +1,9 @@
 import { addDays } from "date-fns/addDays";
 import { startOfDay } from "date-fns/startOfDay";
 import { createContext, useContext, useEffect, useMemo, useState } from "react";
-import useAppStateChange from "../hooks/useAppStateChange";
-import { createDateFormat } from "../utils/dateFormat";
-import { toDateString } from "../utils/dates";
+import useAppStateChange from "../hooks/common/useAppStateChange";
+import { createDateFormat } from "../utils/dates/dateFormat";
+import { toDateString } from "../utils/dates/dates";
 import { useServices } from "./ServicesContext";
 
 // Also catches a change of the clock or the time zone while the app is open.

@@ -1,5 +1,5 @@
 import { createContext, useContext, useMemo, useState } from "react";
-import { getMonth } from "../utils/dates";
+import { getMonth } from "../utils/dates/dates";
 import { useToday } from "./CalendarContext";
 
 const VisibleMonthContext = createContext(null);

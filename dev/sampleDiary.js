@@ -1,5 +1,5 @@
-import { shiftDate, toInstant } from "../utils/dates";
-import { toLibraryId } from "../utils/library";
+import { shiftDate, toInstant } from "../utils/dates/dates";
+import { toLibraryId } from "../utils/sketch/library";
 import sampleLines from "./sampleLines.json";
 
 const DAY_COUNT = 800;

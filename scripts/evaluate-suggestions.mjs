@@ -4,7 +4,7 @@ import { readFileSync } from "node:fs";
 import { basename } from "node:path";
 import { fileURLToPath } from "node:url";
 import { parseArgs } from "node:util";
-import { suggestSketches } from "../utils/suggestSketches.js";
+import { suggestSketches } from "../utils/suggestion/suggestSketches.js";
 
 const VISIBLE_SUGGESTION_COUNT = 4;
 

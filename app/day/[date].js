@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import NotFoundScreen from "../../components/common/NotFoundScreen";
 import DayDetail from "../../components/Day/DayDetail";
-import { isValidDate } from "../../utils/dates";
+import { isValidDate } from "../../utils/dates/dates";
 
 export default function DayScreen() {
   const { date } = useLocalSearchParams();

@@ -2,8 +2,8 @@ import { useLocalSearchParams } from "expo-router";
 import NotFoundScreen from "../../components/common/NotFoundScreen";
 import { DayPicture, MonthPicture, YearPicture } from "../../components/Picture/PeriodPicture";
 import PicturePreview from "../../components/Picture/PicturePreview";
-import { queryDay, queryMonth, queryYear } from "../../storage/queries";
-import { isValidDate } from "../../utils/dates";
+import { queryDay, queryMonth, queryYear } from "../../storage/diary/queries";
+import { isValidDate } from "../../utils/dates/dates";
 
 const PERIOD_TYPES = [
   { dateSuffix: "", query: queryDay, Picture: DayPicture },

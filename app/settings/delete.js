@@ -1,4 +1,4 @@
-import DeleteAllForm from "../../components/Settings/DeleteAllForm";
+import DeleteAllForm from "../../components/Backup/DeleteAllForm";
 import SettingsPage from "../../components/Settings/SettingsPage";
 
 export default function DeleteAllScreen() {

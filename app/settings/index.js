@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import BackupSection from "../../components/Settings/BackupSection";
+import BackupSection from "../../components/Backup/BackupSection";
 import LockSection from "../../components/Settings/LockSection";
 import ReminderSection from "../../components/Settings/ReminderSection";
 import SettingsPage from "../../components/Settings/SettingsPage";

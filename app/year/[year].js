@@ -7,10 +7,10 @@ import ReadErrorView from "../../components/common/ReadErrorView";
 import Screen from "../../components/common/Screen";
 import TopBar from "../../components/common/TopBar";
 import { useVisibleMonth } from "../../contexts/VisibleMonthContext";
-import useDiaryQuery from "../../hooks/useDiaryQuery";
-import { queryYear } from "../../storage/queries";
-import { isValidDate } from "../../utils/dates";
-import { openPicture } from "../../utils/navigation";
+import useDiaryQuery from "../../hooks/diary/useDiaryQuery";
+import { queryYear } from "../../storage/diary/queries";
+import { isValidDate } from "../../utils/dates/dates";
+import { openPicture } from "../../hooks/common/navigation";
 
 function YearOverview({ year }) {
   const { showMonth } = useVisibleMonth();

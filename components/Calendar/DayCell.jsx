@@ -2,9 +2,9 @@ import { memo, useState } from "react";
 import { View } from "react-native";
 import { useDateFormat } from "../../contexts/CalendarContext";
 import { createThemedStyles, useColors } from "../../contexts/ThemeContext";
-import { getDayNumber } from "../../utils/dates";
-import { describeEntry } from "../../utils/library";
-import { openDay, openEditor } from "../../utils/navigation";
+import { getDayNumber } from "../../utils/dates/dates";
+import { describeEntry } from "../../utils/sketch/library";
+import { openDay, openEditor } from "../../hooks/common/navigation";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
@@ -13,7 +13,7 @@ import PencilSketch from "../Sketch/PencilSketch";
 
 export const DAY_NUMBER_HEIGHT = 12;
 
-function DayCell({ date, entry, sketch, isToday, isFuture, isGhost, sketchSize }) {
+function DayCell({ date, entry, sketch, isToday, isFuture, showsPlaceholder, sketchSize }) {
   const colors = useColors();
   const styles = useStyles();
   const { formatFullDate } = useDateFormat();
@@ -44,7 +44,9 @@ function DayCell({ date, entry, sketch, isToday, isFuture, isGhost, sketchSize }
       ) : (
         <View style={[styles.blank, { height: sketchSize }]}>
           {isToday && <Icon name="plus" size={20} color={colors.primary} />}
-          {!isToday && isGhost && <View style={[styles.ghost, isFuture && styles.futureGhost]} />}
+          {!isToday && showsPlaceholder && (
+            <View style={[styles.ghost, isFuture && styles.futureGhost]} />
+          )}
         </View>
       )}
       <AppText variant="dayNumber" color={numberColor} isCompact style={styles.number}>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import useSafeFrame from "../../hooks/useSafeFrame";
+import useSafeFrame from "../../hooks/common/useSafeFrame";
 import AppText from "../common/AppText";
 
 /** Stands directly above the add button. */

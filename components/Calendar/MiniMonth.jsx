@@ -2,8 +2,8 @@ import { memo } from "react";
 import Svg, { Path } from "react-native-svg";
 import { useDateFormat } from "../../contexts/CalendarContext";
 import { useColors } from "../../contexts/ThemeContext";
-import { DAYS_PER_WEEK, MAX_WEEK_COUNT, listWeeks } from "../../utils/dates";
-import { SMALL_STROKE_WIDTH, getSketchPath } from "../../utils/pencilPasses";
+import { DAYS_PER_WEEK, MAX_WEEK_COUNT, listWeeks } from "../../utils/dates/dates";
+import { SMALL_STROKE_WIDTH, getSketchPath } from "../../utils/sketch/pencilPasses";
 
 /**
  * A month as one Svg root. Each sketch keeps its stored path and is placed by a transform, and all

@@ -1,10 +1,10 @@
 import { View } from "react-native";
 import { SCREEN_PADDING } from "../../constants/layout";
 import { useToday } from "../../contexts/CalendarContext";
-import { useStoredState } from "../../contexts/EntriesContext";
+import { useStoredState } from "../../contexts/StorageContext";
 import { createThemedStyles, useColors } from "../../contexts/ThemeContext";
-import { getMonth } from "../../utils/dates";
-import { openEditor, openPicture } from "../../utils/navigation";
+import { getMonth } from "../../utils/dates/dates";
+import { openEditor, openPicture } from "../../hooks/common/navigation";
 import Button from "../common/Button";
 import Icon from "../common/Icon";
 import IconButton from "../common/IconButton";

@@ -1,7 +1,7 @@
 import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDateFormat } from "../../contexts/CalendarContext";
-import { listWeeks } from "../../utils/dates";
+import { listWeeks } from "../../utils/dates/dates";
 import AppText from "../common/AppText";
 
 export const WEEKDAY_ROW_HEIGHT = 32;

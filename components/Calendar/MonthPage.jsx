@@ -2,10 +2,10 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { SCREEN_PADDING, TOUCH_TARGET_SIZE } from "../../constants/layout";
 import { useDateFormat, useToday } from "../../contexts/CalendarContext";
-import { useStoredState } from "../../contexts/EntriesContext";
-import useDiaryQuery from "../../hooks/useDiaryQuery";
-import { queryMonth } from "../../storage/queries";
-import { DAYS_PER_WEEK, MAX_WEEK_COUNT, listWeeks } from "../../utils/dates";
+import { useStoredState } from "../../contexts/StorageContext";
+import useDiaryQuery from "../../hooks/diary/useDiaryQuery";
+import { queryMonth } from "../../storage/diary/queries";
+import { DAYS_PER_WEEK, MAX_WEEK_COUNT, listWeeks } from "../../utils/dates/dates";
 import Card from "../common/Card";
 import Notice from "../common/Notice";
 import ReadErrorView from "../common/ReadErrorView";
@@ -50,7 +50,7 @@ function MonthPage({ month, width, height }) {
         {...data.daysByDate.get(date)}
         isToday={date === today}
         isFuture={date > today}
-        isGhost={isDiaryEmpty}
+        showsPlaceholder={isDiaryEmpty}
         sketchSize={sketchSize}
       />
     );

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { useDateFormat, useToday } from "../../contexts/CalendarContext";
-import useSafeFrame from "../../hooks/useSafeFrame";
+import useSafeFrame from "../../hooks/common/useSafeFrame";
 import AppText from "../common/AppText";
 import IconButton from "../common/IconButton";
 import AppMark from "../Sketch/AppMark";

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useDateFormat, useToday } from "../../contexts/CalendarContext";
-import { formatDayCount } from "../../utils/dateFormat";
-import { DAYS_PER_WEEK, MAX_WEEK_COUNT, getMonth, listMonthsOfYear } from "../../utils/dates";
+import { formatDayCount } from "../../utils/dates/dateFormat";
+import { DAYS_PER_WEEK, MAX_WEEK_COUNT, getMonth, listMonthsOfYear } from "../../utils/dates/dates";
 import AppText from "../common/AppText";
 import Touchable from "../common/Touchable";
 import MiniMonth from "./MiniMonth";

@@ -1,9 +1,9 @@
 import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
-import useLayoutSize from "../../hooks/useLayoutSize";
-import useMonthRange from "../../hooks/useMonthRange";
-import useSafeFrame from "../../hooks/useSafeFrame";
-import { formatDayCount } from "../../utils/dateFormat";
+import useLayoutSize from "../../hooks/common/useLayoutSize";
+import useMonthRange from "../../hooks/diary/useMonthRange";
+import useSafeFrame from "../../hooks/common/useSafeFrame";
+import { formatDayCount } from "../../utils/dates/dateFormat";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import LoadingView from "../common/LoadingView";

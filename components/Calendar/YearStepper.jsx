@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
-import useMonthRange from "../../hooks/useMonthRange";
-import { getYear } from "../../utils/dates";
+import useMonthRange from "../../hooks/diary/useMonthRange";
+import { getYear } from "../../utils/dates/dates";
 import AppText from "../common/AppText";
 import Stepper from "../common/Stepper";
 

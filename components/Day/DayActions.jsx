@@ -1,7 +1,7 @@
-import { useDiaryStore } from "../../contexts/EntriesContext";
+import { useDiaryStore } from "../../contexts/StorageContext";
 import { useOverlay } from "../../contexts/OverlayContext";
-import useExclusiveAction from "../../hooks/useExclusiveAction";
-import { goBack, openEditor } from "../../utils/navigation";
+import useExclusiveAction from "../../hooks/common/useExclusiveAction";
+import { goBack, openEditor } from "../../hooks/common/navigation";
 import BottomActions from "../common/BottomActions";
 
 const DELETE_DIALOG = {

@@ -1,10 +1,10 @@
 import { router, useIsFocused } from "expo-router";
 import { StyleSheet } from "react-native";
 import { useToday } from "../../contexts/CalendarContext";
-import useDiaryQuery from "../../hooks/useDiaryQuery";
-import { queryNearbyDates } from "../../storage/queries";
-import { getMonth } from "../../utils/dates";
-import { openEditor, openPicture } from "../../utils/navigation";
+import useDiaryQuery from "../../hooks/diary/useDiaryQuery";
+import { queryNearbyDates } from "../../storage/diary/queries";
+import { getMonth } from "../../utils/dates/dates";
+import { openEditor, openPicture } from "../../hooks/common/navigation";
 import IconButton from "../common/IconButton";
 import MessageView from "../common/MessageView";
 import Pager from "../common/Pager";

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { useDateFormat } from "../../contexts/CalendarContext";
-import { getYear } from "../../utils/dates";
+import { getYear } from "../../utils/dates/dates";
 import AppText from "../common/AppText";
 
 export default function DayHeading({ date }) {

@@ -1,10 +1,10 @@
 import { memo } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SCREEN_PADDING } from "../../constants/layout";
-import useDiaryQuery from "../../hooks/useDiaryQuery";
-import useSafeFrame from "../../hooks/useSafeFrame";
-import { queryDay } from "../../storage/queries";
-import { getSketchName } from "../../utils/library";
+import useDiaryQuery from "../../hooks/diary/useDiaryQuery";
+import useSafeFrame from "../../hooks/common/useSafeFrame";
+import { queryDay } from "../../storage/diary/queries";
+import { getSketchName } from "../../utils/sketch/library";
 import Card from "../common/Card";
 import EntryLine from "../common/EntryLine";
 import Notice from "../common/Notice";

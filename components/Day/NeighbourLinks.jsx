@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { TOUCH_TARGET_SIZE } from "../../constants/layout";
 import { useDateFormat } from "../../contexts/CalendarContext";
-import { getYear } from "../../utils/dates";
+import { getYear } from "../../utils/dates/dates";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";

@@ -1,7 +1,7 @@
 import { useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { appendPoint, createStroke, smoothPoints } from "../../utils/strokes";
+import { appendPoint, createStroke, smoothPoints } from "../../utils/editor/strokes";
 import PencilSketch from "../Sketch/PencilSketch";
 
 /**

@@ -1,9 +1,9 @@
 import { useCallback, useState } from "react";
-import { useDiaryStore } from "../../contexts/EntriesContext";
+import { useDiaryStore } from "../../contexts/StorageContext";
 import { useServices } from "../../contexts/ServicesContext";
-import useAsyncValue from "../../hooks/useAsyncValue";
-import { loadEditorSessions } from "../../storage/editorSession";
-import { toDateString } from "../../utils/dates";
+import useAsyncValue from "../../hooks/diary/useAsyncValue";
+import { loadEditorSessions } from "../../storage/diary/editorSession";
+import { toDateString } from "../../utils/dates/dates";
 import BottomActions from "../common/BottomActions";
 import MessageView from "../common/MessageView";
 import NotFoundScreen from "../common/NotFoundScreen";

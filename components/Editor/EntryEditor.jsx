@@ -2,10 +2,10 @@ import { useCallback, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { SCREEN_PADDING } from "../../constants/layout";
 import { useServices } from "../../contexts/ServicesContext";
-import useEntryEditor from "../../hooks/useEntryEditor";
-import useKeyboardVisible from "../../hooks/useKeyboardVisible";
-import useSafeFrame from "../../hooks/useSafeFrame";
-import { applyStrokes } from "../../utils/draft";
+import useEntryEditor from "../../hooks/editor/useEntryEditor";
+import useKeyboardVisible from "../../hooks/common/useKeyboardVisible";
+import useSafeFrame from "../../hooks/common/useSafeFrame";
+import { applyStrokes } from "../../utils/editor/draft";
 import Button from "../common/Button";
 import Screen from "../common/Screen";
 import TopBar from "../common/TopBar";
@@ -26,8 +26,8 @@ export default function EntryEditor({ session }) {
   const [wasLineFocusedLast, setWasLineFocusedLast] = useState(true);
   const lineInputRef = useRef(null);
   const { isCompact } = useSafeFrame();
-  const isCramped = useKeyboardVisible() && isCompact;
-  const isLineHidden = isCramped && !wasLineFocusedLast;
+  const isCompactWithKeyboard = useKeyboardVisible() && isCompact;
+  const isLineHidden = isCompactWithKeyboard && !wasLineFocusedLast;
 
   const updateDraft = (changes) => setDraft((current) => ({ ...current, ...changes }));
   const handleTabFieldFocus = () => setWasLineFocusedLast(false);
@@ -88,7 +88,7 @@ export default function EntryEditor({ session }) {
         <LibraryTab
           text={draft.text}
           selectedId={sketch?.id}
-          hidesSearch={isCramped && wasLineFocusedLast}
+          hidesSearch={isCompactWithKeyboard && wasLineFocusedLast}
           onSelect={selectLibrarySketch}
           onFieldFocus={handleTabFieldFocus}
           onSketchWord={openWordTab}

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { useColors } from "../../contexts/ThemeContext";
-import { getLibrarySketch, toLibraryId } from "../../utils/library";
+import { getLibrarySketch, toLibraryId } from "../../utils/sketch/library";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import EntryLine from "../common/EntryLine";

@@ -1,11 +1,11 @@
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { RADII, SCREEN_PADDING } from "../../constants/layout";
 import { MAX_WORD_LENGTH } from "../../constants/limits";
-import useAnnouncement from "../../hooks/useAnnouncement";
-import useIsOnline from "../../hooks/useIsOnline";
-import useSafeFrame from "../../hooks/useSafeFrame";
-import useWordSketch from "../../hooks/useWordSketch";
-import { limitInput, normalizeWord } from "../../utils/entryText";
+import useAnnouncement from "../../hooks/common/useAnnouncement";
+import useIsOnline from "../../hooks/common/useIsOnline";
+import useSafeFrame from "../../hooks/common/useSafeFrame";
+import useWordSketch from "../../hooks/editor/useWordSketch";
+import { limitInput, normalizeWord } from "../../utils/text/entryText";
 import Button from "../common/Button";
 import ButtonRow from "../common/ButtonRow";
 import Notice from "../common/Notice";

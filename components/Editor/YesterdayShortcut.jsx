@@ -1,9 +1,9 @@
 import { StyleSheet } from "react-native";
 import { useToday } from "../../contexts/CalendarContext";
 import { useServices } from "../../contexts/ServicesContext";
-import useDiaryQuery from "../../hooks/useDiaryQuery";
-import { queryDay } from "../../storage/queries";
-import { shiftDate } from "../../utils/dates";
+import useDiaryQuery from "../../hooks/diary/useDiaryQuery";
+import { queryDay } from "../../storage/diary/queries";
+import { shiftDate } from "../../utils/dates/dates";
 import Button from "../common/Button";
 
 const NIGHT_END_HOUR = 5;

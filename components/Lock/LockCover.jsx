@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from "react-native";
-import useAnnouncement from "../../hooks/useAnnouncement";
-import useSafeFrame from "../../hooks/useSafeFrame";
+import useAnnouncement from "../../hooks/common/useAnnouncement";
+import useSafeFrame from "../../hooks/common/useSafeFrame";
 import AppText from "../common/AppText";
 import Screen from "../common/Screen";
 import AppMark from "../Sketch/AppMark";

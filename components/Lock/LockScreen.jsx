@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { useDiaryStore } from "../../contexts/EntriesContext";
+import { useDiaryStore } from "../../contexts/StorageContext";
 import { useServices } from "../../contexts/ServicesContext";
-import useAppStateChange from "../../hooks/useAppStateChange";
+import useAppStateChange from "../../hooks/common/useAppStateChange";
 import BottomActions from "../common/BottomActions";
 import LockCover from "./LockCover";
 

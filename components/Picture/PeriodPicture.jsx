@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useDateFormat } from "../../contexts/CalendarContext";
-import { formatDayCount } from "../../utils/dateFormat";
-import { getDayNumber, getYear } from "../../utils/dates";
+import { formatDayCount } from "../../utils/dates/dateFormat";
+import { getDayNumber, getYear } from "../../utils/dates/dates";
 import MonthGrid from "../Calendar/MonthGrid";
 import YearGrid from "../Calendar/YearGrid";
 import AppText from "../common/AppText";

@@ -1,9 +1,9 @@
 import { useRef } from "react";
 import { View } from "react-native";
 import { createThemedStyles } from "../../contexts/ThemeContext";
-import useDiaryQuery from "../../hooks/useDiaryQuery";
-import useLayoutSize from "../../hooks/useLayoutSize";
-import usePictureExport from "../../hooks/usePictureExport";
+import useDiaryQuery from "../../hooks/diary/useDiaryQuery";
+import useLayoutSize from "../../hooks/common/useLayoutSize";
+import usePictureExport from "../../hooks/picture/usePictureExport";
 import BottomActions from "../common/BottomActions";
 import LoadingView from "../common/LoadingView";
 import NotFoundScreen from "../common/NotFoundScreen";

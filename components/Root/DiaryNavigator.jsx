@@ -2,7 +2,7 @@ import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import { useMemo } from "react";
 import { useColors } from "../../contexts/ThemeContext";
 import { VisibleMonthProvider } from "../../contexts/VisibleMonthContext";
-import useStartRoute from "../../hooks/useStartRoute";
+import useStartRoute from "../../hooks/common/useStartRoute";
 
 // A card that slides up, because the app-switcher protection does not cover a native modal.
 // Without the dismiss gesture, no finger stroke can close the editor.

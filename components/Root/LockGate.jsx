@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { RunningActionsContext } from "../../contexts/RunningActionsContext";
-import useAutomaticBackup from "../../hooks/useAutomaticBackup";
-import useLock from "../../hooks/useLock";
-import useReminderSync from "../../hooks/useReminderSync";
-import useTappedReminder from "../../hooks/useTappedReminder";
+import useAutomaticBackup from "../../hooks/backup/useAutomaticBackup";
+import useLock from "../../hooks/lock/useLock";
+import useReminderSync from "../../hooks/reminders/useReminderSync";
+import useTappedReminder from "../../hooks/reminders/useTappedReminder";
 import OverlayHost from "../common/OverlayHost";
 import LockCover from "../Lock/LockCover";
 import LockScreen from "../Lock/LockScreen";

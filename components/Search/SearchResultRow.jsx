@@ -2,10 +2,10 @@ import { memo } from "react";
 import { Text } from "react-native";
 import { useDateFormat } from "../../contexts/CalendarContext";
 import { createThemedStyles } from "../../contexts/ThemeContext";
-import useDiaryQuery from "../../hooks/useDiaryQuery";
-import { querySketch } from "../../storage/queries";
-import { getSketchName } from "../../utils/library";
-import { splitByMatches } from "../../utils/searchEntries";
+import useDiaryQuery from "../../hooks/diary/useDiaryQuery";
+import { querySketch } from "../../storage/diary/queries";
+import { getSketchName } from "../../utils/sketch/library";
+import { splitByMatches } from "../../utils/search/searchEntries";
 import EntryRow from "../common/EntryRow";
 
 /** Reads its own sketch, so that only the rows near the screen read one. */

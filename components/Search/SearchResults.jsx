@@ -3,8 +3,12 @@ import { FlatList, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCREEN_PADDING } from "../../constants/layout";
 import { useDateFormat } from "../../contexts/CalendarContext";
-import { openEditor } from "../../utils/navigation";
-import { createSearchIndex, listQueryTerms, listResultRows } from "../../utils/searchEntries";
+import { openEditor } from "../../hooks/common/navigation";
+import {
+  createSearchIndex,
+  listQueryTerms,
+  listResultRows
+} from "../../utils/search/searchEntries";
 import AppText from "../common/AppText";
 import MessageView from "../common/MessageView";
 import SearchResultRow from "./SearchResultRow";

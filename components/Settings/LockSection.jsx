@@ -1,7 +1,7 @@
-import { useDiaryStore, useStoredState } from "../../contexts/EntriesContext";
+import { useDiaryStore, useStoredState } from "../../contexts/StorageContext";
 import { useOverlay } from "../../contexts/OverlayContext";
 import { useServices } from "../../contexts/ServicesContext";
-import useExclusiveAction from "../../hooks/useExclusiveAction";
+import useExclusiveAction from "../../hooks/common/useExclusiveAction";
 import { SETTING_FAILURE_DIALOG } from "./settingFailureDialog";
 import SettingsRow from "./SettingsRow";
 import SettingsSection from "./SettingsSection";

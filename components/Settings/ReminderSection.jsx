@@ -1,9 +1,9 @@
 import { useDateFormat } from "../../contexts/CalendarContext";
-import { useDiaryStore, useStoredState } from "../../contexts/EntriesContext";
+import { useDiaryStore, useStoredState } from "../../contexts/StorageContext";
 import { useOverlay } from "../../contexts/OverlayContext";
 import { useServices } from "../../contexts/ServicesContext";
-import useExclusiveAction from "../../hooks/useExclusiveAction";
-import { toInstant, toTimeString } from "../../utils/dates";
+import useExclusiveAction from "../../hooks/common/useExclusiveAction";
+import { toInstant, toTimeString } from "../../utils/dates/dates";
 import { SETTING_FAILURE_DIALOG } from "./settingFailureDialog";
 import SettingsRow from "./SettingsRow";
 import SettingsSection from "./SettingsSection";

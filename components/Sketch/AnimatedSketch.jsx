@@ -1,4 +1,4 @@
-import useDrawingProgress from "../../hooks/useDrawingProgress";
+import useDrawingProgress from "../../hooks/sketch/useDrawingProgress";
 import PencilSketch from "./PencilSketch";
 
 /** A PencilSketch that draws itself stroke by stroke when it mounts. */

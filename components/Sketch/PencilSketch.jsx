@@ -2,7 +2,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { useColors } from "../../contexts/ThemeContext";
-import { getPencilPasses, listSketchLayers } from "../../utils/pencilPasses";
+import { getPencilPasses, listSketchLayers } from "../../utils/sketch/pencilPasses";
 import Icon from "../common/Icon";
 
 /** Renders a library, word or finger sketch. A null `sketch` is one that could not be read. */

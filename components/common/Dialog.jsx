@@ -2,7 +2,7 @@ import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles } from "../../contexts/ThemeContext";
-import useAnnouncement from "../../hooks/useAnnouncement";
+import useAnnouncement from "../../hooks/common/useAnnouncement";
 import AppText from "./AppText";
 import Button from "./Button";
 import Card from "./Card";

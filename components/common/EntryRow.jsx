@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import { describeEntry } from "../../utils/library";
-import { openDay } from "../../utils/navigation";
+import { describeEntry } from "../../utils/sketch/library";
+import { openDay } from "../../hooks/common/navigation";
 import PencilSketch from "../Sketch/PencilSketch";
 import AppText from "./AppText";
 import Card from "./Card";

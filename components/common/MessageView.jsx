@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from "react-native";
-import useSafeFrame from "../../hooks/useSafeFrame";
-import { getLibrarySketch, toLibraryId } from "../../utils/library";
+import useSafeFrame from "../../hooks/common/useSafeFrame";
+import { getLibrarySketch, toLibraryId } from "../../utils/sketch/library";
 import PencilSketch from "../Sketch/PencilSketch";
 import AppText from "./AppText";
 import Button from "./Button";

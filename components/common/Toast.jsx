@@ -4,7 +4,7 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADII } from "../../constants/layout";
 import { createThemedStyles } from "../../contexts/ThemeContext";
-import useAnnouncement from "../../hooks/useAnnouncement";
+import useAnnouncement from "../../hooks/common/useAnnouncement";
 import AppText from "./AppText";
 
 const DURATION_MS = 2600;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { TOUCH_TARGET_SIZE } from "../../constants/layout";
-import { goBack } from "../../utils/navigation";
+import { goBack } from "../../hooks/common/navigation";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
 

@@ -2,7 +2,7 @@ import { useState } from "react";
 import ChoiceDialog from "../../components/common/ChoiceDialog";
 import { FONTS } from "../../constants/typography";
 import { useColors } from "../../contexts/ThemeContext";
-import { toDateString, toInstant, toTimeString } from "../../utils/dates";
+import { toDateString, toInstant, toTimeString } from "../../utils/dates/dates";
 
 /** datetimepicker renders nothing in a browser, so this uses the browser's own input. */
 export default function BrowserDateTimeDialog({ title, mode, value, maximumDate, onClose }) {

@@ -1,4 +1,4 @@
-import { findExportedAt } from "../../utils/backupFile";
+import { findExportedAt } from "../../utils/backup/backupFile";
 
 const STORAGE_KEY = "dev:cloud-backup";
 

@@ -1,7 +1,7 @@
-import { openDiaryStore } from "../../storage/diaryStore";
-import { DEFAULT_DEVICE_STATE } from "../../storage/records";
-import { getMonth, toDateString } from "../../utils/dates";
-import { DEFAULT_SETTINGS } from "../../utils/schemas";
+import { openDiaryStore } from "../../storage/diary/diaryStore";
+import { DEFAULT_DEVICE_STATE } from "../../storage/diary/records";
+import { getMonth, toDateString } from "../../utils/dates/dates";
+import { DEFAULT_SETTINGS } from "../../utils/diary/schemas";
 import { createSampleDiary } from "../sampleDiary";
 
 const READ_METHODS = ["getItem", "multiGet", "getAllKeys"];

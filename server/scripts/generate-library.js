@@ -1,6 +1,6 @@
 import { writeFileSync } from "node:fs";
-import { buildLibrary } from "../src/artwork/build-library.js";
-import { readCatalog } from "../src/artwork/catalog.js";
+import { buildLibrary } from "../seed/library/build-library.js";
+import { readCatalog } from "../seed/library/catalog.js";
 
 const catalog = readCatalog();
 const libraryText = buildLibrary(catalog);

@@ -1,8 +1,8 @@
 import { writeFileSync } from "node:fs";
 import { parseArgs } from "node:util";
-import { loadArt } from "../src/art-sources/load-art.js";
+import { loadArt } from "../seed/art/load-art.js";
 import { runMain, SetupError } from "../src/config.js";
-import { readDataFiles } from "../src/lexicon/build/read-data-files.js";
+import { readDataFiles } from "../seed/lexicon/read-data-files.js";
 import { drawSketch } from "../src/pencil/draw-sketch.js";
 import { renderContactSheet } from "./lib/render-contact-sheet.js";
 

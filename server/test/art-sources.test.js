@@ -1,8 +1,8 @@
 import { readdirSync } from "node:fs";
 import path from "node:path";
 import { describe, expect, test } from "vitest";
-import { loadArt } from "../src/art-sources/load-art.js";
-import { readDataFiles } from "../src/lexicon/build/read-data-files.js";
+import { loadArt } from "../seed/art/load-art.js";
+import { readDataFiles } from "../seed/lexicon/read-data-files.js";
 import { getBounds } from "../src/pencil/geometry.js";
 
 function listDiameters(polylines) {

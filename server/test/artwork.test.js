@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { describe, expect, test } from "vitest";
-import { buildLibrary } from "../src/artwork/build-library.js";
-import { readCatalog } from "../src/artwork/catalog.js";
+import { buildLibrary } from "../seed/library/build-library.js";
+import { readCatalog } from "../seed/library/catalog.js";
 import { expectValidSvgPath } from "./support/svg-path.js";
 
 const catalog = readCatalog();

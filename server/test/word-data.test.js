@@ -1,11 +1,8 @@
 import { describe, expect, test } from "vitest";
-import { loadArt } from "../src/art-sources/load-art.js";
-import { readCatalog } from "../src/artwork/catalog.js";
-import { readDataFiles } from "../src/lexicon/build/read-data-files.js";
-import {
-  findBrokenReferences,
-  findDuplicateAssociations
-} from "../src/lexicon/build/validate-data.js";
+import { loadArt } from "../seed/art/load-art.js";
+import { readCatalog } from "../seed/library/catalog.js";
+import { readDataFiles } from "../seed/lexicon/read-data-files.js";
+import { findBrokenReferences, findDuplicateAssociations } from "../seed/lexicon/validate-data.js";
 import { isRejected } from "../src/lexicon/is-rejected.js";
 import { tokenize } from "../src/lexicon/tokenize.js";
 import { drawSketch } from "../src/pencil/draw-sketch.js";

@@ -1,5 +1,5 @@
 import { MAX_BACKUP_BYTES } from "../../constants/limits";
-import { BackupFileError } from "../../utils/BackupFileError";
+import { BackupFileError } from "../../utils/backup/BackupFileError";
 
 export const BACKUP_FILE_NAME = "Pencilday backup.json";
 export const BACKUP_MIME_TYPE = "application/json";

@@ -1,5 +1,5 @@
 import { screen, within } from "@testing-library/react-native";
-import { getLibrarySketch } from "../../utils/library";
+import { getLibrarySketch } from "../../utils/sketch/library";
 import {
   TODAY,
   drawStroke,

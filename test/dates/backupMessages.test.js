@@ -2,8 +2,8 @@ import {
   describeBackupFileError,
   describeBackupStatus,
   describeEntries
-} from "../../utils/backupMessages";
-import { createDateFormat } from "../../utils/dateFormat";
+} from "../../hooks/backup/backupMessages";
+import { createDateFormat } from "../../utils/dates/dateFormat";
 
 const dateFormat = createDateFormat({ languageTag: "en-US", uses24HourClock: true });
 

@@ -1,4 +1,4 @@
-import { createDateFormat } from "../../utils/dateFormat";
+import { createDateFormat } from "../../utils/dates/dateFormat";
 import {
   isValidDate,
   listMonthsOfYear,
@@ -8,7 +8,7 @@ import {
   toDateString,
   toInstant,
   toTimeString
-} from "../../utils/dates";
+} from "../../utils/dates/dates";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

@@ -1,4 +1,4 @@
-import { listAnniversaryDates, listFallbackMemories } from "../../utils/memories";
+import { listAnniversaryDates, listFallbackMemories } from "../../utils/dates/memories";
 
 const listDates = (today, firstYear) =>
   listAnniversaryDates(today, firstYear).map(({ date }) => date);

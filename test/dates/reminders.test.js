@@ -1,5 +1,5 @@
 import { createFakeNotifications } from "../../dev/standIns/notifications";
-import { reconcileReminders } from "../../utils/reminders";
+import { reconcileReminders } from "../../hooks/reminders/reconcileReminders";
 import { createTestClock, openSeededStorage, saveDay } from "../storage/support/storageHarness";
 
 const TODAY = "2026-10-22";

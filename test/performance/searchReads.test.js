@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { isLibraryId } from "../../utils/library";
+import { isLibraryId } from "../../utils/sketch/library";
 import { advanceTime, pressControl, settleApp, typeText } from "../support/appDriver";
 import { launchDiary, recordTraffic } from "./support/launchDiary";
 import { ROW_HEIGHT, VIEWPORT_HEIGHT, reportListLayout } from "./support/listLayout";

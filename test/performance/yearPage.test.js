@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import YearPage from "../../components/Calendar/YearPage";
-import { getLibrarySketch } from "../../utils/library";
+import { getLibrarySketch } from "../../utils/sketch/library";
 import { pressControl } from "../support/appDriver";
 import { launchDiary, recordTraffic } from "./support/launchDiary";
 import { listNativeViews, listSvgRoots } from "./support/nativeViews";

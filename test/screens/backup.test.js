@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { parseBackupFile } from "../../utils/backupFile";
+import { parseBackupFile } from "../../utils/backup/backupFile";
 import {
   advanceTime,
   changeAppState,

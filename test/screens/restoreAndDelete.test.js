@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { BackupFileError } from "../../utils/BackupFileError";
+import { BackupFileError } from "../../utils/backup/BackupFileError";
 import { advanceTime, launchApp, pressControl, typeText } from "../support/appDriver";
 import { createBackupText, createEntry, readStoredDiary } from "../support/diaryFixtures";
 

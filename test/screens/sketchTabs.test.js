@@ -1,6 +1,6 @@
 import { act, screen, within } from "@testing-library/react-native";
 import { FAKE_SVG_PATH } from "../../dev/standIns/sketchService";
-import { getLibrarySketch } from "../../utils/library";
+import { getLibrarySketch } from "../../utils/sketch/library";
 import {
   TODAY,
   advanceTime,

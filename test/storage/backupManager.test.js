@@ -1,5 +1,5 @@
-import { getBackupDelay } from "../../storage/backupManager";
-import { parseBackupFile } from "../../utils/backupFile";
+import { getBackupDelay } from "../../storage/backup/backupManager";
+import { parseBackupFile } from "../../utils/backup/backupFile";
 import {
   CONTENTS,
   FOREIGN_TEXT,

@@ -1,4 +1,4 @@
-import { parseBackupFile } from "../../utils/backupFile";
+import { parseBackupFile } from "../../utils/backup/backupFile";
 import { createFakeBackupStore } from "../support/fakeBackupStore";
 import {
   CONTENTS,

@@ -1,4 +1,4 @@
-import { shiftDate } from "../../utils/dates";
+import { shiftDate } from "../../utils/dates/dates";
 import { createEntry } from "../support/diaryFixtures";
 import { openSeededStorage } from "./support/storageHarness";
 

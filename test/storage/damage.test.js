@@ -1,6 +1,6 @@
-import { exportDiary } from "../../storage/diaryExport";
-import { queryMonth } from "../../storage/queries";
-import { parseBackupFile } from "../../utils/backupFile";
+import { exportDiary } from "../../storage/backup/diaryExport";
+import { queryMonth } from "../../storage/diary/queries";
+import { parseBackupFile } from "../../utils/backup/backupFile";
 import { SAVED_AT, createDrawnSketch, createEntry } from "../support/diaryFixtures";
 import {
   createDraft,

@@ -1,5 +1,5 @@
 // Injects each type of fault at every storage step of every operation.
-import { getLibrarySketch } from "../../utils/library";
+import { getLibrarySketch } from "../../utils/sketch/library";
 import { createDrawnSketch, createGeneratedSketch } from "../support/diaryFixtures";
 import {
   EMPTY_MODEL,

@@ -1,6 +1,6 @@
-import { queryYear } from "../../storage/queries";
-import { parseBackupFile } from "../../utils/backupFile";
-import { shiftDate } from "../../utils/dates";
+import { queryYear } from "../../storage/diary/queries";
+import { parseBackupFile } from "../../utils/backup/backupFile";
+import { shiftDate } from "../../utils/dates/dates";
 import { createBackupText, createEntry } from "../support/diaryFixtures";
 import {
   createDraft,

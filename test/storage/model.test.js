@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { getLibrarySketch } from "../../utils/library";
+import { getLibrarySketch } from "../../utils/sketch/library";
 import { createDrawnSketch, createGeneratedSketch } from "../support/diaryFixtures";
 import {
   EMPTY_MODEL,

@@ -1,7 +1,7 @@
 // The fixtures were written by the first release. Never regenerate them: users have such data.
 import { readFileSync } from "node:fs";
-import { parseBackupFile } from "../../utils/backupFile";
-import { getLibrarySketch, toLibraryId } from "../../utils/library";
+import { parseBackupFile } from "../../utils/backup/backupFile";
+import { getLibrarySketch, toLibraryId } from "../../utils/sketch/library";
 import { createFakeBackupStore } from "../support/fakeBackupStore";
 import { createFakeKeyValueStore } from "../support/fakeKeyValueStore";
 import { openStorage, readDays } from "./support/storageHarness";

@@ -1,7 +1,7 @@
-import { openDiaryStore } from "../../storage/diaryStore";
-import { queryAllEntries } from "../../storage/queries";
-import { DEFAULT_DEVICE_STATE } from "../../storage/records";
-import { DEFAULT_SETTINGS } from "../../utils/schemas";
+import { openDiaryStore } from "../../storage/diary/diaryStore";
+import { queryAllEntries } from "../../storage/diary/queries";
+import { DEFAULT_DEVICE_STATE } from "../../storage/diary/records";
+import { DEFAULT_SETTINGS } from "../../utils/diary/schemas";
 import { createFakeKeyValueStore } from "./fakeKeyValueStore";
 
 export const SAVED_AT = "2026-01-01T20:00:00.000Z";

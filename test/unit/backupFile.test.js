@@ -1,8 +1,12 @@
 import * as fc from "fast-check";
 import { MAX_BACKUP_BYTES } from "../../constants/limits";
-import { findExportedAt, parseBackupFile, parseBackupFileInBatches } from "../../utils/backupFile";
-import { BackupFileError } from "../../utils/BackupFileError";
-import { shiftDate } from "../../utils/dates";
+import {
+  findExportedAt,
+  parseBackupFile,
+  parseBackupFileInBatches
+} from "../../utils/backup/backupFile";
+import { BackupFileError } from "../../utils/backup/BackupFileError";
+import { shiftDate } from "../../utils/dates/dates";
 import {
   SAVED_AT,
   createBackupText,

@@ -4,7 +4,7 @@ import {
   createDraftFromDay,
   hasDraftChanged,
   resumeDraft
-} from "../../utils/draft";
+} from "../../utils/editor/draft";
 import { createDrawnSketch, createEntry } from "../support/diaryFixtures";
 
 const sketch = createDrawnSketch("drawn");

@@ -4,8 +4,8 @@ import {
   limitInput,
   normalizeEntryText,
   normalizeWord
-} from "../../utils/entryText";
-import { entrySchema } from "../../utils/schemas";
+} from "../../utils/text/entryText";
+import { entrySchema } from "../../utils/diary/schemas";
 
 const FAMILY_EMOJI = "👨‍👩‍👧‍👦";
 

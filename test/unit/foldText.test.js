@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { foldText } from "../../utils/foldText";
+import { foldText } from "../../utils/text/foldText";
 
 describe("foldText", () => {
   it.each([

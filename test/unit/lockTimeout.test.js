@@ -1,4 +1,4 @@
-import { hasLockTimedOut } from "../../utils/lockTimeout";
+import { hasLockTimedOut } from "../../utils/lock/lockTimeout";
 
 test.each([
   ["exactly 60 s does not lock", 60000, 60000, false],

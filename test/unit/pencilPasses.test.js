@@ -1,5 +1,5 @@
 import { STROKE_WIDTHS } from "../../constants/limits";
-import { getPencilPasses, listSketchLayers } from "../../utils/pencilPasses";
+import { getPencilPasses, listSketchLayers } from "../../utils/sketch/pencilPasses";
 import { createGeneratedSketch } from "../support/diaryFixtures";
 
 const YEAR_CELL_SIZE = 14;

@@ -4,7 +4,7 @@ import {
   listQueryTerms,
   listResultRows,
   splitByMatches
-} from "../../utils/searchEntries";
+} from "../../utils/search/searchEntries";
 import { createEntry } from "../support/diaryFixtures";
 
 const searchIndex = createSearchIndex([

@@ -1,4 +1,4 @@
-import { findExactMatches, searchLibrary } from "../../utils/searchLibrary";
+import { findExactMatches, searchLibrary } from "../../utils/search/searchLibrary";
 
 const ITEMS = [
   { slug: "umbrella", name: "umbrella", tags: ["brolly", "wet weather", "rain"] },

@@ -1,6 +1,11 @@
 import * as fc from "fast-check";
-import { strokesSchema } from "../../utils/schemas";
-import { appendPoint, createStroke, isCompleteDrawing, smoothPoints } from "../../utils/strokes";
+import { strokesSchema } from "../../utils/diary/schemas";
+import {
+  appendPoint,
+  createStroke,
+  isCompleteDrawing,
+  smoothPoints
+} from "../../utils/editor/strokes";
 
 const WIDTH = 0.015;
 

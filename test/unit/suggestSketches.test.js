@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import libraryItems from "../../assets/library.json";
-import { suggestSketches } from "../../utils/suggestSketches";
+import { suggestSketches } from "../../utils/suggestion/suggestSketches";
 
 const suggestSlugs = (text) => suggestSketches(text, libraryItems).map(({ slug }) => slug);
 

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
-import { libraryItems } from "../../utils/library";
-import { isValidSvgPath, toSvgPath, truncateSvgPath } from "../../utils/svgPath";
+import { libraryItems } from "../../utils/sketch/library";
+import { isValidSvgPath, toSvgPath, truncateSvgPath } from "../../utils/sketch/svgPath";
 
 const RUN_OPTIONS = { seed: 1, numRuns: 2000 };
 

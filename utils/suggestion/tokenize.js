@@ -1,4 +1,4 @@
-import { foldText } from "../foldText.js";
+import { foldText } from "../text/foldText.js";
 
 export const NEGATION_TOKEN = "not";
 export const WORD_JOINER = "_";

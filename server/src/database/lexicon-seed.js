@@ -4,15 +4,7 @@ import path from "node:path";
 import { fileURLToPath } from "node:url";
 
 const SERVER_DIRECTORY = fileURLToPath(new URL("../..", import.meta.url));
-const INPUT_DIRECTORIES = [
-  "artwork",
-  "data",
-  "drizzle",
-  "src/art-sources",
-  "src/artwork",
-  "src/lexicon",
-  "src/pencil"
-];
+const INPUT_DIRECTORIES = ["artwork", "data", "drizzle", "seed", "src/lexicon", "src/pencil"];
 
 function listFiles(directory) {
   return readdirSync(path.join(SERVER_DIRECTORY, directory), { recursive: true })
@@ -36,7 +28,7 @@ export function createLexiconSeed() {
     fingerprint: computeFingerprint(),
     async buildRows() {
       // Imported on demand: the word lists take seconds to load, and most starts skip the seed.
-      const { buildLexicon } = await import("../lexicon/build/build-lexicon.js");
+      const { buildLexicon } = await import("../../seed/lexicon/build-lexicon.js");
       return buildLexicon();
     }
   };

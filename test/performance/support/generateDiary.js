@@ -2,9 +2,9 @@
 // same entry, so a short diary is the end of a long one and both show the same screens.
 import { STROKE_WIDTHS } from "../../../constants/limits";
 import sampleLines from "../../../dev/sampleLines.json";
-import { shiftDate } from "../../../utils/dates";
-import { libraryItems, toLibraryId } from "../../../utils/library";
-import { createStroke } from "../../../utils/strokes";
+import { shiftDate } from "../../../utils/dates/dates";
+import { libraryItems, toLibraryId } from "../../../utils/sketch/library";
+import { createStroke } from "../../../utils/editor/strokes";
 
 /** The day after the last entry. Its month and its year are otherwise full. */
 export const TODAY = "2026-12-31";

@@ -1,4 +1,4 @@
-import { parseBackupFile } from "../../../utils/backupFile";
+import { parseBackupFile } from "../../../utils/backup/backupFile";
 import { createBackupText, createDrawnSketch, createEntry } from "../../support/diaryFixtures";
 import { HOUR_MS, openSeededStorage } from "./storageHarness";
 

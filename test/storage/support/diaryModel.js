@@ -1,7 +1,7 @@
 // The reference model of the diary, `{ days, settings, draft }`, and the operations on it.
 // An operation has `apply(model)`, which returns the next model, and `run(storage, model)`.
-import { parseBackupFile } from "../../../utils/backupFile";
-import { DEFAULT_SETTINGS } from "../../../utils/schemas";
+import { parseBackupFile } from "../../../utils/backup/backupFile";
+import { DEFAULT_SETTINGS } from "../../../utils/diary/schemas";
 import { SAVED_AT, createBackupText } from "../../support/diaryFixtures";
 import { readDays, saveDay } from "./storageHarness";
 

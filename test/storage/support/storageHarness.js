@@ -1,8 +1,8 @@
-import { createBackupManager } from "../../../storage/backupManager";
-import { exportDiary } from "../../../storage/diaryExport";
-import { openDiaryStore } from "../../../storage/diaryStore";
-import { queryAllEntries } from "../../../storage/queries";
-import { getLibrarySketch } from "../../../utils/library";
+import { createBackupManager } from "../../../storage/backup/backupManager";
+import { exportDiary } from "../../../storage/backup/diaryExport";
+import { openDiaryStore } from "../../../storage/diary/diaryStore";
+import { queryAllEntries } from "../../../storage/diary/queries";
+import { getLibrarySketch } from "../../../utils/sketch/library";
 import { SAVED_AT, createDrawnSketch, seedDiary } from "../../support/diaryFixtures";
 import { createFakeBackupStore } from "../../support/fakeBackupStore";
 import { createFakeKeyValueStore } from "../../support/fakeKeyValueStore";

@@ -1,0 +1,48 @@
+import { router, usePathname } from "expo-router";
+import { useContext, useEffect, useEffectEvent, useState } from "react";
+import { useDiaryStore } from "../../contexts/StorageContext";
+import { useOverlay } from "../../contexts/OverlayContext";
+import { RunningActionsContext } from "../../contexts/RunningActionsContext";
+import { openEditor } from "./navigation";
+
+/** Leads to Month after an unlock, and to the editor if a draft or a tapped reminder is waiting. */
+export default function useStartRoute({ wasLocked, reminderDate, onReminderOpened }) {
+  const diary = useDiaryStore();
+  const pathname = usePathname();
+  const runningActions = useContext(RunningActionsContext);
+  const { closeOverlays, showToast } = useOverlay();
+  const [isStarted, setIsStarted] = useState(false);
+
+  const start = useEffectEvent((draft) => {
+    // An editor that a link has opened offers the draft itself.
+    const isDraftOffered = draft && pathname === "/editor";
+    if (wasLocked && !isDraftOffered) router.dismissTo("/");
+    if (draft && !isDraftOffered && !reminderDate) openEditor({ resume: "draft" });
+
+    if (runningActions.size > 0) showToast("The diary locked before that was finished");
+    runningActions.clear();
+    setIsStarted(true);
+  });
+
+  useEffect(() => {
+    let isMounted = true;
+    // If the draft cannot be read now, the editor reports that when it is opened.
+    diary
+      .readDraft()
+      .catch(() => null)
+      .then((draft) => isMounted && start(draft));
+    return () => {
+      isMounted = false;
+    };
+  }, [diary]);
+
+  const openReminder = useEffectEvent((date) => {
+    closeOverlays();
+    openEditor({ date });
+    onReminderOpened();
+  });
+
+  useEffect(() => {
+    if (isStarted && reminderDate) openReminder(reminderDate);
+  }, [isStarted, reminderDate]);
+}

@@ -1,0 +1,57 @@
+import { REMINDER_DAY_COUNT } from "../../constants/limits";
+import { shiftDate, toDateString, toInstant } from "../../utils/dates/dates";
+
+const REMINDER_TEXT = "How was today? One line, one drawing.";
+
+/** Returns a Map from date to timestamp for each reminder that should be pending at `now`. */
+async function listExpectedReminders(diary, reminderTime, now) {
+  const today = toDateString(now);
+  const dates = Array.from({ length: REMINDER_DAY_COUNT }, (_, days) => shiftDate(today, { days }));
+  const recordedDates = (await diary.readEntries(dates)).map((entry) => entry.date);
+  return new Map(
+    dates
+      .filter((date) => !recordedDates.includes(date))
+      .map((date) => [date, toInstant(date, reminderTime).getTime()])
+      .filter(([, timestamp]) => timestamp > now.getTime())
+  );
+}
+
+/** Turns the reminder off if permission was revoked, and clears that state once it is granted. */
+async function reconcilePermission(diary, notifications) {
+  const { settings, deviceState } = diary.getState();
+  if (!settings.reminderOn && !deviceState.isReminderBlocked) return;
+
+  const isReminderBlocked = !(await notifications.hasPermission());
+  const isStateCurrent = isReminderBlocked ? !settings.reminderOn : !deviceState.isReminderBlocked;
+  if (isStateCurrent) return;
+  await diary.updateState(() => ({
+    settings: isReminderBlocked ? { reminderOn: false } : {},
+    deviceState: { isReminderBlocked }
+  }));
+}
+
+/** Makes the pending and displayed notifications match the settings and the entries. */
+export async function reconcileReminders({ diary, notifications, clock }) {
+  await reconcilePermission(diary, notifications);
+
+  const { reminderOn, reminderTime } = diary.getState().settings;
+  const expected = reminderOn
+    ? await listExpectedReminders(diary, reminderTime, clock.now())
+    : new Map();
+  const scheduled = new Map(
+    (await notifications.listScheduled()).map(({ date, timestamp }) => [date, timestamp])
+  );
+  const displayedDates = await notifications.listDisplayed();
+  const datesToDismiss = reminderOn
+    ? (await diary.readEntries(displayedDates)).map((entry) => entry.date)
+    : displayedDates;
+
+  for (const date of new Set([...scheduled.keys(), ...datesToDismiss])) {
+    if (!expected.has(date)) await notifications.cancel(date);
+  }
+  for (const [date, timestamp] of expected) {
+    if (scheduled.get(date) !== timestamp) {
+      await notifications.schedule({ date, timestamp, body: REMINDER_TEXT });
+    }
+  }
+}

@@ -1,0 +1,107 @@
+// Keys and value formats. Every value is a JSON object with a schemaVersion.
+import { z } from "zod";
+import { SCHEMA_VERSION } from "../../constants/limits";
+import {
+  dateSchema,
+  entrySchema,
+  strokesSchema,
+  svgPathSchema,
+  userSketchSchema
+} from "../../utils/diary/schemas";
+
+export const ROOT_KEY = "pencilday:root";
+export const JOURNAL_KEY = "pencilday:journal";
+export const GENERATION_KEY_PATTERN = /^pencilday:\d+:/;
+
+/** Returns the keys of one generation. A restore writes a new generation and switches to it. */
+export function createKeys(generation) {
+  const prefix = `pencilday:${generation}:`;
+  return {
+    prefix,
+    index: `${prefix}index`,
+    settings: `${prefix}settings`,
+    deviceState: `${prefix}device-state`,
+    draft: `${prefix}draft`,
+    getMonthKey: (month) => `${prefix}month:${month}`,
+    getSketchKey: (sketchId) => `${prefix}sketch:${sketchId}`
+  };
+}
+
+export const rootSchema = z.object({ generation: z.int().min(0), hasStaleKeys: z.boolean() });
+
+export const journalSchema = z.object({
+  changes: z.array(z.tuple([z.string(), z.string().nullable()]))
+});
+
+export const indexSchema = z.object({ months: z.array(z.string().regex(/^\d{4}-\d{2}$/)) });
+
+// Entries are validated one by one, so that one invalid entry does not hide its month.
+export const monthSchema = z.object({
+  entries: z.array(z.unknown()),
+  damagedValue: z.string().optional()
+});
+
+// The next two schemas are compiled, because Search and Year validate thousands of records.
+// sketchLabel repeats a user sketch's label, so that search reads no sketch.
+export const storedEntrySchema = z.compile(
+  entrySchema.extend({ sketchLabel: z.string().optional() })
+);
+
+export const sketchRecordSchema = z.compile(
+  z.object({ sketch: userSketchSchema, referenceCount: z.int().min(1) })
+);
+
+/** State that belongs to this installation and is not part of a backup. */
+export const deviceStateSchema = z.object({
+  isBackupPending: z.boolean(),
+  backupProblem: z.enum(["unavailable", "conflict", "damaged", "too_large"]).nullable(),
+  // The exportedAt values of the cloud files that this diary wrote or was restored from.
+  ownedBackupTimes: z.array(z.string()),
+  // Unreadable months and sketches that the user agreed to leave out of the backup.
+  acceptedDamagedIds: z.array(z.string()),
+  isReminderBlocked: z.boolean()
+});
+
+export const DEFAULT_DEVICE_STATE = {
+  isBackupPending: true,
+  backupProblem: null,
+  ownedBackupTimes: [],
+  acceptedDamagedIds: [],
+  isReminderBlocked: false
+};
+
+export const draftSchema = z.object({
+  // null means "today", whichever date that is at the moment of saving.
+  date: dateSchema.nullable(),
+  writtenOn: dateSchema,
+  originalDate: dateSchema.nullable(),
+  text: z.string(),
+  strokes: strokesSchema,
+  selection: z
+    .discriminatedUnion("type", [
+      z.object({ type: z.literal("existing"), sketchId: z.string() }),
+      z.object({ type: z.literal("generated"), word: z.string(), svgPath: svgPathSchema }),
+      z.object({ type: z.literal("drawn") })
+    ])
+    .nullable()
+});
+
+export function encodeRecord(record) {
+  return JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...record });
+}
+
+/** Returns the record in `value`, or null if `value` is absent or does not match `schema`. */
+export function decodeRecord(value, schema) {
+  let record;
+  try {
+    record = JSON.parse(value);
+  } catch {
+    return null;
+  }
+  return record?.schemaVersion === SCHEMA_VERSION ? (schema.safeParse(record).data ?? null) : null;
+}
+
+export function toStoredEntry(entry, sketch) {
+  const hasLabel = sketch && sketch.source !== "library" && sketch.label !== "";
+  return hasLabel ? { ...entry, sketchLabel: sketch.label } : entry;
+}

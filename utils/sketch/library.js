@@ -1,0 +1,34 @@
+import libraryItems from "../../assets/library.json";
+
+const LIBRARY_ID_PREFIX = "lib:";
+
+export { libraryItems };
+
+export const toLibraryId = (slug) => LIBRARY_ID_PREFIX + slug;
+export const isLibraryId = (sketchId) => sketchId.startsWith(LIBRARY_ID_PREFIX);
+
+const sketchesById = new Map(
+  libraryItems.map(({ slug, name, svgPath }) => {
+    const id = toLibraryId(slug);
+    return [id, { id, source: "library", label: name, strokes: null, svgPath }];
+  })
+);
+
+/** Returns the library Sketch for a "lib:<slug>" id, or null if there is none. */
+export function getLibrarySketch(sketchId) {
+  return sketchesById.get(sketchId) ?? null;
+}
+
+export function toLibrarySketch(libraryItem) {
+  return getLibrarySketch(toLibraryId(libraryItem.slug));
+}
+
+/** Returns the name of a stored entry's sketch without reading the sketch. "" if it has none. */
+export function getSketchName(entry) {
+  return getLibrarySketch(entry.sketchId)?.label ?? entry.sketchLabel ?? "";
+}
+
+/** Returns an entry's sketch name and line for screen readers. */
+export function describeEntry(entry) {
+  return `${getSketchName(entry) || "your drawing"}, ${entry.text}`;
+}

@@ -1,0 +1,30 @@
+import { MAX_SVG_PATH_LENGTH } from "../../constants/limits";
+
+const COORDINATE = String.raw`(?:0(?:\.\d{1,20})?|1(?:\.0{1,20})?|\.\d{1,20})`;
+const COMMAND = new RegExp(`[ML] ?${COORDINATE}[ ,]${COORDINATE} ?`, "g");
+
+/**
+ * Accepts only absolute M and L commands in the unit square. react-native-svg crashes natively on
+ * Android on a malformed path, so every path is checked before it is stored or rendered.
+ */
+export function isValidSvgPath(value) {
+  return (
+    typeof value === "string" &&
+    value.length <= MAX_SVG_PATH_LENGTH &&
+    value.startsWith("M") &&
+    value.includes("L") &&
+    value.replace(COMMAND, "") === ""
+  );
+}
+
+/** Converts a polyline to a path. A single point becomes a zero-length line, drawn as a dot. */
+export function toSvgPath(points) {
+  return `M${(points.length === 1 ? [points[0], points[0]] : points).join("L")}`;
+}
+
+/** Returns the leading `fraction` of the commands of `svgPath`, and at least one command. */
+export function truncateSvgPath(svgPath, fraction) {
+  if (fraction >= 1) return svgPath;
+  const commands = svgPath.split(/(?=[ML])/);
+  return commands.slice(0, Math.max(1, Math.round(commands.length * fraction))).join("");
+}
