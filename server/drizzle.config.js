@@ -2,6 +2,6 @@ import { defineConfig } from "drizzle-kit";
 
 export default defineConfig({
   dialect: "postgresql",
-  schema: "./src/database/schema.js",
+  schema: "./src/database/schema/index.js",
   out: "./drizzle"
 });

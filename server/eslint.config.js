@@ -8,5 +8,21 @@ export default defineConfig([
   globalIgnores(["dist/"]),
   js.configs.recommended,
   prettierConfig,
-  { languageOptions: { parser: babelParser, globals: globals.node } }
+  { languageOptions: { parser: babelParser, globals: globals.node } },
+  {
+    files: ["src/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            {
+              group: ["**/seed/**", "**/scripts/**", "**/test/**"],
+              message: "src/ must run without development dependencies."
+            }
+          ]
+        }
+      ]
+    }
+  }
 ]);

@@ -1,8 +1,8 @@
 import { mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { parseArgs } from "node:util";
+import { flattenSvg } from "../seed/art/flatten-svg.js";
 import { drawSketch } from "../src/pencil/draw-sketch.js";
-import { flattenSvg } from "../src/pencil/flatten-svg.js";
 import { createRandom } from "../src/pencil/noise.js";
 import { renderContactSheet } from "./lib/render-contact-sheet.js";
 

@@ -1,15 +1,14 @@
 import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { parseArgs } from "node:util";
-import { drizzle } from "drizzle-orm/node-postgres";
-import { loadConfig, runMain, SetupError } from "../src/config.js";
-import { createLexiconSeed } from "../src/database/lexicon-seed.js";
-import { setupDatabase } from "../src/database/setup-database.js";
-import { useClient } from "../src/database/use-client.js";
-import { LexiconRepository } from "../src/lexicon/lexicon.repository.js";
-import { MatchType } from "../src/lexicon/match-type.js";
-import { sketchRequestSchema } from "../src/sketch/sketch.schemas.js";
-import { SketchService } from "../src/sketch/sketch.service.js";
+import { runMain } from "../dist/cli/run-main.js";
+import { SetupError } from "../dist/cli/setup-error.js";
+import { useApplicationContext } from "../dist/cli/use-application-context.js";
+import { DatabaseSetupService } from "../dist/database/database-setup.service.js";
+import { MatchType } from "../dist/lexicon/match-type.js";
+import { SketchModule } from "../dist/sketch/sketch.module.js";
+import { sketchRequestSchema } from "../dist/sketch/sketch.schemas.js";
+import { SketchService } from "../dist/sketch/sketch.service.js";
 import { renderContactSheet } from "./lib/render-contact-sheet.js";
 
 const USAGE = "Usage: evaluate [--variant N] [--size POINTS] WORD_FILE OUTPUT_DIRECTORY";
@@ -29,8 +28,7 @@ function parseOptions() {
   return { wordFile, outputDirectory, variant, size };
 }
 
-async function sketchWords(words, variant, client) {
-  const sketchService = new SketchService(new LexiconRepository(drizzle(client)));
+async function sketchWords(words, variant, sketchService) {
   const results = [];
   for (const word of words) {
     const request = sketchRequestSchema.safeParse({ word });
@@ -75,11 +73,10 @@ await runMain(async () => {
     .split("\n")
     .map((line) => line.trim())
     .filter(Boolean);
-  const { databaseUrl } = loadConfig();
-  await setupDatabase(databaseUrl, createLexiconSeed());
-  const results = await useClient(databaseUrl, (client) =>
-    sketchWords(words, options.variant, client)
-  );
+  const results = await useApplicationContext(SketchModule, async (context) => {
+    await context.get(DatabaseSetupService).setUpDatabase();
+    return sketchWords(words, options.variant, context.get(SketchService));
+  });
   writeResults(results, options);
   printSummary(results);
 });

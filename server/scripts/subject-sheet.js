@@ -1,8 +1,9 @@
 import { writeFileSync } from "node:fs";
 import { parseArgs } from "node:util";
 import { loadArt } from "../seed/art/load-art.js";
-import { runMain, SetupError } from "../src/config.js";
-import { readDataFiles } from "../seed/lexicon/read-data-files.js";
+import { readSubjects } from "../seed/subjects/read-subjects.js";
+import { runMain } from "../src/cli/run-main.js";
+import { SetupError } from "../src/cli/setup-error.js";
 import { drawSketch } from "../src/pencil/draw-sketch.js";
 import { renderContactSheet } from "./lib/render-contact-sheet.js";
 
@@ -28,7 +29,7 @@ await runMain(async () => {
   });
   if (!values.output?.endsWith(".png") || positionals.length === 0) throw new SetupError(USAGE);
 
-  const { subjects } = readDataFiles();
+  const subjects = readSubjects();
   const cells = positionals.flatMap((argument) => createCells(argument, subjects));
   writeFileSync(values.output, renderContactSheet(cells, { size: SKETCH_SIZE }));
   console.log(`Wrote ${cells.length} drawings to ${values.output}`);

@@ -5,7 +5,7 @@ import { AppModule } from "./app.module.js";
 
 /** Preview mode instantiates no provider, so neither configuration nor a database is needed. */
 export async function createOpenApiDocument() {
-  const app = await NestFactory.create(AppModule.register({}), new FastifyAdapter(), {
+  const app = await NestFactory.create(AppModule, new FastifyAdapter(), {
     preview: true,
     logger: false
   });

@@ -1,13 +1,15 @@
-import { loadConfig, runMain, SetupError } from "./config.js";
+import { runMain } from "./cli/run-main.js";
+import { SetupError } from "./cli/setup-error.js";
+import { appConfig } from "./config/app.config.js";
 import { createApp } from "./create-app.js";
 
 await runMain(async () => {
-  const config = loadConfig();
-  const app = await createApp(config);
+  const app = await createApp();
+  const { port } = app.get(appConfig.KEY);
   app.enableShutdownHooks(["SIGINT", "SIGTERM"], { useProcessExit: true });
-  await app.listen(config.port, "0.0.0.0").catch((error) => {
+  await app.listen(port, "0.0.0.0").catch((error) => {
     if (error.code !== "EADDRINUSE") throw error;
-    throw new SetupError(`Port ${config.port} is in use: stop that process or change PORT.`);
+    throw new SetupError(`Port ${port} is in use: stop that process or change PORT.`);
   });
-  console.log(`Word sketch service listening on port ${config.port}`);
+  console.log(`Word sketch service listening on port ${port}`);
 });

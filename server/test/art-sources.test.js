@@ -2,8 +2,11 @@ import { readdirSync } from "node:fs";
 import path from "node:path";
 import { describe, expect, test } from "vitest";
 import { loadArt } from "../seed/art/load-art.js";
-import { readDataFiles } from "../seed/lexicon/read-data-files.js";
+import { readSubjects } from "../seed/subjects/read-subjects.js";
+import { drawSketch } from "../src/pencil/draw-sketch.js";
 import { getBounds } from "../src/pencil/geometry.js";
+import { FLOATING_SUBJECTS, SCENERY_SUBJECTS } from "../src/subjects/layout-roles.js";
+import { expectValidSvgPath } from "./support/svg-path.js";
 
 function listDiameters(polylines) {
   return polylines.map((polyline) => getBounds([polyline]).width);
@@ -60,7 +63,23 @@ describe("the artwork directory", () => {
   });
 
   test("has a subject for every extra drawing", () => {
-    const artIds = new Set(readDataFiles().subjects.flatMap((subject) => subject.artIds));
+    const artIds = new Set(readSubjects().flatMap((subject) => subject.artIds));
     expect(listSlugs("../artwork/extra").filter((slug) => !artIds.has(`own:${slug}`))).toEqual([]);
+  });
+});
+
+describe("the subject files", () => {
+  const subjects = readSubjects();
+  const subjectNames = subjects.map(({ name }) => name);
+
+  test("define every subject that has a layout rule", () => {
+    const names = [...FLOATING_SUBJECTS, ...SCENERY_SUBJECTS];
+    expect(names.filter((name) => !subjectNames.includes(name))).toEqual([]);
+  });
+
+  test("list only art that gives a valid sketch", () => {
+    for (const artId of new Set(subjects.flatMap(({ artIds }) => artIds))) {
+      expectValidSvgPath(drawSketch(loadArt(artId), artId));
+    }
   });
 });

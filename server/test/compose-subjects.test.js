@@ -1,13 +1,13 @@
 import { expect, test } from "vitest";
-import { flattenPath } from "../src/pencil/flatten-svg.js";
+import { flattenPath } from "../src/pencil/flatten-path.js";
 import { getBounds } from "../src/pencil/geometry.js";
-import { composeSubjects } from "../src/sketch/compose-subjects.js";
+import { composeSubjects } from "../src/subjects/compose-subjects.js";
 
 const SQUARE = flattenPath("M0 0H10V10H0Z");
 const WIDE_RECTANGLE = flattenPath("M0 0H10V5H0Z");
 
 /** Composes a square main subject with a wide secondary one and measures the two results. */
-function compose(mainName, secondaryName, options = {}) {
+function measureComposition(mainName, secondaryName, options = {}) {
   const polylines = composeSubjects(
     { name: mainName, polylines: SQUARE },
     { name: secondaryName, polylines: WIDE_RECTANGLE },
@@ -19,7 +19,7 @@ function compose(mainName, secondaryName, options = {}) {
 }
 
 test("weather floats above the other subject without touching it", () => {
-  const { large, small } = compose("walk", "rain");
+  const { large, small } = measureComposition("walk", "rain");
   expect(small.top + small.height).toBeLessThan(large.top);
 });
 
@@ -28,21 +28,21 @@ test.each([
   ["dog", "park", "dog"],
   ["wine", "cheese", "cheese"]
 ])("with %s and %s, the small subject is %s", (mainName, secondaryName, expectedName) => {
-  expect(compose(mainName, secondaryName).smallName).toBe(expectedName);
+  expect(measureComposition(mainName, secondaryName).smallName).toBe(expectedName);
 });
 
 test("a stacked subject is centered on top", () => {
-  const { large, small } = compose("cat", "sofa", { isStacked: true });
+  const { large, small } = measureComposition("cat", "sofa", { isStacked: true });
   expect(small.top).toBeLessThan(large.top);
   expect(small.left + small.width / 2).toBeCloseTo(large.left + large.width / 2);
 });
 
 test("a subject on scenery stands in front of it", () => {
-  const { large, small } = compose("dog", "beach", { isStacked: true });
+  const { large, small } = measureComposition("dog", "beach", { isStacked: true });
   expect(small.top + small.height).toBeGreaterThan(large.top + large.height);
 });
 
 test("mirroring moves the small subject to the left", () => {
-  const { large, small } = compose("wine", "cheese", { isMirrored: true });
+  const { large, small } = measureComposition("wine", "cheese", { isMirrored: true });
   expect(small.left).toBeLessThan(large.left);
 });

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { parseConfig } from "../src/config.js";
+import { parseConfig } from "../src/config/app.config.js";
 
 const DATABASE_URL = "postgres://localhost/pencilday";
 

@@ -1,7 +1,8 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
+import { flattenSvg } from "../seed/art/flatten-svg.js";
 import { drawSketch } from "../src/pencil/draw-sketch.js";
-import { flattenPath, flattenSvg } from "../src/pencil/flatten-svg.js";
+import { flattenPath } from "../src/pencil/flatten-path.js";
 import { getBounds, getLength } from "../src/pencil/geometry.js";
 import { eraseCovered, measureClearance } from "../src/pencil/silhouette.js";
 import { expectValidSvgPath } from "./support/svg-path.js";

@@ -1,12 +1,11 @@
-import { drizzle } from "drizzle-orm/node-postgres";
-import pg from "pg";
 import { afterAll, describe, expect, inject, test } from "vitest";
-import { LexiconRepository } from "../src/lexicon/lexicon.repository.js";
+import { SketchModule } from "../src/sketch/sketch.module.js";
 import { SketchService } from "../src/sketch/sketch.service.js";
+import { createTestingModule } from "./support/create-testing-module.js";
 
-const pool = new pg.Pool({ connectionString: inject("databaseUrl") });
-const sketchService = new SketchService(new LexiconRepository(drizzle(pool)));
-afterAll(() => pool.end());
+const testingModule = await createTestingModule(SketchModule, inject("databaseUrl"));
+const sketchService = testingModule.get(SketchService);
+afterAll(() => testingModule.close());
 
 const sketchWord = (word, variant = 0) => sketchService.createSketch(word, variant);
 
@@ -69,10 +68,12 @@ describe("the seeded lexicon", () => {
     expect((await sketchWord(word)).matchType).not.toBe("translation");
   });
 
-  test("ignores accents, hyphens and possessives", async () => {
-    expect(await getSubjects("grandma’s íce-cream")).toEqual(
-      await getSubjects("grandma ice cream")
-    );
+  test.each([
+    ["an accent", "íce cream", "ice cream"],
+    ["a hyphen", "ice-cream", "ice cream"],
+    ["a possessive", "grandma’s ice cream", "grandma ice cream"]
+  ])("ignores %s", async (_description, word, equivalentWord) => {
+    expect(await getSubjects(word)).toEqual(await getSubjects(equivalentWord));
   });
 });
 

@@ -1,7 +1,10 @@
-import { spawnSync } from "node:child_process";
-import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
-import { setupDatabase } from "../src/database/setup-database.js";
+import { execFileSync, spawnSync } from "node:child_process";
+import { readFileSync, writeFileSync } from "node:fs";
+import { afterEach, beforeAll, beforeEach, describe, expect, test } from "vitest";
+import { getSeedFilePath } from "../src/database/seed-file.js";
 import { useClient } from "../src/database/use-client.js";
+import { createSeedDirectory, createTemporaryDirectory } from "./support/seed-directory.js";
+import { setUpDatabase } from "./support/set-up-database.js";
 import { startTcpProxy } from "./support/tcp-proxy.js";
 import { createTemporaryDatabase } from "./support/temporary-database.js";
 
@@ -11,9 +14,8 @@ beforeEach(async () => {
 });
 afterEach(() => database.drop());
 
-function createSeed(fingerprint, subjectNames) {
-  const subjects = subjectNames.map((name) => ({ name, drawings: [] }));
-  return { fingerprint, buildRows: vi.fn(async () => ({ subjects })) };
+async function seedDatabase(rows) {
+  return setUpDatabase(database.url, await createSeedDirectory(rows));
 }
 
 async function readSubjectNames() {
@@ -23,38 +25,56 @@ async function readSubjectNames() {
   return rows.map(({ name }) => name);
 }
 
-describe("setupDatabase", () => {
+describe("setUpDatabase", () => {
   test("skips a current seed", async () => {
-    await setupDatabase(database.url, createSeed("first", ["cat"]));
-    const seed = createSeed("first", ["dog"]);
-    expect(await setupDatabase(database.url, seed)).toBe(false);
-    expect(seed.buildRows).not.toHaveBeenCalled();
+    await seedDatabase();
+    expect(await seedDatabase()).toEqual([]);
+  });
+
+  test("seeds only the dataset that changed", async () => {
+    await seedDatabase({ terms: ["kitten"] });
+    expect(await seedDatabase({ terms: ["puppy"] })).toEqual(["lexicon"]);
   });
 
   test("replaces the rows of an outdated seed", async () => {
-    await setupDatabase(database.url, createSeed("first", ["cat"]));
-    await setupDatabase(database.url, createSeed("second", ["dog"]));
+    await seedDatabase({ subjectNames: ["cat"] });
+    await seedDatabase({ subjectNames: ["dog"] });
     expect(await readSubjectNames()).toEqual(["dog"]);
   });
 
-  test("keeps the previous rows when an insert fails", async () => {
-    await setupDatabase(database.url, createSeed("first", ["cat"]));
-    await expect(
-      setupDatabase(database.url, createSeed("second", ["dog", "dog"]))
-    ).rejects.toThrow();
+  test("keeps the previous drawings when an insert into the lexicon fails", async () => {
+    await seedDatabase({ subjectNames: ["cat"] });
+    await expect(seedDatabase({ subjectNames: ["dog"], terms: ["pup", "pup"] })).rejects.toThrow();
     expect(await readSubjectNames()).toEqual(["cat"]);
   });
 
   test("seeds once when instances start together", async () => {
-    const seed = createSeed("first", ["cat"]);
-    await Promise.all([1, 2, 3].map(() => setupDatabase(database.url, seed)));
-    expect(seed.buildRows).toHaveBeenCalledOnce();
+    const seededDatasets = await Promise.all([seedDatabase(), seedDatabase(), seedDatabase()]);
+    expect(seededDatasets.flat()).toEqual(["drawings", "lexicon"]);
+  });
+
+  test("asks for a build when the seed data is missing", async () => {
+    await expect(setUpDatabase(database.url, createTemporaryDirectory())).rejects.toThrow(
+      "is missing: run npm run build"
+    );
+  });
+
+  test("rejects a seed file that has lost rows", async () => {
+    const seedDirectory = await createSeedDirectory();
+    const filePath = getSeedFilePath(seedDirectory, "lexicon");
+    const [headerLine] = readFileSync(filePath, "utf8").split("\n");
+    writeFileSync(filePath, headerLine);
+    await expect(setUpDatabase(database.url, seedDirectory)).rejects.toThrow("is incomplete");
   });
 });
 
 describe("the db:setup script", () => {
+  beforeAll(() => {
+    execFileSync("npm", ["run", "build:code"]);
+  });
+
   const runScript = (databaseUrl) =>
-    spawnSync(process.execPath, ["scripts/setup-database.js"], {
+    spawnSync(process.execPath, ["dist/setup-database.js"], {
       env: { ...process.env, DATABASE_URL: databaseUrl },
       encoding: "utf8"
     });

@@ -12,6 +12,10 @@ describe("POST /sketch", () => {
   test("answers with exactly the word and a path", async () => {
     const { body } = await app.postSketch({ word: "umbrella" }).expect(200);
     expect(body).toEqual({ word: "umbrella", svgPath: expect.any(String) });
+  });
+
+  test("answers with valid path data", async () => {
+    const { body } = await app.postSketch({ word: "umbrella" }).expect(200);
     expectValidSvgPath(body.svgPath);
   });
 

@@ -1,5 +1,5 @@
-import { flattenSvg } from "../../src/pencil/flatten-svg.js";
 import { getBounds, transformPolylines } from "../../src/pencil/geometry.js";
+import { flattenSvg } from "./flatten-svg.js";
 import { readArtSvg } from "./read-art-svg.js";
 
 // Tabler icons start with an unpainted square that only sets their bounds.
@@ -28,9 +28,9 @@ function shrinkDot(polyline) {
 /** OpenMoji's eyes are filled discs, whose outlines read as rings unless they are shrunk. */
 function flattenOpenmoji(svgText) {
   const filledPolylines = flattenSvg(svgText.replace(UNFILLED_SHAPE_PATTERN, ""));
-  const dotKeys = new Set(filledPolylines.filter(isDot).map(String));
+  const dotKeys = new Set(filledPolylines.filter(isDot).map((dot) => JSON.stringify(dot)));
   return flattenSvg(svgText).map((polyline) =>
-    dotKeys.has(String(polyline)) ? shrinkDot(polyline) : polyline
+    dotKeys.has(JSON.stringify(polyline)) ? shrinkDot(polyline) : polyline
   );
 }
 

@@ -1,9 +1,6 @@
-import simplify from "simplify-js";
-import { loadArt } from "../art/load-art.js";
-import { readCatalog } from "../library/catalog.js";
-import { fitPolylines } from "../../src/pencil/geometry.js";
 import { MatchType } from "../../src/lexicon/match-type.js";
 import { getSpellingKeys } from "../../src/lexicon/spelling.js";
+import { readCatalog } from "../library/catalog.js";
 import { buildCuratedMatches, indexSubjectsByArtId } from "./curated-matches.js";
 import { buildEmojiMatches } from "./emoji-matches.js";
 import { buildEnglishMatches } from "./english-matches.js";
@@ -12,18 +9,8 @@ import { findBrokenReferences } from "./validate-data.js";
 import { readWordLists } from "./word-lists.js";
 import { WordNet } from "./wordnet.js";
 
-// Drawings are stored with integer coordinates, which are compact and fast to parse.
-const STORAGE_BOX = { left: 0, top: 0, width: 2000, height: 2000 };
-const STORAGE_TOLERANCE = 2;
 const MIN_CORRECTION_FREQUENCY = 50;
 const MIN_COMMON_WORD_FREQUENCY = 300;
-
-function loadDrawing(artId) {
-  return fitPolylines(loadArt(artId), STORAGE_BOX).map((polyline) => {
-    const points = polyline.map(([x, y]) => ({ x: Math.round(x), y: Math.round(y) }));
-    return simplify(points, STORAGE_TOLERANCE, true).flatMap(({ x, y }) => [x, y]);
-  });
-}
 
 function buildTermRows(matches, wordNet, { dictionaryWords, names, givenNames }) {
   const rows = [...matches].map(([term, match]) => ({ term, ...match, isSplittable: false }));
@@ -79,10 +66,6 @@ export function buildLexicon() {
   });
 
   return {
-    subjects: data.subjects.map(({ name, artIds }) => ({
-      name,
-      drawings: artIds.map(loadDrawing)
-    })),
     terms: buildTermRows(new Map([...englishMatches, ...emojiMatches]), wordNet, wordLists),
     spellingKeys: buildSpellingRows(englishMatches, curatedMatches, wordLists)
   };

@@ -6,7 +6,11 @@ export function indexSubjectsByArtId(subjects) {
   const entries = subjects
     .flatMap(({ name, artIds }) => artIds.map((artId, rank) => ({ artId, name, rank })))
     .sort((first, second) => first.rank - second.rank);
-  return new Map(entries.reverse().map(({ artId, name }) => [artId, name]));
+  const subjectsByArtId = new Map();
+  for (const { artId, name } of entries) {
+    if (!subjectsByArtId.has(artId)) subjectsByArtId.set(artId, name);
+  }
+  return subjectsByArtId;
 }
 
 /** Returns {matchType, targets} by term for associations, subject names and library tags. */

@@ -5,7 +5,7 @@ import { foldAccents, tokenize, toTerm } from "../../src/lexicon/tokenize.js";
 
 const require = createRequire(import.meta.url);
 
-// Earlier locales win conflicts.
+// Earlier locales take precedence.
 const LOCALES =
   "es es-mx fr de pt it nl pl sv da nb fi hu et lt ms vi ru uk zh zh-hant ja ko hi bn th".split(
     " "

@@ -1,7 +1,7 @@
 import lemmatizer from "wink-lemmatizer";
 import { isFunctionWord } from "../../src/lexicon/function-words.js";
 import { MatchType } from "../../src/lexicon/match-type.js";
-import { countTags, getEverydaySynsets, isConcrete } from "./rank-senses.js";
+import { countTags, getFrequentSynsets, isConcrete } from "./rank-senses.js";
 import { WordNetResolver } from "./wordnet-resolver.js";
 import { LexicographerFile } from "./wordnet.js";
 
@@ -30,8 +30,8 @@ function isPastOfCommonVerb(word, wordNet) {
 /** Lists the base forms of `word`, most specific first. */
 function listBaseForms(word, { wordNet, curatedMatches, gerundsByVerb }) {
   const baseForms = [lemmatizer.noun(word)];
-  const [ownSynset] = isPastOfCommonVerb(word, wordNet) ? [] : getEverydaySynsets(word, wordNet);
-  // A thing such as "bunting" or "cooler" is not a form of "bunt" or "cool".
+  const [ownSynset] = isPastOfCommonVerb(word, wordNet) ? [] : getFrequentSynsets(word, wordNet);
+  // A concrete noun such as "bunting" or "cooler" is not a form of "bunt" or "cool".
   if (!ownSynset || !isConcrete(ownSynset)) {
     const verb = lemmatizer.verb(word);
     if (verb !== word) baseForms.push(gerundsByVerb.get(verb));

@@ -1,6 +1,6 @@
 import { LexicographerFile, Pointer } from "./wordnet.js";
 
-// WordNet's tag counts come from a small, dated corpus, so everyday things get a prior weight.
+// WordNet's tag counts come from a small, dated corpus, so concrete nouns get a prior weight.
 const PRIOR_BY_CONCRETE_FILE = new Map([
   [LexicographerFile.NOUN_FOOD, 4],
   [LexicographerFile.NOUN_ARTIFACT, 3],
@@ -29,7 +29,7 @@ function getPrior(synset, term) {
   return synset.terms[0] === term ? prior : prior * SECONDARY_LEMMA_FACTOR;
 }
 
-function weighSenses(term, wordNet) {
+function rankSenses(term, wordNet) {
   return (wordNet.sensesByTerm.get(term) ?? [])
     .map(({ synset, senseNumber, tagCount }) => ({
       synset,
@@ -45,11 +45,11 @@ function isOffensive(synset, wordNet) {
 }
 
 /**
- * Returns the synsets that a diarist may mean by `term`, most likely first. A thing is not an
- * alternative to a likelier abstract sense, because its picture would read as a pun.
+ * Returns the synsets that `term` frequently denotes, most likely first. A concrete sense is not an
+ * alternative to a likelier abstract sense, because its picture would show the wrong meaning.
  */
-export function getEverydaySynsets(term, wordNet) {
-  const senses = weighSenses(term, wordNet);
+export function getFrequentSynsets(term, wordNet) {
+  const senses = rankSenses(term, wordNet);
   return senses
     .filter(({ weight }) => weight >= senses[0].weight * MIN_WEIGHT_RATIO)
     .map(({ synset }) => synset)
@@ -59,7 +59,7 @@ export function getEverydaySynsets(term, wordNet) {
 
 /** Returns {synset, share} if one sense of `term` outweighs all its others, else undefined. */
 export function getDominantSense(term, wordNet) {
-  const senses = weighSenses(term, wordNet);
+  const senses = rankSenses(term, wordNet);
   const totalWeight = senses.reduce((sum, { weight }) => sum + weight, 0);
   const share = senses[0]?.weight / totalWeight;
   return share >= MIN_DOMINANT_SHARE ? { synset: senses[0].synset, share } : undefined;

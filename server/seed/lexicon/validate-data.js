@@ -4,11 +4,14 @@ const MAX_TARGET_SUBJECT_COUNT = 2;
 
 function findDuplicates(entries) {
   const locationsByKey = new Map();
-  return entries.flatMap(({ key, location }) => {
+  const messages = [];
+  for (const { key, location } of entries) {
     const firstLocation = locationsByKey.get(key);
-    locationsByKey.set(key, firstLocation ?? location);
-    return firstLocation ? [`${location}: "${key}" is already defined at ${firstLocation}`] : [];
-  });
+    if (firstLocation)
+      messages.push(`${location}: "${key}" is already defined at ${firstLocation}`);
+    else locationsByKey.set(key, location);
+  }
+  return messages;
 }
 
 /** Returns one message for each reference in the data files that cannot be resolved. */

@@ -2,7 +2,7 @@ import { listCompoundSplits } from "../../src/lexicon/compound.js";
 import { isFunctionWord } from "../../src/lexicon/function-words.js";
 import { MatchType } from "../../src/lexicon/match-type.js";
 import { tokenize } from "../../src/lexicon/tokenize.js";
-import { getDominantSense, getEverydaySynsets, isConcrete, isInstance } from "./rank-senses.js";
+import { getDominantSense, getFrequentSynsets, isConcrete, isInstance } from "./rank-senses.js";
 import { LexicographerFile, Pointer } from "./wordnet.js";
 
 const STEM_LENGTH = 4;
@@ -10,7 +10,7 @@ const MAX_PARENT_DISTANCE = 10;
 // A class with more descendants than these limits is too diverse for one picture ("device").
 const MAX_DESCENDANT_COUNT = 60;
 const MAX_NARROW_DESCENDANT_COUNT = 15;
-// The kinds of these classes resemble each other. Those of an abstract class or a verb do not.
+// The hyponyms of these classes resemble each other. Those of an abstract class or a verb do not.
 const HOMOGENEOUS_FILES = new Set([
   LexicographerFile.NOUN_FEELING,
   LexicographerFile.NOUN_OBJECT,
@@ -23,38 +23,42 @@ const HOMOGENEOUS_FILES = new Set([
 export class WordNetResolver {
   #wordNet;
   #curatedMatches;
-  /** Maps a synset to the picture that stands for it and for kinds up to `maxDistance` below. */
-  #anchors = new Map();
-  #broadClasses = new Map();
+  /** Maps a synset to {targets, maxDistance}, which covers hyponyms up to `maxDistance` levels down. */
+  #picturesBySynset = new Map();
+  #picturesByBroadClass = new Map();
 
   constructor({ wordNet, data, curatedMatches }) {
     this.#wordNet = wordNet;
     this.#curatedMatches = curatedMatches;
     for (const { sense, maxDistance, subject } of data.parents) {
-      this.#broadClasses.set(wordNet.findSynset(sense), { targets: [[subject]], maxDistance });
+      this.#picturesByBroadClass.set(wordNet.findSynset(sense), {
+        targets: [[subject]],
+        maxDistance
+      });
     }
-    this.#addSubjectAnchors(data.subjects);
-    this.#addWordAnchors(data.subjects);
+    this.#indexSubjectSenses(data.subjects);
+    this.#indexDominantSenses(data.subjects);
   }
 
-  #addAnchor(synset, targets, maxDistance) {
-    if (!this.#anchors.has(synset)) this.#anchors.set(synset, { targets, maxDistance });
+  #addPicture(synset, targets, maxDistance) {
+    if (!this.#picturesBySynset.has(synset))
+      this.#picturesBySynset.set(synset, { targets, maxDistance });
   }
 
-  #addSubjectAnchors(subjects) {
+  #indexSubjectSenses(subjects) {
     for (const { name, senses } of subjects) {
       for (const synset of senses.map((sense) => this.#wordNet.findSynset(sense))) {
         const descendantCount = this.#wordNet.countDescendants(synset);
         let maxDistance = 0;
         if (descendantCount <= MAX_DESCENDANT_COUNT) maxDistance = 1;
         if (descendantCount <= MAX_NARROW_DESCENDANT_COUNT) maxDistance = 2;
-        this.#addAnchor(synset, [[name]], maxDistance);
+        this.#addPicture(synset, [[name]], maxDistance);
       }
     }
   }
 
-  /** A curated word lends its picture to its dominant sense. The least ambiguous word wins. */
-  #addWordAnchors(subjects) {
+  /** Maps the dominant sense of each curated word to its picture, least ambiguous word first. */
+  #indexDominantSenses(subjects) {
     const namesWithSenses = new Set(
       subjects.filter(({ senses }) => senses.length > 0).map(({ name }) => name)
     );
@@ -64,11 +68,11 @@ export class WordNetResolver {
       .filter(({ synset }) => synset)
       .sort((first, second) => second.share - first.share);
     for (const { synset, targets } of candidates) {
-      this.#addAnchor(synset, targets, this.#hasSimilarKinds(synset) ? 1 : 0);
+      this.#addPicture(synset, targets, this.#hasSimilarHyponyms(synset) ? 1 : 0);
     }
   }
 
-  #hasSimilarKinds(synset) {
+  #hasSimilarHyponyms(synset) {
     const isHomogeneous = isConcrete(synset) || HOMOGENEOUS_FILES.has(synset.lexicographerFile);
     return isHomogeneous && this.#wordNet.countDescendants(synset) <= MAX_DESCENDANT_COUNT;
   }
@@ -95,16 +99,19 @@ export class WordNetResolver {
       const heads = this.#wordNet.getRelated(synset, [Pointer.SIMILAR]);
       related.push(...heads.filter((head) => this.#describesFeeling(head)));
     }
-    return related.map((candidate) => this.#anchors.get(candidate)).find(Boolean)?.targets;
+    return related.map((candidate) => this.#picturesBySynset.get(candidate)).find(Boolean)?.targets;
   }
 
   #findParent(synset) {
     let ancestors = [synset];
     for (let distance = 0; distance <= MAX_PARENT_DISTANCE; distance += 1) {
-      const anchor = ancestors
-        .flatMap((ancestor) => [this.#anchors.get(ancestor), this.#broadClasses.get(ancestor)])
+      const picture = ancestors
+        .flatMap((ancestor) => [
+          this.#picturesBySynset.get(ancestor),
+          this.#picturesByBroadClass.get(ancestor)
+        ])
         .find((candidate) => candidate?.maxDistance >= distance);
-      if (anchor) return anchor.targets;
+      if (picture) return picture.targets;
       ancestors = ancestors.flatMap((ancestor) =>
         this.#wordNet.getRelated(ancestor, [Pointer.HYPERNYM, Pointer.INSTANCE_HYPERNYM])
       );
@@ -139,7 +146,7 @@ export class WordNetResolver {
       [MatchType.PARENT, (synset) => this.#findParent(synset)],
       [MatchType.COMPOUND, (synset) => this.#findCompoundPart(synset, term)]
     ];
-    for (const synset of getEverydaySynsets(term, this.#wordNet)) {
+    for (const synset of getFrequentSynsets(term, this.#wordNet)) {
       const isPerson = synset.lexicographerFile === LexicographerFile.NOUN_PERSON;
       if (isPerson && isInstance(synset)) continue;
       for (const [matchType, findTargets] of steps) {

@@ -71,6 +71,7 @@ function parseSynset(line, partOfSpeech) {
 export class WordNet {
   #synsetsById = new Map();
   #synsetsBySenseName = new Map();
+  #descendantCounts = new Map();
 
   /** Maps a term to its senses: {synset, senseNumber, tagCount}. */
   sensesByTerm = new Map();
@@ -116,13 +117,14 @@ export class WordNet {
 
   /** Counts the direct and indirect hyponyms of `synset`, without instances. */
   countDescendants(synset) {
-    // The verb hierarchy has a cycle, which the provisional count terminates.
-    if (synset.descendantCount !== undefined) return synset.descendantCount;
-    synset.descendantCount = 0;
-    synset.descendantCount = this.getRelated(synset, [Pointer.HYPONYM]).reduce(
-      (count, hyponym) => count + 1 + this.countDescendants(hyponym),
-      0
-    );
-    return synset.descendantCount;
+    if (this.#descendantCounts.has(synset)) return this.#descendantCounts.get(synset);
+    // The verb hierarchy has a cycle, which this provisional count terminates.
+    this.#descendantCounts.set(synset, 0);
+    let descendantCount = 0;
+    for (const hyponym of this.getRelated(synset, [Pointer.HYPONYM])) {
+      descendantCount += 1 + this.countDescendants(hyponym);
+    }
+    this.#descendantCounts.set(synset, descendantCount);
+    return descendantCount;
   }
 }

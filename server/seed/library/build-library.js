@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { drawSketch } from "../../src/pencil/draw-sketch.js";
-import { flattenSvg } from "../../src/pencil/flatten-svg.js";
+import { flattenSvg } from "../art/flatten-svg.js";
 
 const MAX_LIBRARY_BYTES = 450_000;
 

@@ -1,5 +1,5 @@
 import pg from "pg";
-import { SetupError } from "../config.js";
+import { SetupError } from "../cli/setup-error.js";
 
 const CONNECTION_TIMEOUT_MS = 5000;
 

@@ -1,22 +1,19 @@
 import { Controller, Dependencies, Get } from "@nestjs/common";
 import { RouteConfig } from "@nestjs/platform-fastify";
 import { ApiResponse } from "@nestjs/swagger";
-import { HealthCheck, HealthCheckService, HealthIndicatorService } from "@nestjs/terminus";
-import { DatabaseService } from "../database/database.service.js";
-import { seedState } from "../database/schema.js";
+import { HealthCheck, HealthCheckService } from "@nestjs/terminus";
 import { createErrorSchema } from "../http/error.schema.js";
+import { DatabaseHealthIndicator } from "./database.health.js";
 
 @Controller("health")
-@Dependencies(HealthCheckService, HealthIndicatorService, DatabaseService)
+@Dependencies(HealthCheckService, DatabaseHealthIndicator)
 export class HealthController {
   #healthCheckService;
-  #healthIndicatorService;
-  #database;
+  #databaseIndicator;
 
-  constructor(healthCheckService, healthIndicatorService, { database }) {
+  constructor(healthCheckService, databaseIndicator) {
     this.#healthCheckService = healthCheckService;
-    this.#healthIndicatorService = healthIndicatorService;
-    this.#database = database;
+    this.#databaseIndicator = databaseIndicator;
   }
 
   @Get()
@@ -29,12 +26,6 @@ export class HealthController {
     standardSchema: createErrorSchema("unavailable")
   })
   getHealth() {
-    return this.#healthCheckService.check([() => this.#checkDatabase()]);
-  }
-
-  async #checkDatabase() {
-    const indicator = this.#healthIndicatorService.check("database");
-    const rows = await this.#database.select().from(seedState);
-    return rows.length > 0 ? indicator.up() : indicator.down("not seeded");
+    return this.#healthCheckService.check([() => this.#databaseIndicator.checkDatabase()]);
   }
 }

@@ -1,5 +1,6 @@
-import { Catch, HttpException, HttpStatus, Logger } from "@nestjs/common";
-import { describeError } from "./describe-error.js";
+import { Catch, Dependencies, HttpException, HttpStatus } from "@nestjs/common";
+import { describeError } from "../logging/describe-error.js";
+import { ErrorLogService } from "../logging/error-log.service.js";
 
 const ERROR_CODE_BY_STATUS = new Map([
   [HttpStatus.BAD_REQUEST, "rejected"],
@@ -12,8 +13,13 @@ const ERROR_CODE_BY_STATUS = new Map([
 
 /** Maps every exception to a status and an `{error}` body of the contract. */
 @Catch()
+@Dependencies(ErrorLogService)
 export class ErrorFilter {
-  #logger = new Logger(ErrorFilter.name);
+  #errorLogService;
+
+  constructor(errorLogService) {
+    this.#errorLogService = errorLogService;
+  }
 
   catch(exception, host) {
     const status = this.#getStatus(exception);
@@ -26,7 +32,7 @@ export class ErrorFilter {
       exception instanceof HttpException ? exception.getStatus() : exception.statusCode;
     if (ERROR_CODE_BY_STATUS.has(status)) return status;
     if (status >= 400 && status < 500) return HttpStatus.BAD_REQUEST;
-    this.#logger.error(describeError(exception));
+    this.#errorLogService.logError(describeError(exception));
     return HttpStatus.SERVICE_UNAVAILABLE;
   }
 }

@@ -1,5 +1,5 @@
 import hersheyText from "hersheytext";
-import { flattenPath } from "../pencil/flatten-svg.js";
+import { flattenPath } from "../pencil/flatten-path.js";
 import {
   getBounds,
   getDistance,
@@ -55,7 +55,8 @@ function smoothPolyline(polyline) {
       (point[0] - previous[0]) * (next[0] - point[0]) +
       (point[1] - previous[1]) * (next[1] - point[1]);
     const cosine = dotProduct / (getDistance(previous, point) * getDistance(point, next));
-    if (!(cosine >= MIN_SMOOTH_COSINE)) return [point];
+    // The cosine is NaN at a repeated point.
+    if (Number.isNaN(cosine) || cosine < MIN_SMOOTH_COSINE) return [point];
     return [previous, next].map((neighbor) =>
       interpolatePoint(
         point,
@@ -92,16 +93,23 @@ export class Font {
 
   /** `replacementPaths` maps a character to path data, with y pointing up, that replaces its glyph. */
   constructor(fontName, replacementPaths = {}) {
-    for (const [character, { d, width }] of Object.entries(
-      hersheyText.getFontData(fontName).chars
-    )) {
+    const sourceGlyphs = hersheyText.getFontData(fontName).chars;
+    for (const [character, { d, width }] of Object.entries(sourceGlyphs)) {
       const polylines = flattenPath(replacementPaths[character] ?? d ?? "", "scale(1 -1)");
       if (polylines.length === 0) continue;
       this.#glyphs.set(character, { polylines: polylines.map(smoothPolyline), width });
     }
+    this.#addDotlessI();
+    this.#addStrokedLetters();
+  }
+
+  #addDotlessI() {
     const { polylines, width } = this.#glyphs.get("i");
     const stems = polylines.filter((polyline) => getLength(polyline) > MAX_DOT_LENGTH);
     this.#glyphs.set("ı", { polylines: stems, width });
+  }
+
+  #addStrokedLetters() {
     for (const [character, base] of STROKED_LETTERS) {
       const getOrigin = ({ left, top, width }) => [left + width * 0.5, top * 0.65];
       this.#glyphs.set(character, addMark(this.#glyphs.get(base), "M-110 50L130 -50", getOrigin));
@@ -111,8 +119,12 @@ export class Font {
   #findGlyph(character) {
     const [base, ...marks] = character.normalize("NFD");
     const isDotless = base === "i" && MARKS_ABOVE.has(marks[0]);
-    const baseGlyph = this.#glyphs.get(isDotless ? "ı" : base);
-    return marks.reduce((glyph, mark) => glyph && addDiacritic(glyph, mark), baseGlyph);
+    let glyph = this.#glyphs.get(isDotless ? "ı" : base);
+    for (const mark of marks) {
+      if (!glyph) return undefined;
+      glyph = addDiacritic(glyph, mark);
+    }
+    return glyph;
   }
 
   /** Returns the {polylines, width} of `word` on a baseline, or undefined if a glyph is missing. */

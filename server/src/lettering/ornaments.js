@@ -1,4 +1,5 @@
-import { flattenPath } from "../pencil/flatten-svg.js";
+import { flattenPath } from "../pencil/flatten-path.js";
+import { getBounds, transformPolylines } from "../pencil/geometry.js";
 
 // Each ornament is drawn for a text block that spans x from 0 to 100. `above` ends and `below`
 // starts at y = 0. None has a heart, because the name may not be a loved one's.
@@ -24,9 +25,29 @@ const ORNAMENT_PATHS = [
   }
 ];
 
-export const ORNAMENT_WIDTH = 100;
+const ORNAMENT_PATH_WIDTH = 100;
 
-export const ORNAMENTS = ORNAMENT_PATHS.map(({ above, below }) => ({
+// Lengths are in font units.
+const MIN_ORNAMENT_WIDTH = 1500;
+const ORNAMENT_GAP = 90;
+
+const ORNAMENTS = ORNAMENT_PATHS.map(({ above, below }) => ({
   above: flattenPath(above),
   below: flattenPath(below)
 }));
+
+/** Returns `polylines` with an ornament above and below. `ornamentIndex` wraps around. */
+export function addOrnament(polylines, ornamentIndex) {
+  const { above, below } = ORNAMENTS[ornamentIndex % ORNAMENTS.length];
+  const { left, top, width, height } = getBounds(polylines);
+  const ornamentWidth = Math.max(width, MIN_ORNAMENT_WIDTH);
+  const transform = {
+    scale: ornamentWidth / ORNAMENT_PATH_WIDTH,
+    offsetX: left + (width - ornamentWidth) / 2
+  };
+  return [
+    ...polylines,
+    ...transformPolylines(below, { ...transform, offsetY: top + height + ORNAMENT_GAP }),
+    ...transformPolylines(above, { ...transform, offsetY: top - ORNAMENT_GAP })
+  ];
+}

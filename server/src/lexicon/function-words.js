@@ -14,7 +14,7 @@ export const CONNECTORS = createWordSet(`
 `);
 
 /** Connectors that put the first subject on top of the second. */
-export const SUPPORT_CONNECTORS = createWordSet("on onto");
+export const STACKING_CONNECTORS = createWordSet("on onto");
 
 /** Words that are never drawn as part of a phrase. */
 export const STOP_WORDS = createWordSet(`

@@ -3,14 +3,14 @@ import { foldAccents, segmentTokens, toTerm } from "./tokenize.js";
 
 const require = createRequire(import.meta.url);
 const listedWords = require("naughty-words/en.json");
-const changes = require("./rejected-words.json");
+const overrides = require("./rejected-words.json");
 
 function createTermSet(words) {
   return new Set(words.map(toTerm).flatMap((term) => [term, `${term}s`]));
 }
 
-const REJECTED_TERMS = createTermSet([...listedWords, ...changes.rejected]);
-const ALLOWED_TERMS = createTermSet(changes.allowed);
+const REJECTED_TERMS = createTermSet([...listedWords, ...overrides.rejected]);
+const ALLOWED_TERMS = createTermSet(overrides.allowed);
 
 /**
  * Tests whether `tokens` contain a slur or an explicit sexual term as whole words. The longest

@@ -4,7 +4,7 @@ import {
   isFunctionWord,
   MEASURE_WORDS,
   NEGATIONS,
-  SUPPORT_CONNECTORS
+  STACKING_CONNECTORS
 } from "./function-words.js";
 import { MatchType } from "./match-type.js";
 
@@ -17,7 +17,8 @@ function listDrawableParts(segments) {
     const isMeasure = MEASURE_WORDS.has(text) && segments[index + 1]?.text === "of";
     if (isFunctionWord(text) || isMeasure) continue;
     if (match && !isNegated) parts.push({ index, text, targets: match.targets });
-    isNegated &&= GENERIC_WORDS.has(text);
+    // A negation extends over generic words: "no fresh bread".
+    if (!GENERIC_WORDS.has(text)) isNegated = false;
   }
   return parts;
 }
@@ -37,7 +38,7 @@ function selectParts(parts, segments) {
     ({ targets }) => targets[0][0] !== main.targets[0][0]
   );
   const isStacked =
-    complements.includes(secondary) && SUPPORT_CONNECTORS.has(segments[connectorIndex].text);
+    complements.includes(secondary) && STACKING_CONNECTORS.has(segments[connectorIndex].text);
   return { main, secondary, isStacked };
 }
 

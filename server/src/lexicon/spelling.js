@@ -6,7 +6,7 @@ const MIN_LENGTH_FOR_SUBSTITUTION = 6;
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
 
 /** Kinds of misspelling, from the most to the least likely. */
-export const Cost = Object.freeze({
+export const CorrectionCost = Object.freeze({
   REPEATED_LETTER: 0,
   OMISSION_OR_TRANSPOSITION: 1,
   INSERTION_OR_SUBSTITUTION: 2,
@@ -23,10 +23,10 @@ function collapseRepeats(word) {
  */
 export function getSpellingKeys(word) {
   if (!CORRECTABLE_PATTERN.test(word)) return [];
-  const skeleton = collapseRepeats(word);
-  const keys = new Set([skeleton]);
-  for (let index = 1; index < skeleton.length; index += 1) {
-    keys.add(skeleton.slice(0, index) + skeleton.slice(index + 1));
+  const collapsedWord = collapseRepeats(word);
+  const keys = new Set([collapsedWord]);
+  for (let index = 1; index < collapsedWord.length; index += 1) {
+    keys.add(collapsedWord.slice(0, index) + collapsedWord.slice(index + 1));
   }
   return [...keys];
 }
@@ -35,19 +35,22 @@ function sortLetters(word) {
   return [...word].sort().join("");
 }
 
-/** Returns the Cost of correcting `word` to `term`, or Infinity if that is implausible. */
+/** Returns the CorrectionCost of correcting `word` to `term`, or Infinity if that is implausible. */
 function getCorrectionCost(word, term) {
-  if (collapseRepeats(word) === collapseRepeats(term)) return Cost.REPEATED_LETTER;
+  if (collapseRepeats(word) === collapseRepeats(term)) return CorrectionCost.REPEATED_LETTER;
   const editCount = getEditDistance(word, term).steps;
-  if (editCount === 2 && word.length >= MIN_LENGTH_FOR_TWO_EDITS) return Cost.TWO_EDITS;
+  if (editCount === 2 && word.length >= MIN_LENGTH_FOR_TWO_EDITS) return CorrectionCost.TWO_EDITS;
   if (editCount > 1 || word.length < MIN_LENGTH_FOR_ONE_EDIT) return Infinity;
-  const isOmissionOrSwap = term.length > word.length || sortLetters(word) === sortLetters(term);
-  if (isOmissionOrSwap) return Cost.OMISSION_OR_TRANSPOSITION;
-  return word.length >= MIN_LENGTH_FOR_SUBSTITUTION ? Cost.INSERTION_OR_SUBSTITUTION : Infinity;
+  const isOmissionOrTransposition =
+    term.length > word.length || sortLetters(word) === sortLetters(term);
+  if (isOmissionOrTransposition) return CorrectionCost.OMISSION_OR_TRANSPOSITION;
+  return word.length >= MIN_LENGTH_FOR_SUBSTITUTION
+    ? CorrectionCost.INSERTION_OR_SUBSTITUTION
+    : Infinity;
 }
 
 /** Returns the most plausible of `candidates` ({term, frequency}) with its cost, if any. */
-export function chooseCorrection(word, candidates) {
+export function selectCorrection(word, candidates) {
   return candidates
     .map((candidate) => ({ ...candidate, cost: getCorrectionCost(word, candidate.term) }))
     .filter(({ cost }) => cost < Infinity)

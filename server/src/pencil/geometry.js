@@ -1,3 +1,12 @@
+/** Converts flat [x, y, x, y] `coordinates` to [x, y] points. */
+export function toPoints(coordinates) {
+  const points = [];
+  for (let index = 0; index < coordinates.length; index += 2) {
+    points.push([coordinates[index], coordinates[index + 1]]);
+  }
+  return points;
+}
+
 /** Returns the bounding box of polylines of [x, y] points. */
 export function getBounds(polylines) {
   let left = Infinity;

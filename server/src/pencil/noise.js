@@ -28,13 +28,13 @@ function interpolateSmoothly(start, end, fraction) {
 
 /** Value noise in [-1, 1]. `position` must be in [0, lattice.length - 1). */
 export function sampleNoise(lattice, position) {
-  const index = position | 0;
+  const index = Math.floor(position);
   return interpolateSmoothly(lattice[index], lattice[index + 1], position - index);
 }
 
 /** Value noise over a row-major square lattice. `x` and `y` must be in [0, sideLength - 1). */
 export function sampleNoise2d(lattice, sideLength, x, y) {
-  const row = y | 0;
+  const row = Math.floor(y);
   const position = row * sideLength + x;
   return interpolateSmoothly(
     sampleNoise(lattice, position),

@@ -4,22 +4,27 @@ import { getBounds, getLength, resamplePolyline } from "./geometry.js";
 const BAND_WIDTH = 0.02;
 const MIN_FRAGMENT_LENGTH = 0.06;
 
+// Indices into an [x, y] point.
+const X_AXIS = 0;
+const Y_AXIS = 1;
+
 /** The extent of a drawing across each narrow band along one axis, grown by a margin. */
-class Profile {
+class ExtentProfile {
   #origin;
   #minima;
   #maxima;
 
-  /** With `axis` 0 the bands are columns and the extents vertical; with 1 they are rows. */
+  /** Along X_AXIS the bands are columns and the extents vertical; along Y_AXIS they are rows. */
   constructor(polylines, axis, margin) {
     const { left, top, width, height } = getBounds(polylines);
-    const reach = Math.floor(margin / BAND_WIDTH);
-    const bandCount = Math.ceil((axis === 0 ? width : height) / BAND_WIDTH) + 2 * reach + 2;
-    this.#origin = (axis === 0 ? left : top) - (reach + 0.5) * BAND_WIDTH;
+    const marginBandCount = Math.floor(margin / BAND_WIDTH);
+    const bandCount =
+      Math.ceil((axis === X_AXIS ? width : height) / BAND_WIDTH) + 2 * marginBandCount + 2;
+    this.#origin = (axis === X_AXIS ? left : top) - (marginBandCount + 0.5) * BAND_WIDTH;
     this.#minima = new Array(bandCount).fill(Infinity);
     this.#maxima = new Array(bandCount).fill(-Infinity);
 
-    const paddings = Array.from({ length: reach + 1 }, (_, offset) =>
+    const paddings = Array.from({ length: marginBandCount + 1 }, (_, offset) =>
       Math.sqrt(Math.max(0, margin ** 2 - (offset * BAND_WIDTH) ** 2))
     );
     for (const polyline of polylines) {
@@ -59,7 +64,7 @@ function resamplePolylines(polylines) {
 
 /** Returns how far `upper` can move down before it comes within `gap` of `lower`. */
 export function measureClearance(upper, lower, gap) {
-  const columns = new Profile(resamplePolylines(lower), 0, gap);
+  const columns = new ExtentProfile(resamplePolylines(lower), X_AXIS, gap);
   let clearance = Infinity;
   for (const polyline of resamplePolylines(upper)) {
     for (const point of polyline) {
@@ -75,8 +80,8 @@ export function measureClearance(upper, lower, gap) {
  */
 export function eraseCovered(background, foreground, margin) {
   const samples = resamplePolylines(foreground);
-  const columns = new Profile(samples, 0, margin);
-  const rows = new Profile(samples, 1, margin);
+  const columns = new ExtentProfile(samples, X_AXIS, margin);
+  const rows = new ExtentProfile(samples, Y_AXIS, margin);
   const isCovered = (point) =>
     columns.contains(point[0], point[1]) && rows.contains(point[1], point[0]);
 

@@ -1,20 +1,14 @@
 import { Module } from "@nestjs/common";
-import { DatabaseModule } from "../database/database.module.js";
-import { DatabaseService } from "../database/database.service.js";
-import { LexiconRepository } from "../lexicon/lexicon.repository.js";
+import { LetteringModule } from "../lettering/lettering.module.js";
+import { LexiconModule } from "../lexicon/lexicon.module.js";
+import { PencilModule } from "../pencil/pencil.module.js";
+import { SubjectsModule } from "../subjects/subjects.module.js";
 import { SketchController } from "./sketch.controller.js";
 import { SketchService } from "./sketch.service.js";
 
-// SketchService and LexiconRepository have no decorators, so scripts can run them without a build.
-const sketchServiceProvider = {
-  provide: SketchService,
-  inject: [DatabaseService],
-  useFactory: ({ database }) => new SketchService(new LexiconRepository(database))
-};
-
 @Module({
-  imports: [DatabaseModule],
+  imports: [LetteringModule, LexiconModule, PencilModule, SubjectsModule],
   controllers: [SketchController],
-  providers: [sketchServiceProvider]
+  providers: [SketchService]
 })
 export class SketchModule {}

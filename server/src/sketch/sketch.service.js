@@ -1,14 +1,23 @@
-import { createLettering } from "../lettering/create-lettering.js";
+import { Dependencies, Injectable } from "@nestjs/common";
+import { LetteringService } from "../lettering/lettering.service.js";
+import { LexiconService } from "../lexicon/lexicon.service.js";
 import { MatchType } from "../lexicon/match-type.js";
-import { resolveWord } from "../lexicon/resolve-word.js";
-import { drawSketch } from "../pencil/draw-sketch.js";
-import { composeSubjects } from "./compose-subjects.js";
+import { PencilService } from "../pencil/pencil.service.js";
+import { SubjectsService } from "../subjects/subjects.service.js";
 
+@Injectable()
+@Dependencies(LexiconService, SubjectsService, LetteringService, PencilService)
 export class SketchService {
-  #repository;
+  #lexiconService;
+  #subjectsService;
+  #letteringService;
+  #pencilService;
 
-  constructor(repository) {
-    this.#repository = repository;
+  constructor(lexiconService, subjectsService, letteringService, pencilService) {
+    this.#lexiconService = lexiconService;
+    this.#subjectsService = subjectsService;
+    this.#letteringService = letteringService;
+    this.#pencilService = pencilService;
   }
 
   /**
@@ -18,35 +27,32 @@ export class SketchService {
    *   absent when `matchType` is "rejected" or "not_found".
    */
   async createSketch(word, variant) {
-    const match = await resolveWord(word, this.#repository);
-    const {
-      matchType,
-      subjects = [],
-      polylines
-    } = match ? await this.#createPicture(match, variant) : this.#createFallback(word, variant);
-    const svgPath = polylines && drawSketch(polylines, `${word}#${variant}`);
+    const match = await this.#lexiconService.resolveWord(word);
+    if (match?.matchType === MatchType.REJECTED)
+      return { matchType: MatchType.REJECTED, subjects: [] };
+
+    const { matchType, subjects, polylines } = match
+      ? await this.#createPicture(match, variant)
+      : this.#createLettering(word, variant);
+    if (!polylines) return { matchType: MatchType.NOT_FOUND, subjects: [] };
+
+    const svgPath = this.#pencilService.drawSketch(polylines, `${word}#${variant}`);
     return { matchType, subjects, svgPath };
   }
 
   /** Successive variants cycle through the targets; each new cycle uses the next drawings. */
   async #createPicture({ matchType, targets, isStacked }, variant) {
-    if (matchType === MatchType.REJECTED) return { matchType };
     const subjects = targets[variant % targets.length];
-    const cycleIndex = Math.floor(variant / targets.length);
-    const [main, secondary] = await Promise.all(
-      subjects.map(async (name) => ({
-        name,
-        polylines: await this.#repository.getDrawing(name, cycleIndex)
-      }))
-    );
-    const polylines = secondary
-      ? composeSubjects(main, secondary, { isStacked, isMirrored: cycleIndex % 2 === 1 })
-      : main.polylines;
+    const drawingIndex = Math.floor(variant / targets.length);
+    const polylines = await this.#subjectsService.createPicture(subjects, {
+      drawingIndex,
+      isStacked
+    });
     return { matchType, subjects, polylines };
   }
 
-  #createFallback(word, variant) {
-    const polylines = createLettering(word, variant);
-    return { matchType: polylines ? MatchType.LETTERING : MatchType.NOT_FOUND, polylines };
+  #createLettering(word, variant) {
+    const polylines = this.#letteringService.createLettering(word, variant);
+    return { matchType: MatchType.LETTERING, subjects: [], polylines };
   }
 }

@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import { loadConfig } from "../../src/config.js";
+import { loadConfig } from "../../src/config/config.module.js";
 import { useClient } from "../../src/database/use-client.js";
 
 /**
@@ -9,7 +9,7 @@ import { useClient } from "../../src/database/use-client.js";
  * @returns {Promise<{url: string, drop: () => Promise<void>}>}
  */
 export async function createTemporaryDatabase() {
-  const { databaseUrl } = loadConfig();
+  const { databaseUrl } = await loadConfig();
   const name = `pencilday_test_${randomBytes(6).toString("hex")}`;
   await useClient(databaseUrl, (client) => client.query(`create database ${name}`));
 

@@ -1,11 +1,5 @@
 import { boolean, json, pgTable, text } from "drizzle-orm/pg-core";
 
-/** Drawable subjects. `drawings` is ordered best first; a stroke is a flat [x, y, x, y] array. */
-export const subjects = pgTable("subjects", {
-  name: text("name").primaryKey(),
-  drawings: json("drawings").notNull()
-});
-
 /**
  * Known words, phrases and emoji. `targets` lists alternatives, best first, of one or two subject
  * names each. A term without targets has no picture; its row protects it from spelling correction.
@@ -21,9 +15,4 @@ export const terms = pgTable("terms", {
 export const spellingKeys = pgTable("spelling_keys", {
   key: text("key").primaryKey(),
   candidates: json("candidates").notNull()
-});
-
-/** One row: the hash of the inputs from which the other tables were built. */
-export const seedState = pgTable("seed_state", {
-  fingerprint: text("fingerprint").primaryKey()
 });

@@ -1,11 +1,6 @@
-import { fileURLToPath } from "node:url";
-import dotenv from "dotenv";
+import { registerAs } from "@nestjs/config";
 import { z } from "zod";
-
-export const CONFIG = Symbol("CONFIG");
-
-/** A fault in the operator's setup. Its message is one line that says what to do. */
-export class SetupError extends Error {}
+import { SetupError } from "../cli/setup-error.js";
 
 const environmentSchema = z.object({
   DATABASE_URL: z.url({
@@ -40,19 +35,5 @@ export function parseConfig(environment) {
   };
 }
 
-/** Reads the configuration from the environment and from server/.env. */
-export function loadConfig() {
-  dotenv.config({ path: fileURLToPath(new URL("../.env", import.meta.url)), quiet: true });
-  return parseConfig(process.env);
-}
-
-/** Runs the main function of a process, reporting a SetupError without a stack trace. */
-export async function runMain(main) {
-  try {
-    await main();
-  } catch (error) {
-    if (!(error instanceof SetupError)) throw error;
-    console.error(error.message);
-    process.exit(1);
-  }
-}
+/** Providers inject the validated configuration with the token `appConfig.KEY`. */
+export const appConfig = registerAs("app", () => parseConfig(process.env));

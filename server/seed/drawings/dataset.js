@@ -1,0 +1,30 @@
+/** The subjects table. `DatasetDefinition` in build-seed-data.js describes the fields. */
+export const drawingsDataset = {
+  name: "drawings",
+  inputs: [
+    { path: "artwork", extension: ".svg" },
+    { path: "data/subjects" },
+    { path: "seed/art" },
+    { path: "seed/drawings" },
+    { path: "seed/read-tsv.js" },
+    { path: "seed/subjects" },
+    { path: "src/database/schema/subjects.schema.js" },
+    { path: "src/pencil/flatten-path.js" },
+    { path: "src/pencil/geometry.js" }
+  ],
+  packageNames: [
+    "@iconify-json/hugeicons",
+    "@iconify-json/icon-park-outline",
+    "@lucide/lab",
+    "@tabler/icons",
+    "lucide-static",
+    "openmoji",
+    "simplify-js",
+    "svg-parser",
+    "svgpath"
+  ],
+  async buildRows() {
+    const { buildDrawings } = await import("./build-drawings.js");
+    return buildDrawings();
+  }
+};

@@ -1,0 +1,3 @@
+export * from "./lexicon.schema.js";
+export * from "./seed-state.schema.js";
+export * from "./subjects.schema.js";
