@@ -2,8 +2,8 @@
 import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { createRequire } from "node:module";
 
+import { flattenSvg } from "../server/seed/art/flatten-svg.js";
 import { drawSketch } from "../server/src/pencil/draw-sketch.js";
-import { flattenSvg } from "../server/src/pencil/flatten-svg.js";
 
 // The rasterizer is one of the server's packages, like the distortion.
 const requireFromServer = createRequire(new URL("../server/package.json", import.meta.url));
