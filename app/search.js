@@ -1,3 +1,4 @@
+import { useAllEntriesQuery } from "../hooks/diary/diaryQueries";
 import { useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import IconButton from "../components/common/IconButton";
@@ -6,8 +7,6 @@ import ReadErrorView from "../components/common/ReadErrorView";
 import Screen from "../components/common/Screen";
 import TextField from "../components/common/TextField";
 import SearchResults from "../components/Search/SearchResults";
-import useDiaryQuery from "../hooks/diary/useDiaryQuery";
-import { queryAllEntries } from "../storage/diary/queries";
 import { limitInput } from "../utils/text/entryText";
 import { goBack } from "../hooks/common/navigation";
 
@@ -15,7 +14,7 @@ export default function SearchScreen() {
   const [query, setQuery] = useState("");
   // The field shows a keystroke first, and the next keystroke can interrupt the list's render.
   const deferredQuery = useDeferredValue(query);
-  const { data: entries, error, retry } = useDiaryQuery(queryAllEntries);
+  const { data: entries, error, refetch } = useAllEntriesQuery();
 
   return (
     <Screen avoidsKeyboard scrollsToBottomEdge>
@@ -29,7 +28,7 @@ export default function SearchScreen() {
           style={styles.field}
         />
       </View>
-      {error && <ReadErrorView onRetry={retry} />}
+      {error && <ReadErrorView onRetry={refetch} />}
       {!error && !entries && <LoadingView />}
       {entries && <SearchResults entries={entries} query={deferredQuery} />}
     </Screen>

@@ -2,18 +2,25 @@ import { useLocalSearchParams } from "expo-router";
 import NotFoundScreen from "../../components/common/NotFoundScreen";
 import { DayPicture, MonthPicture, YearPicture } from "../../components/Picture/PeriodPicture";
 import PicturePreview from "../../components/Picture/PicturePreview";
-import { queryDay, queryMonth, queryYear } from "../../storage/diary/queries";
-import { isValidDate } from "../../utils/dates/dates";
+import { useDayQuery, useMonthQuery, useYearQuery } from "../../hooks/diary/diaryQueries";
+import { getPeriodType } from "../../utils/dates/periods";
 
-const PERIOD_TYPES = [
-  { dateSuffix: "", query: queryDay, Picture: DayPicture },
-  { dateSuffix: "-01", query: queryMonth, Picture: MonthPicture },
-  { dateSuffix: "-01-01", query: queryYear, Picture: YearPicture }
-];
+function DayPreview({ period }) {
+  return <PicturePreview period={period} query={useDayQuery(period)} Picture={DayPicture} />;
+}
+
+function MonthPreview({ period }) {
+  return <PicturePreview period={period} query={useMonthQuery(period)} Picture={MonthPicture} />;
+}
+
+function YearPreview({ period }) {
+  return <PicturePreview period={period} query={useYearQuery(period)} Picture={YearPicture} />;
+}
+
+const PREVIEWS = { day: DayPreview, month: MonthPreview, year: YearPreview };
 
 export default function PictureScreen() {
   const { period } = useLocalSearchParams();
-  const type = PERIOD_TYPES.find(({ dateSuffix }) => isValidDate(period + dateSuffix));
-  if (!type) return <NotFoundScreen />;
-  return <PicturePreview key={period} period={period} query={type.query} Picture={type.Picture} />;
+  const Preview = PREVIEWS[getPeriodType(period)];
+  return Preview ? <Preview key={period} period={period} /> : <NotFoundScreen />;
 }

@@ -1,3 +1,5 @@
+import { getPeriodType } from "../../utils/dates/periods";
+import { useYearQuery } from "../../hooks/diary/diaryQueries";
 import { router, useLocalSearchParams } from "expo-router";
 import YearPage from "../../components/Calendar/YearPage";
 import YearStepper from "../../components/Calendar/YearStepper";
@@ -7,21 +9,18 @@ import ReadErrorView from "../../components/common/ReadErrorView";
 import Screen from "../../components/common/Screen";
 import TopBar from "../../components/common/TopBar";
 import { useVisibleMonth } from "../../contexts/VisibleMonthContext";
-import useDiaryQuery from "../../hooks/diary/useDiaryQuery";
-import { queryYear } from "../../storage/diary/queries";
-import { isValidDate } from "../../utils/dates/dates";
 import { openPicture } from "../../hooks/common/navigation";
 
 function YearOverview({ year }) {
   const { showMonth } = useVisibleMonth();
-  const { data, error, retry } = useDiaryQuery(queryYear, year);
+  const { data, error, refetch } = useYearQuery(year);
 
   function openMonth(month) {
     showMonth(month);
     router.dismissTo("/");
   }
 
-  if (error) return <ReadErrorView onRetry={retry} />;
+  if (error) return <ReadErrorView onRetry={refetch} />;
   return (
     <>
       <YearPage year={year} daysByDate={data?.daysByDate} onMonthPress={openMonth} />
@@ -34,7 +33,7 @@ function YearOverview({ year }) {
 
 export default function YearScreen() {
   const params = useLocalSearchParams();
-  if (!isValidDate(`${params.year}-01-01`)) return <NotFoundScreen />;
+  if (getPeriodType(params.year) !== "year") return <NotFoundScreen />;
   const year = Number(params.year);
 
   return (

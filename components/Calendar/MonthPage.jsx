@@ -1,10 +1,9 @@
+import { useMonthQuery } from "../../hooks/diary/diaryQueries";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { SCREEN_PADDING, TOUCH_TARGET_SIZE } from "../../constants/layout";
 import { useDateFormat, useToday } from "../../contexts/CalendarContext";
 import { useStoredState } from "../../contexts/StorageContext";
-import useDiaryQuery from "../../hooks/diary/useDiaryQuery";
-import { queryMonth } from "../../storage/diary/queries";
 import { DAYS_PER_WEEK, MAX_WEEK_COUNT, listWeeks } from "../../utils/dates/dates";
 import Card from "../common/Card";
 import Notice from "../common/Notice";
@@ -39,7 +38,7 @@ function MonthPage({ month, width, height }) {
   const today = useToday();
   const { firstWeekday } = useDateFormat();
   const isDiaryEmpty = useStoredState((state) => state.months.length === 0);
-  const { data, error, retry } = useDiaryQuery(queryMonth, month);
+  const { data, error, refetch } = useMonthQuery(month);
   const weekCount = listWeeks(month, firstWeekday).length;
   const { margin, rowHeight, sketchSize } = computeLayout(width, height, weekCount);
 
@@ -59,7 +58,7 @@ function MonthPage({ month, width, height }) {
     <View style={[styles.page, { paddingHorizontal: margin }]}>
       <Card radius="large" style={styles.card}>
         {error ? (
-          <ReadErrorView onRetry={retry} />
+          <ReadErrorView onRetry={refetch} />
         ) : (
           <MonthGrid month={month} rowHeight={rowHeight} renderDay={renderDay} />
         )}

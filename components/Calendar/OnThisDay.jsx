@@ -1,9 +1,8 @@
+import { useMemoriesQuery } from "../../hooks/diary/diaryQueries";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SCREEN_PADDING } from "../../constants/layout";
 import { useToday } from "../../contexts/CalendarContext";
-import useDiaryQuery from "../../hooks/diary/useDiaryQuery";
-import { queryMemories } from "../../storage/diary/queries";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import EntryRow from "../common/EntryRow";
@@ -11,7 +10,7 @@ import EntryRow from "../common/EntryRow";
 export default function OnThisDay() {
   const today = useToday();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { data } = useDiaryQuery(queryMemories, today, isExpanded ? Infinity : 1);
+  const { data } = useMemoriesQuery(today, isExpanded ? Infinity : 1);
   if (!data?.memories.length) return null;
 
   return (

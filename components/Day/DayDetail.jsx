@@ -1,8 +1,7 @@
+import { useNearbyDatesQuery } from "../../hooks/diary/diaryQueries";
 import { router, useIsFocused } from "expo-router";
 import { StyleSheet } from "react-native";
 import { useToday } from "../../contexts/CalendarContext";
-import useDiaryQuery from "../../hooks/diary/useDiaryQuery";
-import { queryNearbyDates } from "../../storage/diary/queries";
 import { getMonth } from "../../utils/dates/dates";
 import { openEditor, openPicture } from "../../hooks/common/navigation";
 import IconButton from "../common/IconButton";
@@ -21,7 +20,7 @@ const renderDayPage = (date) => <DayPage date={date} />;
 export default function DayDetail({ date }) {
   const today = useToday();
   const isFocused = useIsFocused();
-  const { data: dates, error, retry } = useDiaryQuery(queryNearbyDates, getMonth(date));
+  const { data: dates, error, refetch } = useNearbyDatesQuery(getMonth(date));
   const index = dates?.indexOf(date) ?? -1;
   const hasEntry = index >= 0;
   const previousDate = dates?.[index - 1] ?? null;
@@ -36,7 +35,7 @@ export default function DayDetail({ date }) {
           )
         }
       />
-      {error && <ReadErrorView onRetry={retry} />}
+      {error && <ReadErrorView onRetry={refetch} />}
       {dates && !hasEntry && isFocused && (
         <MessageView
           slug="writing"

@@ -1,9 +1,8 @@
+import { useDayQuery } from "../../hooks/diary/diaryQueries";
 import { memo } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SCREEN_PADDING } from "../../constants/layout";
-import useDiaryQuery from "../../hooks/diary/useDiaryQuery";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
-import { queryDay } from "../../storage/diary/queries";
 import { getSketchName } from "../../utils/sketch/library";
 import Card from "../common/Card";
 import EntryLine from "../common/EntryLine";
@@ -14,9 +13,9 @@ import DayHeading from "./DayHeading";
 
 function DayPage({ date }) {
   const { width, height, isCompact } = useSafeFrame();
-  const { data: day, error, retry } = useDiaryQuery(queryDay, date);
+  const { data: day, error, refetch } = useDayQuery(date);
   const sketchSize = Math.floor(Math.min(width - 80, height * (isCompact ? 0.32 : 0.42)));
-  if (error) return <ReadErrorView onRetry={retry} />;
+  if (error) return <ReadErrorView onRetry={refetch} />;
 
   return (
     <ScrollView style={styles.page} contentContainerStyle={styles.content}>

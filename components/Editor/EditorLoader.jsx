@@ -1,9 +1,5 @@
-import { useCallback, useState } from "react";
-import { useDiaryStore } from "../../contexts/StorageContext";
-import { useServices } from "../../contexts/ServicesContext";
-import useAsyncValue from "../../hooks/diary/useAsyncValue";
-import { loadEditorSessions } from "../../storage/diary/editorSession";
-import { toDateString } from "../../utils/dates/dates";
+import useEditorSessionsQuery from "../../hooks/editor/useEditorSessionsQuery";
+import { useState } from "react";
 import BottomActions from "../common/BottomActions";
 import MessageView from "../common/MessageView";
 import NotFoundScreen from "../common/NotFoundScreen";
@@ -14,50 +10,43 @@ import EntryEditor from "./EntryEditor";
 
 /** Opens the requested day or the stored draft, and asks which if they are different days. */
 export default function EditorLoader({ date, edit, resume }) {
-  const { clock } = useServices();
-  const diary = useDiaryStore();
   const [chosenSession, setChosenSession] = useState(null);
-  const { data, error, retry } = useAsyncValue(
-    useCallback(
-      () => loadEditorSessions(diary, { date, edit, resume }, toDateString(clock.now())),
-      [diary, clock, date, edit, resume]
-    )
-  );
+  const { data, error, refetch } = useEditorSessionsQuery({ date, edit, resume });
 
   if (!data) {
     return (
       <Screen>
         <TopBar isModal />
-        {error && <ReadErrorView onRetry={retry} />}
+        {error && <ReadErrorView onRetry={refetch} />}
       </Screen>
     );
   }
 
-  const { requested, unfinished } = data;
-  if (requested && unfinished && !chosenSession) {
+  const { requestedSession, draftSession } = data;
+  if (requestedSession && draftSession && !chosenSession) {
     return (
       <Screen>
         <TopBar isModal />
         <MessageView
           slug="writing"
           title="Another day is unfinished"
-          message={unfinished.openedDraft.text || "You started a drawing and haven't saved it."}
+          message={draftSession.openedDraft.text || "You started a drawing and haven't saved it."}
         />
         <BottomActions
           buttons={[
             {
               label: "Discard it",
               variant: "secondary",
-              onPress: () => setChosenSession(requested)
+              onPress: () => setChosenSession(requestedSession)
             },
-            { label: "Finish it", onPress: () => setChosenSession(unfinished) }
+            { label: "Finish it", onPress: () => setChosenSession(draftSession) }
           ]}
         />
       </Screen>
     );
   }
 
-  const session = chosenSession ?? unfinished ?? requested;
+  const session = chosenSession ?? draftSession ?? requestedSession;
   if (!session) return <NotFoundScreen message="Only today and past days can be written." />;
   return <EntryEditor session={session} />;
 }

@@ -1,11 +1,10 @@
+import { useRecentSketchIdsQuery } from "../../hooks/diary/diaryQueries";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCREEN_PADDING } from "../../constants/layout";
 import { MAX_WORD_LENGTH } from "../../constants/limits";
-import useDiaryQuery from "../../hooks/diary/useDiaryQuery";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
-import { queryRecentSketchIds } from "../../storage/diary/queries";
 import { limitInput } from "../../utils/text/entryText";
 import { TILES_PER_ROW, listBrowseRows, listSearchRows } from "../../utils/editor/libraryRows";
 import AppText from "../common/AppText";
@@ -26,7 +25,7 @@ export default function LibraryTab({
   const { width } = useSafeFrame();
   const { bottom } = useSafeAreaInsets();
   const [input, setInput] = useState("");
-  const { data: recentSketchIds } = useDiaryQuery(queryRecentSketchIds, TILES_PER_ROW);
+  const { data: recentSketchIds } = useRecentSketchIdsQuery(TILES_PER_ROW);
   const query = hidesSearch ? "" : input.trim();
   const tileSize = (width - 2 * SCREEN_PADDING - (TILES_PER_ROW - 1) * TILE_GAP) / TILES_PER_ROW;
 

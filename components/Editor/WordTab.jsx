@@ -23,16 +23,16 @@ export default function WordTab({ input, selectedSketch, onChangeInput, onFieldF
   const { height, isCompact } = useSafeFrame();
   const isOnline = useIsOnline();
   const word = normalizeWord(input);
-  const { offer, error, isLoading, requestNextVariant } = useWordSketch(word);
+  const { candidate, errorCode, isLoading, requestNextVariant } = useWordSketch(word);
   const canRequest = isOnline && word !== "" && !isLoading;
-  const isInUse = offer?.sketch.svgPath === selectedSketch?.svgPath;
-  const message = isOnline ? ERROR_MESSAGES[error] : OFFLINE_MESSAGE;
-  useAnnouncement(message ?? (offer && !isLoading ? `Sketch of ${word} ready` : null));
+  const isInUse = candidate?.sketch.svgPath === selectedSketch?.svgPath;
+  const message = isOnline ? ERROR_MESSAGES[errorCode] : OFFLINE_MESSAGE;
+  useAnnouncement(message ?? (candidate && !isLoading ? `Sketch of ${word} ready` : null));
 
   function sketchWord() {
     Keyboard.dismiss();
-    // A library match is already on offer, and needs no request.
-    if (canRequest && offer?.sketch.source !== "library") requestNextVariant();
+    // A library match is already shown, and needs no request.
+    if (canRequest && candidate?.sketch.source !== "library") requestNextVariant();
   }
 
   return (
@@ -49,7 +49,7 @@ export default function WordTab({ input, selectedSketch, onChangeInput, onFieldF
         />
         <Button
           label="Sketch it"
-          variant={offer ? "secondary" : "primary"}
+          variant={candidate ? "secondary" : "primary"}
           isCompact
           disabled={!canRequest}
           onPress={sketchWord}
@@ -61,11 +61,11 @@ export default function WordTab({ input, selectedSketch, onChangeInput, onFieldF
       )}
       <WordPreview
         word={word}
-        sketch={offer?.sketch}
+        sketch={candidate?.sketch}
         isLoading={isLoading}
         sketchSize={Math.floor(height * (isCompact ? 0.28 : 0.35))}
       />
-      {offer && (
+      {candidate && (
         <ButtonRow
           buttons={[
             {
@@ -79,7 +79,7 @@ export default function WordTab({ input, selectedSketch, onChangeInput, onFieldF
               icon: isInUse ? "check" : null,
               variant: isInUse ? "secondary" : "primary",
               disabled: isLoading,
-              onPress: () => onUse(offer.selection)
+              onPress: () => onUse(candidate.selection)
             }
           ]}
         />

@@ -1,8 +1,7 @@
+import { useDayQuery } from "../../hooks/diary/diaryQueries";
 import { StyleSheet } from "react-native";
 import { useToday } from "../../contexts/CalendarContext";
 import { useServices } from "../../contexts/ServicesContext";
-import useDiaryQuery from "../../hooks/diary/useDiaryQuery";
-import { queryDay } from "../../storage/diary/queries";
 import { shiftDate } from "../../utils/dates/dates";
 import Button from "../common/Button";
 
@@ -12,7 +11,7 @@ const NIGHT_END_HOUR = 5;
 export default function YesterdayShortcut({ onChange }) {
   const { clock } = useServices();
   const yesterday = shiftDate(useToday(), { days: -1 });
-  const { data: day } = useDiaryQuery(queryDay, yesterday);
+  const { data: day } = useDayQuery(yesterday);
   if (day !== null || clock.now().getHours() >= NIGHT_END_HOUR) return null;
 
   return (

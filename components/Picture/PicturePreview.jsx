@@ -1,7 +1,6 @@
 import { useRef } from "react";
 import { View } from "react-native";
 import { createThemedStyles } from "../../contexts/ThemeContext";
-import useDiaryQuery from "../../hooks/diary/useDiaryQuery";
 import useLayoutSize from "../../hooks/common/useLayoutSize";
 import usePictureExport from "../../hooks/picture/usePictureExport";
 import BottomActions from "../common/BottomActions";
@@ -18,7 +17,7 @@ const ESTIMATED_SIZE = { width: PICTURE_WIDTH, height: 600 };
 export default function PicturePreview({ period, query, Picture }) {
   const styles = useStyles();
   const pictureRef = useRef(null);
-  const { data, error, retry } = useDiaryQuery(query, period);
+  const { data, error, refetch } = query;
   const { saveToPhotos, share } = usePictureExport(pictureRef);
   const [area, handleAreaLayout] = useLayoutSize(ESTIMATED_SIZE);
   const [picture, handlePictureLayout] = useLayoutSize(ESTIMATED_SIZE);
@@ -28,7 +27,7 @@ export default function PicturePreview({ period, query, Picture }) {
   return (
     <Screen>
       <TopBar title="Your picture" isModal />
-      {error && <ReadErrorView onRetry={retry} />}
+      {error && <ReadErrorView onRetry={refetch} />}
       {!error && !data && <LoadingView />}
       {data && (
         <>

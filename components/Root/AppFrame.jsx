@@ -1,11 +1,13 @@
+import { createQueryClient } from "../../hooks/common/createQueryClient";
+import { QueryClientProvider } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { FontScaleProvider } from "../../contexts/FontScaleContext";
 import { ThemeProvider, useColors } from "../../contexts/ThemeContext";
 
-function Paper({ children }) {
+function RootBackground({ children }) {
   const { background } = useColors();
 
   // The native window shows behind the keyboard and during screen transitions.
@@ -22,11 +24,14 @@ function Paper({ children }) {
 }
 
 export default function AppFrame({ children }) {
+  const [queryClient] = useState(createQueryClient);
   return (
-    <ThemeProvider>
-      <FontScaleProvider>
-        <Paper>{children}</Paper>
-      </FontScaleProvider>
-    </ThemeProvider>
+    <QueryClientProvider client={queryClient}>
+      <ThemeProvider>
+        <FontScaleProvider>
+          <RootBackground>{children}</RootBackground>
+        </FontScaleProvider>
+      </ThemeProvider>
+    </QueryClientProvider>
   );
 }

@@ -1,9 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { RunningActionsContext } from "../../contexts/RunningActionsContext";
-import useAutomaticBackup from "../../hooks/backup/useAutomaticBackup";
 import useLock from "../../hooks/lock/useLock";
-import useReminderSync from "../../hooks/reminders/useReminderSync";
 import useTappedReminder from "../../hooks/reminders/useTappedReminder";
 import OverlayHost from "../common/OverlayHost";
 import LockCover from "../Lock/LockCover";
@@ -16,8 +14,6 @@ export default function LockGate() {
   const [wasLocked, setWasLocked] = useState(false);
   const [runningActions] = useState(() => new Set());
   const tappedReminder = useTappedReminder();
-  useReminderSync();
-  useAutomaticBackup();
 
   function handleUnlock() {
     setWasLocked(true);

@@ -1,9 +1,8 @@
+import { useSketchQuery } from "../../hooks/diary/diaryQueries";
 import { memo } from "react";
 import { Text } from "react-native";
 import { useDateFormat } from "../../contexts/CalendarContext";
 import { createThemedStyles } from "../../contexts/ThemeContext";
-import useDiaryQuery from "../../hooks/diary/useDiaryQuery";
-import { querySketch } from "../../storage/diary/queries";
 import { getSketchName } from "../../utils/sketch/library";
 import { splitByMatches } from "../../utils/search/searchEntries";
 import EntryRow from "../common/EntryRow";
@@ -12,7 +11,7 @@ import EntryRow from "../common/EntryRow";
 function SearchResultRow({ entry, terms }) {
   const styles = useStyles();
   const { formatWeekday, formatShortDay } = useDateFormat();
-  const { data: sketch, error } = useDiaryQuery(querySketch, entry.sketchId);
+  const { data: sketch, error } = useSketchQuery(entry.sketchId);
   const lineSegments = splitByMatches(entry.text, terms);
   const nameSegments = splitByMatches(getSketchName(entry), terms);
   const hasMatch = (segments) => segments.some((segment) => segment.isMatch);

@@ -1,21 +1,24 @@
-import { useCallback } from "react";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useServices } from "../../contexts/ServicesContext";
 import { createBackupManager } from "../../storage/backup/backupManager";
 import { openDiaryStore } from "../../storage/diary/diaryStore";
-import { queryMonth } from "../../storage/diary/queries";
 import { getMonth, toDateString } from "../../utils/dates/dates";
-import useAsyncValue from "./useAsyncValue";
+import { getMonthQueryOptions } from "./diaryQueries";
+import { refreshQueries } from "./refreshQueries";
 
-/** Opens the diary. `data` is the value for StorageContext. */
+/** Opens the diary, once. `data` is the value for StorageContext. */
 export default function useOpenedDiary() {
   const { keyValueStore, backupStore, clock } = useServices();
+  const queryClient = useQueryClient();
 
-  const openDiary = useCallback(async () => {
+  async function openDiary() {
     const diary = await openDiaryStore(keyValueStore);
-    // Fills the cache behind the splash screen. The Month screen reports a failure itself.
-    await queryMonth(diary, getMonth(toDateString(clock.now()))).catch(() => {});
+    diary.subscribeToEntries((change) => refreshQueries(queryClient, change));
+    // Reads behind the splash screen. The Month screen reports a failure itself.
+    const currentMonth = getMonth(toDateString(clock.now()));
+    await queryClient.prefetchQuery(getMonthQueryOptions(diary, currentMonth));
     return { diary, backupManager: createBackupManager({ diary, backupStore, clock }) };
-  }, [keyValueStore, backupStore, clock]);
+  }
 
-  return useAsyncValue(openDiary);
+  return useQuery({ queryKey: ["openedDiary"], queryFn: openDiary, gcTime: Infinity });
 }

@@ -1,21 +1,30 @@
 import { SKETCH_TIMEOUT_MS } from "../../constants/limits";
 import { isValidSvgPath } from "../../utils/sketch/svgPath";
 
-const UNAVAILABLE = { error: "unavailable" };
+/** `code` is "not_found", "rejected" or "unavailable". */
+class WordSketchError extends Error {
+  constructor(code) {
+    super(`The sketch request failed with ${code}`);
+    this.code = code;
+  }
+}
 
-/** Calls the service with the timeout and resolves to `{ svgPath }` or `{ error }`. */
-export async function requestWordSketch(sketchService, { word, variant }, abortController) {
-  const { signal } = abortController;
-  const timer = setTimeout(() => abortController.abort(), SKETCH_TIMEOUT_MS);
-  const aborted = new Promise((resolve) =>
-    signal.addEventListener("abort", () => resolve(UNAVAILABLE))
-  );
-  const result = await Promise.race([
-    sketchService.requestSketch({ word, variant, signal }),
-    aborted
+/** Calls the service with the timeout. Resolves to `{ svgPath }` or rejects with a WordSketchError. */
+export async function requestWordSketch(sketchService, { word, variant, signal }) {
+  const controller = new AbortController();
+  const abortRequest = () => controller.abort();
+  signal.addEventListener("abort", abortRequest);
+  const timer = setTimeout(abortRequest, SKETCH_TIMEOUT_MS);
+  const abortReply = new Promise((resolve) => {
+    controller.signal.addEventListener("abort", () => resolve({ error: "unavailable" }));
+  });
+  const reply = await Promise.race([
+    sketchService.requestSketch({ word, variant, signal: controller.signal }),
+    abortReply
   ]);
   clearTimeout(timer);
 
-  if (result.error) return { error: result.error };
-  return isValidSvgPath(result.svgPath) ? { svgPath: result.svgPath } : UNAVAILABLE;
+  if (reply.error) throw new WordSketchError(reply.error);
+  if (!isValidSvgPath(reply.svgPath)) throw new WordSketchError("unavailable");
+  return { svgPath: reply.svgPath };
 }

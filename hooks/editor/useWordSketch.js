@@ -1,65 +1,47 @@
-import { useEffect, useMemo, useRef, useState } from "react";
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
 import { useServices } from "../../contexts/ServicesContext";
 import { createUnsavedSketch } from "../../utils/editor/draft";
+import { findExactMatches } from "../../utils/search/searchLibrary";
 import { libraryItems, toLibrarySketch } from "../../utils/sketch/library";
 import { requestWordSketch } from "./requestWordSketch";
-import { findExactMatches } from "../../utils/search/searchLibrary";
 
-function createLibraryOffer(word) {
+function findLibraryCandidate(word) {
   const [item] = word === "" ? [] : findExactMatches(word, libraryItems);
   if (!item) return null;
   const sketch = toLibrarySketch(item);
   return { sketch, selection: { type: "existing", sketchId: sketch.id } };
 }
 
-function createGeneratedOffer(word, svgPath) {
-  const selection = { type: "generated", word, svgPath };
-  return { sketch: createUnsavedSketch(selection), selection };
-}
-
 /**
- * Finds a sketch for the normalized `word`. `offer` is `{ sketch, selection }`: an exact library
+ * Finds a sketch for the normalized `word`. `candidate` is `{ sketch, selection }`: an exact library
  * match at once, then each result of `requestNextVariant`.
  */
 export default function useWordSketch(word) {
   const { sketchService } = useServices();
-  const libraryOffer = useMemo(() => createLibraryOffer(word), [word]);
-  const [request, setRequest] = useState({ word });
-  const abortControllerRef = useRef(null);
-  if (request.word !== word) setRequest({ word });
+  const libraryCandidate = useMemo(() => findLibraryCandidate(word), [word]);
 
-  // A reply for an earlier word, or after the tab has closed, is ignored.
-  useEffect(
-    () => () => {
-      abortControllerRef.current?.abort();
-      abortControllerRef.current = null;
-    },
-    [word]
-  );
-
-  const offer = request.offer ?? libraryOffer;
-
-  async function requestNextVariant() {
-    if (abortControllerRef.current) return;
-    // The library drawing counts as variant 0.
-    const variant = request.nextVariant ?? (libraryOffer ? 1 : 0);
-    const abortController = new AbortController();
-    abortControllerRef.current = abortController;
-    setRequest({ ...request, isLoading: true, error: null });
-
-    const { svgPath, error } = await requestWordSketch(
-      sketchService,
-      { word, variant },
-      abortController
-    );
-    if (abortControllerRef.current !== abortController) return;
-    abortControllerRef.current = null;
-    setRequest(
-      error
-        ? { ...request, error }
-        : { word, offer: createGeneratedOffer(word, svgPath), nextVariant: variant + 1 }
-    );
+  async function requestCandidate({ pageParam: variant, signal }) {
+    const { svgPath } = await requestWordSketch(sketchService, { word, variant, signal });
+    const selection = { type: "generated", word, svgPath };
+    return { sketch: createUnsavedSketch(selection), selection };
   }
 
-  return { offer, error: request.error, isLoading: request.isLoading, requestNextVariant };
+  const { data, error, isFetching, fetchNextPage } = useInfiniteQuery({
+    queryKey: ["wordSketch", word],
+    queryFn: requestCandidate,
+    // The library drawing counts as variant 0.
+    initialPageParam: libraryCandidate ? 1 : 0,
+    getNextPageParam: (_lastCandidate, _candidates, lastVariant) => lastVariant + 1,
+    // The word leaves the phone only on a tap.
+    enabled: false,
+    gcTime: 0
+  });
+
+  return {
+    candidate: data?.pages.at(-1) ?? libraryCandidate,
+    errorCode: isFetching ? undefined : error?.code,
+    isLoading: isFetching,
+    requestNextVariant: () => fetchNextPage({ cancelRefetch: false })
+  };
 }

@@ -28,6 +28,7 @@ export async function openDiaryStore(keyValueStore) {
   const root = await readRoot(store);
   const enqueue = pLimit(1);
   const listeners = new Set();
+  const entryListeners = new Set();
 
   let { generation } = root;
   let keys = createKeys(generation);
@@ -80,6 +81,7 @@ export async function openDiaryStore(keyValueStore) {
     sketchRecords.forEach((record, id) => reader.sketches.cache.set(id, record));
     monthRecords.forEach((record, month) => reader.months.cache.set(month, record));
     setState({ months, deviceState, revision: state.revision + 1 });
+    entryListeners.forEach((listener) => listener({ dates: [...new Set(removedDates)] }));
   }
 
   async function saveEntry({ date, text, sketch, originalDate, savedAt }) {
@@ -114,6 +116,7 @@ export async function openDiaryStore(keyValueStore) {
     reader = createRecordReader(store, keys);
     const { settings, deviceState } = contents;
     setState({ months, settings, deviceState, revision: state.revision + 1 });
+    entryListeners.forEach((listener) => listener({ isDiaryReplaced: true }));
     return { isOldDiaryRemoved: await tryRemoveStaleKeys(store, generation) };
   }
 
@@ -130,6 +133,12 @@ export async function openDiaryStore(keyValueStore) {
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
+    },
+
+    /** Calls `listener` with `{ dates }` or `{ isDiaryReplaced: true }` after entries change. */
+    subscribeToEntries(listener) {
+      entryListeners.add(listener);
+      return () => entryListeners.delete(listener);
     },
 
     /** Resolves to a Map from each month to `{ entries, damagedValue }`. */

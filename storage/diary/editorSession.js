@@ -10,7 +10,7 @@ async function createSession(diary, date, originalDate) {
 
 /**
  * Loads what the editor opens with, for the route parameters `date` (a blank day), `edit` (an
- * entry) and `resume` (the stored draft). Resolves to `{ requested, unfinished }`: the session that
+ * entry) and `resume` (the stored draft). Resolves to `{ requestedSession, draftSession }`: the session that
  * the parameters ask for and the one of a stored draft. Either is null if it does not apply; both
  * are null for an invalid request.
  */
@@ -18,18 +18,18 @@ export async function loadEditorSessions(diary, { date, edit, resume }, today) {
   const isValidRequest = edit
     ? isValidDate(edit) && (await diary.readEntries([edit])).length > 0
     : date === undefined || (isValidDate(date) && date <= today);
-  if (!isValidRequest) return { requested: null, unfinished: null };
+  if (!isValidRequest) return { requestedSession: null, draftSession: null };
 
-  const requested = await createSession(diary, date ?? null, edit);
+  const requestedSession = await createSession(diary, date ?? null, edit);
   const storedDraft = await diary.readDraft();
-  if (!storedDraft) return { requested, unfinished: null };
+  if (!storedDraft) return { requestedSession, draftSession: null };
 
   const draft = resumeDraft(storedDraft, today);
   const session = await createSession(diary, draft.date, draft.originalDate);
   const draftDate = draft.originalDate ?? draft.date ?? today;
   const isDraftRequested = Boolean(resume) || (edit ?? date ?? today) === draftDate;
   return {
-    requested: isDraftRequested ? null : requested,
-    unfinished: { ...session, openedDraft: draft }
+    requestedSession: isDraftRequested ? null : requestedSession,
+    draftSession: { ...session, openedDraft: draft }
   };
 }

@@ -1,0 +1,9 @@
+import useAutomaticBackup from "../../hooks/backup/useAutomaticBackup";
+import useReminderSync from "../../hooks/reminders/useReminderSync";
+
+/** Runs the work that has no screen, whether or not the diary is locked. */
+export default function BackgroundTasks() {
+  useReminderSync();
+  useAutomaticBackup();
+  return null;
+}

@@ -1,0 +1,18 @@
+import { useQuery } from "@tanstack/react-query";
+import { useId } from "react";
+import { useServices } from "../../contexts/ServicesContext";
+import { useDiaryStore } from "../../contexts/StorageContext";
+import { loadEditorSessions } from "../../storage/diary/editorSession";
+import { toDateString } from "../../utils/dates/dates";
+
+/** Loads what the editor starts with. Each editor reads it once and shares it with no other. */
+export default function useEditorSessionsQuery(routeParams) {
+  const { clock } = useServices();
+  const diary = useDiaryStore();
+  const editorId = useId();
+  return useQuery({
+    queryKey: ["editorSessions", editorId, routeParams],
+    queryFn: () => loadEditorSessions(diary, routeParams, toDateString(clock.now())),
+    gcTime: 0
+  });
+}
