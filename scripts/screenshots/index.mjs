@@ -1,9 +1,10 @@
 // Usage: npm run screenshots [-- PATTERN]. PATTERN is a regular expression for "variant/scene".
+import { readdirSync } from "node:fs";
 import pLimit from "p-limit";
 import { startDevStack } from "../../test/browser/support/devStack.mjs";
 import { PHONES, launchBrowser, openPhonePage } from "../../test/browser/support/phonePage.mjs";
-import { SCENES } from "./scenes.mjs";
 
+const SCENE_DIRECTORY = new URL("scenes/", import.meta.url);
 const DEFAULT_TIME = "2026-10-22T20:14";
 const ANIMATION_MS = 1100;
 const CONCURRENCY = 3;
@@ -36,10 +37,14 @@ async function captureScene(browser, appUrl, { name, scene, variant }) {
   await page.context().close();
 }
 
+const sceneModules = await Promise.all(
+  readdirSync(SCENE_DIRECTORY).map((fileName) => import(new URL(fileName, SCENE_DIRECTORY)))
+);
+const namedScenes = sceneModules.flatMap((sceneModule) => Object.entries(sceneModule.default));
 const pattern = new RegExp(process.argv[2] ?? "");
 const shots = Object.entries(VARIANTS)
   .flatMap(([variantName, variant]) =>
-    Object.entries(SCENES)
+    namedScenes
       .filter(([, scene]) => variant.hasAllScenes || scene.isMain)
       .map(([sceneName, scene]) => ({ name: `${variantName}/${sceneName}`, scene, variant }))
   )

@@ -6,8 +6,13 @@ import { createTemporaryDatabase } from "../../../server/test/support/temporary-
 
 const START_TIMEOUT_MS = 5 * 60 * 1000;
 
-/** Runs `npm run dev` on free ports and a temporary database. `expoArguments` go to Expo. */
+/**
+ * Runs `npm run dev` on free ports and a temporary database. `expoArguments` go to Expo. If APP_URL
+ * is set, the app that already runs there is used instead.
+ */
 export async function startDevStack(expoArguments = []) {
+  if (process.env.APP_URL) return { appUrl: process.env.APP_URL, stop: async () => {} };
+
   const database = await createTemporaryDatabase();
   const [appPort, serverPort] = [await getPort(), await getPort()];
   const child = spawn("npm", ["run", "dev", "--", "--port", String(appPort), ...expoArguments], {

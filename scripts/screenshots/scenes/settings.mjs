@@ -1,0 +1,16 @@
+import { SAMPLE, createMainScene, createScene, enableBackup, toggle } from "../steps.mjs";
+
+export default {
+  settings: createMainScene("/settings", SAMPLE, toggle("Evening reminder"), enableBackup),
+  "reminder-time": createScene("/settings", "", /^Time/),
+  "reminder-denied": createScene("/settings", "notifications-denied", toggle("Evening reminder")),
+  "lock-enable-cancelled": createScene("/settings", "face-cancelled", toggle(/^Face lock/)),
+  "lock-enable-no-biometrics": createScene("/settings", "no-biometrics", toggle(/^Face lock/)),
+  "lock-enable-no-passcode": createScene("/settings", "no-passcode", toggle(/^Face lock/)),
+  lock: createMainScene("/", "locked,face-cancelled"),
+  "lock-no-biometrics": createScene("/", "locked,no-biometrics,face-cancelled"),
+  "lock-no-passcode": createScene("/", "locked,no-passcode"),
+  about: createScene("/settings/about", ""),
+  "not-found": createScene("/day/2026-02-30", ""),
+  "render-error": createScene("/", "render-error")
+};

@@ -1,0 +1,5 @@
+import { createScene } from "../steps.mjs";
+
+export default {
+  "storage-error": createScene("/", "read-failure")
+};
