@@ -1,12 +1,8 @@
 const path = require("node:path");
 const { pathToFileURL } = require("node:url");
+const { DARK_COLORS, ICON_BACKGROUND_COLOR, LIGHT_COLORS } = require("./constants/colors");
 
 const IDENTIFIER = "app.pencilday";
-const LIGHT_BACKGROUND = "#FCF9F4";
-const DARK_BACKGROUND = "#1F1B19";
-const ICON_BACKGROUND = "#E0606E";
-const PRIMARY_COLOR = "#AB4854";
-const DARK_PRIMARY_COLOR = "#EBA3AB";
 
 // A restore holds two copies of a diary of up to 100 MB. The rest is SQLite page overhead.
 const STORAGE_SIZE_MB = 400;
@@ -45,7 +41,7 @@ module.exports = {
   platforms: ["ios", "android"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",
-  primaryColor: PRIMARY_COLOR,
+  primaryColor: LIGHT_COLORS.primary,
   icon: resolveImage("icon.png"),
   ios: {
     bundleIdentifier: IDENTIFIER,
@@ -64,7 +60,7 @@ module.exports = {
     adaptiveIcon: {
       foregroundImage: resolveImage("adaptive-icon.png"),
       monochromeImage: resolveImage("monochrome-icon.png"),
-      backgroundColor: ICON_BACKGROUND
+      backgroundColor: ICON_BACKGROUND_COLOR
     },
     blockedPermissions: BLOCKED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`)
   },
@@ -75,8 +71,8 @@ module.exports = {
       {
         image: resolveImage("splash.png"),
         imageWidth: 180,
-        backgroundColor: LIGHT_BACKGROUND,
-        dark: { image: resolveImage("splash-dark.png"), backgroundColor: DARK_BACKGROUND }
+        backgroundColor: LIGHT_COLORS.background,
+        dark: { image: resolveImage("splash-dark.png"), backgroundColor: DARK_COLORS.background }
       }
     ],
     // The interface is English, so a right-to-left system language must not mirror the layout.
@@ -106,7 +102,7 @@ module.exports = {
     ],
     [
       require.resolve("./plugins/withAccentColor"),
-      { light: PRIMARY_COLOR, dark: DARK_PRIMARY_COLOR }
+      { light: LIGHT_COLORS.primary, dark: DARK_COLORS.primary }
     ],
     [require.resolve("./plugins/withAsyncStorageSize"), { sizeInMegabytes: STORAGE_SIZE_MB }],
     [

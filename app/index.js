@@ -10,8 +10,8 @@ import Screen from "../components/common/Screen";
 import { useToday } from "../contexts/CalendarContext";
 import { useStoredState } from "../contexts/StorageContext";
 import { useVisibleMonth } from "../contexts/VisibleMonthContext";
-import useMonthRange from "../hooks/diary/useMonthRange";
 import useSafeFrame from "../hooks/common/useSafeFrame";
+import useMonthRange from "../hooks/diary/useMonthRange";
 import { getMonth, getYear, shiftMonth } from "../utils/dates/dates";
 
 // TodayBar, MonthTitle and MonthActions.

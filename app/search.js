@@ -1,4 +1,4 @@
-import { useAllEntriesQuery } from "../hooks/diary/diaryQueries";
+import { useLingui } from "@lingui/react/macro";
 import { useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import IconButton from "../components/common/IconButton";
@@ -7,10 +7,12 @@ import ReadErrorView from "../components/common/ReadErrorView";
 import Screen from "../components/common/Screen";
 import TextField from "../components/common/TextField";
 import SearchResults from "../components/Search/SearchResults";
-import { limitInput } from "../utils/text/entryText";
 import { goBack } from "../hooks/common/navigation";
+import { useAllEntriesQuery } from "../hooks/diary/diaryQueries";
+import { limitInput } from "../utils/text/entryText";
 
 export default function SearchScreen() {
+  const { t } = useLingui();
   const [query, setQuery] = useState("");
   // The field shows a keystroke first, and the next keystroke can interrupt the list's render.
   const deferredQuery = useDeferredValue(query);
@@ -19,9 +21,9 @@ export default function SearchScreen() {
   return (
     <Screen avoidsKeyboard scrollsToBottomEdge>
       <View style={styles.bar}>
-        <IconButton icon="arrow-left" label="Back" onPress={goBack} />
+        <IconButton icon="arrow-left" label={t`Back`} onPress={goBack} />
         <TextField
-          label="Search your diary"
+          label={t`Search your diary`}
           isSearch
           value={query}
           onChangeText={(input) => setQuery(limitInput(input, query))}

@@ -1,5 +1,3 @@
-import { Platform } from "react-native";
-
 export const LIGHT_COLORS = {
   background: "#FCF9F4",
   surface: "#FFFEFE",
@@ -12,6 +10,7 @@ export const LIGHT_COLORS = {
   primary: "#AB4854",
   onPrimary: "#FFFFFF",
   primaryContainer: "#F8ECEC",
+  inversePrimary: "#F3B9BF",
   border: "#ECE4DB",
   scrim: "rgba(42, 32, 26, 0.45)",
   shadow: "rgba(110, 80, 60, 0.12)"
@@ -29,17 +28,10 @@ export const DARK_COLORS = {
   primary: "#EBA3AB",
   onPrimary: "#2F1619",
   primaryContainer: "#402C2D",
+  inversePrimary: "#9C3B47",
   border: "#3D3632",
   scrim: "rgba(0, 0, 0, 0.62)",
   shadow: "rgba(0, 0, 0, 0.3)"
 };
 
-/** Returns the colour props of a TextInput. iOS makes the selection translucent; Android does not. */
-export function getSelectionProps({ highlight }) {
-  if (Platform.OS !== "android") return { selectionColor: highlight };
-  return {
-    selectionColor: `${highlight}55`,
-    cursorColor: highlight,
-    selectionHandleColor: highlight
-  };
-}
+export const ICON_BACKGROUND_COLOR = "#E0606E";

@@ -53,7 +53,7 @@ export function createBrowserServices(scenarios) {
     backupStore: createBrowserBackupStore(scenarios),
     clock,
     createId,
-    DateTimeDialog: BrowserDateTimeDialog,
+    dateTimePicker: { hasOwnDialog: true, Picker: BrowserDateTimeDialog },
     fontScale: { ...fontScale, get: () => getScenarioFontScale(scenarios) },
     haptics: { playSuccess: () => {}, playSelection: () => {} },
     images: createBrowserImages({ isDenied: scenarios.has("photos-denied") }),

@@ -1,6 +1,7 @@
 // Writes assets/mark.json and assets/images/ from server/artwork/brand/. The output is deterministic.
 import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { createRequire } from "node:module";
+import { DARK_COLORS, ICON_BACKGROUND_COLOR, LIGHT_COLORS } from "../constants/colors.js";
 
 import { flattenSvg } from "../server/seed/art/flatten-svg.js";
 import { drawSketch } from "../server/src/pencil/draw-sketch.js";
@@ -15,11 +16,10 @@ const ASSET_DIRECTORY = new URL("../assets/", import.meta.url);
 const OPTICAL_OFFSET_X = 0.02;
 const SEED = "pencilday-9";
 
-// Also the adaptive icon's background color in app.config.js.
-const ROSE = "#E0606E";
-const GRAPHITE = "#4A403A";
+const ROSE = ICON_BACKGROUND_COLOR;
+const GRAPHITE = LIGHT_COLORS.text;
 const INK = "#3A2A28";
-const CHALK = "#EFE6DC";
+const CHALK = DARK_COLORS.text;
 const WHITE = "#FFFFFF";
 
 // `scale` is the mark's size relative to the image. Android's launchers can mask an adaptive icon

@@ -8,7 +8,7 @@ import { createDirectoryBackupStore } from "./backup/directoryBackupStore";
 import { iCloudBackupStore } from "./backup/iCloudBackupStore";
 import { clock } from "./clock";
 import { createId } from "./createId";
-import DateTimeDialog from "./DateTimeDialog";
+import { dateTimePicker } from "./dateTimePicker";
 import { fontScale } from "./fontScale";
 import { haptics } from "./haptics";
 import { images } from "./images";
@@ -30,7 +30,7 @@ export function createDeviceServices() {
       Platform.OS === "ios" ? iCloudBackupStore : createDirectoryBackupStore(AsyncStorage),
     clock,
     createId,
-    DateTimeDialog,
+    dateTimePicker,
     fontScale,
     haptics,
     images,

@@ -6,6 +6,7 @@ import notifee, {
   TriggerType
 } from "@notifee/react-native";
 import { Platform } from "react-native";
+import { LIGHT_COLORS } from "../constants/colors";
 
 const CHANNEL = {
   id: "reminder",
@@ -13,7 +14,6 @@ const CHANNEL = {
   importance: AndroidImportance.DEFAULT,
   sound: "default"
 };
-const ICON_COLOR = "#AB4854";
 
 const pressListeners = new Set();
 const undeliveredDates = [];
@@ -74,7 +74,7 @@ async function schedule({ date, timestamp, body }) {
       android: {
         channelId: CHANNEL.id,
         smallIcon: "notification_icon",
-        color: ICON_COLOR,
+        color: LIGHT_COLORS.primary,
         // Without a press action, a press does not open the app.
         pressAction: { id: "default" }
       }

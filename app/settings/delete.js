@@ -1,9 +1,11 @@
+import { useLingui } from "@lingui/react/macro";
 import DeleteAllForm from "../../components/Backup/DeleteAllForm";
 import SettingsPage from "../../components/Settings/SettingsPage";
 
 export default function DeleteAllScreen() {
+  const { t } = useLingui();
   return (
-    <SettingsPage title="Delete all data">
+    <SettingsPage title={t`Delete all data`}>
       <DeleteAllForm />
     </SettingsPage>
   );

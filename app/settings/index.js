@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import BackupSection from "../../components/Backup/BackupSection";
 import LockSection from "../../components/Settings/LockSection";
@@ -7,16 +8,21 @@ import SettingsRow from "../../components/Settings/SettingsRow";
 import SettingsSection from "../../components/Settings/SettingsSection";
 
 export default function SettingsScreen() {
+  const { t } = useLingui();
   return (
-    <SettingsPage title="Settings">
+    <SettingsPage title={t`Settings`}>
       <ReminderSection />
       <LockSection />
       <BackupSection />
       <SettingsSection title="Pencilday">
-        <SettingsRow icon="info" label="About" onPress={() => router.navigate("/settings/about")} />
+        <SettingsRow
+          icon="info"
+          label={t`About`}
+          onPress={() => router.navigate("/settings/about")}
+        />
         <SettingsRow
           icon="trash-2"
-          label="Delete all data"
+          label={t`Delete all data`}
           isDestructive
           onPress={() => router.navigate("/settings/delete")}
         />

@@ -1,5 +1,4 @@
-import { getPeriodType } from "../../utils/dates/periods";
-import { useYearQuery } from "../../hooks/diary/diaryQueries";
+import { useLingui } from "@lingui/react/macro";
 import { router, useLocalSearchParams } from "expo-router";
 import YearPage from "../../components/Calendar/YearPage";
 import YearStepper from "../../components/Calendar/YearStepper";
@@ -10,8 +9,11 @@ import Screen from "../../components/common/Screen";
 import TopBar from "../../components/common/TopBar";
 import { useVisibleMonth } from "../../contexts/VisibleMonthContext";
 import { openPicture } from "../../hooks/common/navigation";
+import { useYearQuery } from "../../hooks/diary/diaryQueries";
+import { getPeriodType } from "../../utils/dates/periods";
 
 function YearOverview({ year }) {
+  const { t } = useLingui();
   const { showMonth } = useVisibleMonth();
   const { data, error, refetch } = useYearQuery(year);
 
@@ -25,7 +27,7 @@ function YearOverview({ year }) {
     <>
       <YearPage year={year} daysByDate={data?.daysByDate} onMonthPress={openMonth} />
       <BottomActions
-        buttons={[{ label: "Save image", icon: "download", onPress: () => openPicture(year) }]}
+        buttons={[{ label: t`Save image`, icon: "download", onPress: () => openPicture(year) }]}
       />
     </>
   );

@@ -1,12 +1,12 @@
 import { useDateFormat, useToday } from "../../contexts/CalendarContext";
-import { useDiaryStore, useStoredState } from "../../contexts/StorageContext";
 import { useServices } from "../../contexts/ServicesContext";
-import useExclusiveAction from "../../hooks/common/useExclusiveAction";
+import { useDiaryStore, useStoredState } from "../../contexts/StorageContext";
 import { describeBackupStatus } from "../../hooks/backup/backupMessages";
-import SettingsRow from "../Settings/SettingsRow";
-import SettingsSection from "../Settings/SettingsSection";
 import useBackupFlow, { BACKUP_FAILURE_DIALOG } from "../../hooks/backup/useBackupFlow";
 import useRestoreFlow from "../../hooks/backup/useRestoreFlow";
+import useExclusiveAction from "../../hooks/common/useExclusiveAction";
+import SettingsRow from "../Settings/SettingsRow";
+import SettingsSection from "../Settings/SettingsSection";
 
 export default function BackupSection() {
   const { backupStore } = useServices();

@@ -1,17 +1,17 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { useBackupManager, useStoredState } from "../../contexts/StorageContext";
 import { useOverlay } from "../../contexts/OverlayContext";
 import { useServices } from "../../contexts/ServicesContext";
+import { useBackupManager, useStoredState } from "../../contexts/StorageContext";
 import { useColors } from "../../contexts/ThemeContext";
+import useBackupFlow, { BACKUP_FAILURE_DIALOG } from "../../hooks/backup/useBackupFlow";
 import useExclusiveAction from "../../hooks/common/useExclusiveAction";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import Notice from "../common/Notice";
 import TextField from "../common/TextField";
-import useBackupFlow, { BACKUP_FAILURE_DIALOG } from "../../hooks/backup/useBackupFlow";
 
 const CONFIRMATION_WORD = "DELETE";
 const CONFIRMATION_LABEL = `Type ${CONFIRMATION_WORD} to confirm`;

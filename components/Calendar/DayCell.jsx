@@ -1,10 +1,11 @@
+import { useLingui } from "@lingui/react/macro";
 import { memo, useState } from "react";
 import { View } from "react-native";
 import { useDateFormat } from "../../contexts/CalendarContext";
 import { createThemedStyles, useColors } from "../../contexts/ThemeContext";
-import { getDayNumber } from "../../utils/dates/dates";
-import { describeEntry } from "../../utils/sketch/library";
 import { openDay, openEditor } from "../../hooks/common/navigation";
+import useEntryDescription from "../../hooks/diary/useEntryDescription";
+import { getDayNumber } from "../../utils/dates/dates";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
@@ -14,8 +15,10 @@ import PencilSketch from "../Sketch/PencilSketch";
 export const DAY_NUMBER_HEIGHT = 12;
 
 function DayCell({ date, entry, sketch, isToday, isFuture, showsPlaceholder, sketchSize }) {
+  const { t } = useLingui();
   const colors = useColors();
   const styles = useStyles();
+  const describeEntry = useEntryDescription();
   const { formatFullDate } = useDateFormat();
   // Only a sketch that is saved while the cell is on screen draws itself.
   const [initialSketchId] = useState(entry?.sketchId);
@@ -23,7 +26,8 @@ function DayCell({ date, entry, sketch, isToday, isFuture, showsPlaceholder, ske
 
   // An entry from another time zone can be in the future, and still opens.
   const isDisabled = isFuture && !entry;
-  const dateLabel = `${isToday ? "Today, " : ""}${formatFullDate(date)}`;
+  const day = formatFullDate(date);
+  const dateLabel = isToday ? t`Today, ${day}` : day;
   const numberColor = isToday ? "primary" : isDisabled ? "textDisabled" : "textSecondary";
 
   function handlePress() {
@@ -33,7 +37,7 @@ function DayCell({ date, entry, sketch, isToday, isFuture, showsPlaceholder, ske
 
   return (
     <Touchable
-      aria-label={`${dateLabel}, ${entry ? describeEntry(entry) : "no entry"}`}
+      aria-label={[dateLabel, entry ? describeEntry(entry) : t`no entry`].join(", ")}
       disabled={isDisabled}
       onPress={handlePress}
       testID={`day-${date}`}
@@ -45,7 +49,7 @@ function DayCell({ date, entry, sketch, isToday, isFuture, showsPlaceholder, ske
         <View style={[styles.blank, { height: sketchSize }]}>
           {isToday && <Icon name="plus" size={20} color={colors.primary} />}
           {!isToday && showsPlaceholder && (
-            <View style={[styles.ghost, isFuture && styles.futureGhost]} />
+            <View style={[styles.placeholder, isFuture && styles.futurePlaceholder]} />
           )}
         </View>
       )}
@@ -64,7 +68,7 @@ const useStyles = createThemedStyles((colors) => ({
   emptyToday: { backgroundColor: colors.primaryContainer },
   number: { marginTop: -2 },
   blank: { alignItems: "center", justifyContent: "center" },
-  ghost: {
+  placeholder: {
     width: 26,
     height: 26,
     borderRadius: 13,
@@ -73,5 +77,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.decoration,
     opacity: 0.6
   },
-  futureGhost: { opacity: 0.25 }
+  futurePlaceholder: { opacity: 0.25 }
 }));

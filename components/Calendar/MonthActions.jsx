@@ -1,16 +1,18 @@
+import { useLingui } from "@lingui/react/macro";
 import { View } from "react-native";
 import { SCREEN_PADDING } from "../../constants/layout";
 import { useToday } from "../../contexts/CalendarContext";
 import { useStoredState } from "../../contexts/StorageContext";
 import { createThemedStyles, useColors } from "../../contexts/ThemeContext";
-import { getMonth } from "../../utils/dates/dates";
 import { openEditor, openPicture } from "../../hooks/common/navigation";
+import { getMonth } from "../../utils/dates/dates";
 import Button from "../common/Button";
 import Icon from "../common/Icon";
 import IconButton from "../common/IconButton";
 import Touchable from "../common/Touchable";
 
 export default function MonthActions({ month, onChange }) {
+  const { t } = useLingui();
   const colors = useColors();
   const styles = useStyles();
   const currentMonth = getMonth(useToday());
@@ -21,19 +23,19 @@ export default function MonthActions({ month, onChange }) {
       <View style={styles.start}>
         {month !== currentMonth && (
           <Button
-            label="Today"
+            label={t`Today`}
             variant="secondary"
             isCompact
             onPress={() => onChange(currentMonth)}
           />
         )}
       </View>
-      <Touchable aria-label="Add today" onPress={() => openEditor()} style={styles.addButton}>
+      <Touchable aria-label={t`Add today`} onPress={() => openEditor()} style={styles.addButton}>
         <Icon name="plus" size={28} color={colors.onPrimary} />
       </Touchable>
       <View style={styles.end}>
         {hasEntries && (
-          <IconButton icon="share" label="Share this month" onPress={() => openPicture(month)} />
+          <IconButton icon="share" label={t`Share this month`} onPress={() => openPicture(month)} />
         )}
       </View>
     </View>

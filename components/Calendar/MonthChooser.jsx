@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import { useState } from "react";
 import { View } from "react-native";
 import { RADII } from "../../constants/layout";
@@ -13,6 +14,7 @@ import YearStepper from "./YearStepper";
 
 /** Calls `onClose` with the chosen month, or with null. A dot marks a month that has entries. */
 export default function MonthChooser({ month: selectedMonth, onClose }) {
+  const { t } = useLingui();
   const styles = useStyles();
   const today = useToday();
   const { formatShortMonthName, formatMonthAndYear } = useDateFormat();
@@ -23,11 +25,12 @@ export default function MonthChooser({ month: selectedMonth, onClose }) {
   function renderMonth(month) {
     const isSelected = month === selectedMonth;
     const isDisabled = month > lastMonth;
+    const monthName = formatMonthAndYear(month);
     const hasEntries = entryMonths.includes(month);
     return (
       <Touchable
         key={month}
-        aria-label={`${formatMonthAndYear(month)}${hasEntries ? ", has entries" : ""}`}
+        aria-label={hasEntries ? t`${monthName}, has entries` : monthName}
         aria-selected={isSelected}
         disabled={isDisabled}
         onPress={() => onClose(month)}
@@ -47,8 +50,8 @@ export default function MonthChooser({ month: selectedMonth, onClose }) {
 
   return (
     <ChoiceDialog
-      title="Go to a month"
-      actions={[{ label: "Back to today", value: getMonth(today) }]}
+      title={t`Go to a month`}
+      actions={[{ label: t`Back to today`, value: getMonth(today) }]}
       onClose={onClose}
     >
       <YearStepper year={year} onChange={setYear} />

@@ -1,9 +1,10 @@
-import { useMonthQuery } from "../../hooks/diary/diaryQueries";
+import { useLingui } from "@lingui/react/macro";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { SCREEN_PADDING, TOUCH_TARGET_SIZE } from "../../constants/layout";
 import { useDateFormat, useToday } from "../../contexts/CalendarContext";
 import { useStoredState } from "../../contexts/StorageContext";
+import { useMonthQuery } from "../../hooks/diary/diaryQueries";
 import { DAYS_PER_WEEK, MAX_WEEK_COUNT, listWeeks } from "../../utils/dates/dates";
 import Card from "../common/Card";
 import Notice from "../common/Notice";
@@ -35,6 +36,7 @@ function computeLayout(width, height, weekCount) {
 
 /** The card of one month, fitted into `width` by `height`. */
 function MonthPage({ month, width, height }) {
+  const { t } = useLingui();
   const today = useToday();
   const { firstWeekday } = useDateFormat();
   const isDiaryEmpty = useStoredState((state) => state.months.length === 0);
@@ -64,7 +66,9 @@ function MonthPage({ month, width, height }) {
         )}
       </Card>
       {data?.isDamaged && (
-        <Notice message="Part of this month couldn't be read. It is kept on your phone as it is, and a backup may bring it back." />
+        <Notice
+          message={t`Part of this month couldn't be read. It is kept on your phone as it is, and a backup may bring it back.`}
+        />
       )}
     </View>
   );

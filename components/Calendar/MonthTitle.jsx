@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import { StyleSheet } from "react-native";
 import { TOUCH_TARGET_SIZE } from "../../constants/layout";
 import { useDateFormat } from "../../contexts/CalendarContext";
@@ -9,6 +10,7 @@ import Touchable from "../common/Touchable";
 import MonthChooser from "./MonthChooser";
 
 export default function MonthTitle({ month, previousMonth, nextMonth, onChange }) {
+  const { t } = useLingui();
   const { showOverlay } = useOverlay();
   const { formatMonthAndYear } = useDateFormat();
 
@@ -21,11 +23,12 @@ export default function MonthTitle({ month, previousMonth, nextMonth, onChange }
 
   return (
     <Stepper
-      unit="month"
+      previousLabel={t`Previous month`}
+      nextLabel={t`Next month`}
       onPrevious={previousMonth && (() => onChange(previousMonth))}
       onNext={nextMonth && (() => onChange(nextMonth))}
     >
-      <Touchable accessibilityHint="Choose a month" onPress={chooseMonth} style={styles.title}>
+      <Touchable accessibilityHint={t`Choose a month`} onPress={chooseMonth} style={styles.title}>
         <AppText variant="title" color="textSecondary" isCompact style={styles.text}>
           {formatMonthAndYear(month)}
         </AppText>

@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { useDateFormat, useToday } from "../../contexts/CalendarContext";
@@ -8,6 +9,7 @@ import AppMark from "../Sketch/AppMark";
 
 /** The top of the Month screen: the mark, today's date and the ways to the other screens. */
 export default function TodayBar({ year }) {
+  const { t } = useLingui();
   const today = useToday();
   const { formatDay, formatShortDay, formatWeekday } = useDateFormat();
   const { isNarrow } = useSafeFrame();
@@ -23,9 +25,17 @@ export default function TodayBar({ year }) {
           {formatWeekday(today)}
         </AppText>
       </View>
-      <IconButton icon="search" label="Search" onPress={() => router.navigate("/search")} />
-      <IconButton icon="grid" label="Year view" onPress={() => router.navigate(`/year/${year}`)} />
-      <IconButton icon="settings" label="Settings" onPress={() => router.navigate("/settings")} />
+      <IconButton icon="search" label={t`Search`} onPress={() => router.navigate("/search")} />
+      <IconButton
+        icon="grid"
+        label={t`Year view`}
+        onPress={() => router.navigate(`/year/${year}`)}
+      />
+      <IconButton
+        icon="settings"
+        label={t`Settings`}
+        onPress={() => router.navigate("/settings")}
+      />
     </View>
   );
 }

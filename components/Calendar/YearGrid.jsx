@@ -1,6 +1,7 @@
+import { plural } from "@lingui/core/macro";
+import { useLingui } from "@lingui/react/macro";
 import { StyleSheet, View } from "react-native";
 import { useDateFormat, useToday } from "../../contexts/CalendarContext";
-import { formatDayCount } from "../../utils/dates/dateFormat";
 import { DAYS_PER_WEEK, MAX_WEEK_COUNT, getMonth, listMonthsOfYear } from "../../utils/dates/dates";
 import AppText from "../common/AppText";
 import Touchable from "../common/Touchable";
@@ -17,6 +18,7 @@ const MONTH_TITLE_SPACE = 27;
  * are buttons and the current one is highlighted.
  */
 export default function YearGrid({ year, daysByDate, width, height, lastMonth, onMonthPress }) {
+  const { t } = useLingui();
   const today = useToday();
   const { formatMonthName } = useDateFormat();
   const monthWidth = Math.floor((width - COLUMN_GAP * (COLUMN_COUNT - 1)) / COLUMN_COUNT);
@@ -27,7 +29,10 @@ export default function YearGrid({ year, daysByDate, width, height, lastMonth, o
   function getButtonProps(month) {
     const dayCount = entryMonths.filter((entryMonth) => entryMonth === month).length;
     return {
-      "aria-label": `${formatMonthName(month)}, ${formatDayCount(dayCount)} drawn`,
+      "aria-label": [
+        formatMonthName(month),
+        t`${plural(dayCount, { one: "# day drawn", other: "# days drawn" })}`
+      ].join(", "),
       disabled: month > lastMonth,
       onPress: () => onMonthPress(month)
     };

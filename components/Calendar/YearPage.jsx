@@ -1,9 +1,10 @@
+import { plural } from "@lingui/core/macro";
+import { useLingui } from "@lingui/react/macro";
 import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import useLayoutSize from "../../hooks/common/useLayoutSize";
-import useMonthRange from "../../hooks/diary/useMonthRange";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
-import { formatDayCount } from "../../utils/dates/dateFormat";
+import useMonthRange from "../../hooks/diary/useMonthRange";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import LoadingView from "../common/LoadingView";
@@ -15,8 +16,10 @@ const PADDING = 12;
 const SURROUNDING_HEIGHT = 186;
 
 export default function YearPage({ year, daysByDate: loadedDaysByDate, onMonthPress }) {
+  const { t } = useLingui();
   // A deferred render yields between months, so that a year of large drawings blocks no touch.
   const daysByDate = useDeferredValue(loadedDaysByDate);
+  const dayCount = daysByDate?.size;
   const frame = useSafeFrame();
   const { lastMonth } = useMonthRange();
   const [size, handleLayout] = useLayoutSize({
@@ -42,9 +45,9 @@ export default function YearPage({ year, daysByDate: loadedDaysByDate, onMonthPr
       <View style={styles.footer}>
         {daysByDate && (
           <AppText variant="handwritingSmall" color="textSecondary" isCentered isCompact>
-            {daysByDate.size > 0
-              ? `${formatDayCount(daysByDate.size)} drawn`
-              : "A blank page, ready for you"}
+            {dayCount > 0
+              ? t`${plural(dayCount, { one: "# day drawn", other: "# days drawn" })}`
+              : t`A blank page, ready for you`}
           </AppText>
         )}
       </View>

@@ -1,9 +1,10 @@
-import { useNearbyDatesQuery } from "../../hooks/diary/diaryQueries";
+import { useLingui } from "@lingui/react/macro";
 import { router, useIsFocused } from "expo-router";
 import { StyleSheet } from "react-native";
 import { useToday } from "../../contexts/CalendarContext";
-import { getMonth } from "../../utils/dates/dates";
 import { openEditor, openPicture } from "../../hooks/common/navigation";
+import { useNearbyDatesQuery } from "../../hooks/diary/diaryQueries";
+import { getMonth } from "../../utils/dates/dates";
 import IconButton from "../common/IconButton";
 import MessageView from "../common/MessageView";
 import Pager from "../common/Pager";
@@ -18,6 +19,7 @@ const showDate = (date) => router.setParams({ date });
 const renderDayPage = (date) => <DayPage date={date} />;
 
 export default function DayDetail({ date }) {
+  const { t } = useLingui();
   const today = useToday();
   const isFocused = useIsFocused();
   const { data: dates, error, refetch } = useNearbyDatesQuery(getMonth(date));
@@ -31,7 +33,7 @@ export default function DayDetail({ date }) {
       <TopBar
         action={
           hasEntry && (
-            <IconButton icon="share" label="Share this day" onPress={() => openPicture(date)} />
+            <IconButton icon="share" label={t`Share this day`} onPress={() => openPicture(date)} />
           )
         }
       />
@@ -39,9 +41,9 @@ export default function DayDetail({ date }) {
       {dates && !hasEntry && isFocused && (
         <MessageView
           slug="writing"
-          title="A blank day"
-          message={date > today ? "This day hasn't come yet." : "Nothing is written here yet."}
-          actionLabel={date > today ? null : "Add this day"}
+          title={t`A blank day`}
+          message={date > today ? t`This day hasn't come yet.` : t`Nothing is written here yet.`}
+          actionLabel={date > today ? null : t`Add this day`}
           onAction={() => openEditor({ date })}
         />
       )}

@@ -1,8 +1,9 @@
-import { useDayQuery } from "../../hooks/diary/diaryQueries";
+import { useLingui } from "@lingui/react/macro";
 import { memo } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SCREEN_PADDING } from "../../constants/layout";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
+import { useDayQuery } from "../../hooks/diary/diaryQueries";
 import { getSketchName } from "../../utils/sketch/library";
 import Card from "../common/Card";
 import EntryLine from "../common/EntryLine";
@@ -12,6 +13,7 @@ import PencilSketch from "../Sketch/PencilSketch";
 import DayHeading from "./DayHeading";
 
 function DayPage({ date }) {
+  const { t } = useLingui();
   const { width, height, isCompact } = useSafeFrame();
   const { data: day, error, refetch } = useDayQuery(date);
   const sketchSize = Math.floor(Math.min(width - 80, height * (isCompact ? 0.32 : 0.42)));
@@ -23,7 +25,7 @@ function DayPage({ date }) {
       <Card radius="large" style={styles.card}>
         {day && (
           <>
-            <View accessible role="img" aria-label={getSketchName(day.entry) || "Your drawing"}>
+            <View accessible role="img" aria-label={getSketchName(day.entry) || t`Your drawing`}>
               <PencilSketch sketch={day.sketch} size={sketchSize} testID={`large-sketch-${date}`} />
             </View>
             <EntryLine
@@ -34,7 +36,7 @@ function DayPage({ date }) {
             />
             {!day.sketch && (
               <Notice
-                message="This drawing couldn't be read. Edit the day to give it a new one."
+                message={t`This drawing couldn't be read. Edit the day to give it a new one.`}
                 style={styles.notice}
               />
             )}

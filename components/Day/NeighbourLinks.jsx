@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import { StyleSheet, View } from "react-native";
 import { TOUCH_TARGET_SIZE } from "../../constants/layout";
 import { useDateFormat } from "../../contexts/CalendarContext";
@@ -8,6 +9,7 @@ import Touchable from "../common/Touchable";
 
 /** Links to the entries before and after `date`. */
 export default function NeighbourLinks({ date, previousDate, nextDate, onChange }) {
+  const { t } = useLingui();
   const { formatShortDay, formatShortDate } = useDateFormat();
 
   function renderLink(targetDate, label, icon, style) {
@@ -29,8 +31,8 @@ export default function NeighbourLinks({ date, previousDate, nextDate, onChange 
 
   return (
     <View style={styles.row}>
-      {renderLink(previousDate, "Previous entry", "chevron-left")}
-      {renderLink(nextDate, "Next entry", "chevron-right", styles.nextLink)}
+      {renderLink(previousDate, t`Previous entry`, "chevron-left")}
+      {renderLink(nextDate, t`Next entry`, "chevron-right", styles.nextLink)}
     </View>
   );
 }

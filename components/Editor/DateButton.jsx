@@ -1,19 +1,20 @@
+import { useLingui } from "@lingui/react/macro";
 import { endOfDay } from "date-fns/endOfDay";
 import { StyleSheet } from "react-native";
 import { TOUCH_TARGET_SIZE } from "../../constants/layout";
 import { MIN_DATE } from "../../constants/limits";
 import { useDateFormat, useToday } from "../../contexts/CalendarContext";
 import { useOverlay } from "../../contexts/OverlayContext";
-import { useServices } from "../../contexts/ServicesContext";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
 import { getYear, shiftDate, toDateString, toInstant } from "../../utils/dates/dates";
 import AppText from "../common/AppText";
+import DateTimeDialog from "../common/DateTimeDialog";
 import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
 
 /** Shows and changes the entry's date. `date` null means today. */
 export default function DateButton({ date, onChange }) {
-  const { DateTimeDialog } = useServices();
+  const { t } = useLingui();
   const { showOverlay } = useOverlay();
   const { formatShortDay, formatShortDate } = useDateFormat();
   const { isNarrow } = useSafeFrame();
@@ -22,15 +23,15 @@ export default function DateButton({ date, onChange }) {
 
   function getLabel() {
     const day = formatShortDay(shownDate);
-    if (shownDate === today) return `Today, ${day}`;
-    if (shownDate === shiftDate(today, { days: -1 }) && !isNarrow) return `Yesterday, ${day}`;
+    if (shownDate === today) return t`Today, ${day}`;
+    if (shownDate === shiftDate(today, { days: -1 }) && !isNarrow) return t`Yesterday, ${day}`;
     return getYear(shownDate) === getYear(today) ? day : formatShortDate(shownDate);
   }
 
   async function chooseDate() {
     const instant = await showOverlay((close) => (
       <DateTimeDialog
-        title="Which day?"
+        title={t`Which day?`}
         mode="date"
         value={toInstant(shownDate)}
         minimumDate={toInstant(MIN_DATE)}
@@ -43,7 +44,7 @@ export default function DateButton({ date, onChange }) {
   }
 
   return (
-    <Touchable accessibilityHint="Change the date" onPress={chooseDate} style={styles.button}>
+    <Touchable accessibilityHint={t`Change the date`} onPress={chooseDate} style={styles.button}>
       <AppText
         variant="button"
         isCompact

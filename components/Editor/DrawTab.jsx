@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import { useState } from "react";
 import { Keyboard, Platform, StyleSheet, View } from "react-native";
 import { RADII, SCREEN_PADDING, TOUCH_TARGET_SIZE } from "../../constants/layout";
@@ -18,6 +19,7 @@ const MIN_CANVAS_SIZE = 160;
 const CANVAS_MARGIN = Platform.OS === "android" ? 16 : 0;
 
 export default function DrawTab({ strokes, onChange, onDone }) {
+  const { t } = useLingui();
   const { showToast } = useOverlay();
   const { width, isNarrow } = useSafeFrame();
   const [area, handleLayout] = useLayoutSize({
@@ -34,7 +36,7 @@ export default function DrawTab({ strokes, onChange, onDone }) {
   function addStroke(stroke) {
     Keyboard.dismiss();
     if (strokes.length >= MAX_STROKE_COUNT) {
-      showToast(`A drawing can have up to ${MAX_STROKE_COUNT} strokes`);
+      showToast(t`A drawing can have up to ${MAX_STROKE_COUNT} strokes`);
       return;
     }
     setClearedStrokes([]);
@@ -58,21 +60,21 @@ export default function DrawTab({ strokes, onChange, onDone }) {
 
   const editingButtons = [
     {
-      label: "Undo",
+      label: t`Undo`,
       icon: isNarrow ? null : "corner-up-left",
       disabled: isEmpty && clearedStrokes.length === 0,
       onPress: undo
     },
-    { label: "Clear", icon: isNarrow ? null : "trash-2", disabled: isEmpty, onPress: clearCanvas },
+    { label: t`Clear`, icon: isNarrow ? null : "trash-2", disabled: isEmpty, onPress: clearCanvas },
     {
-      label: "Done",
+      label: t`Done`,
       variant: "primary",
       disabled: !isCompleteDrawing(strokes),
       onPress: finishDrawing
     }
   ];
   const buttons = isFinished
-    ? [{ label: "Keep drawing", icon: "edit-2", onPress: () => setIsFinished(false) }]
+    ? [{ label: t`Keep drawing`, icon: "edit-2", onPress: () => setIsFinished(false) }]
     : editingButtons;
 
   return (
@@ -81,7 +83,7 @@ export default function DrawTab({ strokes, onChange, onDone }) {
         <Card radius="large" style={styles.card}>
           {isEmpty && (
             <AppText variant="handwriting" color="textSecondary" isCompact style={styles.hint}>
-              A few strokes are enough
+              {t`A few strokes are enough`}
             </AppText>
           )}
           <DrawingCanvas
@@ -96,7 +98,7 @@ export default function DrawTab({ strokes, onChange, onDone }) {
       <View style={styles.tools}>
         {isFinished ? (
           <AppText color="textSecondary" isCentered isCompact>
-            {"This is the day's drawing."}
+            {t`This is the day's drawing.`}
           </AppText>
         ) : (
           <StrokeWidthPicker strokeWidth={strokeWidth} onChange={setStrokeWidth} />

@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import { useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -9,6 +10,7 @@ import PencilSketch from "../Sketch/PencilSketch";
  * that stroke, and Android does not redraw the bitmap of the finished ones.
  */
 function ActiveStroke({ size, strokeWidth, isEnabled, onStroke }) {
+  const { t } = useLingui();
   const pointsRef = useRef([]);
   const [points, setPoints] = useState([]);
 
@@ -41,7 +43,7 @@ function ActiveStroke({ size, strokeWidth, isEnabled, onStroke }) {
     <GestureDetector gesture={pan}>
       <View
         accessible
-        aria-label="Drawing canvas"
+        aria-label={t`Drawing canvas`}
         collapsable={false}
         style={StyleSheet.absoluteFill}
       >

@@ -1,5 +1,6 @@
-import useEditorSessionsQuery from "../../hooks/editor/useEditorSessionsQuery";
+import { useLingui } from "@lingui/react/macro";
 import { useState } from "react";
+import useEditorSessionsQuery from "../../hooks/editor/useEditorSessionsQuery";
 import BottomActions from "../common/BottomActions";
 import MessageView from "../common/MessageView";
 import NotFoundScreen from "../common/NotFoundScreen";
@@ -10,6 +11,7 @@ import EntryEditor from "./EntryEditor";
 
 /** Opens the requested day or the stored draft, and asks which if they are different days. */
 export default function EditorLoader({ date, edit, resume }) {
+  const { t } = useLingui();
   const [chosenSession, setChosenSession] = useState(null);
   const { data, error, refetch } = useEditorSessionsQuery({ date, edit, resume });
 
@@ -29,17 +31,17 @@ export default function EditorLoader({ date, edit, resume }) {
         <TopBar isModal />
         <MessageView
           slug="writing"
-          title="Another day is unfinished"
-          message={draftSession.openedDraft.text || "You started a drawing and haven't saved it."}
+          title={t`Another day is unfinished`}
+          message={draftSession.openedDraft.text || t`You started a drawing and haven't saved it.`}
         />
         <BottomActions
           buttons={[
             {
-              label: "Discard it",
+              label: t`Discard it`,
               variant: "secondary",
               onPress: () => setChosenSession(requestedSession)
             },
-            { label: "Finish it", onPress: () => setChosenSession(draftSession) }
+            { label: t`Finish it`, onPress: () => setChosenSession(draftSession) }
           ]}
         />
       </Screen>
@@ -47,6 +49,6 @@ export default function EditorLoader({ date, edit, resume }) {
   }
 
   const session = chosenSession ?? draftSession ?? requestedSession;
-  if (!session) return <NotFoundScreen message="Only today and past days can be written." />;
+  if (!session) return <NotFoundScreen message={t`Only today and past days can be written.`} />;
   return <EntryEditor session={session} />;
 }

@@ -1,27 +1,29 @@
+import { useLingui } from "@lingui/react/macro";
 import { useCallback, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { SCREEN_PADDING } from "../../constants/layout";
 import { useServices } from "../../contexts/ServicesContext";
-import useEntryEditor from "../../hooks/editor/useEntryEditor";
 import useKeyboardVisible from "../../hooks/common/useKeyboardVisible";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
+import useEntryEditor from "../../hooks/editor/useEntryEditor";
 import { applyStrokes } from "../../utils/editor/draft";
 import Button from "../common/Button";
 import Screen from "../common/Screen";
+import SegmentedControl from "../common/SegmentedControl";
 import TopBar from "../common/TopBar";
 import DateButton from "./DateButton";
 import DrawTab from "./DrawTab";
 import LibraryTab from "./LibraryTab";
 import LineCard from "./LineCard";
-import SketchTabs from "./SketchTabs";
 import WordTab from "./WordTab";
 import YesterdayShortcut from "./YesterdayShortcut";
 
 export default function EntryEditor({ session }) {
+  const { t } = useLingui();
   const { haptics } = useServices();
   const { draft, setDraft, sketch, canSave, save } = useEntryEditor(session);
   const isDrawingSelected = sketch?.source === "drawn";
-  const [tab, setTab] = useState(isDrawingSelected ? "Draw" : "Library");
+  const [tab, setTab] = useState(isDrawingSelected ? "draw" : "library");
   const [wordInput, setWordInput] = useState("");
   const [wasLineFocusedLast, setWasLineFocusedLast] = useState(true);
   const lineInputRef = useRef(null);
@@ -51,21 +53,27 @@ export default function EntryEditor({ session }) {
   }
 
   function changeTab(newTab) {
-    if (newTab === "Draw") Keyboard.dismiss();
+    if (newTab === "draw") Keyboard.dismiss();
     setTab(newTab);
   }
 
   function openWordTab(word) {
     setWordInput(word);
-    setTab("Word");
+    setTab("word");
   }
 
   return (
-    <Screen avoidsKeyboard scrollsToBottomEdge={tab === "Library"}>
+    <Screen avoidsKeyboard scrollsToBottomEdge={tab === "library"}>
       <TopBar
         isModal
         action={
-          <Button label="Save" isCompact disabled={!canSave} onPress={save} style={styles.save} />
+          <Button
+            label={t`Save`}
+            isCompact
+            disabled={!canSave}
+            onPress={save}
+            style={styles.save}
+          />
         }
       >
         <DateButton date={draft.date} onChange={changeDate} />
@@ -82,9 +90,17 @@ export default function EntryEditor({ session }) {
             onFocus={() => setWasLineFocusedLast(true)}
           />
         </View>
-        <SketchTabs tab={tab} onChange={changeTab} />
+        <SegmentedControl
+          segments={[
+            { value: "library", label: t`Library` },
+            { value: "word", label: t`Word` },
+            { value: "draw", label: t`Draw` }
+          ]}
+          selectedValue={tab}
+          onChange={changeTab}
+        />
       </View>
-      {tab === "Library" && (
+      {tab === "library" && (
         <LibraryTab
           text={draft.text}
           selectedId={sketch?.id}
@@ -94,7 +110,7 @@ export default function EntryEditor({ session }) {
           onSketchWord={openWordTab}
         />
       )}
-      {tab === "Word" && (
+      {tab === "word" && (
         <WordTab
           input={wordInput}
           selectedSketch={sketch}
@@ -103,7 +119,7 @@ export default function EntryEditor({ session }) {
           onUse={confirmSketch}
         />
       )}
-      {tab === "Draw" && (
+      {tab === "draw" && (
         <DrawTab
           strokes={draft.strokes}
           onChange={(strokes) =>

@@ -1,12 +1,13 @@
-import { useRecentSketchIdsQuery } from "../../hooks/diary/diaryQueries";
+import { useLingui } from "@lingui/react/macro";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCREEN_PADDING } from "../../constants/layout";
 import { MAX_WORD_LENGTH } from "../../constants/limits";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
-import { limitInput } from "../../utils/text/entryText";
+import { useRecentSketchIdsQuery } from "../../hooks/diary/diaryQueries";
 import { TILES_PER_ROW, listBrowseRows, listSearchRows } from "../../utils/editor/libraryRows";
+import { limitInput } from "../../utils/text/entryText";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import TextField from "../common/TextField";
@@ -22,6 +23,7 @@ export default function LibraryTab({
   onFieldFocus,
   onSketchWord
 }) {
+  const { t } = useLingui();
   const { width } = useSafeFrame();
   const { bottom } = useSafeAreaInsets();
   const [input, setInput] = useState("");
@@ -40,9 +42,9 @@ export default function LibraryTab({
     [query, recentSketchIds]
   );
   const renderRow = useCallback(
-    ({ item: { title, sketches } }) =>
-      title ? (
-        <SectionLabel title={title} />
+    ({ item: { section, sketches } }) =>
+      section ? (
+        <SectionLabel section={section} />
       ) : (
         <TileRow
           sketches={sketches}
@@ -58,7 +60,7 @@ export default function LibraryTab({
     <>
       {!hidesSearch && (
         <TextField
-          label="Search drawings"
+          label={t`Search drawings`}
           isSearch
           value={input}
           onChangeText={(value) => setInput(limitInput(value, input, MAX_WORD_LENGTH))}
@@ -90,10 +92,10 @@ export default function LibraryTab({
         ListEmptyComponent={
           <View style={styles.noResult}>
             <AppText color="textSecondary" isCentered>
-              No drawing of that in the library yet.
+              {t`No drawing of that in the library yet.`}
             </AppText>
             <Button
-              label={`Sketch “${query}”`}
+              label={t`Sketch “${query}”`}
               icon="edit-2"
               variant="secondary"
               onPress={() => onSketchWord(query)}

@@ -1,11 +1,12 @@
+import { useLingui } from "@lingui/react/macro";
 import { TextInput, View } from "react-native";
-import { getSelectionProps } from "../../constants/colors";
 import { RADII } from "../../constants/layout";
 import { MAX_TEXT_LENGTH } from "../../constants/limits";
 import { MAX_COMPACT_FONT_SCALE, getLineStyle } from "../../constants/typography";
 import { useScaledTextStyle } from "../../contexts/FontScaleContext";
 import { createThemedStyles, useColors } from "../../contexts/ThemeContext";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
+import useSelectionColorProps from "../../hooks/common/useSelectionColorProps";
 import { countCharacters, limitInput } from "../../utils/text/entryText";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
@@ -19,8 +20,10 @@ const LAYOUTS = {
 };
 
 export default function LineCard({ text, sketch, inputRef, onChangeText, onFocus }) {
+  const { t } = useLingui();
   const colors = useColors();
   const styles = useStyles();
+  const selectionColorProps = useSelectionColorProps();
   const { isCompact } = useSafeFrame();
   const { variant, lineHeight, lineCount, sketchSize } = LAYOUTS[isCompact ? "compact" : "regular"];
   const textStyle = useScaledTextStyle(
@@ -29,12 +32,18 @@ export default function LineCard({ text, sketch, inputRef, onChangeText, onFocus
   );
   const characterCount = countCharacters(text);
 
+  function describeSketch() {
+    if (!sketch) return t`No drawing chosen yet`;
+    const { label } = sketch;
+    return label ? t`Drawing: ${label}` : t`Drawing: your own`;
+  }
+
   return (
     <Card style={[styles.card, isCompact && styles.compactCard]}>
       <View
         accessible
         role="img"
-        aria-label={sketch ? `Drawing: ${sketch.label || "your own"}` : "No drawing chosen yet"}
+        aria-label={describeSketch()}
         style={[
           styles.sketch,
           !sketch && styles.noSketch,
@@ -50,10 +59,10 @@ export default function LineCard({ text, sketch, inputRef, onChangeText, onFocus
       <View style={styles.field}>
         <TextInput
           ref={inputRef}
-          aria-label="Your line"
-          placeholder="How was your day?"
+          aria-label={t`Your line`}
+          placeholder={t`How was your day?`}
           placeholderTextColor={colors.textSecondary}
-          {...getSelectionProps(colors)}
+          {...selectionColorProps}
           autoFocus
           multiline
           enterKeyHint="done"
@@ -71,7 +80,7 @@ export default function LineCard({ text, sketch, inputRef, onChangeText, onFocus
         <AppText
           variant="caption"
           color={characterCount === MAX_TEXT_LENGTH ? "primary" : "textSecondary"}
-          aria-label={`${characterCount} of ${MAX_TEXT_LENGTH} characters`}
+          aria-label={t`${characterCount} of ${MAX_TEXT_LENGTH} characters`}
           isCompact
           style={styles.counter}
         >

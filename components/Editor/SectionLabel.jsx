@@ -1,7 +1,9 @@
 import { StyleSheet } from "react-native";
+import useSectionTitles from "../../hooks/editor/useSectionTitles";
 import AppText from "../common/AppText";
 
-export default function SectionLabel({ title }) {
+export default function SectionLabel({ section }) {
+  const title = useSectionTitles()[section];
   return (
     <AppText
       variant="handwritingSmall"

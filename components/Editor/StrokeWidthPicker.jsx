@@ -1,20 +1,22 @@
+import { useLingui } from "@lingui/react/macro";
 import { View } from "react-native";
 import { TOUCH_TARGET_SIZE } from "../../constants/layout";
 import { STROKE_WIDTHS } from "../../constants/limits";
 import { createThemedStyles } from "../../contexts/ThemeContext";
 import Touchable from "../common/Touchable";
 
-const OPTIONS = [
-  { label: "Thin pencil", width: STROKE_WIDTHS.thin, dotSize: 4 },
-  { label: "Medium pencil", width: STROKE_WIDTHS.medium, dotSize: 8 },
-  { label: "Thick pencil", width: STROKE_WIDTHS.thick, dotSize: 13 }
-];
-
 export default function StrokeWidthPicker({ strokeWidth, onChange }) {
+  const { t } = useLingui();
   const styles = useStyles();
+  const options = [
+    { label: t`Thin pencil`, width: STROKE_WIDTHS.thin, dotSize: 4 },
+    { label: t`Medium pencil`, width: STROKE_WIDTHS.medium, dotSize: 8 },
+    { label: t`Thick pencil`, width: STROKE_WIDTHS.thick, dotSize: 13 }
+  ];
+
   return (
     <View role="radiogroup" style={styles.row}>
-      {OPTIONS.map(({ label, width, dotSize }) => (
+      {options.map(({ label, width, dotSize }) => (
         <Touchable
           key={label}
           role="radio"

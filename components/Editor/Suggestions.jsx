@@ -1,9 +1,10 @@
+import { useLingui } from "@lingui/react/macro";
 import { useDeferredValue, useMemo } from "react";
 import { View } from "react-native";
 import { RADII } from "../../constants/layout";
 import { createThemedStyles } from "../../contexts/ThemeContext";
-import { libraryItems, toLibrarySketch } from "../../utils/sketch/library";
 import { TILES_PER_ROW } from "../../utils/editor/libraryRows";
+import { libraryItems, toLibrarySketch } from "../../utils/sketch/library";
 import { suggestSketches } from "../../utils/suggestion/suggestSketches";
 import AppText from "../common/AppText";
 import SectionLabel from "./SectionLabel";
@@ -11,6 +12,7 @@ import TileRow, { TILE_GAP } from "./TileRow";
 
 /** "For your line". It has the same height with and without suggestions. */
 export default function Suggestions({ text, tileSize, selectedId, onSelect }) {
+  const { t } = useLingui();
   const styles = useStyles();
   // Keystrokes render first. The first call builds an index, so it waits for the first frame too.
   const deferredText = useDeferredValue(text, null);
@@ -21,7 +23,7 @@ export default function Suggestions({ text, tileSize, selectedId, onSelect }) {
 
   return (
     <>
-      <SectionLabel title="For your line" />
+      <SectionLabel section="suggested" />
       {sketches.length > 0 ? (
         <TileRow
           sketches={sketches}
@@ -33,7 +35,7 @@ export default function Suggestions({ text, tileSize, selectedId, onSelect }) {
       ) : (
         <View style={[styles.hint, { height: tileSize }]}>
           <AppText variant="caption" color="textSecondary" isCentered maxScale={1.5}>
-            Drawings that fit appear here as you write.
+            {t`Drawings that fit appear here as you write.`}
           </AppText>
         </View>
       )}

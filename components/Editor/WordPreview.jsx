@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { useColors } from "../../contexts/ThemeContext";
 import { getLibrarySketch, toLibraryId } from "../../utils/sketch/library";
@@ -8,15 +9,16 @@ import AnimatedSketch from "../Sketch/AnimatedSketch";
 import PencilSketch from "../Sketch/PencilSketch";
 
 export default function WordPreview({ word, sketch, isLoading, sketchSize }) {
+  const { t } = useLingui();
   const colors = useColors();
 
   function renderContent() {
     if (isLoading) {
       return (
         <>
-          <ActivityIndicator aria-label="Sketching" color={colors.primary} size="large" />
+          <ActivityIndicator aria-label={t`Sketching`} color={colors.primary} size="large" />
           <AppText variant="handwriting" color="textSecondary">
-            Sketching…
+            {t`Sketching…`}
           </AppText>
         </>
       );
@@ -42,10 +44,10 @@ export default function WordPreview({ word, sketch, isLoading, sketchSize }) {
           color={colors.decoration}
         />
         <AppText variant="handwriting" color="textSecondary" isCentered>
-          Any word can be a drawing
+          {t`Any word can be a drawing`}
         </AppText>
         <AppText variant="caption" color="textSecondary" isCentered>
-          Only that word leaves your phone, never your line.
+          {t`Only that word leaves your phone, never your line.`}
         </AppText>
       </>
     );

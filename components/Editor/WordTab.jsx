@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { RADII, SCREEN_PADDING } from "../../constants/layout";
 import { MAX_WORD_LENGTH } from "../../constants/limits";
@@ -12,22 +13,21 @@ import Notice from "../common/Notice";
 import TextField from "../common/TextField";
 import WordPreview from "./WordPreview";
 
-const OFFLINE_MESSAGE = "Needs a connection; try Library or Draw";
-const ERROR_MESSAGES = {
-  rejected: "Can't sketch that word",
-  not_found: "Can't sketch that word",
-  unavailable: "Try again later"
-};
-
 export default function WordTab({ input, selectedSketch, onChangeInput, onFieldFocus, onUse }) {
+  const { t } = useLingui();
   const { height, isCompact } = useSafeFrame();
   const isOnline = useIsOnline();
   const word = normalizeWord(input);
   const { candidate, errorCode, isLoading, requestNextVariant } = useWordSketch(word);
   const canRequest = isOnline && word !== "" && !isLoading;
   const isInUse = candidate?.sketch.svgPath === selectedSketch?.svgPath;
-  const message = isOnline ? ERROR_MESSAGES[errorCode] : OFFLINE_MESSAGE;
-  useAnnouncement(message ?? (candidate && !isLoading ? `Sketch of ${word} ready` : null));
+  const errorMessages = {
+    rejected: t`Can't sketch that word`,
+    not_found: t`Can't sketch that word`,
+    unavailable: t`Try again later`
+  };
+  const message = isOnline ? errorMessages[errorCode] : t`Needs a connection; try Library or Draw`;
+  useAnnouncement(message ?? (candidate && !isLoading ? t`Sketch of ${word} ready` : null));
 
   function sketchWord() {
     Keyboard.dismiss();
@@ -39,7 +39,7 @@ export default function WordTab({ input, selectedSketch, onChangeInput, onFieldF
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
       <View style={styles.form}>
         <TextField
-          label="Type any word"
+          label={t`Type any word`}
           enterKeyHint="go"
           value={input}
           onChangeText={(value) => onChangeInput(limitInput(value, input, MAX_WORD_LENGTH))}
@@ -48,7 +48,7 @@ export default function WordTab({ input, selectedSketch, onChangeInput, onFieldF
           style={styles.field}
         />
         <Button
-          label="Sketch it"
+          label={t`Sketch it`}
           variant={candidate ? "secondary" : "primary"}
           isCompact
           disabled={!canRequest}
@@ -69,13 +69,13 @@ export default function WordTab({ input, selectedSketch, onChangeInput, onFieldF
         <ButtonRow
           buttons={[
             {
-              label: "Try again",
+              label: t`Try again`,
               variant: "secondary",
               disabled: !canRequest,
               onPress: requestNextVariant
             },
             {
-              label: isInUse ? "In use" : "Use",
+              label: isInUse ? t`In use` : t`Use`,
               icon: isInUse ? "check" : null,
               variant: isInUse ? "secondary" : "primary",
               disabled: isLoading,

@@ -1,7 +1,8 @@
-import { useDayQuery } from "../../hooks/diary/diaryQueries";
+import { useLingui } from "@lingui/react/macro";
 import { StyleSheet } from "react-native";
 import { useToday } from "../../contexts/CalendarContext";
 import { useServices } from "../../contexts/ServicesContext";
+import { useDayQuery } from "../../hooks/diary/diaryQueries";
 import { shiftDate } from "../../utils/dates/dates";
 import Button from "../common/Button";
 
@@ -9,6 +10,7 @@ const NIGHT_END_HOUR = 5;
 
 /** After midnight, the day that someone means to record is usually the one that just ended. */
 export default function YesterdayShortcut({ onChange }) {
+  const { t } = useLingui();
   const { clock } = useServices();
   const yesterday = shiftDate(useToday(), { days: -1 });
   const { data: day } = useDayQuery(yesterday);
@@ -16,7 +18,7 @@ export default function YesterdayShortcut({ onChange }) {
 
   return (
     <Button
-      label="Write about yesterday"
+      label={t`Write about yesterday`}
       icon="moon"
       variant="secondary"
       isCompact

@@ -1,30 +1,13 @@
+import { useLingui } from "@lingui/react/macro";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { useDiaryStore } from "../../contexts/StorageContext";
 import { useServices } from "../../contexts/ServicesContext";
+import { useDiaryStore } from "../../contexts/StorageContext";
 import useAppStateChange from "../../hooks/common/useAppStateChange";
 import BottomActions from "../common/BottomActions";
 import LockCover from "./LockCover";
 
-function getMessages(capability, hasFailed) {
-  if (capability === "none") {
-    return {
-      message: "This phone no longer has a passcode",
-      detail: "The lock needs one, so it will be turned off. You can turn it on again in Settings."
-    };
-  }
-  if (capability === "passcode") {
-    return {
-      message: "Face recognition unavailable",
-      detail: "Unlock with your phone's passcode."
-    };
-  }
-  return {
-    message: "Your diary is locked",
-    detail: hasFailed ? "Try again, or use your phone's passcode." : null
-  };
-}
-
 export default function LockScreen({ onUnlock }) {
+  const { t } = useLingui();
   const { authenticator, appState } = useServices();
   const diary = useDiaryStore();
   const [capability, setCapability] = useState(null);
@@ -40,7 +23,7 @@ export default function LockScreen({ onUnlock }) {
     const currentCapability = await authenticator.getCapability().catch(() => null);
     setCapability(currentCapability);
     if (currentCapability !== "none") {
-      const result = await authenticator.authenticate({ promptMessage: "Unlock your diary" });
+      const result = await authenticator.authenticate({ promptMessage: t`Unlock your diary` });
       if (result === "success") onUnlock();
       else setHasFailed(true);
     }
@@ -61,13 +44,32 @@ export default function LockScreen({ onUnlock }) {
   useEffect(() => promptOnMount(), []);
   useAppStateChange(promptOnce);
 
+  function getMessages() {
+    if (capability === "none") {
+      return {
+        message: t`This phone no longer has a passcode`,
+        detail: t`The lock needs one, so it will be turned off. You can turn it on again in Settings.`
+      };
+    }
+    if (capability === "passcode") {
+      return {
+        message: t`Face recognition unavailable`,
+        detail: t`Unlock with your phone's passcode.`
+      };
+    }
+    return {
+      message: t`Your diary is locked`,
+      detail: hasFailed ? t`Try again, or use your phone's passcode.` : null
+    };
+  }
+
   const button =
     capability === "none"
-      ? { label: "Open my diary", onPress: openWithoutLock }
-      : { label: "Unlock", icon: "unlock", onPress: authenticate };
+      ? { label: t`Open my diary`, onPress: openWithoutLock }
+      : { label: t`Unlock`, icon: "unlock", onPress: authenticate };
 
   return (
-    <LockCover {...getMessages(capability, hasFailed)}>
+    <LockCover {...getMessages()}>
       <BottomActions buttons={[button]} />
     </LockCover>
   );

@@ -1,6 +1,7 @@
+import { plural } from "@lingui/core/macro";
+import { useLingui } from "@lingui/react/macro";
 import { StyleSheet, View } from "react-native";
 import { useDateFormat } from "../../contexts/CalendarContext";
-import { formatDayCount } from "../../utils/dates/dateFormat";
 import { getDayNumber, getYear } from "../../utils/dates/dates";
 import MonthGrid from "../Calendar/MonthGrid";
 import YearGrid from "../Calendar/YearGrid";
@@ -13,10 +14,12 @@ const YEAR_GRID_HEIGHT = 500;
 const MONTH_SKETCH_SIZE = 44;
 
 export function YearPicture({ period, data: { daysByDate }, ...frameProps }) {
+  const { t } = useLingui();
+  const dayCount = daysByDate.size;
   return (
     <PictureFrame
       title={period}
-      subtitle={`${formatDayCount(daysByDate.size)} drawn`}
+      subtitle={t`${plural(dayCount, { one: "# day drawn", other: "# days drawn" })}`}
       {...frameProps}
     >
       <YearGrid

@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import { useRef } from "react";
 import { View } from "react-native";
 import { createThemedStyles } from "../../contexts/ThemeContext";
@@ -15,6 +16,7 @@ const ESTIMATED_SIZE = { width: PICTURE_WIDTH, height: 600 };
 
 /** Shows `Picture`, which has one size on every phone, scaled to fit, and exports it. */
 export default function PicturePreview({ period, query, Picture }) {
+  const { t } = useLingui();
   const styles = useStyles();
   const pictureRef = useRef(null);
   const { data, error, refetch } = query;
@@ -26,7 +28,7 @@ export default function PicturePreview({ period, query, Picture }) {
 
   return (
     <Screen>
-      <TopBar title="Your picture" isModal />
+      <TopBar title={t`Your picture`} isModal />
       {error && <ReadErrorView onRetry={refetch} />}
       {!error && !data && <LoadingView />}
       {data && (
@@ -35,7 +37,7 @@ export default function PicturePreview({ period, query, Picture }) {
             <View
               accessible
               role="img"
-              aria-label="Preview of the picture"
+              aria-label={t`Preview of the picture`}
               style={[styles.sheet, { transform: [{ scale }] }]}
             >
               <Picture
@@ -48,8 +50,8 @@ export default function PicturePreview({ period, query, Picture }) {
           </View>
           <BottomActions
             buttons={[
-              { label: "Share", icon: "share", variant: "secondary", onPress: share },
-              { label: "Save to Photos", onPress: saveToPhotos }
+              { label: t`Share`, icon: "share", variant: "secondary", onPress: share },
+              { label: t`Save to Photos`, onPress: saveToPhotos }
             ]}
           />
         </>

@@ -1,10 +1,10 @@
-import { useSketchQuery } from "../../hooks/diary/diaryQueries";
 import { memo } from "react";
 import { Text } from "react-native";
 import { useDateFormat } from "../../contexts/CalendarContext";
 import { createThemedStyles } from "../../contexts/ThemeContext";
-import { getSketchName } from "../../utils/sketch/library";
+import { useSketchQuery } from "../../hooks/diary/diaryQueries";
 import { splitByMatches } from "../../utils/search/searchEntries";
+import { getSketchName } from "../../utils/sketch/library";
 import EntryRow from "../common/EntryRow";
 
 /** Reads its own sketch, so that only the rows near the screen read one. */

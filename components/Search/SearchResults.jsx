@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import { memo, useCallback, useMemo } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -14,6 +15,7 @@ import MessageView from "../common/MessageView";
 import SearchResultRow from "./SearchResultRow";
 
 function SearchResults({ entries, query }) {
+  const { t } = useLingui();
   const { bottom } = useSafeAreaInsets();
   const { formatMonthAndYear } = useDateFormat();
   const searchIndex = useMemo(() => createSearchIndex(entries), [entries]);
@@ -36,19 +38,20 @@ function SearchResults({ entries, query }) {
     return (
       <MessageView
         slug="book"
-        title="No days yet"
-        message="Every day you record will be listed here."
-        actionLabel="Add your first day"
+        title={t`No days yet`}
+        message={t`Every day you record will be listed here.`}
+        actionLabel={t`Add your first day`}
         onAction={() => openEditor()}
       />
     );
   }
   if (rows.length === 0) {
+    const searchText = query.trim();
     return (
       <MessageView
         slug="snail"
-        title="Nothing found"
-        message={`No line or drawing matches “${query.trim()}”. Try a shorter word.`}
+        title={t`Nothing found`}
+        message={t`No line or drawing matches “${searchText}”. Try a shorter word.`}
       />
     );
   }

@@ -1,10 +1,11 @@
+import { useLingui } from "@lingui/react/macro";
 import { useDateFormat } from "../../contexts/CalendarContext";
-import { useDiaryStore, useStoredState } from "../../contexts/StorageContext";
 import { useOverlay } from "../../contexts/OverlayContext";
 import { useServices } from "../../contexts/ServicesContext";
-import useExclusiveAction from "../../hooks/common/useExclusiveAction";
+import { useDiaryStore, useStoredState } from "../../contexts/StorageContext";
+import useSettingAction from "../../hooks/settings/useSettingAction";
 import { toInstant, toTimeString } from "../../utils/dates/dates";
-import { SETTING_FAILURE_DIALOG } from "./settingFailureDialog";
+import DateTimeDialog from "../common/DateTimeDialog";
 import SettingsRow from "./SettingsRow";
 import SettingsSection from "./SettingsSection";
 
@@ -12,11 +13,12 @@ import SettingsSection from "./SettingsSection";
 const TIME_PICKER_DATE = "2024-01-10";
 
 export default function ReminderSection() {
-  const { notifications, systemSettings, DateTimeDialog } = useServices();
+  const { t } = useLingui();
+  const { notifications, systemSettings } = useServices();
   const { showOverlay } = useOverlay();
   const { formatTime } = useDateFormat();
   const diary = useDiaryStore();
-  const runAction = useExclusiveAction();
+  const runAction = useSettingAction();
   const { reminderOn, reminderTime } = useStoredState((state) => state.settings);
   const isBlocked = useStoredState((state) => state.deviceState.isReminderBlocked);
 
@@ -31,7 +33,7 @@ export default function ReminderSection() {
   async function chooseTime() {
     const instant = await showOverlay((close) => (
       <DateTimeDialog
-        title="Remind me at"
+        title={t`Remind me at`}
         mode="time"
         value={toInstant(TIME_PICKER_DATE, reminderTime)}
         onClose={close}
@@ -41,27 +43,27 @@ export default function ReminderSection() {
   }
 
   return (
-    <SettingsSection title="Reminder">
+    <SettingsSection title={t`Reminder`}>
       <SettingsRow
         icon="bell"
-        label="Evening reminder"
+        label={t`Evening reminder`}
         isOn={reminderOn}
-        onPress={() => runAction(toggleReminder, SETTING_FAILURE_DIALOG)}
+        onPress={() => runAction(toggleReminder)}
       />
       {isBlocked && (
         <SettingsRow
           icon="bell-off"
-          label="Open phone settings"
-          detail="Notifications are turned off for Pencilday."
+          label={t`Open phone settings`}
+          detail={t`Notifications are turned off for Pencilday.`}
           isDetailWarning
           onPress={() => systemSettings.open()}
         />
       )}
       <SettingsRow
         icon="clock"
-        label="Time"
+        label={t`Time`}
         value={formatTime(reminderTime)}
-        onPress={() => runAction(chooseTime, SETTING_FAILURE_DIALOG)}
+        onPress={() => runAction(chooseTime)}
       />
     </SettingsSection>
   );

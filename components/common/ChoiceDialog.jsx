@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import Dialog from "./Dialog";
 
 /**
@@ -5,6 +6,7 @@ import Dialog from "./Dialog";
  * never the prominent button.
  */
 export default function ChoiceDialog({ actions = [], cancelLabel, onClose, ...props }) {
+  const { t } = useLingui();
   const hasChoices = actions.length > 0;
   const dismiss = () => onClose(null);
   const buttons = [
@@ -14,7 +16,7 @@ export default function ChoiceDialog({ actions = [], cancelLabel, onClose, ...pr
       onPress: () => onClose(value)
     })),
     {
-      label: cancelLabel ?? (hasChoices ? "Cancel" : "OK"),
+      label: cancelLabel ?? (hasChoices ? t`Cancel` : t`OK`),
       variant: actions.some((action) => !action.isRisky) ? "plain" : "primary",
       onPress: dismiss
     }

@@ -41,12 +41,12 @@ export default function Dialog({ title, message, actions = [], onDismiss, childr
             </AppText>
           )}
           {children}
-          <View style={styles.actions}>
-            {actions.map((action) => (
-              <Button key={action.label} {...action} />
-            ))}
-          </View>
         </ScrollView>
+        <View style={styles.actions}>
+          {actions.map((action) => (
+            <Button key={action.label} {...action} />
+          ))}
+        </View>
       </Card>
     </Animated.View>
   );
@@ -61,7 +61,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.scrim
   },
   card: { flexShrink: 1, overflow: "hidden" },
-  content: { gap: 8, paddingHorizontal: 16, paddingTop: 22, paddingBottom: 14 },
+  content: { gap: 8, paddingHorizontal: 16, paddingTop: 22, paddingBottom: 6 },
   message: { paddingHorizontal: 8 },
-  actions: { gap: 8, marginTop: 10 }
+  actions: { gap: 8, paddingHorizontal: 16, paddingTop: 12, paddingBottom: 14 }
 }));

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import { describeEntry } from "../../utils/sketch/library";
 import { openDay } from "../../hooks/common/navigation";
+import useEntryDescription from "../../hooks/diary/useEntryDescription";
 import PencilSketch from "../Sketch/PencilSketch";
 import AppText from "./AppText";
 import Card from "./Card";
@@ -11,6 +11,7 @@ const SKETCH_SIZE = 60;
 
 /** A card that opens the entry's day. `sketch` is undefined while it loads. */
 export default function EntryRow({ entry, sketch, caption, captionSuffix, children }) {
+  const describeEntry = useEntryDescription();
   return (
     <Touchable
       aria-label={`${caption}, ${describeEntry(entry)}`}

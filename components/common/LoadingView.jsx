@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useColors } from "../../contexts/ThemeContext";
@@ -6,10 +7,11 @@ import { useColors } from "../../contexts/ThemeContext";
 const APPEAR_DELAY_MS = 200;
 
 export default function LoadingView() {
+  const { t } = useLingui();
   const colors = useColors();
   return (
     <Animated.View entering={FadeIn.delay(APPEAR_DELAY_MS)} style={styles.container}>
-      <ActivityIndicator aria-label="Loading" color={colors.primary} size="large" />
+      <ActivityIndicator aria-label={t`Loading`} color={colors.primary} size="large" />
     </Animated.View>
   );
 }

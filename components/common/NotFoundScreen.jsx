@@ -1,15 +1,17 @@
+import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import MessageView from "./MessageView";
 import Screen from "./Screen";
 
-export default function NotFoundScreen({ message = "That link doesn't lead to a page here." }) {
+export default function NotFoundScreen({ message }) {
+  const { t } = useLingui();
   return (
     <Screen>
       <MessageView
         slug="map"
-        title="No such page"
-        message={message}
-        actionLabel="Back to my diary"
+        title={t`No such page`}
+        message={message ?? t`That link doesn't lead to a page here.`}
+        actionLabel={t`Back to my diary`}
         onAction={() => router.dismissTo("/")}
       />
     </Screen>

@@ -3,6 +3,7 @@ import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 import { OverlayContext } from "../../contexts/OverlayContext";
 import ChoiceDialog from "./ChoiceDialog";
 import ProgressDialog from "./ProgressDialog";
+import TapGuard from "./TapGuard";
 import Toast from "./Toast";
 
 /**
@@ -17,7 +18,7 @@ export default function OverlayHost({ children }) {
   const closersRef = useRef(new Set());
   const hideToast = useCallback(() => setToast(null), []);
 
-  const functions = useMemo(() => {
+  const overlayActions = useMemo(() => {
     function showOverlay(renderOverlay) {
       Keyboard.dismiss();
       const id = nextIdRef.current++;
@@ -32,13 +33,19 @@ export default function OverlayHost({ children }) {
       });
     }
 
-    async function runWithProgress(title, runTask) {
+    async function runWithProgress(title, runTask, { isCancellable = false } = {}) {
       Keyboard.dismiss();
-      const reportProgress = (fraction) =>
-        setProgress({ title, percent: Math.round(fraction * 100) });
-      reportProgress(0);
+      const controller = new AbortController();
+      const onCancel = isCancellable ? () => controller.abort() : null;
+      function reportProgress(fraction) {
+        const percent = Math.round(fraction * 100);
+        setProgress((current) =>
+          current && current.percent !== percent ? { ...current, percent } : current
+        );
+      }
+      setProgress({ title, percent: 0, onCancel });
       try {
-        return await runTask(reportProgress);
+        return await runTask(reportProgress, controller.signal);
       } finally {
         setProgress(null);
       }
@@ -49,7 +56,7 @@ export default function OverlayHost({ children }) {
       runWithProgress,
       closeOverlays: () => closersRef.current.forEach((close) => close(null)),
       showDialog: (props) => showOverlay((close) => <ChoiceDialog {...props} onClose={close} />),
-      showToast: (message) => setToast({ id: nextIdRef.current++, message })
+      showToast: (message, action) => setToast({ id: nextIdRef.current++, message, action })
     };
   }, []);
 
@@ -66,14 +73,17 @@ export default function OverlayHost({ children }) {
   }, [isBlocked, topOverlay]);
 
   return (
-    <OverlayContext value={functions}>
+    <OverlayContext value={overlayActions}>
       {/* Without collapsable={false}, toggling aria-hidden would reparent the native screens. */}
       <View style={styles.content} aria-hidden={isBlocked} collapsable={false}>
         {children}
       </View>
-      {toast && <Toast key={toast.id} message={toast.message} onHide={hideToast} />}
+      {toast && (
+        <Toast key={toast.id} message={toast.message} action={toast.action} onHide={hideToast} />
+      )}
       {progress && <ProgressDialog {...progress} />}
       {topOverlay && <Fragment key={topOverlay.id}>{topOverlay.element}</Fragment>}
+      <TapGuard overlayId={topOverlay?.id} />
     </OverlayContext>
   );
 }

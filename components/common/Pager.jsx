@@ -36,17 +36,20 @@ function Page({ isCurrent, position, offset, children }) {
  */
 export default function Pager({ current, previous, next, onChange, renderPage, style, testID }) {
   const { width } = useWindowDimensions();
-  // Pages keep their position on one long strip, so no frame shows a page being recentered.
-  const [strip, setStrip] = useState({ key: current, index: 0 });
-  if (strip.key !== current) {
-    setStrip({ key: current, index: strip.index + (current > strip.key ? 1 : -1) });
+  // Pages keep their position in one long row, so no frame shows a page being recentered.
+  const [pagePosition, setPagePosition] = useState({ key: current, index: 0 });
+  if (pagePosition.key !== current) {
+    setPagePosition({
+      key: current,
+      index: pagePosition.index + (current > pagePosition.key ? 1 : -1)
+    });
   }
 
   // The neighbours mount after the first frame, so that they do not delay the current page.
   const areNeighboursMounted = useDeferredValue(true, false);
   const pageKeys = areNeighboursMounted ? [previous, current, next] : [null, current, null];
 
-  const restingOffset = -strip.index * width;
+  const restingOffset = -pagePosition.index * width;
   const offset = useSharedValue(0);
   useEffect(() => {
     offset.set(withTiming(restingOffset, SLIDE));
@@ -77,7 +80,7 @@ export default function Pager({ current, previous, next, onChange, renderPage, s
               <Page
                 key={key}
                 isCurrent={key === current}
-                position={(strip.index + slotIndex - 1) * width}
+                position={(pagePosition.index + slotIndex - 1) * width}
                 offset={offset}
               >
                 {renderPage(key)}

@@ -1,13 +1,19 @@
+import { useLingui } from "@lingui/react/macro";
 import { View } from "react-native";
 import { createThemedStyles } from "../../contexts/ThemeContext";
 import Dialog from "./Dialog";
 
 const MIN_VISIBLE_PERCENT = 4;
 
-export default function ProgressDialog({ title, percent }) {
+export default function ProgressDialog({ title, percent, onCancel }) {
+  const { t } = useLingui();
   const styles = useStyles();
   return (
-    <Dialog title={title} message="Keep Pencilday open for a moment.">
+    <Dialog
+      title={title}
+      message={t`Keep Pencilday open for a moment.`}
+      actions={onCancel ? [{ label: t`Cancel`, variant: "plain", onPress: onCancel }] : []}
+    >
       <View
         accessible
         role="progressbar"

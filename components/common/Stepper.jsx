@@ -2,17 +2,17 @@ import { StyleSheet, View } from "react-native";
 import IconButton from "./IconButton";
 
 /** Previous and next arrows around `children`. An arrow without a handler is disabled. */
-export default function Stepper({ unit, onPrevious, onNext, children }) {
+export default function Stepper({ previousLabel, nextLabel, onPrevious, onNext, children }) {
   return (
     <View style={styles.row}>
       <IconButton
         icon="chevron-left"
-        label={`Previous ${unit}`}
+        label={previousLabel}
         disabled={!onPrevious}
         onPress={onPrevious}
       />
       {children}
-      <IconButton icon="chevron-right" label={`Next ${unit}`} disabled={!onNext} onPress={onNext} />
+      <IconButton icon="chevron-right" label={nextLabel} disabled={!onNext} onPress={onNext} />
     </View>
   );
 }

@@ -1,16 +1,19 @@
+import { useLingui } from "@lingui/react/macro";
 import { TextInput, View } from "react-native";
-import { getSelectionProps } from "../../constants/colors";
 import { RADII } from "../../constants/layout";
 import { MAX_COMPACT_FONT_SCALE, TEXT_STYLES } from "../../constants/typography";
 import { useScaledTextStyle } from "../../contexts/FontScaleContext";
 import { createThemedStyles, useColors } from "../../contexts/ThemeContext";
+import useSelectionColorProps from "../../hooks/common/useSelectionColorProps";
 import Icon from "./Icon";
 import IconButton from "./IconButton";
 
 /** A single-line field. `isSearch` adds the magnifier and a clear button. */
 export default function TextField({ label, isSearch, value, onChangeText, style, ...props }) {
+  const { t } = useLingui();
   const colors = useColors();
   const styles = useStyles();
+  const selectionColorProps = useSelectionColorProps();
   const textStyle = useScaledTextStyle(TEXT_STYLES.field, MAX_COMPACT_FONT_SCALE);
 
   return (
@@ -20,7 +23,7 @@ export default function TextField({ label, isSearch, value, onChangeText, style,
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.textSecondary}
-        {...getSelectionProps(colors)}
+        {...selectionColorProps}
         autoCapitalize="none"
         autoCorrect={!isSearch}
         enterKeyHint={isSearch ? "search" : "done"}
@@ -31,7 +34,7 @@ export default function TextField({ label, isSearch, value, onChangeText, style,
         {...props}
       />
       {isSearch && value !== "" && (
-        <IconButton icon="x-circle" label="Clear search" onPress={() => onChangeText("")} />
+        <IconButton icon="x-circle" label={t`Clear search`} onPress={() => onChangeText("")} />
       )}
     </View>
   );

@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import { StyleSheet, View } from "react-native";
 import { TOUCH_TARGET_SIZE } from "../../constants/layout";
 import { goBack } from "../../hooks/common/navigation";
@@ -8,11 +9,12 @@ const TOP_BAR_HEIGHT = 52;
 
 /** A back button, a centered `title` or `children`, and an optional `action` on the right. */
 export default function TopBar({ title, isModal, action, children }) {
+  const { t } = useLingui();
   return (
     <View style={styles.bar}>
       <IconButton
         icon={isModal ? "x" : "arrow-left"}
-        label={isModal ? "Close" : "Back"}
+        label={isModal ? t`Close` : t`Back`}
         onPress={goBack}
       />
       <View style={styles.center}>

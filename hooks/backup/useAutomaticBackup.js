@@ -1,7 +1,7 @@
 import { useCallback, useEffect } from "react";
 import { BACKUP_DEBOUNCE_MS } from "../../constants/limits";
-import { useBackupManager, useDiaryStore, useStoredState } from "../../contexts/StorageContext";
 import { useServices } from "../../contexts/ServicesContext";
+import { useBackupManager, useDiaryStore, useStoredState } from "../../contexts/StorageContext";
 import { getBackupDelay } from "../../storage/backup/backupManager";
 import useAppStateChange from "../common/useAppStateChange";
 

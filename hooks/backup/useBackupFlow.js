@@ -1,7 +1,7 @@
 import { useDateFormat } from "../../contexts/CalendarContext";
-import { useBackupManager, useDiaryStore } from "../../contexts/StorageContext";
 import { useOverlay } from "../../contexts/OverlayContext";
 import { useServices } from "../../contexts/ServicesContext";
+import { useBackupManager, useDiaryStore } from "../../contexts/StorageContext";
 import { exportDiary } from "../../storage/backup/diaryExport";
 import { BackupFileError } from "../../utils/backup/BackupFileError";
 import { toDateString } from "../../utils/dates/dates";

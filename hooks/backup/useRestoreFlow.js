@@ -1,12 +1,12 @@
+import RestoreDialog from "../../components/Backup/RestoreDialog";
 import { useDateFormat } from "../../contexts/CalendarContext";
-import { useBackupManager, useDiaryStore } from "../../contexts/StorageContext";
 import { useOverlay } from "../../contexts/OverlayContext";
 import { useServices } from "../../contexts/ServicesContext";
+import { useBackupManager, useDiaryStore } from "../../contexts/StorageContext";
 import { queryAllEntries } from "../../storage/diary/queries";
 import { parseBackupFileInBatches } from "../../utils/backup/backupFile";
 import { BackupFileError } from "../../utils/backup/BackupFileError";
 import { describeBackupFileError } from "./backupMessages";
-import RestoreDialog from "../../components/Backup/RestoreDialog";
 
 const READING_TITLE = "Reading the backup";
 

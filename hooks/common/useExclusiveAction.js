@@ -18,7 +18,7 @@ export default function useExclusiveAction() {
     try {
       await action();
     } catch (error) {
-      console.warn(failureDialog.title, error);
+      console.warn(`The action ${action.name} failed`, error);
       showDialog(failureDialog);
     } finally {
       isRunningRef.current = false;

@@ -1,12 +1,14 @@
+import { useLingui } from "@lingui/react/macro";
 import { router, usePathname } from "expo-router";
 import { useContext, useEffect, useEffectEvent, useState } from "react";
-import { useDiaryStore } from "../../contexts/StorageContext";
 import { useOverlay } from "../../contexts/OverlayContext";
 import { RunningActionsContext } from "../../contexts/RunningActionsContext";
+import { useDiaryStore } from "../../contexts/StorageContext";
 import { openEditor } from "./navigation";
 
 /** Leads to Month after an unlock, and to the editor if a draft or a tapped reminder is waiting. */
 export default function useStartRoute({ wasLocked, reminderDate, onReminderOpened }) {
+  const { t } = useLingui();
   const diary = useDiaryStore();
   const pathname = usePathname();
   const runningActions = useContext(RunningActionsContext);
@@ -19,7 +21,7 @@ export default function useStartRoute({ wasLocked, reminderDate, onReminderOpene
     if (wasLocked && !isDraftOffered) router.dismissTo("/");
     if (draft && !isDraftOffered && !reminderDate) openEditor({ resume: "draft" });
 
-    if (runningActions.size > 0) showToast("The diary locked before that was finished");
+    if (runningActions.size > 0) showToast(t`The diary locked before that was finished`);
     runningActions.clear();
     setIsStarted(true);
   });

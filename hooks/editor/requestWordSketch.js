@@ -1,13 +1,6 @@
 import { SKETCH_TIMEOUT_MS } from "../../constants/limits";
+import { WordSketchError } from "../../utils/editor/WordSketchError";
 import { isValidSvgPath } from "../../utils/sketch/svgPath";
-
-/** `code` is "not_found", "rejected" or "unavailable". */
-class WordSketchError extends Error {
-  constructor(code) {
-    super(`The sketch request failed with ${code}`);
-    this.code = code;
-  }
-}
 
 /** Calls the service with the timeout. Resolves to `{ svgPath }` or rejects with a WordSketchError. */
 export async function requestWordSketch(sketchService, { word, variant, signal }) {

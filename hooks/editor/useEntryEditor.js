@@ -1,31 +1,19 @@
+import { useLingui } from "@lingui/react/macro";
 import { router, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useMemo, useRef, useState } from "react";
 import { useDateFormat } from "../../contexts/CalendarContext";
-import { useDiaryStore } from "../../contexts/StorageContext";
 import { useOverlay } from "../../contexts/OverlayContext";
 import { useServices } from "../../contexts/ServicesContext";
+import { useDiaryStore } from "../../contexts/StorageContext";
 import { useVisibleMonth } from "../../contexts/VisibleMonthContext";
 import { getMonth, toDateString } from "../../utils/dates/dates";
 import { createUnsavedSketch, hasDraftChanged } from "../../utils/editor/draft";
-import { normalizeEntryText } from "../../utils/text/entryText";
 import { getLibrarySketch } from "../../utils/sketch/library";
+import { normalizeEntryText } from "../../utils/text/entryText";
 import { goBack } from "../common/navigation";
-import useDraftAutosave from "./useDraftAutosave";
 import useExclusiveAction from "../common/useExclusiveAction";
-
-const DISCARD_DIALOG = {
-  title: "Leave without saving?",
-  message: "Your changes won't be kept.",
-  actions: [{ label: "Discard", value: "discard", isRisky: true }],
-  cancelLabel: "Keep editing"
-};
-
-const SAVE_FAILURE_DIALOG = {
-  title: "Couldn't save this day",
-  message:
-    "Your line and drawing are still here. Check that your phone has free space and try again."
-};
+import useDraftAutosave from "./useDraftAutosave";
 
 function resolveSketch(selection, strokes, originalSketch) {
   if (!selection) return null;
@@ -40,6 +28,7 @@ function resolveSketch(selection, strokes, originalSketch) {
  * `openedDraft` the content to start with, and `originalSketch` the edited entry's sketch.
  */
 export default function useEntryEditor({ savedDraft, openedDraft, originalSketch }) {
+  const { t } = useLingui();
   const { clock, createId, haptics } = useServices();
   const diary = useDiaryStore();
   const navigation = useNavigation();
@@ -62,7 +51,13 @@ export default function useEntryEditor({ savedDraft, openedDraft, originalSketch
 
   usePreventRemove(hasChanges, async ({ data }) => {
     if (!isClosedRef.current) {
-      if (!(await showDialog(DISCARD_DIALOG))) return;
+      const isConfirmed = await showDialog({
+        title: t`Leave without saving?`,
+        message: t`Your changes won't be kept.`,
+        actions: [{ label: t`Discard`, value: "discard", isRisky: true }],
+        cancelLabel: t`Keep editing`
+      });
+      if (!isConfirmed) return;
       isClosedRef.current = true;
       diary.writeDraft(null).catch((error) => console.warn("The draft was not removed", error));
     }
@@ -72,10 +67,12 @@ export default function useEntryEditor({ savedDraft, openedDraft, originalSketch
   async function confirmDate(date) {
     const [existingEntry] = date === originalDate ? [] : await diary.readEntries([date]);
     if (!existingEntry) return true;
+    const day = formatDay(date);
+    const line = existingEntry.text;
     return showDialog({
-      title: "Replace this day?",
-      message: `${formatDay(date)} already says “${existingEntry.text}”`,
-      actions: [{ label: "Replace", value: true }]
+      title: t`Replace this day?`,
+      message: t`${day} already says “${line}”`,
+      actions: [{ label: t`Replace`, value: true }]
     });
   }
 
@@ -96,7 +93,7 @@ export default function useEntryEditor({ savedDraft, openedDraft, originalSketch
     }
 
     haptics.playSuccess();
-    showToast("Saved");
+    showToast(t`Saved`);
     showMonth(getMonth(date));
     if (originalDate && date !== originalDate) router.dismissTo(`/day/${date}`);
     else goBack();
@@ -107,6 +104,10 @@ export default function useEntryEditor({ savedDraft, openedDraft, originalSketch
     setDraft,
     sketch,
     canSave: text !== "" && sketch !== null,
-    save: () => runAction(saveDraft, SAVE_FAILURE_DIALOG)
+    save: () =>
+      runAction(saveDraft, {
+        title: t`Couldn't save this day`,
+        message: t`Your line and drawing are still here. Check that your phone has free space and try again.`
+      })
   };
 }

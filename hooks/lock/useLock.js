@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 import { Platform } from "react-native";
-import { useStoredState } from "../../contexts/StorageContext";
 import { useServices } from "../../contexts/ServicesContext";
+import { useStoredState } from "../../contexts/StorageContext";
 import { hasLockTimedOut, readClocks } from "../../utils/lock/lockTimeout";
 import useAppStateChange from "../common/useAppStateChange";
 

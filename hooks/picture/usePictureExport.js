@@ -1,47 +1,48 @@
+import { useLingui } from "@lingui/react/macro";
 import { useOverlay } from "../../contexts/OverlayContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { goBack } from "../common/navigation";
 import useExclusiveAction from "../common/useExclusiveAction";
 
-const DENIED_DIALOG = {
-  title: "No access to your photos",
-  message: "Allow Pencilday to add photos in your phone's settings, or share the picture instead.",
-  actions: [
-    { label: "Share instead", value: "share" },
-    { label: "Open phone settings", value: "settings" }
-  ]
-};
-
-const FAILURE_DIALOG = {
-  title: "Couldn't make the picture",
-  message: "Check that your phone has free space and try again."
-};
-
 /** Exports the view in `pictureRef` as a PNG. */
 export default function usePictureExport(pictureRef) {
+  const { t } = useLingui();
   const { images, haptics, systemSettings } = useServices();
   const { showDialog, showToast } = useOverlay();
   const runAction = useExclusiveAction();
 
   function exportPicture(deliverImage) {
-    return runAction(async () => {
-      const uri = await images.capture(pictureRef);
-      try {
-        await deliverImage(uri);
-      } finally {
-        images.release(uri);
+    return runAction(
+      async () => {
+        const uri = await images.capture(pictureRef);
+        try {
+          await deliverImage(uri);
+        } finally {
+          images.release(uri);
+        }
+      },
+      {
+        title: t`Couldn't make the picture`,
+        message: t`Check that your phone has free space and try again.`
       }
-    }, FAILURE_DIALOG);
+    );
   }
 
   async function saveImage(uri) {
     if ((await images.saveToPhotos(uri)) === "saved") {
       haptics.playSuccess();
-      showToast("Saved to your photos");
+      showToast(t`Saved to your photos`);
       goBack();
       return;
     }
-    const choice = await showDialog(DENIED_DIALOG);
+    const choice = await showDialog({
+      title: t`No access to your photos`,
+      message: t`Allow Pencilday to add photos in your phone's settings, or share the picture instead.`,
+      actions: [
+        { label: t`Share instead`, value: "share" },
+        { label: t`Open phone settings`, value: "settings" }
+      ]
+    });
     if (choice === "share") await images.share(uri);
     if (choice === "settings") await systemSettings.open();
   }

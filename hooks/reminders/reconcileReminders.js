@@ -1,8 +1,6 @@
 import { REMINDER_DAY_COUNT } from "../../constants/limits";
 import { shiftDate, toDateString, toInstant } from "../../utils/dates/dates";
 
-const REMINDER_TEXT = "How was today? One line, one drawing.";
-
 /** Returns a Map from date to timestamp for each reminder that should be pending at `now`. */
 async function listExpectedReminders(diary, reminderTime, now) {
   const today = toDateString(now);
@@ -31,7 +29,7 @@ async function reconcilePermission(diary, notifications) {
 }
 
 /** Makes the pending and displayed notifications match the settings and the entries. */
-export async function reconcileReminders({ diary, notifications, clock }) {
+export async function reconcileReminders({ diary, notifications, clock, body }) {
   await reconcilePermission(diary, notifications);
 
   const { reminderOn, reminderTime } = diary.getState().settings;
@@ -51,7 +49,7 @@ export async function reconcileReminders({ diary, notifications, clock }) {
   }
   for (const [date, timestamp] of expected) {
     if (scheduled.get(date) !== timestamp) {
-      await notifications.schedule({ date, timestamp, body: REMINDER_TEXT });
+      await notifications.schedule({ date, timestamp, body });
     }
   }
 }

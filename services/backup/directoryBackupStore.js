@@ -1,7 +1,7 @@
 import { Directory, File } from "expo-file-system";
 
-import { readBackupLocation, writeBackupLocation } from "../../storage/backup/backupLocation";
 import { countBytes } from "../../utils/text/countBytes";
+import { readBackupLocation, writeBackupLocation } from "./backupLocation";
 import { assertBackupSize, BACKUP_FILE_NAME, BACKUP_MIME_TYPE } from "./fileFormat";
 import { findDocument } from "./findDocument";
 

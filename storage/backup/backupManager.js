@@ -3,8 +3,8 @@ import { BACKUP_INTERVAL_MS } from "../../constants/limits";
 import { findExportedAt } from "../../utils/backup/backupFile";
 import { BackupFileError } from "../../utils/backup/BackupFileError";
 import { DEFAULT_SETTINGS } from "../../utils/diary/schemas";
-import { exportDiary } from "./diaryExport";
 import { DEFAULT_DEVICE_STATE } from "../diary/records";
+import { exportDiary } from "./diaryExport";
 
 /** Returns the milliseconds until an automatic backup may run, or null if none is needed. */
 export function getBackupDelay({ settings, deviceState }, now) {

@@ -1,8 +1,8 @@
 import { MAX_BACKUP_BYTES, SCHEMA_VERSION } from "../../constants/limits";
 import { BackupFileError } from "../../utils/backup/BackupFileError";
-import { countBytes } from "../../utils/text/countBytes";
-import { toLibraryId } from "../../utils/sketch/library";
 import { backupSettingsSchema } from "../../utils/diary/schemas";
+import { toLibraryId } from "../../utils/sketch/library";
+import { countBytes } from "../../utils/text/countBytes";
 
 // Stands in for an unreadable sketch, so that its entry's text can still be restored.
 const REPLACEMENT_SKETCH_ID = toLibraryId("writing");

@@ -1,16 +1,16 @@
 import pLimit from "p-limit";
 import { getMonth } from "../../utils/dates/dates";
-import { getLibrarySketch, isLibraryId } from "../../utils/sketch/library";
 import { entrySchema, settingsSchema, userSketchSchema } from "../../utils/diary/schemas";
+import { getLibrarySketch, isLibraryId } from "../../utils/sketch/library";
+import { readRoot, tryRemoveStaleKeys, writeNextGeneration } from "../keyValue/generations";
+import { openJournaledStore } from "../keyValue/journaledStore";
 import {
   changeMonthIndex,
   changeMonthRecords,
   changeSketchRecords,
   countReferenceChanges
 } from "./entryChanges";
-import { readRoot, tryRemoveStaleKeys, writeNextGeneration } from "../keyValue/generations";
 import { readInitialState } from "./initialState";
-import { openJournaledStore } from "../keyValue/journaledStore";
 import { createRecordReader } from "./recordReader";
 import { createKeys, decodeRecord, draftSchema, encodeRecord, toStoredEntry } from "./records";
 

@@ -1,8 +1,8 @@
 // Read-only questions about the diary. A Day is `{ entry, sketch }`; sketch is null if unreadable.
 import { splitIntoBatches } from "../../utils/common/batches";
 import { getMonth, getYear, listMonthsOfYear } from "../../utils/dates/dates";
-import { isLibraryId } from "../../utils/sketch/library";
 import { listAnniversaryDates, listFallbackMemories } from "../../utils/dates/memories";
+import { isLibraryId } from "../../utils/sketch/library";
 
 // A month fits in one batch. A year of large drawings does not block the screen in one task.
 const SKETCH_BATCH_SIZE = 50;
@@ -78,7 +78,7 @@ export async function queryRecentSketchIds(diary, limit) {
 }
 
 /**
- * Resolves to `{ memories, hasMore }`: up to `limit` Days with a `caption`, from today's date in
+ * Resolves to `{ memories, hasMore }`: up to `limit` Days with an `occasion`, from today's date in
  * earlier years, otherwise one from a month or a week ago. Reading stops at `limit`, so that the
  * cost does not grow with the diary's age.
  */
@@ -89,15 +89,15 @@ export async function queryMemories(diary, today, limit) {
   );
 
   const memories = [];
-  for (const { date, caption } of anniversaries) {
+  for (const { date, ...occasion } of anniversaries) {
     if (memories.length === limit) return { memories, hasMore: true };
     const day = await queryDay(diary, date);
-    if (day) memories.push({ ...day, caption });
+    if (day) memories.push({ ...day, occasion });
   }
-  for (const { date, caption } of listFallbackMemories(today)) {
+  for (const { date, ...occasion } of listFallbackMemories(today)) {
     if (memories.length > 0) break;
     const day = await queryDay(diary, date);
-    if (day) memories.push({ ...day, caption });
+    if (day) memories.push({ ...day, occasion });
   }
   return { memories, hasMore: false };
 }

@@ -1,10 +1,10 @@
 /** @jest-environment ./test/dates/support/timeZoneEnvironment.js */
 /* global setTimeZone */
 import { createFakeNotifications } from "../../dev/standIns/notifications";
+import { reconcileReminders } from "../../hooks/reminders/reconcileReminders";
 import { queryDay } from "../../storage/diary/queries";
 import { parseBackupFile } from "../../utils/backup/backupFile";
 import { toDateString } from "../../utils/dates/dates";
-import { reconcileReminders } from "../../hooks/reminders/reconcileReminders";
 import {
   createTestClock,
   exportText,

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
+import { pressControl, selectLibrarySketch, typeText } from "../support/appDriver";
 import { TODAY } from "./support/generateDiary";
 import { launchDiary, recordTraffic } from "./support/launchDiary";
-import { pressControl, selectLibrarySketch, typeText } from "../support/appDriver";
 
 const MAX_GROWTH = 1.2;
 

@@ -1,9 +1,9 @@
 import * as fc from "fast-check";
 import { parseBackupFile } from "../../utils/backup/backupFile";
 import { BackupFileError } from "../../utils/backup/BackupFileError";
-import { normalizeEntryText, normalizeWord } from "../../utils/text/entryText";
 import { libraryItems, toLibrarySketch } from "../../utils/sketch/library";
 import { toSvgPath } from "../../utils/sketch/svgPath";
+import { normalizeEntryText, normalizeWord } from "../../utils/text/entryText";
 import {
   createBackupText,
   createDrawnSketch,

@@ -58,7 +58,7 @@ export function createTestServices(overrides = {}) {
     backupStore: createFakeBackupStore(),
     clock,
     createId: randomUUID,
-    DateTimeDialog: FakeDateTimeDialog,
+    dateTimePicker: { hasOwnDialog: true, Picker: FakeDateTimeDialog },
     fontScale: { get: () => 1, subscribe: () => () => {} },
     haptics: { playSuccess: jest.fn(), playSelection: jest.fn() },
     images: {

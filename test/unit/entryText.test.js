@@ -1,11 +1,11 @@
 import * as fc from "fast-check";
+import { entrySchema } from "../../utils/diary/schemas";
 import {
   countCharacters,
   limitInput,
   normalizeEntryText,
   normalizeWord
 } from "../../utils/text/entryText";
-import { entrySchema } from "../../utils/diary/schemas";
 
 const FAMILY_EMOJI = "👨‍👩‍👧‍👦";
 

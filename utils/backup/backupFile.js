@@ -1,16 +1,16 @@
 import { z } from "zod";
 import { MAX_BACKUP_BYTES, SCHEMA_VERSION } from "../../constants/limits";
-import { BackupFileError } from "./BackupFileError";
 import { splitIntoBatches, yieldToEventLoop } from "../common/batches";
 import { isValidDate } from "../dates/dates";
-import { replaceLineBreaks } from "../text/entryText";
-import { getLibrarySketch } from "../sketch/library";
 import {
   backupSettingsSchema,
   entrySchema,
   timestampSchema,
   userSketchSchema
 } from "../diary/schemas";
+import { getLibrarySketch } from "../sketch/library";
+import { replaceLineBreaks } from "../text/entryText";
+import { BackupFileError } from "./BackupFileError";
 
 const BATCH_SIZE = 200;
 

@@ -1,7 +1,7 @@
 import { getYear, isValidDate, shiftDate } from "./dates";
 
 /**
- * Lists `{ date, caption }` for today's date in each earlier year back to `firstYear`, newest
+ * Lists `{ date, type, yearCount }` for today's date in each earlier year back to `firstYear`, newest
  * first. In a year without 29 February, 28 February stands for both dates.
  */
 export function listAnniversaryDates(today, firstYear) {
@@ -10,19 +10,22 @@ export function listAnniversaryDates(today, firstYear) {
   const anniversaries = [];
 
   for (let yearCount = 1; currentYear - yearCount >= firstYear; yearCount += 1) {
-    const age = yearCount === 1 ? "One year ago" : `${yearCount} years ago`;
     const leapDay = `${currentYear - yearCount}-02-29`;
     if (includesLeapDay && isValidDate(leapDay)) {
-      anniversaries.push({ date: leapDay, caption: `${age}, on leap day` });
+      anniversaries.push({ date: leapDay, type: "leapDay", yearCount });
     }
-    anniversaries.push({ date: shiftDate(today, { years: -yearCount }), caption: `${age} today` });
+    anniversaries.push({
+      date: shiftDate(today, { years: -yearCount }),
+      type: "anniversary",
+      yearCount
+    });
   }
   return anniversaries;
 }
 
 export function listFallbackMemories(today) {
   return [
-    { date: shiftDate(today, { months: -1 }), caption: "One month ago" },
-    { date: shiftDate(today, { weeks: -1 }), caption: "One week ago" }
+    { date: shiftDate(today, { months: -1 }), type: "monthAgo" },
+    { date: shiftDate(today, { weeks: -1 }), type: "weekAgo" }
   ];
 }

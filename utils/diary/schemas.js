@@ -11,9 +11,9 @@ import {
   MIN_STROKE_WIDTH,
   SCHEMA_VERSION
 } from "../../constants/limits";
-import { isWithinLength } from "../text/entryText";
 import { isLibraryId } from "../sketch/library";
 import { isValidSvgPath } from "../sketch/svgPath";
+import { isWithinLength } from "../text/entryText";
 
 // 200 strokes of 500 rounded points take 1.4 MB. Only a file from elsewhere has longer numbers.
 const MAX_STROKES_JSON_LENGTH = 1500000;

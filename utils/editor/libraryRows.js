@@ -1,7 +1,7 @@
-// The rows of the Library tab's list: `{ key, title }` or `{ key, sketches }`.
+// The rows of the Library tab's list: `{ key, section }` or `{ key, sketches }`.
 import { splitIntoBatches } from "../common/batches";
-import { getLibrarySketch, libraryItems, toLibrarySketch } from "../sketch/library";
 import { searchLibrary } from "../search/searchLibrary";
+import { getLibrarySketch, libraryItems, toLibrarySketch } from "../sketch/library";
 
 export const TILES_PER_ROW = 4;
 
@@ -12,14 +12,16 @@ function createTileRows(keyPrefix, sketches) {
   }));
 }
 
-function createSection(title, sketches) {
-  return sketches.length > 0 ? [{ key: title, title }, ...createTileRows(title, sketches)] : [];
+function createSection(section, sketches) {
+  return sketches.length > 0
+    ? [{ key: section, section }, ...createTileRows(section, sketches)]
+    : [];
 }
 
 export function listBrowseRows(recentSketchIds) {
   const categories = [...new Set(libraryItems.map((item) => item.category))];
   return [
-    ...createSection("Recent", recentSketchIds.map(getLibrarySketch).filter(Boolean)),
+    ...createSection("recent", recentSketchIds.map(getLibrarySketch).filter(Boolean)),
     ...categories.flatMap((category) =>
       createSection(
         category,

@@ -1,7 +1,7 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 import { getMonth } from "../dates/dates";
-import { foldText } from "../text/foldText";
 import { getSketchName } from "../sketch/library";
+import { foldText } from "../text/foldText";
 
 export function listQueryTerms(query) {
   return foldText(query).split(/\s+/).filter(Boolean);

@@ -1,5 +1,5 @@
-import { foldText } from "../text/foldText.js";
 import { memoizeByReference } from "../common/memoizeByReference.js";
+import { foldText } from "../text/foldText.js";
 
 const WORD_SEPARATOR = /[\s.,;:!?"()/&-]+/g;
 

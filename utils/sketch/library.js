@@ -27,8 +27,3 @@ export function toLibrarySketch(libraryItem) {
 export function getSketchName(entry) {
   return getLibrarySketch(entry.sketchId)?.label ?? entry.sketchLabel ?? "";
 }
-
-/** Returns an entry's sketch name and line for screen readers. */
-export function describeEntry(entry) {
-  return `${getSketchName(entry) || "your drawing"}, ${entry.text}`;
-}

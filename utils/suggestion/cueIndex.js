@@ -1,5 +1,5 @@
-import { CUES_BY_SLUG } from "./cues/index.js";
 import { memoizeByReference } from "../common/memoizeByReference.js";
+import { CUES_BY_SLUG } from "./cues/index.js";
 import { NEUTRAL_TERMS } from "./neutralTerms.js";
 import { splitList, tokenize, WORD_JOINER } from "./tokenize.js";
 

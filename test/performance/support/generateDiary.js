@@ -3,8 +3,8 @@
 import { STROKE_WIDTHS } from "../../../constants/limits";
 import sampleLines from "../../../dev/sampleLines.json";
 import { shiftDate } from "../../../utils/dates/dates";
-import { libraryItems, toLibraryId } from "../../../utils/sketch/library";
 import { createStroke } from "../../../utils/editor/strokes";
+import { libraryItems, toLibraryId } from "../../../utils/sketch/library";
 
 /** The day after the last entry. Its month and its year are otherwise full. */
 export const TODAY = "2026-12-31";

@@ -4,25 +4,29 @@ import { createThemedStyles } from "../../contexts/ThemeContext";
 import AppText from "../common/AppText";
 import Touchable from "../common/Touchable";
 
-const TABS = ["Library", "Word", "Draw"];
 // iOS has no tab trait. Its own segmented control reads as selected buttons.
 const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
-export default function SketchTabs({ tab, onChange }) {
+/** `segments` is a list of `{ value, label }`. */
+export default function SegmentedControl({ segments, selectedValue, onChange, style }) {
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.track}>
-      {TABS.map((name) => (
+    <View role="tablist" style={[styles.track, style]}>
+      {segments.map(({ value, label }) => (
         <Touchable
-          key={name}
+          key={value}
           role={TAB_ROLE}
-          aria-selected={name === tab}
-          onPress={() => onChange(name)}
+          aria-selected={value === selectedValue}
+          onPress={() => onChange(value)}
           style={styles.tab}
         >
-          <View style={[styles.segment, name === tab && styles.selectedSegment]}>
-            <AppText variant="label" color={name === tab ? "primary" : "textSecondary"} isCompact>
-              {name}
+          <View style={[styles.segment, value === selectedValue && styles.selectedSegment]}>
+            <AppText
+              variant="label"
+              color={value === selectedValue ? "primary" : "textSecondary"}
+              isCompact
+            >
+              {label}
             </AppText>
           </View>
         </Touchable>

@@ -1,7 +1,9 @@
 import { z } from "zod";
-import { decodeRecord, encodeRecord } from "../diary/records";
+import { parseJson } from "../../utils/common/parseJson";
 
+// Outside the diary's keys, so that a restore and Delete all keep it.
 const KEY = "pencilday:backup-location";
+const SCHEMA_VERSION = 1;
 
 const locationSchema = z.object({ directoryUri: z.string(), fileUri: z.string().nullable() });
 
@@ -10,9 +12,12 @@ const locationSchema = z.object({ directoryUri: z.string(), fileUri: z.string().
  * An invalid value is also null, because choosing the directory again replaces it without loss.
  */
 export async function readBackupLocation(keyValueStore) {
-  return decodeRecord(await keyValueStore.getItem(KEY), locationSchema);
+  return locationSchema.safeParse(parseJson(await keyValueStore.getItem(KEY))).data ?? null;
 }
 
 export function writeBackupLocation(keyValueStore, { directoryUri, fileUri }) {
-  return keyValueStore.setItem(KEY, encodeRecord({ directoryUri, fileUri }));
+  return keyValueStore.setItem(
+    KEY,
+    JSON.stringify({ schemaVersion: SCHEMA_VERSION, directoryUri, fileUri })
+  );
 }

@@ -1,0 +1,25 @@
+import { useLingui } from "@lingui/react/macro";
+import TopicList from "./TopicList";
+
+export default function PrivacyTopics() {
+  const { t } = useLingui();
+  const topics = [
+    {
+      title: t`Your diary stays on your phone`,
+      text: t`There is no account, no advertising and no tracking. Drawings are suggested on the phone, so your line is never sent.`
+    },
+    {
+      title: t`Only one word is ever sent`,
+      text: t`When you ask for a sketch in the Word tab, that word goes to our server. It keeps neither the word nor your address.`
+    },
+    {
+      title: t`The lock keeps it private`,
+      text: t`With the face lock on, the diary is hidden in the app switcher. On Android this also blocks screenshots.`
+    },
+    {
+      title: t`Backups are yours`,
+      text: t`The diary is included in your phone's own system backup, so it can move with you to a new phone, though Android leaves out a very large diary. Pencilday's backup goes only to the storage that you choose. That file has no password, so keep it somewhere private.`
+    }
+  ];
+  return <TopicList title={t`Privacy`} topics={topics} />;
+}

@@ -1,0 +1,8 @@
+/** Returns the value in `text`, or null if `text` is not JSON. */
+export function parseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
