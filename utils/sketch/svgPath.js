@@ -1,7 +1,9 @@
-import { MAX_SVG_PATH_LENGTH } from "../../constants/limits";
+import { MAX_SVG_PATH_LENGTH } from "../../constants/limits.js";
 
 const COORDINATE = String.raw`(?:0(?:\.\d{1,20})?|1(?:\.0{1,20})?|\.\d{1,20})`;
 const COMMAND = new RegExp(`[ML] ?${COORDINATE}[ ,]${COORDINATE} ?`, "g");
+// A subpath with fewer than three points.
+const DEGENERATE_RING = /M[^ML]*(?:L[^ML]*)?(?:M|$)/;
 
 /**
  * Accepts only absolute M and L commands in the unit square. react-native-svg crashes natively on
@@ -15,6 +17,19 @@ export function isValidSvgPath(value) {
     value.includes("L") &&
     value.replace(COMMAND, "") === ""
   );
+}
+
+/** Accepts a path whose subpaths are rings of at least three points. Rings close without a Z. */
+export function isValidFillPath(value) {
+  return isValidSvgPath(value) && !DEGENERATE_RING.test(value);
+}
+
+/** Returns the subpaths of a valid path as arrays of `[x, y]`. */
+export function parseSvgPath(svgPath) {
+  return svgPath
+    .split("M")
+    .slice(1)
+    .map((subpath) => subpath.split("L").map((point) => point.trim().split(/[ ,]/).map(Number)));
 }
 
 /** Converts a polyline to a path. A single point becomes a zero-length line, drawn as a dot. */

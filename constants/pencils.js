@@ -1,0 +1,40 @@
+// Stored data names a pencil. Each theme has its own value for that name.
+import { DARK_COLORS, LIGHT_COLORS } from "./colors.js";
+
+export const GRAPHITE = "graphite";
+
+export const LIGHT_PENCILS = {
+  graphite: LIGHT_COLORS.text,
+  red: "#E2594F",
+  orange: "#F0953C",
+  yellow: "#F2C53D",
+  green: "#6FAE5B",
+  teal: "#4DB3A6",
+  blue: "#5C9FDC",
+  violet: "#9A82CF",
+  pink: "#EE8FA8",
+  brown: "#A9744A",
+  gray: "#8B8681"
+};
+
+export const DARK_PENCILS = {
+  graphite: DARK_COLORS.text,
+  red: "#FF6F66",
+  orange: "#FFA552",
+  yellow: "#FFDA57",
+  green: "#86CF70",
+  teal: "#5AD1C2",
+  blue: "#72B8F7",
+  violet: "#B79DF2",
+  pink: "#FF9FBA",
+  brown: "#CC9263",
+  gray: "#A9A7A8"
+};
+
+export const PENCIL_NAMES = Object.keys(LIGHT_PENCILS);
+
+// From worst to best.
+export const MOODS = [1, 2, 3, 4, 5];
+
+// The scale runs from blue to orange, so it does not depend on red-green discrimination.
+export const MOOD_COLORS = { 1: "#5B63A8", 2: "#8FB4D9", 3: "#D9CFC0", 4: "#F4C95D", 5: "#EE8A4E" };

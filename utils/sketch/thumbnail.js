@@ -1,0 +1,124 @@
+// A thumbnail is `{ lines: [{ color, width, svgPath }], fills: [{ color, svgPath }] }`: a sketch
+// reduced to a bounded number of points, for sizes up to about 80 pt.
+import { MAX_STROKE_WIDTH, MIN_STROKE_WIDTH, STROKE_WIDTHS } from "../../constants/limits.js";
+import { GRAPHITE, PENCIL_NAMES } from "../../constants/pencils.js";
+import { getBounds, getPolylineLength, simplifyPolyline } from "./geometry.js";
+import { isValidFillPath, isValidSvgPath, parseSvgPath, toSvgPath } from "./svgPath.js";
+
+const MAX_LINE_POINT_COUNT = 400;
+const MAX_FILL_POINT_COUNT = 160;
+const TOLERANCES = [0.003, 0.006, 0.012, 0.024, 0.048];
+// The fraction of the square that a library drawing spans.
+const TARGET_EXTENT = 0.8;
+const MAX_SCALE = 5;
+
+/** Returns a function that centres the points of `polylines` and enlarges them to TARGET_EXTENT. */
+function createFitTransform(polylines) {
+  const { minX, minY, maxX, maxY } = getBounds(polylines);
+  const extent = Math.max(maxX - minX, maxY - minY);
+  const scale = Math.min(MAX_SCALE, Math.max(1, TARGET_EXTENT / extent));
+  const offsetX = 0.5 - (scale * (minX + maxX)) / 2;
+  const offsetY = 0.5 - (scale * (minY + maxY)) / 2;
+  return (point) => [point[0] * scale + offsetX, point[1] * scale + offsetY];
+}
+
+const countPoints = (shapes) => shapes.reduce((count, shape) => count + shape.points.length, 0);
+
+/** Simplifies `shapes` to `maxPointCount` points in all. If that fails, drops the shortest shapes. */
+function reduceShapes(shapes, maxPointCount) {
+  let reduced = shapes;
+  for (const tolerance of TOLERANCES) {
+    reduced = reduced.map((shape) => ({
+      ...shape,
+      points: simplifyPolyline(shape.points, tolerance)
+    }));
+    if (countPoints(reduced) <= maxPointCount) return reduced;
+  }
+
+  let remainingCount = maxPointCount;
+  const keptShapes = [];
+  const longestFirst = reduced
+    .map((shape, index) => ({ ...shape, index, length: getPolylineLength(shape.points) }))
+    .sort((first, second) => second.length - first.length);
+  for (const shape of longestFirst) {
+    const points = shape.points.slice(0, maxPointCount);
+    if (points.length > remainingCount) continue;
+    remainingCount -= points.length;
+    keptShapes.push({ ...shape, points });
+  }
+  return keptShapes.sort((first, second) => first.index - second.index);
+}
+
+function formatCoordinate(value) {
+  return String(Math.round(value * 1000) / 1000).replace("0.", ".");
+}
+
+const formatPolyline = (points) => toSvgPath(points.map((point) => point.map(formatCoordinate)));
+
+function getNearestWidth(width) {
+  return Object.values(STROKE_WIDTHS).reduce((nearest, candidate) =>
+    Math.abs(candidate - width) < Math.abs(nearest - width) ? candidate : nearest
+  );
+}
+
+function toLines(strokes) {
+  const linesByStyle = new Map();
+  for (const stroke of reduceShapes(strokes, MAX_LINE_POINT_COUNT)) {
+    const width = getNearestWidth(stroke.width);
+    const style = `${stroke.color} ${width}`;
+    if (!linesByStyle.has(style))
+      linesByStyle.set(style, { color: stroke.color, width, svgPath: "" });
+    linesByStyle.get(style).svgPath += formatPolyline(stroke.points);
+  }
+  return [...linesByStyle.values()];
+}
+
+function toFills(rings) {
+  const fillsByIndex = new Map();
+  for (const { fillIndex, color, points } of reduceShapes(rings, MAX_FILL_POINT_COUNT)) {
+    if (points.length < 3) continue;
+    if (!fillsByIndex.has(fillIndex)) fillsByIndex.set(fillIndex, { color, svgPath: "" });
+    fillsByIndex.get(fillIndex).svgPath += formatPolyline(points);
+  }
+  return [...fillsByIndex.values()];
+}
+
+/** Returns the thumbnail of a valid Sketch, centred and enlarged if the drawing is small. */
+export function createThumbnail(sketch) {
+  const outlineStrokes = parseSvgPath(sketch.svgPath ?? "").map((points) => ({
+    points,
+    width: STROKE_WIDTHS.medium,
+    color: GRAPHITE
+  }));
+  const strokes = [...outlineStrokes, ...(sketch.strokes ?? [])];
+  const rings = sketch.fills.flatMap(({ color, svgPath }, fillIndex) =>
+    parseSvgPath(svgPath).map((points) => ({ fillIndex, color, points }))
+  );
+  const fitPoint = createFitTransform([...strokes, ...rings].map((shape) => shape.points));
+  const fitShape = (shape) => ({ ...shape, points: shape.points.map(fitPoint) });
+  return { lines: toLines(strokes.map(fitShape)), fills: toFills(rings.map(fitShape)) };
+}
+
+function isValidLine(line) {
+  return (
+    PENCIL_NAMES.includes(line?.color) &&
+    typeof line.width === "number" &&
+    line.width >= MIN_STROKE_WIDTH &&
+    line.width <= MAX_STROKE_WIDTH &&
+    isValidSvgPath(line.svgPath)
+  );
+}
+
+export function isValidFill(fill) {
+  return PENCIL_NAMES.includes(fill?.color) && isValidFillPath(fill.svgPath);
+}
+
+/** Checks everything that the renderer relies on, without parsing coordinates. */
+export function isValidThumbnail(value) {
+  return (
+    Array.isArray(value?.lines) &&
+    Array.isArray(value.fills) &&
+    value.lines.every(isValidLine) &&
+    value.fills.every(isValidFill)
+  );
+}
