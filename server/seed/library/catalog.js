@@ -7,15 +7,18 @@ function readJson(relativePath) {
   return JSON.parse(readFileSync(new URL(relativePath, ARTWORK_URL), "utf8"));
 }
 
-/** Returns the library drawings in display order, as {slug, name, category, tags, filePath}. */
+/**
+ * Returns the library drawings in display order, as {slug, name, category, tags, filePath}.
+ * `category` is the name of a directory in artwork/; the app translates it to a title.
+ */
 export function readCatalog() {
-  return readJson("categories.json").flatMap(({ directory, name: category }) =>
-    readJson(`${directory}/catalog.json`).map(({ slug, name, tags }) => ({
+  return readJson("categories.json").flatMap((category) =>
+    readJson(`${category}/catalog.json`).map(({ slug, name, tags }) => ({
       slug,
       name,
       category,
       tags,
-      filePath: fileURLToPath(new URL(`${directory}/${slug}.svg`, ARTWORK_URL))
+      filePath: fileURLToPath(new URL(`${category}/${slug}.svg`, ARTWORK_URL))
     }))
   );
 }
