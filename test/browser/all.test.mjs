@@ -1,0 +1,5 @@
+// Node runs each test file in its own process. Importing the suites lets them share one session.
+import "./suites/backup.mjs";
+import "./suites/calendar.mjs";
+import "./suites/editor.mjs";
+import "./suites/touch.mjs";

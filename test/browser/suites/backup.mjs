@@ -1,0 +1,23 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { fillField, pressControl } from "../support/phonePage.mjs";
+import { downloadFile, openApp } from "../support/session.mjs";
+
+test("an exported file restores the diary after Delete all", async (context) => {
+  const { page, errors } = await openApp(context, "/settings?scenarios=sample-diary");
+  const backup = await downloadFile(page, "Export a copy");
+  await pressControl(page, "Delete all data");
+  await fillField(page, "Type DELETE to confirm", "DELETE");
+  await pressControl(page, "Delete everything");
+  await pressControl(page, "Settings");
+
+  await pressControl(page, "Restore");
+  const chooser = page.waitForEvent("filechooser");
+  await pressControl(page, "From a file");
+  await (await chooser).setFiles({ name: "backup.txt", mimeType: "text/plain", buffer: backup });
+  await pressControl(page, "Replace and restore");
+
+  const restored = JSON.parse(await downloadFile(page, "Export a copy"));
+  assert.deepEqual({ ...restored, exportedAt: null }, { ...JSON.parse(backup), exportedAt: null });
+  assert.deepEqual(errors, []);
+});
