@@ -95,6 +95,8 @@ module.exports = {
     [
       "expo-build-properties",
       {
+        // A build from Xcode 27 closes at launch without the scene life cycle.
+        ios: { enableSceneSupport: true },
         android: {
           extraMavenRepos: [pathToFileURL(path.join(notifeeDirectory, "android/libs")).href]
         }

@@ -10,7 +10,14 @@ import { MAX_BACKUP_BYTES } from "../../constants/limits";
 import { listMergedPermissions } from "./listMergedPermissions";
 
 const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
-const PREBUILD_INPUTS = ["app.config.js", "package.json", "plugins", "assets/images"];
+const PREBUILD_INPUTS = [
+  "app.config.js",
+  "package.json",
+  "constants",
+  "locales",
+  "plugins",
+  "assets/images"
+];
 const ANDROID_RESOURCES = "android/app/src/main/res";
 
 let projectDirectory;
@@ -54,6 +61,13 @@ describe("iOS", () => {
       // expo-dev-launcher removes this one from release builds in an Xcode build phase.
       NSLocalNetworkUsageDescription: expect.stringMatching(/^Expo Dev Launcher /)
     });
+  });
+
+  test("adopts the scene life cycle, without which iOS 27 ends the app at launch", () => {
+    const { UISceneConfigurations } = readInfoPlist().UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: "EXExpoAppSceneDelegate" }
+    ]);
   });
 
   test("includes the diary in the system backup", () => {
