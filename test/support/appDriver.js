@@ -51,7 +51,7 @@ export async function killApp({ keyValueStore }) {
   keyValueStore.recover();
 }
 
-export async function pressControl(name, role = "button") {
+export async function pressControl(name, role = /^(button|tab)$/) {
   fireEvent.press(screen.getAllByRole(role, { name })[0]);
   await settleApp();
 }
