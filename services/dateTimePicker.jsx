@@ -8,6 +8,7 @@ function AndroidPicker({
   value,
   minimumDate,
   maximumDate,
+  timeZone,
   firstWeekday,
   uses24HourClock,
   onClose
@@ -18,6 +19,7 @@ function AndroidPicker({
       value,
       minimumDate,
       maximumDate,
+      timeZoneName: timeZone,
       is24Hour: uses24HourClock,
       firstDayOfWeek: firstWeekday,
       onValueChange: (_event, chosenValue) => onClose(chosenValue),
@@ -37,7 +39,16 @@ function AndroidPicker({
   return null;
 }
 
-function IosPicker({ mode, value, minimumDate, maximumDate, accentColor, onChange }) {
+function IosPicker({
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  timeZone,
+  languageTag,
+  accentColor,
+  onChange
+}) {
   return (
     <DateTimePicker
       mode={mode}
@@ -45,6 +56,8 @@ function IosPicker({ mode, value, minimumDate, maximumDate, accentColor, onChang
       value={value}
       minimumDate={minimumDate}
       maximumDate={maximumDate}
+      timeZoneName={timeZone}
+      locale={languageTag}
       accentColor={accentColor}
       onValueChange={(_event, newValue) => onChange(newValue)}
       style={styles.picker}

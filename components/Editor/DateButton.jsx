@@ -1,12 +1,11 @@
 import { useLingui } from "@lingui/react/macro";
-import { endOfDay } from "date-fns/endOfDay";
 import { StyleSheet } from "react-native";
 import { TOUCH_TARGET_SIZE } from "../../constants/layout";
 import { MIN_DATE } from "../../constants/limits";
 import { useDateFormat, useToday } from "../../contexts/CalendarContext";
 import { useOverlay } from "../../contexts/OverlayContext";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
-import { getYear, shiftDate, toDateString, toInstant } from "../../utils/dates/dates";
+import { getYear, shiftDate } from "../../utils/dates/dates";
 import AppText from "../common/AppText";
 import DateTimeDialog from "../common/DateTimeDialog";
 import Icon from "../common/Icon";
@@ -29,17 +28,17 @@ export default function DateButton({ date, onChange }) {
   }
 
   async function chooseDate() {
-    const instant = await showOverlay((close) => (
+    const choice = await showOverlay((close) => (
       <DateTimeDialog
         title={t`Which day?`}
         mode="date"
-        value={toInstant(shownDate)}
-        minimumDate={toInstant(MIN_DATE)}
-        maximumDate={endOfDay(toInstant(today))}
+        value={{ date: shownDate, time: "12:00" }}
+        minimum={{ date: MIN_DATE, time: "00:00" }}
+        maximum={{ date: today, time: "23:59" }}
         onClose={close}
       />
     ));
-    const chosenDate = instant && toDateString(instant);
+    const chosenDate = choice?.date;
     if (chosenDate && chosenDate !== shownDate && chosenDate <= today) onChange(chosenDate);
   }
 

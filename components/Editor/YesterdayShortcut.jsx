@@ -4,9 +4,10 @@ import { useToday } from "../../contexts/CalendarContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useDayQuery } from "../../hooks/diary/diaryQueries";
 import { shiftDate } from "../../utils/dates/dates";
+import { getCurrentLocalTime } from "../../utils/dates/localTime";
 import Button from "../common/Button";
 
-const NIGHT_END_HOUR = 5;
+const NIGHT_END_TIME = "05:00";
 
 /** After midnight, the day that someone means to record is usually the one that just ended. */
 export default function YesterdayShortcut({ onChange }) {
@@ -14,7 +15,7 @@ export default function YesterdayShortcut({ onChange }) {
   const { clock } = useServices();
   const yesterday = shiftDate(useToday(), { days: -1 });
   const { data: day } = useDayQuery(yesterday);
-  if (day !== null || clock.now().getHours() >= NIGHT_END_HOUR) return null;
+  if (day !== null || getCurrentLocalTime(clock).time >= NIGHT_END_TIME) return null;
 
   return (
     <Button

@@ -1,28 +1,25 @@
-import { addDays } from "date-fns/addDays";
-import { startOfDay } from "date-fns/startOfDay";
 import { useEffect, useMemo, useState } from "react";
 import { CalendarContext } from "../../contexts/CalendarContext";
 import { useServices } from "../../contexts/ServicesContext";
 import useAppStateChange from "../../hooks/common/useAppStateChange";
 import { createDateFormat } from "../../utils/dates/dateFormat";
-import { toDateString } from "../../utils/dates/dates";
+import { getToday } from "../../utils/dates/localTime";
 
-// Also catches a change of the clock or the time zone while the app is open.
-const MAX_CHECK_INTERVAL_MS = 60 * 1000;
+// Checking at each full minute catches midnight and a change of the clock or the time zone.
+const CHECK_INTERVAL_MS = 60 * 1000;
 
 /** Provides today's date and the region's formats, and keeps both current. */
 export default function CalendarProvider({ children }) {
   const { clock, locale } = useServices();
-  const [today, setToday] = useState(() => toDateString(clock.now()));
+  const [today, setToday] = useState(() => getToday(clock));
   const [preferences, setPreferences] = useState(() => locale.getPreferences());
 
   useEffect(() => {
     let timer;
     function scheduleCheck() {
-      const now = clock.now();
-      const delayMs = Math.min(startOfDay(addDays(now, 1)) - now, MAX_CHECK_INTERVAL_MS);
+      const delayMs = CHECK_INTERVAL_MS - (clock.now().getTime() % CHECK_INTERVAL_MS);
       timer = setTimeout(() => {
-        setToday(toDateString(clock.now()));
+        setToday(getToday(clock));
         scheduleCheck();
       }, delayMs);
     }
@@ -32,7 +29,7 @@ export default function CalendarProvider({ children }) {
 
   useAppStateChange((appState) => {
     if (appState !== "active") return;
-    setToday(toDateString(clock.now()));
+    setToday(getToday(clock));
     setPreferences(locale.getPreferences());
   });
 

@@ -4,12 +4,11 @@ import { useOverlay } from "../../contexts/OverlayContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useDiaryStore, useStoredState } from "../../contexts/StorageContext";
 import useSettingAction from "../../hooks/settings/useSettingAction";
-import { toInstant, toTimeString } from "../../utils/dates/dates";
 import DateTimeDialog from "../common/DateTimeDialog";
 import SettingsRow from "./SettingsRow";
 import SettingsSection from "./SettingsSection";
 
-// The picker needs a whole Date. This one has no DST change in any time zone.
+// The picker needs a date too. This one has no DST change in any time zone.
 const TIME_PICKER_DATE = "2024-01-10";
 
 export default function ReminderSection() {
@@ -31,15 +30,15 @@ export default function ReminderSection() {
   }
 
   async function chooseTime() {
-    const instant = await showOverlay((close) => (
+    const choice = await showOverlay((close) => (
       <DateTimeDialog
         title={t`Remind me at`}
         mode="time"
-        value={toInstant(TIME_PICKER_DATE, reminderTime)}
+        value={{ date: TIME_PICKER_DATE, time: reminderTime }}
         onClose={close}
       />
     ));
-    if (instant) await diary.updateSettings({ reminderTime: toTimeString(instant) });
+    if (choice) await diary.updateSettings({ reminderTime: choice.time });
   }
 
   return (

@@ -3,7 +3,7 @@ import { useId } from "react";
 import { useServices } from "../../contexts/ServicesContext";
 import { useDiaryStore } from "../../contexts/StorageContext";
 import { loadEditorSessions } from "../../storage/diary/editorSession";
-import { toDateString } from "../../utils/dates/dates";
+import { getToday } from "../../utils/dates/localTime";
 
 /** Loads what the editor starts with. Each editor reads it once and shares it with no other. */
 export default function useEditorSessionsQuery(routeParams) {
@@ -12,7 +12,7 @@ export default function useEditorSessionsQuery(routeParams) {
   const editorId = useId();
   return useQuery({
     queryKey: ["editorSessions", editorId, routeParams],
-    queryFn: () => loadEditorSessions(diary, routeParams, toDateString(clock.now())),
+    queryFn: () => loadEditorSessions(diary, routeParams, getToday(clock)),
     gcTime: 0
   });
 }

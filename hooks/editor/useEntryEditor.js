@@ -7,7 +7,8 @@ import { useOverlay } from "../../contexts/OverlayContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useDiaryStore } from "../../contexts/StorageContext";
 import { useVisibleMonth } from "../../contexts/VisibleMonthContext";
-import { getMonth, toDateString } from "../../utils/dates/dates";
+import { getMonth } from "../../utils/dates/dates";
+import { getToday } from "../../utils/dates/localTime";
 import { createUnsavedSketch, hasDraftChanged } from "../../utils/editor/draft";
 import { getLibrarySketch } from "../../utils/sketch/library";
 import { normalizeEntryText } from "../../utils/text/entryText";
@@ -78,7 +79,7 @@ export default function useEntryEditor({ savedDraft, openedDraft, originalSketch
 
   async function saveDraft() {
     const now = clock.now();
-    const date = draft.date ?? toDateString(now);
+    const date = draft.date ?? getToday(clock);
     if (isClosedRef.current || !(await confirmDate(date))) return;
 
     const savedAt = now.toISOString();

@@ -1,16 +1,18 @@
 import { REMINDER_DAY_COUNT } from "../../constants/limits";
-import { shiftDate, toDateString, toInstant } from "../../utils/dates/dates";
+import { shiftDate } from "../../utils/dates/dates";
+import { fromLocalTime, getToday } from "../../utils/dates/localTime";
 
-/** Returns a Map from date to timestamp for each reminder that should be pending at `now`. */
-async function listExpectedReminders(diary, reminderTime, now) {
-  const today = toDateString(now);
+/** Returns a Map from date to timestamp for each reminder that should be pending now. */
+async function listExpectedReminders(diary, time, clock) {
+  const today = getToday(clock);
+  const timeZone = clock.getTimeZone();
   const dates = Array.from({ length: REMINDER_DAY_COUNT }, (_, days) => shiftDate(today, { days }));
   const recordedDates = (await diary.readEntries(dates)).map((entry) => entry.date);
   return new Map(
     dates
       .filter((date) => !recordedDates.includes(date))
-      .map((date) => [date, toInstant(date, reminderTime).getTime()])
-      .filter(([, timestamp]) => timestamp > now.getTime())
+      .map((date) => [date, fromLocalTime({ date, time }, timeZone).getTime()])
+      .filter(([, timestamp]) => timestamp > clock.now().getTime())
   );
 }
 
@@ -33,9 +35,7 @@ export async function reconcileReminders({ diary, notifications, clock, body }) 
   await reconcilePermission(diary, notifications);
 
   const { reminderOn, reminderTime } = diary.getState().settings;
-  const expected = reminderOn
-    ? await listExpectedReminders(diary, reminderTime, clock.now())
-    : new Map();
+  const expected = reminderOn ? await listExpectedReminders(diary, reminderTime, clock) : new Map();
   const scheduled = new Map(
     (await notifications.listScheduled()).map(({ date, timestamp }) => [date, timestamp])
   );

@@ -6,6 +6,7 @@ import { createFakeSketchService } from "../../dev/standIns/sketchService";
 import { clock } from "../../services/clock";
 import { createFakeBackupStore } from "./fakeBackupStore";
 import { createFakeKeyValueStore } from "./fakeKeyValueStore";
+import { getProcessTimeZone } from "./timeZone";
 
 function createFakeAppState() {
   const listeners = new Set();
@@ -56,7 +57,7 @@ export function createTestServices(overrides = {}) {
       clearTemporaryFiles: jest.fn(async () => {})
     },
     backupStore: createFakeBackupStore(),
-    clock,
+    clock: { ...clock, getTimeZone: getProcessTimeZone },
     createId: randomUUID,
     dateTimePicker: { hasOwnDialog: true, Picker: FakeDateTimeDialog },
     fontScale: { get: () => 1, subscribe: () => () => {} },

@@ -5,13 +5,15 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Creates the formatters for a region. Date and month strings are formatted in UTC. */
 export function createDateFormat({ languageTag, firstWeekday, uses24HourClock }) {
+  // Not the `calendar` option, which Hermes on iOS passes on under a name that iOS does not know.
+  const gregorianTag = `${languageTag}-u-ca-gregory`;
+
   // Constructing an Intl.DateTimeFormat is slow on Hermes, so each is constructed on first use.
   function createFormatter(options, toTimestamp = Date.parse) {
     let formatter;
     return (value) => {
-      formatter ??= new Intl.DateTimeFormat(languageTag, {
+      formatter ??= new Intl.DateTimeFormat(gregorianTag, {
         ...options,
-        calendar: "gregory",
         timeZone: "UTC"
       });
       return formatter.format(toTimestamp(value));
@@ -24,6 +26,7 @@ export function createDateFormat({ languageTag, firstWeekday, uses24HourClock })
   );
 
   return {
+    languageTag,
     firstWeekday,
     uses24HourClock,
     formatMonthName: createFormatter({ month: "long" }),

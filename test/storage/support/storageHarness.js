@@ -6,6 +6,7 @@ import { getLibrarySketch } from "../../../utils/sketch/library";
 import { SAVED_AT, createDrawnSketch, seedDiary } from "../../support/diaryFixtures";
 import { createFakeBackupStore } from "../../support/fakeBackupStore";
 import { createFakeKeyValueStore } from "../../support/fakeKeyValueStore";
+import { getProcessTimeZone } from "../../support/timeZone";
 
 export const HOUR_MS = 60 * 60 * 1000;
 
@@ -13,6 +14,7 @@ export function createTestClock(time = "2026-10-22T20:00:00.000Z") {
   let timestamp = Date.parse(time);
   return {
     now: () => new Date(timestamp),
+    getTimeZone: getProcessTimeZone,
     advance(durationMs) {
       timestamp += durationMs;
     }

@@ -1,0 +1,1 @@
+export const getProcessTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
