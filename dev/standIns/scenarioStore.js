@@ -1,5 +1,5 @@
+import { DEFAULT_DEVICE_STATE } from "../../storage/diary/deviceState";
 import { openDiaryStore } from "../../storage/diary/diaryStore";
-import { DEFAULT_DEVICE_STATE } from "../../storage/diary/records";
 import { getMonth, toDateString } from "../../utils/dates/dates";
 import { DEFAULT_SETTINGS } from "../../utils/diary/schemas";
 import { createSampleDiary } from "../sampleDiary";

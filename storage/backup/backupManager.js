@@ -3,7 +3,7 @@ import { BACKUP_INTERVAL_MS } from "../../constants/limits";
 import { findExportedAt } from "../../utils/backup/backupFile";
 import { BackupFileError } from "../../utils/backup/BackupFileError";
 import { DEFAULT_SETTINGS } from "../../utils/diary/schemas";
-import { DEFAULT_DEVICE_STATE } from "../diary/records";
+import { DEFAULT_DEVICE_STATE } from "../diary/deviceState";
 import { exportDiary } from "./diaryExport";
 
 /** Returns the milliseconds until an automatic backup may run, or null if none is needed. */

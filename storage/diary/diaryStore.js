@@ -4,6 +4,7 @@ import { entrySchema, settingsSchema, userSketchSchema } from "../../utils/diary
 import { getLibrarySketch, isLibraryId } from "../../utils/sketch/library";
 import { readRoot, tryRemoveStaleKeys, writeNextGeneration } from "../keyValue/generations";
 import { openJournaledStore } from "../keyValue/journaledStore";
+import { draftSchema } from "./draftSchema";
 import {
   changeMonthIndex,
   changeMonthRecords,
@@ -12,7 +13,7 @@ import {
 } from "./entryChanges";
 import { readInitialState } from "./initialState";
 import { createRecordReader } from "./recordReader";
-import { createKeys, decodeRecord, draftSchema, encodeRecord, toStoredEntry } from "./records";
+import { createKeys, decodeRecord, encodeRecord, toStoredEntry } from "./records";
 
 const EMPTY_MONTH = { entries: [] };
 

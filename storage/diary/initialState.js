@@ -1,5 +1,6 @@
 import { DEFAULT_SETTINGS, settingsSchema } from "../../utils/diary/schemas";
-import { DEFAULT_DEVICE_STATE, decodeRecord, deviceStateSchema, indexSchema } from "./records";
+import { DEFAULT_DEVICE_STATE, deviceStateSchema } from "./deviceState";
+import { decodeRecord, indexSchema } from "./records";
 
 async function rebuildMonthIndex(store, keys) {
   const monthPrefix = keys.getMonthKey("");

@@ -1,13 +1,7 @@
 // Keys and value formats. Every value is a JSON object with a schemaVersion.
 import { z } from "zod";
 import { SCHEMA_VERSION } from "../../constants/limits";
-import {
-  dateSchema,
-  entrySchema,
-  strokesSchema,
-  svgPathSchema,
-  userSketchSchema
-} from "../../utils/diary/schemas";
+import { entrySchema, userSketchSchema } from "../../utils/diary/schemas";
 
 export const ROOT_KEY = "pencilday:root";
 export const JOURNAL_KEY = "pencilday:journal";
@@ -50,41 +44,6 @@ export const storedEntrySchema = z.compile(
 export const sketchRecordSchema = z.compile(
   z.object({ sketch: userSketchSchema, referenceCount: z.int().min(1) })
 );
-
-/** State that belongs to this installation and is not part of a backup. */
-export const deviceStateSchema = z.object({
-  isBackupPending: z.boolean(),
-  backupProblem: z.enum(["unavailable", "conflict", "damaged", "too_large"]).nullable(),
-  // The exportedAt values of the cloud files that this diary wrote or was restored from.
-  ownedBackupTimes: z.array(z.string()),
-  // Unreadable months and sketches that the user agreed to leave out of the backup.
-  acceptedDamagedIds: z.array(z.string()),
-  isReminderBlocked: z.boolean()
-});
-
-export const DEFAULT_DEVICE_STATE = {
-  isBackupPending: true,
-  backupProblem: null,
-  ownedBackupTimes: [],
-  acceptedDamagedIds: [],
-  isReminderBlocked: false
-};
-
-export const draftSchema = z.object({
-  // null means "today", whichever date that is at the moment of saving.
-  date: dateSchema.nullable(),
-  writtenOn: dateSchema,
-  originalDate: dateSchema.nullable(),
-  text: z.string(),
-  strokes: strokesSchema,
-  selection: z
-    .discriminatedUnion("type", [
-      z.object({ type: z.literal("existing"), sketchId: z.string() }),
-      z.object({ type: z.literal("generated"), word: z.string(), svgPath: svgPathSchema }),
-      z.object({ type: z.literal("drawn") })
-    ])
-    .nullable()
-});
 
 export function encodeRecord(record) {
   return JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...record });

@@ -1,13 +1,13 @@
+import { DEFAULT_DEVICE_STATE } from "../../storage/diary/deviceState";
 import { openDiaryStore } from "../../storage/diary/diaryStore";
 import { queryAllEntries } from "../../storage/diary/queries";
-import { DEFAULT_DEVICE_STATE } from "../../storage/diary/records";
 import { DEFAULT_SETTINGS } from "../../utils/diary/schemas";
 import { createFakeKeyValueStore } from "./fakeKeyValueStore";
 
 export const SAVED_AT = "2026-01-01T20:00:00.000Z";
 
 export function createEntry(date, text = `Line of ${date}`, sketchId = "lib:cloud") {
-  return { date, text, sketchId, createdAt: SAVED_AT, updatedAt: SAVED_AT };
+  return { date, text, sketchId, mood: null, note: null, createdAt: SAVED_AT, updatedAt: SAVED_AT };
 }
 
 export function createDrawnSketch(id) {
@@ -16,13 +16,13 @@ export function createDrawnSketch(id) {
     [0.5, 0.8],
     [0.9, 0.1]
   ];
-  const strokes = [{ points, width: 0.015 }];
-  return { id, source: "drawn", label: "", strokes, svgPath: null, createdAt: SAVED_AT };
+  const strokes = [{ points, width: 0.015, color: "graphite" }];
+  return { id, source: "drawn", label: "", strokes, svgPath: null, fills: [], createdAt: SAVED_AT };
 }
 
 export function createGeneratedSketch(id, label = "seagull") {
   const svgPath = "M0.1 0.5 L0.3 0.3 L0.5 0.5 L0.7 0.3 L0.9 0.5";
-  return { id, source: "generated", label, strokes: null, svgPath, createdAt: SAVED_AT };
+  return { id, source: "generated", label, strokes: null, svgPath, fills: [], createdAt: SAVED_AT };
 }
 
 /** Stores a diary in `keyValueStore`, as an earlier run of the app would have. */
