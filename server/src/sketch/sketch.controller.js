@@ -38,8 +38,8 @@ export class SketchController {
   @ApiError(422, "rejected", "The word is a slur or an explicit sexual word.")
   @ApiError(429, "unavailable", "The client exceeded the rate limit.")
   @ApiError(503, "unavailable", "The database is unreachable.")
-  async createSketch({ word, variant = 0 }) {
-    const { matchType, svgPath } = await this.#sketchService.createSketch(word, variant);
+  async createSketch({ word, variant = 0, language }) {
+    const { matchType, svgPath } = await this.#sketchService.createSketch(word, variant, language);
     if (matchType === MatchType.REJECTED) throw new UnprocessableEntityException();
     if (matchType === MatchType.NOT_FOUND) throw new NotFoundException();
     return { word, svgPath };

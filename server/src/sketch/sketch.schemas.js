@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { LANGUAGES } from "../lexicon/languages.js";
 import { MAX_PATH_BYTES } from "../pencil/draw-sketch.js";
 
 export const MAX_BODY_BYTES = 1024;
@@ -26,7 +27,11 @@ export const sketchRequestSchema = z
       .int()
       .min(0)
       .optional()
-      .describe("Selects another sketch of the same word. Defaults to 0.")
+      .describe("Selects another sketch of the same word. Defaults to 0."),
+    language: z
+      .enum(LANGUAGES)
+      .optional()
+      .describe('The language in which the word is read first. Defaults to "en".')
   })
   .meta({ id: "SketchRequest" });
 
