@@ -38,3 +38,26 @@ export const MOODS = [1, 2, 3, 4, 5];
 
 // The scale runs from blue to orange, so it does not depend on red-green discrimination.
 export const MOOD_COLORS = { 1: "#5B63A8", 2: "#8FB4D9", 3: "#D9CFC0", 4: "#F4C95D", 5: "#EE8A4E" };
+export const DARK_MOOD_COLORS = {
+  1: "#7C83DB",
+  2: "#8FBCE8",
+  3: "#B5AA9B",
+  4: "#FAD264",
+  5: "#F7914F"
+};
+
+// Behind a day's number. The theme's text colour has a contrast of at least 4.5:1 on each.
+export const MOOD_DAB_COLORS = {
+  1: "#ABB0DE",
+  2: "#BCD6EE",
+  3: "#E6DED2",
+  4: "#F8DC8E",
+  5: "#F6B58B"
+};
+export const DARK_MOOD_DAB_COLORS = {
+  1: "#4E50AE",
+  2: "#2F6A9B",
+  3: "#625A53",
+  4: "#856200",
+  5: "#AE4715"
+};

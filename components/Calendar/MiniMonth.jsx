@@ -1,19 +1,23 @@
 import { memo } from "react";
-import Svg, { Path } from "react-native-svg";
 import { useDateFormat } from "../../contexts/CalendarContext";
 import { useColors } from "../../contexts/ThemeContext";
+import usePalette from "../../hooks/sketch/usePalette";
 import { DAYS_PER_WEEK, MAX_WEEK_COUNT, listWeeks } from "../../utils/dates/dates";
-import { SMALL_STROKE_WIDTH, getSketchPath } from "../../utils/sketch/pencilPasses";
+import { renderDabGrid } from "../../utils/sketch/dab";
+import { renderGrid } from "../../utils/sketch/renderGrid";
+import SketchSvg from "../Sketch/SketchSvg";
 
 /**
- * A month as one Svg root. Each sketch keeps its stored path and is placed by a transform, and all
- * blank days share two paths of dots.
+ * A month as one Svg root. `mode` is "drawings" or "feelings". Days with nothing to show in that
+ * mode share two paths of dots.
  */
-function MiniMonth({ month, daysByDate, today, columnWidth, rowHeight }) {
+function MiniMonth({ month, daysByDate, today, columnWidth, rowHeight, mode = "drawings" }) {
   const colors = useColors();
+  const palette = usePalette();
   const { firstWeekday } = useDateFormat();
-  const sketchSize = Math.min(columnWidth, rowHeight);
-  const thumbnails = [];
+  const size = Math.min(columnWidth, rowHeight);
+  const showsMoods = mode === "feelings";
+  const cells = [];
   let pastDots = "";
   let futureDots = "";
 
@@ -22,40 +26,39 @@ function MiniMonth({ month, daysByDate, today, columnWidth, rowHeight }) {
       if (!date) return;
       const x = (column + 0.5) * columnWidth;
       const y = (row + 0.5) * rowHeight;
-      const sketch = daysByDate.get(date)?.sketch;
+      const day = daysByDate.get(date);
+      if (showsMoods ? day?.entry.mood : day?.sketch) {
+        cells.push({
+          sketch: day.sketch,
+          mood: day.entry.mood,
+          left: x - size / 2,
+          top: y - size / 2,
+          testID: `thumbnail-${date}`
+        });
+        return;
+      }
       const dot = `M${x.toFixed(1)} ${y.toFixed(1)}h0.1`;
-      if (sketch) {
-        thumbnails.push(
-          <Path
-            key={date}
-            d={getSketchPath(sketch)}
-            transform={[sketchSize, 0, 0, sketchSize, x - sketchSize / 2, y - sketchSize / 2]}
-            testID={`thumbnail-${date}`}
-          />
-        );
-      } else if (date > today) futureDots += dot;
+      if (date > today) futureDots += dot;
       else pastDots += dot;
     })
   );
 
+  const { fillPaths, linePaths } = showsMoods
+    ? { linePaths: renderDabGrid(cells, size, palette) }
+    : renderGrid(cells, size, palette);
+  const dotPaths = [
+    { d: pastDots, stroke: colors.decoration, strokeWidth: 2.2 },
+    { d: futureDots, stroke: colors.decoration, strokeWidth: 2, strokeOpacity: 0.35 }
+  ].filter((path) => path.d !== "");
+
   return (
-    <Svg
+    <SketchSvg
+      fillPaths={fillPaths}
+      linePaths={[...linePaths, ...dotPaths]}
       width={columnWidth * DAYS_PER_WEEK}
       height={rowHeight * MAX_WEEK_COUNT}
-      fill="none"
-      stroke={colors.text}
-      strokeWidth={SMALL_STROKE_WIDTH}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-      style={{ pointerEvents: "none" }}
       testID={`mini-month-${month}`}
-    >
-      {thumbnails}
-      {pastDots !== "" && <Path d={pastDots} stroke={colors.decoration} strokeWidth={2.2} />}
-      {futureDots !== "" && (
-        <Path d={futureDots} stroke={colors.decoration} strokeWidth={2} strokeOpacity={0.35} />
-      )}
-    </Svg>
+    />
   );
 }
 

@@ -1,13 +1,19 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { Path } from "react-native-svg";
 import { useColors } from "../../contexts/ThemeContext";
-import { getPencilPasses, listSketchLayers } from "../../utils/sketch/pencilPasses";
+import usePalette from "../../hooks/sketch/usePalette";
+import { renderSketch } from "../../utils/sketch/renderSketch";
+import { VIEW_BOX } from "../../utils/sketch/viewBox";
 import Icon from "../common/Icon";
+import SketchSvg from "./SketchSvg";
 
-/** Renders a library, word or finger sketch. A null `sketch` is one that could not be read. */
-function PencilSketch({ sketch, size, color, progress, testID }) {
+/**
+ * Renders a Sketch or a thumbnail. A null `sketch` is one that could not be read. `date` varies the
+ * tilt and the hatching.
+ */
+function PencilSketch({ sketch, size, date, testID }) {
   const colors = useColors();
+  const palette = usePalette();
 
   if (!sketch) {
     return (
@@ -16,39 +22,19 @@ function PencilSketch({ sketch, size, color, progress, testID }) {
       </View>
     );
   }
-
-  const passes = getPencilPasses(size);
   return (
-    <Svg
+    <SketchSvg
+      {...renderSketch(sketch, size, palette, { date })}
       width={size}
       height={size}
-      viewBox="0 0 1 1"
-      fill="none"
-      stroke={color ?? colors.text}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-      style={styles.sketch}
+      viewBox={VIEW_BOX}
       testID={testID}
-    >
-      {listSketchLayers(sketch, size, progress).flatMap(({ svgPath, widthScale }, layerIndex) =>
-        passes.map(({ width, opacity, offset, dashes }, passIndex) => (
-          <Path
-            key={`${layerIndex}-${passIndex}`}
-            d={svgPath}
-            strokeWidth={width * widthScale}
-            strokeOpacity={opacity}
-            strokeDasharray={dashes?.map((length) => length * widthScale)}
-            transform={offset && [1, 0, 0, 1, offset[0] * widthScale, offset[1] * widthScale]}
-          />
-        ))
-      )}
-    </Svg>
+    />
   );
 }
 
 export default memo(PencilSketch);
 
 const styles = StyleSheet.create({
-  sketch: { pointerEvents: "none" },
   missing: { alignItems: "center", justifyContent: "center" }
 });

@@ -1,24 +1,33 @@
 import { useEffect, useState } from "react";
-import { useReducedMotion } from "react-native-reanimated";
+import {
+  Easing,
+  useReducedMotion,
+  useSharedValue,
+  withDelay,
+  withTiming
+} from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 
-const DURATION_MS = 700;
+const LINE_DURATION_MS = 650;
+const SHADING_DURATION_MS = 550;
 
-/** Returns a fraction that rises from 0 to 1 after mounting. With Reduce Motion it is always 1. */
+/**
+ * Returns two shared values that rise from 0 to 1 after mounting, one after the other, and
+ * `isFinished`, which is the only React state. With Reduce Motion it starts finished.
+ */
 export default function useDrawingProgress() {
-  const isMotionReduced = useReducedMotion();
-  const [progress, setProgress] = useState(0);
+  const [isFinished, setIsFinished] = useState(useReducedMotion());
+  const lineProgress = useSharedValue(0);
+  const shadingProgress = useSharedValue(0);
 
   useEffect(() => {
-    if (isMotionReduced) return undefined;
-    let startTime;
-    let frameId = requestAnimationFrame(function drawFrame(time) {
-      startTime ??= time;
-      const fraction = Math.min(1, (time - startTime) / DURATION_MS);
-      setProgress(fraction);
-      if (fraction < 1) frameId = requestAnimationFrame(drawFrame);
+    if (isFinished) return;
+    lineProgress.set(withTiming(1, { duration: LINE_DURATION_MS, easing: Easing.linear }));
+    const shading = withTiming(1, { duration: SHADING_DURATION_MS }, (isComplete) => {
+      if (isComplete) scheduleOnRN(setIsFinished, true);
     });
-    return () => cancelAnimationFrame(frameId);
-  }, [isMotionReduced]);
+    shadingProgress.set(withDelay(LINE_DURATION_MS, shading));
+  }, [isFinished, lineProgress, shadingProgress]);
 
-  return isMotionReduced ? 1 : progress;
+  return { lineProgress, shadingProgress, isFinished };
 }

@@ -24,12 +24,19 @@ export function isValidFillPath(value) {
   return isValidSvgPath(value) && !DEGENERATE_RING.test(value);
 }
 
-/** Returns the subpaths of a valid path as arrays of `[x, y]`. */
-export function parseSvgPath(svgPath) {
+/** Returns the subpaths of a valid path as arrays of `[x, y]`, multiplied by `scale`. */
+export function parseSvgPath(svgPath, scale = 1) {
   return svgPath
     .split("M")
     .slice(1)
-    .map((subpath) => subpath.split("L").map((point) => point.trim().split(/[ ,]/).map(Number)));
+    .map((subpath) => {
+      const numbers = subpath.match(/[\d.]+/g);
+      const points = [];
+      for (let index = 0; index < numbers.length; index += 2) {
+        points.push([numbers[index] * scale, numbers[index + 1] * scale]);
+      }
+      return points;
+    });
 }
 
 /** Converts a polyline to a path. A single point becomes a zero-length line, drawn as a dot. */
@@ -37,9 +44,9 @@ export function toSvgPath(points) {
   return `M${(points.length === 1 ? [points[0], points[0]] : points).join("L")}`;
 }
 
-/** Returns the leading `fraction` of the commands of `svgPath`, and at least one command. */
+/** Returns the commands of `svgPath` that start in its leading `fraction`, and at least one. */
 export function truncateSvgPath(svgPath, fraction) {
-  if (fraction >= 1) return svgPath;
-  const commands = svgPath.split(/(?=[ML])/);
-  return commands.slice(0, Math.max(1, Math.round(commands.length * fraction))).join("");
+  "worklet";
+  const endIndex = svgPath.indexOf("L", svgPath.length * fraction);
+  return endIndex === -1 ? svgPath : svgPath.slice(0, endIndex);
 }

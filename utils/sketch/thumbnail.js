@@ -91,11 +91,11 @@ export function createThumbnail(sketch) {
     color: GRAPHITE
   }));
   const strokes = [...outlineStrokes, ...(sketch.strokes ?? [])];
-  const rings = sketch.fills.flatMap(({ color, svgPath }, fillIndex) =>
+  const rings = (sketch.fills ?? []).flatMap(({ color, svgPath }, fillIndex) =>
     parseSvgPath(svgPath).map((points) => ({ fillIndex, color, points }))
   );
   const fitPoint = createFitTransform([...strokes, ...rings].map((shape) => shape.points));
-  const fitShape = (shape) => ({ ...shape, points: shape.points.map(fitPoint) });
+  const fitShape = (shape) => ({ color: GRAPHITE, ...shape, points: shape.points.map(fitPoint) });
   return { lines: toLines(strokes.map(fitShape)), fills: toFills(rings.map(fitShape)) };
 }
 

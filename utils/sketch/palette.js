@@ -1,0 +1,80 @@
+// A palette holds every colour that the renderer uses for one theme and one "Drawings" setting.
+import { DARK_COLORS, LIGHT_COLORS } from "../../constants/colors.js";
+import {
+  DARK_MOOD_COLORS,
+  DARK_MOOD_DAB_COLORS,
+  DARK_PENCILS,
+  GRAPHITE,
+  LIGHT_PENCILS,
+  MOOD_COLORS,
+  MOOD_DAB_COLORS
+} from "../../constants/pencils.js";
+
+const parseColor = (color) => [1, 3, 5].map((index) => parseInt(color.slice(index, index + 2), 16));
+
+function formatColor(channels) {
+  return `#${channels.map((value) => Math.round(value).toString(16).padStart(2, "0")).join("")}`;
+}
+
+function mixColors(baseColor, color, fraction) {
+  const base = parseColor(baseColor);
+  return formatColor(
+    parseColor(color).map((value, index) => base[index] + (value - base[index]) * fraction)
+  );
+}
+
+/** Multiplies `color` by itself, as a second layer of pigment does: darker and more saturated. */
+const deepenColor = (color) => formatColor(parseColor(color).map((value) => (value * value) / 255));
+
+function getLuma(color) {
+  const [red, green, blue] = parseColor(color);
+  return (0.299 * red + 0.587 * green + 0.114 * blue) / 255;
+}
+
+function mapValues(object, mapValue) {
+  return Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value)]));
+}
+
+/** Returns the opaque colours of a fill: `wash` under `hatch` and `shadow`, or `flat` alone. */
+function createTones(color, paper, isDark) {
+  const deepColor = deepenColor(color);
+  // A pencil colour that is thinned with dark paper turns grey. Its deepened value keeps the hue.
+  const wash = isDark ? mixColors(paper, deepColor, 0.62) : mixColors(paper, color, 0.36);
+  return {
+    wash,
+    hatch: color,
+    shadow: isDark ? color : mixColors(color, deepColor, 0.55),
+    flat: mixColors(wash, color, 0.6)
+  };
+}
+
+function createPalette(isDark, sketchStyle) {
+  const { surface: paper, text } = isDark ? DARK_COLORS : LIGHT_COLORS;
+  const colorPencils = isDark ? DARK_PENCILS : LIGHT_PENCILS;
+  const toGraphite = (color) =>
+    mixColors(paper, text, isDark ? getLuma(color) - 0.15 : 1.08 - getLuma(color));
+  const pencils =
+    sketchStyle === "graphite"
+      ? { ...mapValues(colorPencils, toGraphite), [GRAPHITE]: text }
+      : colorPencils;
+  const moods = isDark ? DARK_MOOD_COLORS : MOOD_COLORS;
+  // A graphite fill is lighter than a graphite line, so that lines stay visible on it.
+  const fillColors = { ...pencils, ...moods, [GRAPHITE]: mixColors(paper, text, 0.8) };
+  return {
+    isDark,
+    paper,
+    pencils,
+    moods,
+    moodDabs: isDark ? DARK_MOOD_DAB_COLORS : MOOD_DAB_COLORS,
+    tones: mapValues(fillColors, (color) => createTones(color, paper, isDark))
+  };
+}
+
+const palettesByKey = new Map();
+
+/** Returns the same object for the same options. */
+export function getPalette({ isDark = false, sketchStyle = "color" } = {}) {
+  const key = `${isDark} ${sketchStyle}`;
+  if (!palettesByKey.has(key)) palettesByKey.set(key, createPalette(isDark, sketchStyle));
+  return palettesByKey.get(key);
+}

@@ -1,0 +1,78 @@
+// The three levels of detail of a fill. Their constants are tuned to give the same mean tone.
+import { memoizeByReference } from "../common/memoizeByReference.js";
+import { toCurveData, toPolylineData } from "./curves.js";
+import { createGrainPath } from "./grain.js";
+import { createGrainLines, createHatchLines, createHatchMarks } from "./hatching.js";
+import { createRandom } from "./random.js";
+import { parseSvgPath } from "./svgPath.js";
+import { UNIT_MATRIX, VIEW_SIZE } from "./viewBox.js";
+
+export const getFillRings = memoizeByReference((fill) => parseSvgPath(fill.svgPath, VIEW_SIZE));
+
+const getRingData = memoizeByReference(
+  (fill) => `${getFillRings(fill).map(toPolylineData).join("Z")}Z`
+);
+
+/** Returns the distance between hatch lines: 2.3 pt in a month cell and 3.4 pt on Day detail. */
+const getHatchGap = (size) => VIEW_SIZE * size ** -0.785;
+
+// A fill's own path is part of its seed, so other fills do not affect it.
+const createFillRandom = (fill, seed) => createRandom(seed + fill.svgPath.length * 7919);
+
+// Pigment is dense in the shadow on light paper, and in the light on dark paper.
+const getDepthSign = (palette) => (palette.isDark ? -1 : 1);
+
+export function renderFlatFill(fill, _size, palette) {
+  return [{ d: fill.svgPath, fill: palette.tones[fill.color].flat, transform: UNIT_MATRIX }];
+}
+
+/** Returns a single path, whose fill is the wash and whose stroke is the hatching. */
+export function renderHatchedFill(fill, size, palette, seed) {
+  const getRandom = createFillRandom(fill, seed);
+  const { wash, hatch } = palette.tones[fill.color];
+  const gap = getHatchGap(size);
+  const layer = { degrees: getRandom(38, 62), gap, depth: 0.26 * getDepthSign(palette) };
+  return [
+    {
+      d: getRingData(fill) + createHatchLines(getFillRings(fill), layer, getRandom),
+      fill: wash,
+      stroke: hatch,
+      strokeWidth: gap * 0.46,
+      strokeOpacity: 0.78
+    }
+  ];
+}
+
+/** Returns a wash, three layers of pencil marks that model the form, and the paper's grain. */
+export function renderShadedFill(fill, size, palette, seed, isPrint) {
+  const getRandom = createFillRandom(fill, seed);
+  const rings = getFillRings(fill);
+  const { wash, hatch, shadow } = palette.tones[fill.color];
+  const gap = getHatchGap(size);
+  const degrees = getRandom(40, 56);
+  const sign = getDepthSign(palette);
+  const createLayer = (color, opacity, layer) => ({
+    d: createHatchMarks(rings, layer, getRandom),
+    fill: color,
+    fillOpacity: opacity,
+    fillRule: "nonzero"
+  });
+
+  const paths = [
+    { d: rings.map((ring) => toCurveData([...ring, ring[0]])).join(""), fill: wash },
+    createLayer(hatch, 0.55, { degrees, gap: gap * 0.8, width: gap * 0.62 }),
+    createLayer(hatch, 0.62, { degrees: degrees - 11, gap, width: gap * 0.55, depth: 0.55 * sign }),
+    createLayer(shadow, 0.66, {
+      degrees: degrees + 17,
+      gap: gap * 0.7,
+      width: gap * 0.42,
+      depth: 0.17 * sign
+    })
+  ];
+  if (!isPrint) {
+    const grainData = createGrainLines(rings, { degrees: degrees + 28, gap: gap * 0.5 }, getRandom);
+    const opacity = palette.isDark ? 0.26 : 0.42;
+    paths.push(createGrainPath(grainData, { color: palette.paper, width: gap * 0.25, opacity }));
+  }
+  return paths.filter((path) => path.d !== "");
+}

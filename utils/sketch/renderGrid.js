@@ -1,0 +1,74 @@
+// Many small sketches in one Svg root. Each Path is a native view, so parts of the same colour share
+// a path across sketches.
+import { memoizeByReference } from "../common/memoizeByReference.js";
+import { renderPlainLine } from "./renderLine.js";
+import { getSketchParts } from "./renderSketch.js";
+import { parseSvgPath } from "./svgPath.js";
+
+// A shared path has this many integer units to the side of a sketch.
+const UNIT_COUNT = 100;
+
+/** Returns a part's path in relative commands, which follow a move to the sketch's corner. */
+const getRelativeData = memoizeByReference((part) => {
+  let x = 0;
+  let y = 0;
+  let pathData = "";
+  for (const points of parseSvgPath(part.svgPath, UNIT_COUNT)) {
+    for (let index = 0; index < points.length; index += 1) {
+      const deltaX = Math.round(points[index][0]) - x;
+      const deltaY = Math.round(points[index][1]) - y;
+      pathData += `${index === 0 ? "m" : "l"}${deltaX} ${deltaY}`;
+      x += deltaX;
+      y += deltaY;
+    }
+  }
+  return pathData;
+});
+
+/** Appends each of `parts` to a layer of its colour that lies above the layer of the part before. */
+function addToLayers(layers, parts, origin) {
+  let layerIndex = 0;
+  for (const part of parts) {
+    while (layerIndex < layers.length && layers[layerIndex].color !== part.color) layerIndex += 1;
+    layers[layerIndex] ??= { color: part.color, pathData: "" };
+    layers[layerIndex].pathData += origin + getRelativeData(part);
+    layerIndex += 1;
+  }
+}
+
+/** Returns `{ fillPaths, linePaths }` in points for `cells` of `{ sketch, left, top, testID }`. */
+export function renderGrid(cells, size, palette) {
+  const unitSize = size / UNIT_COUNT;
+  const fillLayers = [];
+  const linesByColor = new Map();
+  const mainLinePaths = [];
+
+  for (const { sketch, left, top, testID } of cells) {
+    const { lines, fills } = getSketchParts(sketch, size);
+    const origin = `M${Math.round(left / unitSize)} ${Math.round(top / unitSize)}`;
+    addToLayers(fillLayers, fills, origin);
+    lines.forEach((line, index) => {
+      // The last line, usually the only one, keeps its stored path and is never parsed.
+      if (index === lines.length - 1) {
+        const [path] = renderPlainLine(line, size, palette);
+        mainLinePaths.push({ ...path, transform: [size, 0, 0, size, left, top], testID });
+      } else {
+        if (!linesByColor.has(line.color)) linesByColor.set(line.color, { ...line, svgPath: "" });
+        linesByColor.get(line.color).svgPath += origin + getRelativeData(line);
+      }
+    });
+  }
+
+  const transform = [unitSize, 0, 0, unitSize, 0, 0];
+  const sharedLinePaths = [...linesByColor.values()]
+    .flatMap((line) => renderPlainLine(line, size, palette))
+    .map((path) => ({ ...path, strokeWidth: path.strokeWidth * UNIT_COUNT, transform }));
+  return {
+    fillPaths: fillLayers.map(({ color, pathData }) => ({
+      d: pathData,
+      fill: palette.tones[color].flat,
+      transform
+    })),
+    linePaths: [...sharedLinePaths, ...mainLinePaths]
+  };
+}
