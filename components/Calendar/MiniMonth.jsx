@@ -3,6 +3,7 @@ import { useDateFormat } from "../../contexts/CalendarContext";
 import { useColors } from "../../contexts/ThemeContext";
 import usePalette from "../../hooks/sketch/usePalette";
 import { DAYS_PER_WEEK, MAX_WEEK_COUNT, listWeeks } from "../../utils/dates/dates";
+import { toDotData } from "../../utils/sketch/curves";
 import { renderDabGrid } from "../../utils/sketch/dab";
 import { renderGrid } from "../../utils/sketch/renderGrid";
 import SketchSvg from "../Sketch/SketchSvg";
@@ -37,9 +38,8 @@ function MiniMonth({ month, daysByDate, today, columnWidth, rowHeight, mode = "d
         });
         return;
       }
-      const dot = `M${x.toFixed(1)} ${y.toFixed(1)}h0.1`;
-      if (date > today) futureDots += dot;
-      else pastDots += dot;
+      if (date > today) futureDots += toDotData(x, y);
+      else pastDots += toDotData(x, y);
     })
   );
 

@@ -9,6 +9,9 @@ const MAX_ROUNDING_LENGTH = 45;
 /** Formats a point to half a unit, which is half a pixel at the largest size. */
 const formatPoint = (x, y) => `${Math.round(x * 2) / 2} ${Math.round(y * 2) / 2}`;
 
+/** Returns a line so short that round caps make it a dot. */
+export const toDotData = (x, y) => `M${x.toFixed(1)} ${y.toFixed(1)}h0.1`;
+
 export function toPolylineData(points) {
   let pathData = "";
   for (let index = 0; index < points.length; index += 1) {
