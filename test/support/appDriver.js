@@ -7,6 +7,8 @@ import { ServicesContext } from "../../contexts/ServicesContext";
 import { seedDiary } from "./diaryFixtures";
 import { createTestServices } from "./testServices";
 
+export { getSketchPaths } from "./sketchPaths";
+
 export const TODAY = "2026-10-22";
 export const DEFAULT_TIME = `${TODAY}T20:14`;
 
@@ -120,12 +122,6 @@ export async function leaveAndReturn(services, durationMs) {
   await changeAppState(services, "background");
   jest.setSystemTime(Date.now() + durationMs);
   await changeAppState(services, "active");
-}
-
-/** Returns the distinct path strings inside the sketch with `testId`. */
-export function getSketchPaths(testId) {
-  const paths = screen.getByTestId(testId).findAll((node) => node.type === "RNSVGPath");
-  return [...new Set(paths.map((node) => node.props.d))];
 }
 
 /** Silences the warning that the app logs for a failure that a test injects. */
