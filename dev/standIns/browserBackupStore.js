@@ -1,4 +1,4 @@
-import { findExportedAt } from "../../utils/backup/backupFile";
+import { findExportedAt } from "../../utils/backup/backupFormat";
 
 const STORAGE_KEY = "dev:cloud-backup";
 

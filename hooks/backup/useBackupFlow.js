@@ -39,7 +39,7 @@ export default function useBackupFlow() {
     let result;
     try {
       result = await runWithProgress("Preparing the file", (onProgress) =>
-        exportDiary(diary, clock.now().toISOString(), onProgress)
+        exportDiary(diary, clock.now().toISOString(), { onProgress })
       );
     } catch (error) {
       if (!(error instanceof BackupFileError)) throw error;
@@ -48,7 +48,7 @@ export default function useBackupFlow() {
     }
     const isComplete = result.damagedIds.length === 0;
     if (isComplete || (await showDialog(createDamageDialog("Keep any older backup too.")))) {
-      await backupFiles.share(result.text);
+      await backupFiles.share(result.chunks.join(""));
     }
   }
 

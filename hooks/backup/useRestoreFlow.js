@@ -4,7 +4,7 @@ import { useOverlay } from "../../contexts/OverlayContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useBackupManager, useDiaryStore } from "../../contexts/StorageContext";
 import { queryAllEntries } from "../../storage/diary/queries";
-import { parseBackupFileInBatches } from "../../utils/backup/backupFile";
+import { parseBackupFile } from "../../utils/backup/backupFile";
 import { BackupFileError } from "../../utils/backup/BackupFileError";
 import { describeBackupFileError } from "./backupMessages";
 
@@ -38,7 +38,7 @@ export default function useRestoreFlow() {
       const text = await readText();
       if (text === null) return;
       backupFile = await runWithProgress(READING_TITLE, (onProgress) =>
-        parseBackupFileInBatches(text, onProgress)
+        parseBackupFile(text, { onProgress })
       );
     } catch (error) {
       if (!(error instanceof BackupFileError)) throw error;

@@ -8,6 +8,6 @@ export const BACKUP_MIME_TYPE = "application/json";
 export function assertBackupSize(byteCount) {
   if (byteCount > MAX_BACKUP_BYTES) {
     const detail = `${byteCount} bytes exceeds MAX_BACKUP_BYTES (${MAX_BACKUP_BYTES})`;
-    throw new BackupFileError("too_large", { detail });
+    throw new BackupFileError("too_large", detail);
   }
 }

@@ -1,7 +1,7 @@
 import pLimit from "p-limit";
 import { BACKUP_INTERVAL_MS } from "../../constants/limits";
-import { findExportedAt } from "../../utils/backup/backupFile";
 import { BackupFileError } from "../../utils/backup/BackupFileError";
+import { findExportedAt } from "../../utils/backup/backupFormat";
 import { DEFAULT_SETTINGS } from "../../utils/diary/schemas";
 import { DEFAULT_DEVICE_STATE } from "../diary/deviceState";
 import { exportDiary } from "./diaryExport";
@@ -31,7 +31,8 @@ export function createBackupManager({ diary, backupStore, clock }) {
     if (existingText && !isOwnFile && !replacesForeignFile) return "conflict";
 
     const exportedAt = clock.now().toISOString();
-    const { text, revision, damagedIds } = await exportDiary(diary, exportedAt, onProgress);
+    const { chunks, revision, damagedIds } = await exportDiary(diary, exportedAt, { onProgress });
+    const text = chunks.join("");
     const hasNewDamage = damagedIds.some((id) => !acceptedDamagedIds.includes(id));
     if (hasNewDamage && !acceptsDamage) return "damaged";
 
@@ -72,9 +73,9 @@ export function createBackupManager({ diary, backupStore, clock }) {
       entries,
       sketches,
       settings: {
+        ...diary.getState().settings,
         ...settings,
-        lockOn: diary.getState().settings.lockOn,
-        lastBackupAt: isCloudFile ? exportedAt : settings.lastBackupAt
+        ...(isCloudFile && { lastBackupAt: exportedAt })
       },
       deviceState: {
         ...DEFAULT_DEVICE_STATE,

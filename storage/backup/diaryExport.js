@@ -1,70 +1,88 @@
-import { MAX_BACKUP_BYTES, SCHEMA_VERSION } from "../../constants/limits";
-import { BackupFileError } from "../../utils/backup/BackupFileError";
-import { backupSettingsSchema } from "../../utils/diary/schemas";
-import { toLibraryId } from "../../utils/sketch/library";
+import {
+  APP_NAME,
+  REPLACEMENT_SKETCH_ID,
+  assertBackupSize,
+  pickPortableSettings
+} from "../../utils/backup/backupFormat";
+import { BACKUP_VERSION } from "../../utils/backup/backupMigrations";
+import { toDiaryContents } from "../../utils/backup/planMerge";
+import { throwIfAborted } from "../../utils/common/abort";
 import { countBytes } from "../../utils/text/countBytes";
 
-// Stands in for an unreadable sketch, so that its entry's text can still be restored.
-const REPLACEMENT_SKETCH_ID = toLibraryId("writing");
+const MAX_ATTEMPT_COUNT = 3;
 
 // The parser takes a literal U+FFFD for a decoding error, so one that the user entered is escaped.
-const serializeItem = (item) => JSON.stringify(item).replaceAll("\ufffd", "\\ufffd");
-const serializeItems = (items) => items.map(serializeItem).join(",");
+const serializeValue = (value) => JSON.stringify(value).replaceAll("\ufffd", "\\ufffd");
 
-function toExportedEntry({ date, text, sketchId, createdAt, updatedAt }, sketches) {
-  const exportedSketchId = sketches.get(sketchId) ? sketchId : REPLACEMENT_SKETCH_ID;
-  return { date, text, sketchId: exportedSketchId, createdAt, updatedAt };
+const toExportedDay = ({ entry, sketch }) => ({
+  entry: sketch ? entry : { ...entry, sketchId: REPLACEMENT_SKETCH_ID },
+  sketch
+});
+
+function serializeSettings(settings) {
+  const { backupOn, lastBackupAt } = settings;
+  const portableSettings = pickPortableSettings(settings);
+  return serializeValue({
+    ...portableSettings,
+    backupOn,
+    lastBackupAt,
+    schemaVersion: BACKUP_VERSION
+  });
 }
 
-/**
- * Serializes the diary as a BackupFile, one month at a time. Resolves to
- * `{ text, revision, damagedIds }`, where `damagedIds` lists the unreadable months and sketches.
- * Rejects with a BackupFileError if the file would be too large to restore.
- */
-export async function exportDiary(diary, exportedAt, onProgress) {
-  const { months, revision, settings } = diary.getState();
-  const header = `{"schemaVersion":${SCHEMA_VERSION},"exportedAt":"${exportedAt}"`;
-  const footer = `"settings":${JSON.stringify(backupSettingsSchema.parse(settings))}}`;
-  const joinFile = (entries, sketches) =>
-    `${header},"entries":[${entries.join(",")}],"sketches":[${sketches.join(",")}],${footer}`;
+async function readFullMonth(diary, month) {
+  const { entries, sketches, damagedValue } = await diary.exportMonth(month);
+  const damagedIds = [...sketches.keys()].filter((sketchId) => !sketches.get(sketchId));
+  if (damagedValue !== undefined) damagedIds.push(`${month}:${damagedValue.length}`);
+  const toDay = ({ sketchLabel, ...entry }) => ({ entry, sketch: sketches.get(entry.sketchId) });
+  return { days: entries.map(toDay), damagedIds };
+}
 
+async function serializeDiary(diary, exportedAt, { onProgress, signal }) {
+  const { months, settings } = diary.getState();
+  const header = `{"schemaVersion":${BACKUP_VERSION},"exportedAt":"${exportedAt}","app":"${APP_NAME}","entries":[`;
+  const divider = '\n],"sketches":[';
+  const footer = `\n],"settings":${serializeSettings(settings)}}`;
   const entryChunks = [];
   const sketchChunks = [];
-  const exportedSketchIds = new Set();
+  const sketchIds = new Set();
   const damagedIds = [];
-  let byteCount = countBytes(joinFile([], []));
+  let byteCount = countBytes(header + divider + footer);
 
-  function appendChunk(chunks, items) {
-    if (items.length === 0) return;
-    chunks.push(serializeItems(items));
-    byteCount += countBytes(chunks.at(-1)) + ",".length;
-    if (byteCount > MAX_BACKUP_BYTES) {
-      throw new BackupFileError("too_large", { detail: `larger than ${MAX_BACKUP_BYTES} bytes` });
-    }
+  function appendItem(chunks, item) {
+    chunks.push(`${chunks.length > 0 ? "," : ""}\n${serializeValue(item)}`);
+    byteCount += countBytes(chunks.at(-1));
+    assertBackupSize(byteCount);
   }
 
   for (const [index, month] of months.entries()) {
-    const { entries, sketches, damagedValue } = await diary.exportMonth(month);
-    // The length tells new damage to a month from damage that the user has already accepted.
-    if (damagedValue !== undefined) damagedIds.push(`${month}:${damagedValue.length}`);
-
-    const newSketches = [];
-    for (const [sketchId, sketch] of sketches) {
-      if (!sketch) damagedIds.push(sketchId);
-      else if (sketch.source !== "library" && !exportedSketchIds.has(sketchId)) {
-        exportedSketchIds.add(sketchId);
-        newSketches.push(sketch);
-      }
+    throwIfAborted(signal);
+    const fullMonth = await readFullMonth(diary, month);
+    const { entries, sketches } = toDiaryContents(fullMonth.days.map(toExportedDay));
+    damagedIds.push(...fullMonth.damagedIds);
+    entries.forEach((entry) => appendItem(entryChunks, entry));
+    for (const sketch of sketches.filter(({ id }) => !sketchIds.has(id))) {
+      sketchIds.add(sketch.id);
+      appendItem(sketchChunks, sketch);
     }
-    appendChunk(sketchChunks, newSketches);
-    appendChunk(
-      entryChunks,
-      entries.map((entry) => toExportedEntry(entry, sketches))
-    );
     onProgress?.((index + 1) / months.length);
   }
 
-  // A save between two months could have moved an entry out of the snapshot.
-  if (diary.getState().revision !== revision) return exportDiary(diary, exportedAt, onProgress);
-  return { text: joinFile(entryChunks, sketchChunks), revision, damagedIds };
+  const chunks = [header, ...entryChunks, divider, ...sketchChunks, footer];
+  return { chunks, dayCount: entryChunks.length, damagedIds };
+}
+
+/**
+ * Serializes the diary one month at a time. Resolves to `{ chunks, dayCount, damagedIds, revision }`:
+ * the backup file is `chunks.join("")`, and `damagedIds` names what was unreadable. Rejects with a
+ * BackupFileError if the file would be too large to restore.
+ */
+export async function exportDiary(diary, exportedAt, options = {}) {
+  for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount += 1) {
+    const { revision } = diary.getState();
+    const result = await serializeDiary(diary, exportedAt, options);
+    // A save between two months could have moved an entry out of the snapshot.
+    if (diary.getState().revision === revision) return { ...result, revision };
+  }
+  throw new Error(`The diary changed during each of ${MAX_ATTEMPT_COUNT} export attempts`);
 }

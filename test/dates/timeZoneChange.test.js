@@ -3,7 +3,6 @@
 import { createFakeNotifications } from "../../dev/standIns/notifications";
 import { reconcileReminders } from "../../hooks/reminders/reconcileReminders";
 import { queryDay } from "../../storage/diary/queries";
-import { parseBackupFile } from "../../utils/backup/backupFile";
 import { toDateString } from "../../utils/dates/dates";
 import {
   createTestClock,
@@ -32,9 +31,7 @@ describe("an entry saved on 9 March in Auckland, while it is 8 March in Los Ange
 
   test("keeps its date in a backup made in Los Angeles", async () => {
     const { diary } = await saveAndTravel();
-    expect(parseBackupFile(await exportText(diary)).entries).toMatchObject([
-      { date: "2026-03-09" }
-    ]);
+    expect(JSON.parse(await exportText(diary)).entries).toMatchObject([{ date: "2026-03-09" }]);
   });
 });
 

@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-import { parseBackupFile } from "../../utils/backup/backupFile";
 import {
   advanceTime,
   changeAppState,
@@ -8,14 +7,15 @@ import {
   pressControl,
   recordToday
 } from "../support/appDriver";
-import { createBackupText, createEntry, readStoredDiary } from "../support/diaryFixtures";
+import { createBackupText } from "../support/backupFixtures";
+import { createEntry, readStoredDiary } from "../support/diaryFixtures";
 import { createFakeBackupStore } from "../support/fakeBackupStore";
 import { createTestServices } from "../support/testServices";
 
 const HOUR_MS = 60 * 60 * 1000;
 const entries = [createEntry("2026-10-01")];
 
-const countCloudEntries = ({ backupStore }) => parseBackupFile(backupStore.text).entries.length;
+const countCloudEntries = ({ backupStore }) => JSON.parse(backupStore.text).entries.length;
 const getBackupSwitch = () => screen.getByRole("switch", { name: /^Automatic backup/ });
 const toggleBackup = () => pressControl(/^Automatic backup/, "switch");
 const launchSettings = (options) => launchApp({ diary: { entries }, url: "/settings", ...options });
@@ -109,7 +109,7 @@ describe("Settings", () => {
     backupStore.connection = "unavailable";
     await pressControl("Back up now");
     await pressControl("Export a copy");
-    expect(parseBackupFile(backupFiles.share.mock.calls[0][0]).entries).toEqual(entries);
+    expect(JSON.parse(backupFiles.share.mock.calls[0][0]).entries).toEqual(entries);
     expect(screen.getByText("No backup yet")).toBeOnTheScreen();
   });
 });

@@ -160,7 +160,7 @@ describe("concurrent operations", () => {
     ["is pending if a backup overwrote that file after it was read", true]
   ])("a diary restored from the cloud file %s", async (_name, isOverwritten) => {
     const storage = await openBackedUpStorage();
-    const backupFile = parseBackupFile(storage.backupStore.text);
+    const backupFile = await parseBackupFile(storage.backupStore.text);
     if (isOverwritten) await storage.backupManager.backUpNow();
 
     await storage.backupManager.restoreBackup(backupFile, { isCloudFile: true });
@@ -172,7 +172,7 @@ describe("concurrent operations", () => {
     const storage = await openSeededStorage(CONTENTS);
     const onProgress = jest.fn().mockImplementationOnce(() => saveDay(storage.diary, "2026-03-01"));
 
-    await storage.backupManager.restoreBackup(parseBackupFile(FOREIGN_TEXT), { onProgress });
+    await storage.backupManager.restoreBackup(await parseBackupFile(FOREIGN_TEXT), { onProgress });
     await onProgress.mock.results[0].value;
 
     const { diary } = await openStorage(storage);

@@ -12,8 +12,10 @@ import { HOUR_MS, openSeededStorage, openStorage } from "./support/storageHarnes
 const openWithCloudFile = (text) =>
   openSeededStorage(CONTENTS, { backupStore: createFakeBackupStore(text) });
 
-function restoreCloudFile({ backupManager, backupStore }) {
-  return backupManager.restoreBackup(parseBackupFile(backupStore.text), { isCloudFile: true });
+async function restoreCloudFile({ backupManager, backupStore }) {
+  return backupManager.restoreBackup(await parseBackupFile(backupStore.text), {
+    isCloudFile: true
+  });
 }
 
 describe("ownership of the cloud file", () => {
@@ -46,7 +48,7 @@ describe("ownership of the cloud file", () => {
 
   test("restoring another file gives up ownership", async () => {
     const { backupManager } = await openBackedUpStorage();
-    await backupManager.restoreBackup(parseBackupFile(FOREIGN_TEXT), { isCloudFile: false });
+    await backupManager.restoreBackup(await parseBackupFile(FOREIGN_TEXT), { isCloudFile: false });
     expect(await backupManager.backUpNow()).toBe("conflict");
   });
 

@@ -1,6 +1,5 @@
 import { exportDiary } from "../../storage/backup/diaryExport";
 import { queryMonth } from "../../storage/diary/queries";
-import { parseBackupFile } from "../../utils/backup/backupFile";
 import { SAVED_AT, createDrawnSketch, createEntry } from "../support/diaryFixtures";
 import {
   createDraft,
@@ -91,7 +90,7 @@ describe("a corrupt sketch", () => {
 
   test("is exported as a library drawing, so that the text can be restored", async () => {
     const { diary } = await openWithValue("sketch:drawn");
-    expect(parseBackupFile(await exportText(diary)).entries[1]).toMatchObject({
+    expect(JSON.parse(await exportText(diary)).entries[1]).toMatchObject({
       text: "Drawn day",
       sketchId: "lib:writing"
     });

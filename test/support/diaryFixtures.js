@@ -47,13 +47,3 @@ export async function readStoredDiary({ values }) {
     draft: await diary.readDraft()
   };
 }
-
-export function createBackupText({ entries = [], sketches = [], settings } = {}) {
-  return JSON.stringify({
-    schemaVersion: 1,
-    exportedAt: SAVED_AT,
-    entries,
-    sketches,
-    settings: { ...DEFAULT_SETTINGS, lockOn: undefined, ...settings }
-  });
-}

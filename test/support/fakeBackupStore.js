@@ -1,4 +1,4 @@
-import { findExportedAt } from "../../utils/backup/backupFile";
+import { findExportedAt } from "../../utils/backup/backupFormat";
 
 /**
  * Keeps the cloud file in `text`. Set `failure` to "error" to make every call reject, or to

@@ -1,12 +1,8 @@
-/**
- * A backup file that cannot be restored.
- * `code` selects the user-facing message; `date` is the affected entry date, if there is one.
- */
+/** A file of which nothing can be restored. `code` selects the user-facing message. */
 export class BackupFileError extends Error {
-  constructor(code, { detail, date } = {}) {
-    super(detail ? `Invalid backup file (${code}): ${detail}` : `Invalid backup file (${code})`);
+  constructor(code, detail) {
+    super(`Invalid backup file (${code}): ${detail}`);
     this.name = "BackupFileError";
     this.code = code;
-    this.date = date;
   }
 }

@@ -1,5 +1,5 @@
-import { parseBackupFile } from "../../../utils/backup/backupFile";
-import { createBackupText, createDrawnSketch, createEntry } from "../../support/diaryFixtures";
+import { createBackupText } from "../../support/backupFixtures";
+import { createDrawnSketch, createEntry } from "../../support/diaryFixtures";
 import { HOUR_MS, openSeededStorage } from "./storageHarness";
 
 export const CONTENTS = {
@@ -10,7 +10,7 @@ export const CONTENTS = {
 export const FOREIGN_TEXT = createBackupText({ entries: [createEntry("2020-05-05")] });
 
 export function listCloudDates({ backupStore }) {
-  return parseBackupFile(backupStore.text).entries.map((entry) => entry.date);
+  return JSON.parse(backupStore.text).entries.map((entry) => entry.date);
 }
 
 /** Resolves to a diary whose backup succeeded an hour ago. */

@@ -2,7 +2,8 @@
 // An operation has `apply(model)`, which returns the next model, and `run(storage, model)`.
 import { parseBackupFile } from "../../../utils/backup/backupFile";
 import { DEFAULT_SETTINGS } from "../../../utils/diary/schemas";
-import { SAVED_AT, createBackupText } from "../../support/diaryFixtures";
+import { createBackupText } from "../../support/backupFixtures";
+import { SAVED_AT } from "../../support/diaryFixtures";
 import { readDays, saveDay } from "./storageHarness";
 
 export const EMPTY_MODEL = { days: [], settings: DEFAULT_SETTINGS, draft: null };
@@ -77,16 +78,16 @@ export const createDraftWrite = (draft) => ({
 
 /** Restores a file of `days`. Days with the same Sketch object share its id. */
 export function createRestore(days) {
-  const settings = { reminderTime: "07:30" };
+  const settings = { reminderOn: false, reminderTime: "07:30" };
   const entries = days.map(({ sketch, ...day }) => ({ ...day, sketchId: sketch.id }));
   const text = createBackupText({ entries, sketches: listUserSketches(days), settings });
   return {
     toString: () => `restore(${entries.map(({ date, sketchId }) => `${date} ${sketchId}`)})`,
-    run: ({ backupManager }) =>
-      backupManager.restoreBackup(parseBackupFile(text), { isCloudFile: false }),
+    run: async ({ backupManager }) =>
+      backupManager.restoreBackup(await parseBackupFile(text), { isCloudFile: false }),
     apply: (model) => ({
       days: sortDays(days),
-      settings: { ...DEFAULT_SETTINGS, ...settings, lockOn: model.settings.lockOn },
+      settings: { ...model.settings, ...settings },
       draft: null
     })
   };

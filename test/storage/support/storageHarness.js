@@ -60,7 +60,7 @@ export async function listDates(diary) {
 }
 
 export async function exportText(diary, exportedAt = SAVED_AT) {
-  return (await exportDiary(diary, exportedAt)).text;
+  return (await exportDiary(diary, exportedAt)).chunks.join("");
 }
 
 export function findKey({ values }, suffix) {

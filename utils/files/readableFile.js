@@ -1,0 +1,49 @@
+// A ReadableFile is `{ name, size, readBytes(offset, length), close() }`. `readBytes` resolves to a
+// Uint8Array, which is shorter than `length` at the end of the file.
+import { throwIfAborted } from "../common/abort";
+import { yieldToEventLoop } from "../common/batches";
+
+const RANGE_BYTE_COUNT = 1024 * 1024;
+
+/** Returns a ReadableFile of `content`, which is a Uint8Array or a string. */
+export function createMemoryFile(content, name = "") {
+  const bytes = typeof content === "string" ? new TextEncoder().encode(content) : content;
+  return {
+    name,
+    size: bytes.length,
+    readBytes: async (offset, length) => bytes.subarray(offset, offset + length),
+    close() {}
+  };
+}
+
+/** Decodes `file` as UTF-8, one range in each task. */
+export async function readText(file, { onProgress, signal } = {}) {
+  const decoder = new TextDecoder();
+  const parts = [];
+  for (let offset = 0; offset < file.size; offset += RANGE_BYTE_COUNT) {
+    if (offset > 0) await yieldToEventLoop();
+    throwIfAborted(signal);
+    onProgress?.(offset / file.size);
+    parts.push(decoder.decode(await file.readBytes(offset, RANGE_BYTE_COUNT), { stream: true }));
+  }
+  return [...parts, decoder.decode()].join("");
+}
+
+/** Resolves to whether the content of `file` is exactly `asciiText`. */
+export async function matchesText(file, asciiText) {
+  if (file.size !== asciiText.length) return false;
+  for (let offset = 0; offset < file.size; offset += RANGE_BYTE_COUNT) {
+    const part = new TextDecoder().decode(await file.readBytes(offset, RANGE_BYTE_COUNT));
+    if (part !== asciiText.slice(offset, offset + RANGE_BYTE_COUNT)) return false;
+  }
+  return true;
+}
+
+/** Resolves to `readFile(file)`, and closes `file` either way. */
+export async function readAndClose(file, readFile) {
+  try {
+    return await readFile(file);
+  } finally {
+    file.close();
+  }
+}
