@@ -4,7 +4,7 @@ import { getDistance } from "./geometry.js";
 // A vertex that turns by more than about 55 degrees is a corner and stays sharp.
 const MIN_SMOOTH_COSINE = 0.57;
 // Limits the rounding between long edges, which are meant to be straight.
-const MAX_ROUNDING_LENGTH = 45;
+const MAX_ROUNDING_LENGTH = 60;
 
 /** Formats a point to half a unit, which is half a pixel at the largest size. */
 const formatPoint = (x, y) => `${Math.round(x * 2) / 2} ${Math.round(y * 2) / 2}`;
@@ -17,7 +17,8 @@ export function toPolylineData(points) {
   for (let index = 0; index < points.length; index += 1) {
     pathData += `${index === 0 ? "M" : "L"}${points[index][0] | 0} ${points[index][1] | 0}`;
   }
-  return pathData;
+  // A single point needs a zero-length line to be drawn as a dot.
+  return points.length === 1 ? `${pathData}L${pathData.slice(1)}` : pathData;
 }
 
 function formatPointTowards(point, neighbor, distance) {

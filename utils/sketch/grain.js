@@ -4,13 +4,13 @@ const DASH_PATTERN = [
 ];
 
 /** Returns a path that scatters specks of `color`, `width` across, along `pathData`. */
-export function createGrainPath(pathData, { color, width, opacity, spacing = 1, transform }) {
+export function createGrainPath(pathData, { color, width, opacity, transform }) {
   return {
     d: pathData,
     stroke: color,
     strokeWidth: width,
     strokeOpacity: opacity,
-    strokeDasharray: DASH_PATTERN.map((length) => length * width * spacing),
+    strokeDasharray: DASH_PATTERN.map((length) => length * width),
     transform
   };
 }

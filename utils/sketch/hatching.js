@@ -27,8 +27,8 @@ export function createHatchLines(rings, { degrees, gap, depth }, getRandom) {
     const v = rowIndex * scan.gap;
     for (let index = 0; index < row.length; index += 2) {
       if (row[index + 1] - row[index] < gap) continue;
-      const slant = getRandom(-0.22, 0.22) * gap;
-      const inset = getRandom(-0.25, 0.7) * gap;
+      const slant = getRandom(-0.36, 0.36) * gap;
+      const inset = getRandom(-0.35, 1) * gap;
       pathData += `M${formatPoint(row[index] + slant, v - slant)}L${formatPoint(row[index + 1] - inset, v + slant)}`;
     }
   });

@@ -2,7 +2,7 @@
 import { GRAPHITE } from "../../constants/pencils.js";
 import { toSvgPath } from "./svgPath.js";
 
-const FACE_LINE_WIDTH = 0.03;
+const FACE_LINE_WIDTH = 0.042;
 
 const roundPoint = (point) => point.map((value) => Math.round(value * 1000) / 1000);
 

@@ -10,6 +10,8 @@ import {
   MOOD_DAB_COLORS
 } from "../../constants/pencils.js";
 
+const WHITE = "#FFFFFF";
+
 const parseColor = (color) => [1, 3, 5].map((index) => parseInt(color.slice(index, index + 2), 16));
 
 function formatColor(channels) {
@@ -35,16 +37,24 @@ function mapValues(object, mapValue) {
   return Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value)]));
 }
 
-/** Returns the opaque colours of a fill: `wash` under `hatch` and `shadow`, or `flat` alone. */
-function createTones(color, paper, isDark) {
-  const deepColor = deepenColor(color);
-  // A pencil colour that is thinned with dark paper turns grey. Its deepened value keeps the hue.
-  const wash = isDark ? mixColors(paper, deepColor, 0.62) : mixColors(paper, color, 0.36);
+// The tones of a fill are opaque: `wash` lies under `hatch`, `accent` and `grain`, and `flat`
+// replaces them all in the smallest sketches.
+function createLightTones(color, paper) {
+  const wash = mixColors(paper, color, 0.27);
+  const accent = mixColors(color, deepenColor(color), 0.55);
+  return { wash, hatch: color, accent, grain: paper, flat: mixColors(wash, color, 0.56) };
+}
+
+function createDarkTones(color, paper) {
+  // A colour that is only thinned with dark paper turns muddy. Deepening it first keeps it saturated.
+  const deepColor = mixColors(color, deepenColor(deepenColor(color)), 0.45);
+  const wash = mixColors(paper, deepColor, 0.8);
   return {
     wash,
-    hatch: color,
-    shadow: isDark ? color : mixColors(color, deepColor, 0.55),
-    flat: mixColors(wash, color, 0.6)
+    hatch: mixColors(color, WHITE, 0.1),
+    accent: mixColors(color, WHITE, 0.36),
+    grain: mixColors(paper, deepColor, 0.62),
+    flat: mixColors(wash, color, 0.58)
   };
 }
 
@@ -57,6 +67,7 @@ function createPalette(isDark, sketchStyle) {
     sketchStyle === "graphite"
       ? { ...mapValues(colorPencils, toGraphite), [GRAPHITE]: text }
       : colorPencils;
+  const createTones = isDark ? createDarkTones : createLightTones;
   const moods = isDark ? DARK_MOOD_COLORS : MOOD_COLORS;
   // A graphite fill is lighter than a graphite line, so that lines stay visible on it.
   const fillColors = { ...pencils, ...moods, [GRAPHITE]: mixColors(paper, text, 0.8) };
@@ -66,7 +77,7 @@ function createPalette(isDark, sketchStyle) {
     pencils,
     moods,
     moodDabs: isDark ? DARK_MOOD_DAB_COLORS : MOOD_DAB_COLORS,
-    tones: mapValues(fillColors, (color) => createTones(color, paper, isDark))
+    tones: mapValues(fillColors, (color) => createTones(color, paper))
   };
 }
 

@@ -25,11 +25,18 @@ function subdividePolyline(points) {
   return vertices;
 }
 
-function createDotOutline([x, y], radius) {
+const isDot = (points, width) => getPolylineLength(points) < width / 2;
+
+function createCircle([x, y], radius) {
   return Array.from({ length: DOT_VERTEX_COUNT + 1 }, (_, index) => {
     const angle = (2 * Math.PI * index) / DOT_VERTEX_COUNT;
     return [x + radius * Math.cos(angle), y + radius * Math.sin(angle)];
   });
+}
+
+/** Returns the line to stroke at half of `width`. For a dot it is a circle, which darkens all of it. */
+export function createCoreLine(points, width) {
+  return toCurveData(isDot(points, width) ? createCircle(points[0], width / 4) : points);
 }
 
 /**
@@ -37,9 +44,9 @@ function createDotOutline([x, y], radius) {
  * first point, so a line looks the same whatever else is in the sketch.
  */
 export function createPressureOutline(points, width) {
-  const length = getPolylineLength(points);
-  if (length < width / 2) return toCurveData(createDotOutline(points[0], width * 0.65));
+  if (isDot(points, width)) return toCurveData(createCircle(points[0], width * 0.68));
 
+  const length = getPolylineLength(points);
   const getRandom = createRandom(Math.round(points[0][0] * 7919 + points[0][1] * 104729));
   const slowPhase = getRandom(0, 2 * Math.PI);
   const fastPhase = getRandom(0, 2 * Math.PI);
@@ -55,12 +62,17 @@ export function createPressureOutline(points, width) {
     const next = vertices[index + 1] ?? point;
     distance += getDistance(previous, point);
     const pressure =
-      1 + 0.27 * Math.sin(slowPhase + distance / 85) + 0.13 * Math.sin(fastPhase + distance / 31);
+      1 + 0.29 * Math.sin(slowPhase + distance / 85) + 0.1 * Math.sin(fastPhase + distance / 31);
     const taper = 1 - taperDepth * Math.max(0, 1 - (length - distance) / TAPER_LENGTH);
     const radius = (width / 2) * pressure * taper;
     const direction = Math.atan2(next[1] - previous[1], next[0] - previous[0]);
     const offsetX = radius * Math.sin(direction);
     const offsetY = -radius * Math.cos(direction);
+    if (index === 0) {
+      // Two vertices behind the first point round the start of the line.
+      leftSide.push([point[0] + offsetY + offsetX * 0.4, point[1] - offsetX + offsetY * 0.4]);
+      rightSide.push([point[0] + offsetY - offsetX * 0.4, point[1] - offsetX - offsetY * 0.4]);
+    }
     leftSide.push([point[0] + offsetX, point[1] + offsetY]);
     rightSide.push([point[0] - offsetX, point[1] - offsetY]);
   }

@@ -5,7 +5,10 @@ import { createGrainPath } from "./grain.js";
 import { createGrainLines, createHatchLines, createHatchMarks } from "./hatching.js";
 import { createRandom } from "./random.js";
 import { parseSvgPath } from "./svgPath.js";
-import { UNIT_MATRIX, VIEW_SIZE } from "./viewBox.js";
+import { UNIT_MATRIX, VIEW_SIZE, createMatrix } from "./viewBox.js";
+
+// Colour slips slightly off the outline, as it does when shading by hand.
+const HATCH_MATRIX = createMatrix({ x: 7, y: 7 });
 
 export const getFillRings = memoizeByReference((fill) => parseSvgPath(fill.svgPath, VIEW_SIZE));
 
@@ -31,14 +34,15 @@ export function renderHatchedFill(fill, size, palette, seed) {
   const getRandom = createFillRandom(fill, seed);
   const { wash, hatch } = palette.tones[fill.color];
   const gap = getHatchGap(size);
-  const layer = { degrees: getRandom(38, 62), gap, depth: 0.26 * getDepthSign(palette) };
+  const layer = { degrees: getRandom(38, 62), gap, depth: 0.22 * getDepthSign(palette) };
   return [
     {
       d: getRingData(fill) + createHatchLines(getFillRings(fill), layer, getRandom),
       fill: wash,
       stroke: hatch,
-      strokeWidth: gap * 0.46,
-      strokeOpacity: 0.78
+      strokeWidth: gap * 0.5,
+      strokeOpacity: 0.74,
+      transform: HATCH_MATRIX
     }
   ];
 }
@@ -47,7 +51,7 @@ export function renderHatchedFill(fill, size, palette, seed) {
 export function renderShadedFill(fill, size, palette, seed, isPrint) {
   const getRandom = createFillRandom(fill, seed);
   const rings = getFillRings(fill);
-  const { wash, hatch, shadow } = palette.tones[fill.color];
+  const { wash, hatch, accent, grain } = palette.tones[fill.color];
   const gap = getHatchGap(size);
   const degrees = getRandom(40, 56);
   const sign = getDepthSign(palette);
@@ -60,9 +64,9 @@ export function renderShadedFill(fill, size, palette, seed, isPrint) {
 
   const paths = [
     { d: rings.map((ring) => toCurveData([...ring, ring[0]])).join(""), fill: wash },
-    createLayer(hatch, 0.55, { degrees, gap: gap * 0.8, width: gap * 0.62 }),
+    createLayer(hatch, isPrint ? 0.54 : 0.61, { degrees, gap: gap * 0.8, width: gap * 0.62 }),
     createLayer(hatch, 0.62, { degrees: degrees - 11, gap, width: gap * 0.55, depth: 0.55 * sign }),
-    createLayer(shadow, 0.66, {
+    createLayer(accent, 0.66, {
       degrees: degrees + 17,
       gap: gap * 0.7,
       width: gap * 0.42,
@@ -71,8 +75,7 @@ export function renderShadedFill(fill, size, palette, seed, isPrint) {
   ];
   if (!isPrint) {
     const grainData = createGrainLines(rings, { degrees: degrees + 28, gap: gap * 0.5 }, getRandom);
-    const opacity = palette.isDark ? 0.26 : 0.42;
-    paths.push(createGrainPath(grainData, { color: palette.paper, width: gap * 0.25, opacity }));
+    paths.push(createGrainPath(grainData, { color: grain, width: gap * 0.25, opacity: 0.42 }));
   }
   return paths.filter((path) => path.d !== "");
 }

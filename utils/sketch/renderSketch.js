@@ -2,6 +2,8 @@ import QuickLRU from "quick-lru";
 import { STROKE_WIDTHS } from "../../constants/limits.js";
 import { GRAPHITE } from "../../constants/pencils.js";
 import { memoizeByReference } from "../common/memoizeByReference.js";
+import { memoizeLatest } from "../common/memoizeLatest.js";
+import { splitInnerLines } from "./innerLines.js";
 import { createRandom, hashText } from "./random.js";
 import { renderFlatFill, renderHatchedFill, renderShadedFill } from "./renderFill.js";
 import { renderDoubleLine, renderPlainLine, renderPressureLine } from "./renderLine.js";
@@ -20,16 +22,6 @@ export const ROOT_PROPS = {
   strokeLinejoin: "round"
 };
 
-/** Wraps `renderPart(part, ...options)` so that each `part` keeps its latest result. */
-function memoizeLatest(renderPart) {
-  const cache = new WeakMap();
-  return (part, ...options) => {
-    const isCached = cache.get(part)?.options.every((option, index) => option === options[index]);
-    if (!isCached) cache.set(part, { options, paths: renderPart(part, ...options) });
-    return cache.get(part).paths;
-  };
-}
-
 const SMALL_DETAIL = { renderFill: renderFlatFill, renderLine: renderPlainLine };
 const MEDIUM_DETAIL = {
   renderFill: memoizeLatest(renderHatchedFill),
@@ -45,6 +37,7 @@ function getDetail(size) {
   return size < MIN_LARGE_SIZE ? MEDIUM_DETAIL : LARGE_DETAIL;
 }
 
+const getDarkPaperLines = memoizeLatest(splitInnerLines);
 const getThumbnail = memoizeByReference(createThumbnail);
 const toOutline = (svgPath) => ({ color: GRAPHITE, width: STROKE_WIDTHS.medium, svgPath });
 
@@ -60,7 +53,8 @@ function getLargeOutline(svgPath) {
 export function getSketchParts(sketch, size) {
   if (sketch.lines) return sketch;
   const isLarge = size >= MIN_LARGE_SIZE;
-  if (sketch.strokes && !isLarge) return getThumbnail(sketch);
+  const isUserSketch = Boolean(sketch.strokes) || sketch.source === "generated";
+  if (isUserSketch && !isLarge) return getThumbnail(sketch);
   const getOutline = isLarge ? getLargeOutline : toOutline;
   const outlines = sketch.svgPath ? [getOutline(sketch.svgPath)] : [];
   return { lines: outlines.concat(sketch.strokes ?? []), fills: sketch.fills ?? [] };
@@ -84,7 +78,10 @@ export function renderSketch(sketch, size, palette, { date, isPrint = false } = 
   const { renderFill, renderLine } = getDetail(size);
   const seed = date ? hashText(date) : 0;
   const fillPaths = fills.flatMap((fill) => renderFill(fill, size, palette, seed, isPrint));
-  const linePaths = lines.flatMap((line) => renderLine(line, size, palette, isPrint));
+  const visibleLines = palette.isDark
+    ? lines.flatMap((line) => getDarkPaperLines(line, fills))
+    : lines;
+  const linePaths = visibleLines.flatMap((line) => renderLine(line, size, palette, isPrint));
   if (!date) return { fillPaths, linePaths };
 
   const tilt = createTiltMatrix(sketch, date);

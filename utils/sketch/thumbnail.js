@@ -11,12 +11,16 @@ const TOLERANCES = [0.003, 0.006, 0.012, 0.024, 0.048];
 // The fraction of the square that a library drawing spans.
 const TARGET_EXTENT = 0.8;
 const MAX_SCALE = 5;
+// An outline in which no polyline is taller than this is treated as lettering. It is enlarged to
+// LETTERING_EXTENT and drawn thin, so that its letters stay open.
+const MAX_LETTER_HEIGHT = 0.33;
+const LETTERING_EXTENT = 0.98;
 
-/** Returns a function that centres the points of `polylines` and enlarges them to TARGET_EXTENT. */
-function createFitTransform(polylines) {
+/** Returns a function that centres the points of `polylines` and enlarges them to `targetExtent`. */
+function createFitTransform(polylines, targetExtent) {
   const { minX, minY, maxX, maxY } = getBounds(polylines);
   const extent = Math.max(maxX - minX, maxY - minY);
-  const scale = Math.min(MAX_SCALE, Math.max(1, TARGET_EXTENT / extent));
+  const scale = Math.min(MAX_SCALE, Math.max(1, targetExtent / extent));
   const offsetX = 0.5 - (scale * (minX + maxX)) / 2;
   const offsetY = 0.5 - (scale * (minY + maxY)) / 2;
   return (point) => [point[0] * scale + offsetX, point[1] * scale + offsetY];
@@ -83,18 +87,28 @@ function toFills(rings) {
   return [...fillsByIndex.values()];
 }
 
+function isLetterSized(points) {
+  const { minY, maxY } = getBounds([points]);
+  return maxY - minY <= MAX_LETTER_HEIGHT;
+}
+
 /** Returns the thumbnail of a valid Sketch, centred and enlarged if the drawing is small. */
 export function createThumbnail(sketch) {
-  const outlineStrokes = parseSvgPath(sketch.svgPath ?? "").map((points) => ({
+  const outline = parseSvgPath(sketch.svgPath ?? "");
+  const isLettering = outline.length > 0 && outline.every(isLetterSized);
+  const outlineStrokes = outline.map((points) => ({
     points,
-    width: STROKE_WIDTHS.medium,
+    width: isLettering ? STROKE_WIDTHS.thin : STROKE_WIDTHS.medium,
     color: GRAPHITE
   }));
   const strokes = [...outlineStrokes, ...(sketch.strokes ?? [])];
   const rings = (sketch.fills ?? []).flatMap(({ color, svgPath }, fillIndex) =>
     parseSvgPath(svgPath).map((points) => ({ fillIndex, color, points }))
   );
-  const fitPoint = createFitTransform([...strokes, ...rings].map((shape) => shape.points));
+  const fitPoint = createFitTransform(
+    [...strokes, ...rings].map((shape) => shape.points),
+    isLettering ? LETTERING_EXTENT : TARGET_EXTENT
+  );
   const fitShape = (shape) => ({ color: GRAPHITE, ...shape, points: shape.points.map(fitPoint) });
   return { lines: toLines(strokes.map(fitShape)), fills: toFills(rings.map(fitShape)) };
 }

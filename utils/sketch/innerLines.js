@@ -1,0 +1,55 @@
+// On dark paper a graphite line is light, and would disappear on a bright fill. A polyline with
+// colour on both sides, such as an eye or a seam, is therefore drawn in the paper's colour.
+import { GRAPHITE } from "../../constants/pencils.js";
+import { memoizeByReference } from "../common/memoizeByReference.js";
+import { getDistance } from "./geometry.js";
+import { getFillRings } from "./renderFill.js";
+import { listPolylines } from "./renderLine.js";
+import { scanRings } from "./scanlines.js";
+
+const ROW_GAP = 16;
+const PROBE_DISTANCE = 18;
+const SAMPLE_FRACTIONS = [0.5, 0.15, 0.85, 0.32, 0.68];
+
+const getFillRows = memoizeByReference((fill) => scanRings(getFillRings(fill), 0, ROW_GAP).rows);
+
+function isFilled(rowsByFill, x, y) {
+  const rowIndex = Math.round(y / ROW_GAP);
+  return rowsByFill.some((rows) => rows[rowIndex]?.findIndex((crossing) => crossing > x) % 2 === 1);
+}
+
+function isInnerPolyline(points, rowsByFill) {
+  return SAMPLE_FRACTIONS.every((fraction) => {
+    const index = Math.floor(fraction * (points.length - 1));
+    const start = points[index];
+    const end = points[index + 1] ?? start;
+    const x = (start[0] + end[0]) / 2;
+    const y = (start[1] + end[1]) / 2;
+    const scale = PROBE_DISTANCE / (getDistance(start, end) || 1);
+    const offsetX = (end[1] - start[1]) * scale;
+    const offsetY = (start[0] - end[0]) * scale;
+    return (
+      isFilled(rowsByFill, x + offsetX, y + offsetY) &&
+      isFilled(rowsByFill, x - offsetX, y - offsetY)
+    );
+  });
+}
+
+const toInnerStroke = memoizeByReference((stroke) => ({ ...stroke, isInner: true }));
+
+/** Returns `line` as one or two lines, of which the one with `isInner` lies within `fills`. */
+export function splitInnerLines(line, fills) {
+  if (line.color !== GRAPHITE || fills.length === 0) return [line];
+  const rowsByFill = fills.map(getFillRows);
+  const innerFlags = listPolylines(line).map((points) => isInnerPolyline(points, rowsByFill));
+  if (line.points) return [innerFlags[0] ? toInnerStroke(line) : line];
+
+  const subpaths = line.svgPath.split(/(?=M)/);
+  return [true, false]
+    .map((isInner) => ({
+      ...line,
+      isInner,
+      svgPath: subpaths.filter((_, index) => innerFlags[index] === isInner).join("")
+    }))
+    .filter(({ svgPath }) => svgPath !== "");
+}
