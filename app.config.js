@@ -1,6 +1,9 @@
 const path = require("node:path");
 const { pathToFileURL } = require("node:url");
 const { DARK_COLORS, ICON_BACKGROUND_COLOR, LIGHT_COLORS } = require("./constants/colors");
+const { LANGUAGES } = require("./constants/languages");
+const permissionTexts = require("./locales/en/permissions.json");
+const { toLanguageTag } = require("./utils/language/languageTag");
 
 const IDENTIFIER = "app.pencilday";
 
@@ -25,12 +28,25 @@ const resolveImage = (fileName) => path.join(__dirname, "assets/images", fileNam
 const notifeeDirectory = path.dirname(require.resolve("@notifee/react-native/package.json"));
 
 // Release builds on both platforms refuse cleartext HTTP.
-const sketchApiUrl = process.env.EXPO_PUBLIC_SKETCH_API_URL ?? "";
-if (process.env.EAS_BUILD_PROFILE === "production" && !/^https:\/\/\S+$/.test(sketchApiUrl)) {
-  throw new Error(
-    `EXPO_PUBLIC_SKETCH_API_URL must be an https:// URL in a production build, received "${sketchApiUrl}".`
-  );
+function assertHttpsUrl(variableName, url = "") {
+  if (!/^https:\/\/\S+$/.test(url)) {
+    throw new Error(
+      `${variableName} must be an https:// URL in a production build, received "${url}".`
+    );
+  }
 }
+
+if (process.env.EAS_BUILD_PROFILE === "production") {
+  assertHttpsUrl("EXPO_PUBLIC_SKETCH_API_URL", process.env.EXPO_PUBLIC_SKETCH_API_URL);
+  assertHttpsUrl("EXPO_PUBLIC_PRIVACY_POLICY_URL", process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL);
+}
+
+const nativeLocales = Object.fromEntries(
+  LANGUAGES.map((language) => [
+    toLanguageTag(language),
+    { ios: require(`./locales/${language}/permissions.json`) }
+  ])
+);
 
 module.exports = {
   name: "Pencilday",
@@ -43,6 +59,7 @@ module.exports = {
   userInterfaceStyle: "automatic",
   primaryColor: LIGHT_COLORS.primary,
   icon: resolveImage("icon.png"),
+  locales: nativeLocales,
   ios: {
     bundleIdentifier: IDENTIFIER,
     supportsTablet: false,
@@ -75,19 +92,15 @@ module.exports = {
         dark: { image: resolveImage("splash-dark.png"), backgroundColor: DARK_COLORS.background }
       }
     ],
-    // The interface is English, so a right-to-left system language must not mirror the layout.
-    ["expo-localization", { supportsRTL: false }],
-    [
-      "expo-local-authentication",
-      { faceIDPermission: "Pencilday uses Face ID to unlock your diary." }
-    ],
+    // No interface language is right-to-left, so such a system language must not mirror the layout.
+    ["expo-localization", { supportsRTL: false, supportedLocales: Object.keys(nativeLocales) }],
+    ["expo-local-authentication", { faceIDPermission: permissionTexts.NSFaceIDUsageDescription }],
     [
       "expo-media-library",
       {
-        savePhotosPermission: "Pencilday adds the diary pages that you save to your photos.",
+        savePhotosPermission: permissionTexts.NSPhotoLibraryAddUsageDescription,
         // App Store validation requires this string of any binary that links the read API.
-        photosPermission:
-          "Pencilday only adds the pages that you save. It never reads your photos.",
+        photosPermission: permissionTexts.NSPhotoLibraryUsageDescription,
         granularPermissions: []
       }
     ],

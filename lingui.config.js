@@ -1,8 +1,9 @@
 const { formatter } = require("@lingui/format-po");
+const { DEFAULT_LANGUAGE, LANGUAGES } = require("./constants/languages");
 
 module.exports = {
-  sourceLocale: "en",
-  locales: ["en"],
+  sourceLocale: DEFAULT_LANGUAGE,
+  locales: LANGUAGES,
   catalogs: [
     { path: "<rootDir>/locales/{locale}/messages", include: ["app", "components", "hooks"] }
   ],

@@ -1,5 +1,6 @@
 import AppFrame from "../components/Root/AppFrame";
 import DiaryLoader from "../components/Root/DiaryLoader";
+import LanguageProvider from "../components/Root/LanguageProvider";
 import RenderErrorScreen from "../components/Root/RenderErrorScreen";
 
 // Puts Month under a screen that a deep link opens.
@@ -16,7 +17,9 @@ export function ErrorBoundary({ retry }) {
 export default function RootLayout() {
   return (
     <AppFrame>
-      <DiaryLoader />
+      <LanguageProvider>
+        <DiaryLoader />
+      </LanguageProvider>
     </AppFrame>
   );
 }

@@ -4,11 +4,11 @@ export const FONTS = {
   semiBold: "Inter_600SemiBold"
 };
 
-// Caveat leans outside its advance width, and native text views clip it without the padding.
+// Caveat leans outside its advance width, and iOS clips it without the padding.
 const createHandwritingStyle = (fontSize) => ({
   fontFamily: FONTS.handwriting,
   fontSize,
-  lineHeight: Math.round(fontSize * 1.2),
+  lineHeight: Math.round(fontSize * 1.26),
   paddingHorizontal: 3
 });
 
@@ -39,16 +39,16 @@ export function getMaxFontScale(variant) {
 // For text in a grid or a toolbar, which cannot wrap or scroll.
 export const MAX_COMPACT_FONT_SCALE = 1.25;
 
-// Greek, Armenian to Southeast Asian scripts, Vietnamese, CJK, Hangul and presentation forms.
-const SCRIPTS_MISSING_FROM_CAVEAT =
-  /[\u0370-\u03FF\u0530-\u1CFF\u1EA0-\u1EF1\u2E80-\uD7FF\uF900-\uFDFF\uFE70-\uFEFC]/;
+// Caveat's glyphs are small for their font size. `sizeScale` gives each script the same visual size.
+export const HANDWRITING_FONTS = {
+  latin: { fontFamily: FONTS.handwriting, sizeScale: 1 },
+  korean: { fontFamily: "NanumPenScript_400Regular", sizeScale: 1.04 },
+  japanese: { fontFamily: "KleeOne_600SemiBold", sizeScale: 0.72 },
+  chinese: { fontFamily: "MaShanZheng_400Regular", sizeScale: 0.82 },
+  system: { fontFamily: undefined, sizeScale: 0.72 }
+};
 
-/**
- * Returns the style for the user's `text` in a handwriting `variant`. Caveat's glyphs are small for
- * their font size, so the system font that replaces it is set smaller on the same line height.
- */
-export function getLineStyle(text, variant) {
-  const style = TEXT_STYLES[variant];
-  if (!SCRIPTS_MISSING_FROM_CAVEAT.test(text)) return style;
-  return { ...style, fontFamily: undefined, fontSize: Math.round(style.fontSize * 0.72) };
-}
+export const NO_BREAK_SPACE = "\u00A0";
+
+// The fonts of these scripts are large, and load only when they are needed.
+export const SCRIPTS_BY_LANGUAGE = { ko: "korean", ja: "japanese", zh: "chinese" };

@@ -6,12 +6,17 @@ import { createId } from "../services/createId";
 import { fontScale } from "../services/fontScale";
 import { locale } from "../services/locale";
 import { createNetwork } from "../services/network";
+import { webBrowser } from "../services/webBrowser";
 import { createFakeAuthenticator } from "./standIns/authenticator";
 import { createBrowserBackupStore } from "./standIns/browserBackupStore";
 import BrowserDateTimeDialog from "./standIns/BrowserDateTimeDialog";
 import { browserBackupFiles, createBrowserImages } from "./standIns/browserFiles";
 import { createFakeNotifications } from "./standIns/notifications";
-import { cancelClicksAfterDrag, hideFieldOutlines } from "./standIns/phoneInput";
+import {
+  cancelClicksAfterDrag,
+  hideFieldOutlines,
+  keepKoreanWordsWhole
+} from "./standIns/phoneInput";
 
 const logCall =
   (name) =>
@@ -45,6 +50,7 @@ function createFailingLocale() {
 export function createBrowserServices(scenarios) {
   cancelClicksAfterDrag();
   hideFieldOutlines();
+  keepKoreanWordsWhole();
   return {
     appInfo,
     appState: AppState,
@@ -62,6 +68,7 @@ export function createBrowserServices(scenarios) {
     network: scenarios.has("offline") ? offlineNetwork : createNetwork(),
     notifications: createFakeNotifications({ isPermitted: !scenarios.has("notifications-denied") }),
     screenPrivacy: { setEnabled: logCall("screenPrivacy.setEnabled") },
-    systemSettings: { open: logCall("systemSettings.open") }
+    systemSettings: { open: logCall("systemSettings.open") },
+    webBrowser
   };
 }

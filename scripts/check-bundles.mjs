@@ -9,7 +9,15 @@ import { fileURLToPath } from "node:url";
 
 const ROOT_DIRECTORY = fileURLToPath(new URL("..", import.meta.url));
 const PLATFORMS = ["ios", "android"];
-const EXPECTED_FONTS = ["Caveat_600SemiBold", "Feather", "Inter_400Regular", "Inter_600SemiBold"];
+const EXPECTED_FONTS = [
+  "Caveat_600SemiBold",
+  "Feather",
+  "Inter_400Regular",
+  "Inter_600SemiBold",
+  "KleeOne_600SemiBold",
+  "MaShanZheng_400Regular",
+  "NanumPenScript_400Regular"
+];
 // expo-router imports this font on Android for its native tabs, which the app does not use.
 const ROUTER_FONT = "MaterialSymbols_400Regular";
 // Source map paths are relative to the project root and start with a slash.

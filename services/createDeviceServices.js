@@ -18,6 +18,7 @@ import { notifications } from "./notifications";
 import { screenPrivacy } from "./screenPrivacy";
 import { createSketchService } from "./sketchService";
 import { systemSettings } from "./systemSettings";
+import { webBrowser } from "./webBrowser";
 
 /** Returns the value of ServicesContext on a phone. */
 export function createDeviceServices() {
@@ -40,6 +41,7 @@ export function createDeviceServices() {
     notifications,
     screenPrivacy,
     sketchService: createSketchService(process.env.EXPO_PUBLIC_SKETCH_API_URL),
-    systemSettings
+    systemSettings,
+    webBrowser
   };
 }

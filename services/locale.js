@@ -1,12 +1,16 @@
 import { getCalendars, getLocales } from "expo-localization";
+import { DEFAULT_LANGUAGE, LANGUAGES } from "../constants/languages";
 
 // A BCP 47 region subtag. MIUI reports a system property here, which can be "GLOBAL" or "EEA".
 const REGION_PATTERN = /^([A-Z]{2}|\d{3})$/;
 
 function getLanguageTag() {
-  const [{ regionCode, languageRegionCode }] = getLocales();
+  const locales = getLocales();
+  const languageCodes = locales.map(({ languageCode }) => languageCode);
+  const language = languageCodes.find((code) => LANGUAGES.includes(code)) ?? DEFAULT_LANGUAGE;
+  const [{ regionCode, languageRegionCode }] = locales;
   const region = [regionCode, languageRegionCode].find((code) => REGION_PATTERN.test(code));
-  return region ? `en-${region}` : "en";
+  return region ? `${language}-${region}` : language;
 }
 
 function is24HourLocale(languageTag) {
@@ -15,7 +19,10 @@ function is24HourLocale(languageTag) {
 }
 
 export const locale = {
-  /** Returns English with the device's region. `firstWeekday` is 0 for Sunday to 6 for Saturday. */
+  /**
+   * `languageTag` is the first of the phone's languages that the app has, with the phone's region.
+   * `firstWeekday` is 0 for Sunday to 6 for Saturday.
+   */
   getPreferences() {
     const languageTag = getLanguageTag();
     const [{ firstWeekday, uses24hourClock }] = getCalendars();

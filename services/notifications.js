@@ -10,7 +10,6 @@ import { LIGHT_COLORS } from "../constants/colors";
 
 const CHANNEL = {
   id: "reminder",
-  name: "Daily reminder",
   importance: AndroidImportance.DEFAULT,
   sound: "default"
 };
@@ -19,6 +18,9 @@ const pressListeners = new Set();
 const undeliveredDates = [];
 const handledPressKeys = new Set();
 let hasRestoredAlarms = false;
+let channelName = "Pencilday";
+
+const createChannel = () => notifee.createChannel({ ...CHANNEL, name: channelName });
 
 // A notification's id is its date, so scheduling a date again replaces the earlier trigger.
 const isReminder = (notification) => /^\d{4}-\d{2}-\d{2}$/.test(notification?.id);
@@ -64,7 +66,7 @@ async function isAuthorized({ authorizationStatus }) {
 
 async function schedule({ date, timestamp, body }) {
   // A restored system backup has the app's settings but not its channel.
-  await notifee.createChannel(CHANNEL);
+  await createChannel();
   await notifee.createTriggerNotification(
     {
       id: date,
@@ -103,12 +105,17 @@ async function restoreAlarms(triggers) {
 }
 
 export const notifications = {
+  /** Sets the name under which Android's settings list the reminders that are scheduled next. */
+  setChannelName(name) {
+    channelName = name;
+  },
+
   async hasPermission() {
     return isAuthorized(await notifee.getNotificationSettings());
   },
 
   async requestPermission() {
-    await notifee.createChannel(CHANNEL);
+    await createChannel();
     return isAuthorized(await notifee.requestPermission({ badge: false, carPlay: false }));
   },
 
@@ -118,7 +125,8 @@ export const notifications = {
     if (Platform.OS === "android" && !hasRestoredAlarms) await restoreAlarms(triggers);
     return triggers.map(({ notification, trigger }) => ({
       date: notification.id,
-      timestamp: trigger.timestamp
+      timestamp: trigger.timestamp,
+      body: notification.body
     }));
   },
 

@@ -2,6 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import { StyleSheet, View } from "react-native";
 import AppText from "../../components/common/AppText";
 import Credits from "../../components/Settings/Credits";
+import PrivacyPolicyLink from "../../components/Settings/PrivacyPolicyLink";
 import PrivacyTopics from "../../components/Settings/PrivacyTopics";
 import SettingsPage from "../../components/Settings/SettingsPage";
 import AppMark from "../../components/Sketch/AppMark";
@@ -22,6 +23,7 @@ export default function AboutScreen() {
         </AppText>
       </View>
       <PrivacyTopics />
+      <PrivacyPolicyLink />
       <Credits />
     </SettingsPage>
   );

@@ -1,6 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import BackupSection from "../../components/Backup/BackupSection";
+import LanguageRow from "../../components/Settings/LanguageRow";
 import LockSection from "../../components/Settings/LockSection";
 import ReminderSection from "../../components/Settings/ReminderSection";
 import SettingsPage from "../../components/Settings/SettingsPage";
@@ -15,6 +16,7 @@ export default function SettingsScreen() {
       <LockSection />
       <BackupSection />
       <SettingsSection title="Pencilday">
+        <LanguageRow />
         <SettingsRow
           icon="info"
           label={t`About`}

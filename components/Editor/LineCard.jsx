@@ -2,11 +2,12 @@ import { useLingui } from "@lingui/react/macro";
 import { TextInput, View } from "react-native";
 import { RADII } from "../../constants/layout";
 import { MAX_TEXT_LENGTH } from "../../constants/limits";
-import { MAX_COMPACT_FONT_SCALE, getLineStyle } from "../../constants/typography";
+import { MAX_COMPACT_FONT_SCALE } from "../../constants/typography";
 import { useScaledTextStyle } from "../../contexts/FontScaleContext";
 import { createThemedStyles, useColors } from "../../contexts/ThemeContext";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
 import useSelectionColorProps from "../../hooks/common/useSelectionColorProps";
+import useHandwritingStyle from "../../hooks/language/useHandwritingStyle";
 import { countCharacters, limitInput } from "../../utils/text/entryText";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
@@ -27,7 +28,7 @@ export default function LineCard({ text, sketch, inputRef, onChangeText, onFocus
   const { isCompact } = useSafeFrame();
   const { variant, lineHeight, lineCount, sketchSize } = LAYOUTS[isCompact ? "compact" : "regular"];
   const textStyle = useScaledTextStyle(
-    { ...getLineStyle(text, variant), lineHeight },
+    { ...useHandwritingStyle(text, variant), lineHeight },
     MAX_COMPACT_FONT_SCALE
   );
   const characterCount = countCharacters(text);

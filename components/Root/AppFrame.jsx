@@ -1,4 +1,3 @@
-import { I18nProvider } from "@lingui/react";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
@@ -7,7 +6,6 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { FontScaleProvider } from "../../contexts/FontScaleContext";
 import { ThemeProvider, useColors } from "../../contexts/ThemeContext";
 import { createQueryClient } from "../../hooks/common/createQueryClient";
-import { i18n } from "../../locales/i18n";
 
 function RootBackground({ children }) {
   const { background } = useColors();
@@ -29,13 +27,11 @@ export default function AppFrame({ children }) {
   const [queryClient] = useState(createQueryClient);
   return (
     <QueryClientProvider client={queryClient}>
-      <I18nProvider i18n={i18n}>
-        <ThemeProvider>
-          <FontScaleProvider>
-            <RootBackground>{children}</RootBackground>
-          </FontScaleProvider>
-        </ThemeProvider>
-      </I18nProvider>
+      <ThemeProvider>
+        <FontScaleProvider>
+          <RootBackground>{children}</RootBackground>
+        </FontScaleProvider>
+      </ThemeProvider>
     </QueryClientProvider>
   );
 }

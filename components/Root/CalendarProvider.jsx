@@ -2,17 +2,21 @@ import { useEffect, useMemo, useState } from "react";
 import { CalendarContext } from "../../contexts/CalendarContext";
 import { useServices } from "../../contexts/ServicesContext";
 import useAppStateChange from "../../hooks/common/useAppStateChange";
+import useLanguage from "../../hooks/language/useLanguage";
+import usePhonePreferences from "../../hooks/language/usePhonePreferences";
 import { createDateFormat } from "../../utils/dates/dateFormat";
 import { getToday } from "../../utils/dates/localTime";
+import { toLanguageTag } from "../../utils/language/languageTag";
 
 // Checking at each full minute catches midnight and a change of the clock or the time zone.
 const CHECK_INTERVAL_MS = 60 * 1000;
 
 /** Provides today's date and the region's formats, and keeps both current. */
 export default function CalendarProvider({ children }) {
-  const { clock, locale } = useServices();
+  const { clock } = useServices();
   const [today, setToday] = useState(() => getToday(clock));
-  const [preferences, setPreferences] = useState(() => locale.getPreferences());
+  const { region, firstWeekday, uses24HourClock } = usePhonePreferences();
+  const languageTag = toLanguageTag(useLanguage(), region);
 
   useEffect(() => {
     let timer;
@@ -28,12 +32,9 @@ export default function CalendarProvider({ children }) {
   }, [clock]);
 
   useAppStateChange((appState) => {
-    if (appState !== "active") return;
-    setToday(getToday(clock));
-    setPreferences(locale.getPreferences());
+    if (appState === "active") setToday(getToday(clock));
   });
 
-  const { languageTag, firstWeekday, uses24HourClock } = preferences;
   const dateFormat = useMemo(
     () => createDateFormat({ languageTag, firstWeekday, uses24HourClock }),
     [languageTag, firstWeekday, uses24HourClock]

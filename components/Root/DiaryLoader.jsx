@@ -7,6 +7,7 @@ import ReadErrorView from "../common/ReadErrorView";
 import Screen from "../common/Screen";
 import BackgroundTasks from "./BackgroundTasks";
 import CalendarProvider from "./CalendarProvider";
+import { StoredLanguageProvider } from "./LanguageProvider";
 import LockGate from "./LockGate";
 
 SplashScreen.preventAutoHideAsync();
@@ -31,10 +32,12 @@ export default function DiaryLoader() {
   }
   return (
     <StorageContext value={openedDiary}>
-      <CalendarProvider>
-        <BackgroundTasks />
-        <LockGate />
-      </CalendarProvider>
+      <StoredLanguageProvider>
+        <CalendarProvider>
+          <BackgroundTasks />
+          <LockGate />
+        </CalendarProvider>
+      </StoredLanguageProvider>
     </StorageContext>
   );
 }

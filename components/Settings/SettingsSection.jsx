@@ -8,9 +8,11 @@ export default function SettingsSection({ title, children }) {
   const styles = useStyles();
   return (
     <View>
-      <AppText variant="handwriting" color="textSecondary" role="heading" style={styles.title}>
-        {title}
-      </AppText>
+      {title && (
+        <AppText variant="handwriting" color="textSecondary" role="heading" style={styles.title}>
+          {title}
+        </AppText>
+      )}
       <Card>
         {Children.toArray(children).map((child, index) => (
           <Fragment key={child.key}>

@@ -17,6 +17,7 @@ export function createFakeNotifications({ isPermitted = true } = {}) {
     pending: new Map(),
     displayed: new Set(),
 
+    setChannelName() {},
     hasPermission: async () => notifications.isPermitted,
     requestPermission: async () => notifications.isPermitted,
     listScheduled: async () => [...notifications.pending.values()],

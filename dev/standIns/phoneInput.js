@@ -15,8 +15,16 @@ export function cancelClicksAfterDrag() {
   );
 }
 
+function addStyleSheet(textContent) {
+  document.head.append(Object.assign(document.createElement("style"), { textContent }));
+}
+
 /** A phone draws no focus ring around a text field. */
 export function hideFieldOutlines() {
-  const textContent = "input, textarea { outline: none }";
-  document.head.append(Object.assign(document.createElement("style"), { textContent }));
+  addStyleSheet("input, textarea { outline: none }");
+}
+
+/** Stands in for lineBreakStrategyIOS="hangul-word", which a browser ignores. */
+export function keepKoreanWordsWhole() {
+  if (navigator.language.startsWith("ko")) addStyleSheet("body { word-break: keep-all }");
 }

@@ -31,13 +31,14 @@ async function reconcilePermission(diary, notifications) {
 }
 
 /** Makes the pending and displayed notifications match the settings and the entries. */
-export async function reconcileReminders({ diary, notifications, clock, body }) {
+export async function reconcileReminders({ diary, notifications, clock, body, channelName }) {
+  notifications.setChannelName(channelName);
   await reconcilePermission(diary, notifications);
 
   const { reminderOn, reminderTime } = diary.getState().settings;
   const expected = reminderOn ? await listExpectedReminders(diary, reminderTime, clock) : new Map();
   const scheduled = new Map(
-    (await notifications.listScheduled()).map(({ date, timestamp }) => [date, timestamp])
+    (await notifications.listScheduled()).map((trigger) => [trigger.date, trigger])
   );
   const displayedDates = await notifications.listDisplayed();
   const datesToDismiss = reminderOn
@@ -48,7 +49,9 @@ export async function reconcileReminders({ diary, notifications, clock, body }) 
     if (!expected.has(date)) await notifications.cancel(date);
   }
   for (const [date, timestamp] of expected) {
-    if (scheduled.get(date) !== timestamp) {
+    const trigger = scheduled.get(date);
+    const isCurrent = trigger?.timestamp === timestamp && trigger.body === body;
+    if (!isCurrent) {
       await notifications.schedule({ date, timestamp, body });
     }
   }

@@ -17,13 +17,14 @@ export default function useReminderSync() {
   const reminderOn = useStoredState((state) => state.settings.reminderOn);
   const reminderTime = useStoredState((state) => state.settings.reminderTime);
   const body = t`How was today? One line, one drawing.`;
+  const channelName = t`Evening reminder`;
   const [enqueue] = useState(() => pLimit(1));
 
   const syncReminders = useCallback(() => {
-    enqueue(reconcileReminders, { diary, notifications, clock, body }).catch((error) =>
+    enqueue(reconcileReminders, { diary, notifications, clock, body, channelName }).catch((error) =>
       console.warn("reconcileReminders failed and runs again on the next foreground", error)
     );
-  }, [enqueue, diary, notifications, clock, body]);
+  }, [enqueue, diary, notifications, clock, body, channelName]);
 
   useEffect(syncReminders, [syncReminders, today, revision, reminderOn, reminderTime]);
   useAppStateChange((appState) => appState === "active" && syncReminders());

@@ -2,8 +2,12 @@ import easConfig from "../../eas.json";
 
 const originalEnvironment = process.env;
 
-function loadConfig(profile, sketchApiUrl) {
-  process.env = { EAS_BUILD_PROFILE: profile, EXPO_PUBLIC_SKETCH_API_URL: sketchApiUrl };
+function loadConfig(profile, sketchApiUrl, privacyPolicyUrl = "https://pencilday.example/privacy") {
+  process.env = {
+    EAS_BUILD_PROFILE: profile,
+    EXPO_PUBLIC_SKETCH_API_URL: sketchApiUrl,
+    EXPO_PUBLIC_PRIVACY_POLICY_URL: privacyPolicyUrl
+  };
   try {
     jest.resetModules();
     return require("../../app.config");
@@ -18,6 +22,12 @@ test.each([undefined, "", "sketch.example", "http://sketch.example"])(
     expect(() => loadConfig("production", sketchApiUrl)).toThrow("EXPO_PUBLIC_SKETCH_API_URL");
   }
 );
+
+test("a production build fails without a privacy policy", () => {
+  expect(() => loadConfig("production", "https://sketch.example", "")).toThrow(
+    "EXPO_PUBLIC_PRIVACY_POLICY_URL"
+  );
+});
 
 test("a production build accepts an https URL", () => {
   expect(loadConfig("production", "https://sketch.example").name).toBe("Pencilday");

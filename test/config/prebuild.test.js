@@ -15,6 +15,7 @@ const PREBUILD_INPUTS = [
   "package.json",
   "constants",
   "locales",
+  "utils/language",
   "plugins",
   "assets/images"
 ];
@@ -62,6 +63,14 @@ describe("iOS", () => {
       NSLocalNetworkUsageDescription: expect.stringMatching(/^Expo Dev Launcher /)
     });
   });
+
+  test.each(["es", "pt", "fr", "de", "ja", "ko", "zh-Hans"])(
+    "translates its usage strings into %s",
+    (languageTag) => {
+      const strings = readOutput(`ios/Pencilday/Supporting/${languageTag}.lproj/InfoPlist.strings`);
+      expect(strings.match(/NS\w+UsageDescription/g)).toHaveLength(3);
+    }
+  );
 
   test("adopts the scene life cycle, without which iOS 27 ends the app at launch", () => {
     const { UISceneConfigurations } = readInfoPlist().UIApplicationSceneManifest;

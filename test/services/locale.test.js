@@ -20,6 +20,16 @@ test.each([
 });
 
 test.each([
+  [["ko", "en"], "ko"],
+  [["ca", "es", "en"], "es"],
+  [["sv"], "en"]
+])("the phone's languages %j give %s", (languageCodes, expected) => {
+  getLocales.mockReturnValue(languageCodes.map((languageCode) => ({ languageCode })));
+  getCalendars.mockReturnValue([{}]);
+  expect(locale.getPreferences().languageTag).toBe(expected);
+});
+
+test.each([
   [1, 0],
   [2, 1],
   [7, 6],

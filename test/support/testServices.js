@@ -48,7 +48,7 @@ export function createTestServices(overrides = {}) {
   jest.spyOn(sketchService, "requestSketch");
 
   return {
-    appInfo: { version: "1.2.3" },
+    appInfo: { version: "1.2.3", privacyPolicyUrl: "https://pencilday.example/privacy" },
     appState: createFakeAppState(),
     authenticator,
     backupFiles: {
@@ -70,13 +70,18 @@ export function createTestServices(overrides = {}) {
     },
     keyValueStore: createFakeKeyValueStore(),
     locale: {
-      getPreferences: () => ({ languageTag: "en-US", firstWeekday: 0, uses24HourClock: true })
+      getPreferences: () => ({
+        languageTag: "en-US",
+        firstWeekday: 0,
+        uses24HourClock: true
+      })
     },
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),
     screenPrivacy: { setEnabled: jest.fn(async () => {}) },
     sketchService,
     systemSettings: { open: jest.fn() },
+    webBrowser: { open: jest.fn(async () => {}) },
     ...overrides
   };
 }

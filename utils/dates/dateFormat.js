@@ -20,7 +20,13 @@ export function createDateFormat({ languageTag, firstWeekday, uses24HourClock })
     };
   }
 
-  const formatWeekdayIndex = createFormatter(
+  // Spanish, Portuguese and French capitalize a month or a weekday only where it starts a title.
+  function createTitleFormatter(options, toTimestamp) {
+    const format = createFormatter(options, toTimestamp);
+    return (value) => format(value).replace(/^./, (letter) => letter.toUpperCase());
+  }
+
+  const formatWeekdayIndex = createTitleFormatter(
     { weekday: "short" },
     (index) => A_SUNDAY + (firstWeekday + index) * DAY_MS
   );
@@ -29,10 +35,11 @@ export function createDateFormat({ languageTag, firstWeekday, uses24HourClock })
     languageTag,
     firstWeekday,
     uses24HourClock,
-    formatMonthName: createFormatter({ month: "long" }),
-    formatShortMonthName: createFormatter({ month: "short" }),
-    formatMonthAndYear: createFormatter({ month: "long", year: "numeric" }),
+    formatMonthName: createTitleFormatter({ month: "long" }),
+    formatShortMonthName: createTitleFormatter({ month: "short" }),
+    formatMonthAndYear: createTitleFormatter({ month: "long", year: "numeric" }),
     formatDay: createFormatter({ month: "long", day: "numeric" }),
+    formatLongDate: createFormatter({ month: "long", day: "numeric", year: "numeric" }),
     formatShortDay: createFormatter({ month: "short", day: "numeric" }),
     formatShortDate: createFormatter({ month: "short", day: "numeric", year: "numeric" }),
     formatFullDate: createFormatter({
@@ -41,7 +48,7 @@ export function createDateFormat({ languageTag, firstWeekday, uses24HourClock })
       day: "numeric",
       year: "numeric"
     }),
-    formatWeekday: createFormatter({ weekday: "long" }),
+    formatWeekday: createTitleFormatter({ weekday: "long" }),
     formatTime: createFormatter(
       { hour: "numeric", minute: "2-digit", hourCycle: uses24HourClock ? "h23" : "h12" },
       (time) => Date.parse(`1970-01-01T${time}:00Z`)
