@@ -2,6 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import BackupSection from "../../components/Backup/BackupSection";
 import LanguageRow from "../../components/Settings/LanguageRow";
+import DrawingsSection from "../../components/Settings/DrawingsSection";
 import LockSection from "../../components/Settings/LockSection";
 import ReminderSection from "../../components/Settings/ReminderSection";
 import SettingsPage from "../../components/Settings/SettingsPage";
@@ -13,6 +14,7 @@ export default function SettingsScreen() {
   return (
     <SettingsPage title={t`Settings`}>
       <ReminderSection />
+      <DrawingsSection />
       <LockSection />
       <BackupSection />
       <SettingsSection title="Pencilday">
