@@ -1,56 +1,95 @@
-import { mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
+import { mkdirSync, readdirSync, statSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { parseArgs } from "node:util";
-import { flattenSvg } from "../seed/art/flatten-svg.js";
-import { drawSketch } from "../src/pencil/draw-sketch.js";
+import { readColorings } from "../seed/colors/read-colorings.js";
+import { readCatalog } from "../seed/library/catalog.js";
+import { drawArt } from "../seed/library/draw-art.js";
+import { readSubjects } from "../seed/subjects/read-subjects.js";
+import { runMain } from "../src/cli/run-main.js";
+import { SetupError } from "../src/cli/setup-error.js";
 import { createRandom } from "../src/pencil/noise.js";
-import { renderContactSheet } from "./lib/render-contact-sheet.js";
+import { paginateCells, renderContactSheet } from "./lib/render-contact-sheet.js";
+import { writeRegionCell } from "./lib/write-region-cell.js";
 
-const USAGE =
-  "Usage: contact-sheet [--size POINTS] --output FILE.png [--blind SEED] FILE_OR_DIRECTORY...";
+const USAGE = `Usage: contact-sheet [--size POINTS] [--dark] [--regions] [--blind SEED] --output FILE.png SELECTOR...
+A selector is "library", an art id, a subject name, a file in data/subjects or a path in artwork/.`;
+const DEFAULT_SKETCH_SIZE = 46;
+const DEFAULT_REGIONS_SIZE = 224;
+
+const toOwnArtId = (filePath) => `own:${path.basename(filePath, ".svg")}`;
 
 function listSvgFiles(inputPath) {
   if (!statSync(inputPath).isDirectory()) return [inputPath];
   return readdirSync(inputPath, { recursive: true })
     .filter((name) => name.endsWith(".svg"))
-    .sort()
-    .map((name) => path.join(inputPath, name));
+    .sort();
 }
 
-function createCell(filePath) {
-  const slug = path.basename(filePath, ".svg");
-  return { label: slug, svgPath: drawSketch(flattenSvg(readFileSync(filePath, "utf8")), slug) };
+function selectArtIds(selector, subjects) {
+  if (selector === "library") return readCatalog().map(({ slug }) => toOwnArtId(slug));
+  if (selector.includes(":")) return [selector];
+  if (/(^|\/)artwork(\/|$)/.test(selector)) return listSvgFiles(selector).map(toOwnArtId);
+  const artIds = subjects
+    .filter(({ name, location }) => name === selector || location.startsWith(`${selector}:`))
+    .flatMap((subject) => subject.artIds);
+  if (artIds.length === 0) throw new SetupError(`No subject matches "${selector}"`);
+  return artIds;
 }
 
-function shuffleCells(cells, seed) {
+function getLabel(artId, subjects) {
+  const subject = subjects.find(({ artIds }) => artIds.includes(artId));
+  return subject ? `${subject.name}\n${artId}` : artId;
+}
+
+/** Shuffles and numbers `cells`, and writes the art id of each number to `keyPath`. */
+function anonymizeCells(cells, seed, keyPath) {
   const getRandom = createRandom(seed);
-  return cells
+  const numberedCells = cells
     .map((cell) => ({ cell, sortKey: getRandom() }))
     .sort((first, second) => first.sortKey - second.sortKey)
-    .map(({ cell }) => cell);
+    .map(({ cell }, index) => ({ ...cell, label: String(index + 1) }));
+  const key = Object.fromEntries(numberedCells.map(({ label, artId }) => [label, artId]));
+  writeFileSync(keyPath, JSON.stringify(key, null, 2));
+  return numberedCells;
 }
 
-const { values: options, positionals: inputPaths } = parseArgs({
-  allowPositionals: true,
-  options: {
-    size: { type: "string", default: "46" },
-    output: { type: "string" },
-    blind: { type: "string" }
+function parseOptions() {
+  const { values, positionals: selectors } = parseArgs({
+    allowPositionals: true,
+    options: {
+      size: { type: "string" },
+      output: { type: "string" },
+      blind: { type: "string" },
+      dark: { type: "boolean" },
+      regions: { type: "boolean" }
+    }
+  });
+  const size = Number(values.size ?? (values.regions ? DEFAULT_REGIONS_SIZE : DEFAULT_SKETCH_SIZE));
+  if (!values.output?.endsWith(".png") || !(size > 0) || selectors.length === 0) {
+    throw new SetupError(USAGE);
   }
-});
-const size = Number(options.size);
-let cells = inputPaths.flatMap(listSvgFiles).map(createCell);
-if (!options.output?.endsWith(".png") || !(size > 0) || cells.length === 0) {
-  console.error(USAGE);
-  process.exit(1);
+  return { ...values, size, selectors };
 }
 
-mkdirSync(path.dirname(options.output), { recursive: true });
-if (options.blind !== undefined) {
-  const shuffledCells = shuffleCells(cells, options.blind);
-  const key = Object.fromEntries(shuffledCells.map(({ label }, index) => [index + 1, label]));
-  writeFileSync(options.output.replace(/\.png$/, ".key.json"), JSON.stringify(key, null, 2));
-  cells = shuffledCells.map((cell, index) => ({ ...cell, label: String(index + 1) }));
-}
-writeFileSync(options.output, renderContactSheet(cells, { size }));
-console.log(`Wrote ${cells.length} drawings to ${options.output}`);
+await runMain(() => {
+  const { size, selectors, output, blind, dark, regions } = parseOptions();
+  const getOutputPath = (suffix) => output.replace(/\.png$/, suffix);
+  const subjects = readSubjects();
+  const colorings = readColorings();
+  let cells = selectors
+    .flatMap((selector) => selectArtIds(selector, subjects))
+    .map((artId) => ({ artId, label: getLabel(artId, subjects), coloring: colorings.get(artId) }))
+    .map((cell) => (regions ? cell : { ...cell, ...drawArt(cell.artId, cell.coloring) }));
+
+  mkdirSync(path.dirname(output), { recursive: true });
+  if (blind !== undefined) cells = anonymizeCells(cells, blind, getOutputPath(".key.json"));
+  const options = { size, isDark: dark, writeCell: regions ? writeRegionCell : undefined };
+  const pages = paginateCells(cells, size);
+  pages.forEach((pageCells, index) => {
+    const filePath = pages.length === 1 ? output : getOutputPath(`-${index + 1}.png`);
+    writeFileSync(filePath, renderContactSheet(pageCells, options));
+    console.log(`Wrote ${pageCells.length} drawings to ${filePath}`);
+  });
+  const unfilledArtIds = cells.filter(({ fills }) => fills?.length === 0).map(({ artId }) => artId);
+  if (unfilledArtIds.length > 0) console.log(`Without fills: ${unfilledArtIds.join(" ")}`);
+});

@@ -9,10 +9,9 @@ import { MatchType } from "../dist/lexicon/match-type.js";
 import { SketchModule } from "../dist/sketch/sketch.module.js";
 import { sketchRequestSchema } from "../dist/sketch/sketch.schemas.js";
 import { SketchService } from "../dist/sketch/sketch.service.js";
-import { renderContactSheet } from "./lib/render-contact-sheet.js";
+import { paginateCells, renderContactSheet } from "./lib/render-contact-sheet.js";
 
 const USAGE = "Usage: evaluate [--variant N] [--size POINTS] WORD_FILE OUTPUT_DIRECTORY";
-const CELLS_PER_SHEET = 60;
 
 function parseOptions() {
   const { values, positionals } = parseArgs({
@@ -47,15 +46,15 @@ function writeResults(results, { outputDirectory, size }) {
   );
   writeFileSync(path.join(outputDirectory, "results.jsonl"), lines.join(""));
 
-  const cells = results.map(({ word, matchType, subjects, svgPath = "" }) => ({
+  const cells = results.map(({ word, matchType, subjects, svgPath, fills }) => ({
     label: `${word}\n${subjects.join(" + ")}\n${matchType}`,
-    svgPath
+    svgPath,
+    fills
   }));
-  for (let offset = 0; offset < cells.length; offset += CELLS_PER_SHEET) {
-    const sheetNumber = String(offset / CELLS_PER_SHEET + 1).padStart(2, "0");
-    const image = renderContactSheet(cells.slice(offset, offset + CELLS_PER_SHEET), { size });
-    writeFileSync(path.join(outputDirectory, `sheet-${sheetNumber}.png`), image);
-  }
+  paginateCells(cells, size).forEach((pageCells, index) => {
+    const fileName = `sheet-${String(index + 1).padStart(2, "0")}.png`;
+    writeFileSync(path.join(outputDirectory, fileName), renderContactSheet(pageCells, { size }));
+  });
 }
 
 function printSummary(results) {

@@ -2,11 +2,13 @@ import { readdirSync } from "node:fs";
 import path from "node:path";
 import { describe, expect, test } from "vitest";
 import { loadArt } from "../seed/art/load-art.js";
+import { readColorings } from "../seed/colors/read-colorings.js";
+import { drawArt } from "../seed/library/draw-art.js";
 import { readSubjects } from "../seed/subjects/read-subjects.js";
-import { drawSketch } from "../src/pencil/draw-sketch.js";
 import { getBounds } from "../src/pencil/geometry.js";
 import { FLOATING_SUBJECTS, SCENERY_SUBJECTS } from "../src/subjects/layout-roles.js";
-import { expectValidSvgPath } from "./support/svg-path.js";
+import { COMPANIONS } from "../src/subjects/list-variants.js";
+import { expectValidSketch } from "./support/svg-path.js";
 
 function listDiameters(polylines) {
   return polylines.map((polyline) => getBounds([polyline]).width);
@@ -71,15 +73,21 @@ describe("the artwork directory", () => {
 describe("the subject files", () => {
   const subjects = readSubjects();
   const subjectNames = subjects.map(({ name }) => name);
+  const artIds = new Set(subjects.flatMap((subject) => subject.artIds));
+  const colorings = readColorings();
 
-  test("define every subject that has a layout rule", () => {
-    const names = [...FLOATING_SUBJECTS, ...SCENERY_SUBJECTS];
+  test("list every art id that has a coloring", () => {
+    expect([...colorings.keys()].filter((artId) => !artIds.has(artId))).toEqual([]);
+  });
+
+  test("define every subject that has a layout rule or is a companion", () => {
+    const names = [...FLOATING_SUBJECTS, ...SCENERY_SUBJECTS, ...Object.values(COMPANIONS).flat()];
     expect(names.filter((name) => !subjectNames.includes(name))).toEqual([]);
   });
 
   test("list only art that gives a valid sketch", () => {
-    for (const artId of new Set(subjects.flatMap(({ artIds }) => artIds))) {
-      expectValidSvgPath(drawSketch(loadArt(artId), artId));
+    for (const artId of artIds) {
+      expectValidSketch(drawArt(artId, colorings.get(artId)));
     }
   });
 });

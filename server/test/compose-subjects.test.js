@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { flattenPath } from "../src/pencil/flatten-path.js";
 import { getBounds } from "../src/pencil/geometry.js";
+import { intersectPolygons } from "../src/pencil/polygons.js";
 import { composeSubjects } from "../src/subjects/compose-subjects.js";
 
 const SQUARE = flattenPath("M0 0H10V10H0Z");
@@ -8,9 +9,9 @@ const WIDE_RECTANGLE = flattenPath("M0 0H10V5H0Z");
 
 /** Composes a square main subject with a wide secondary one and measures the two results. */
 function measureComposition(mainName, secondaryName, options = {}) {
-  const polylines = composeSubjects(
-    { name: mainName, polylines: SQUARE },
-    { name: secondaryName, polylines: WIDE_RECTANGLE },
+  const { polylines } = composeSubjects(
+    { name: mainName, picture: { polylines: SQUARE, fills: [] } },
+    { name: secondaryName, picture: { polylines: WIDE_RECTANGLE, fills: [] } },
     options
   );
   const small = getBounds(polylines.slice(-1));
@@ -46,3 +47,19 @@ test("mirroring moves the small subject to the left", () => {
   const { large, small } = measureComposition("wine", "cheese", { isMirrored: true });
   expect(small.left).toBeLessThan(large.left);
 });
+
+test.each([{ isStacked: true }, { isStacked: false }])(
+  "with %o, the two fills do not overlap",
+  (options) => {
+    const createSubject = (color) => ({
+      name: color,
+      picture: { polylines: SQUARE, fills: [{ color, rings: SQUARE }] }
+    });
+    const [back, front] = composeSubjects(
+      createSubject("red"),
+      createSubject("blue"),
+      options
+    ).fills;
+    expect(intersectPolygons(back.rings, front.rings)).toEqual([]);
+  }
+);

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { startApp } from "./support/start-app.js";
-import { expectValidSvgPath } from "./support/svg-path.js";
+import { expectValidSketch } from "./support/svg-path.js";
 
 let app;
 beforeAll(async () => {
@@ -9,14 +9,19 @@ beforeAll(async () => {
 afterAll(() => app.close());
 
 describe("POST /sketch", () => {
-  test("answers with exactly the word and a path", async () => {
+  test("answers with exactly the documented fields", async () => {
     const { body } = await app.postSketch({ word: "umbrella" }).expect(200);
-    expect(body).toEqual({ word: "umbrella", svgPath: expect.any(String) });
+    expect(body).toEqual({
+      word: "umbrella",
+      svgPath: expect.any(String),
+      fills: expect.any(Array),
+      variantCount: expect.any(Number)
+    });
   });
 
   test("answers with valid path data", async () => {
     const { body } = await app.postSketch({ word: "umbrella" }).expect(200);
-    expectValidSvgPath(body.svgPath);
+    expectValidSketch(body);
   });
 
   test("trims and lowercases the word", async () => {

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { startApp } from "./support/start-app.js";
-import { expectValidSvgPath } from "./support/svg-path.js";
+import { expectValidSketch } from "./support/svg-path.js";
 
 const PARAMETERS = { seed: 20270110, numRuns: 300 };
 const ERROR_BY_STATUS = { 400: "rejected", 404: "not_found", 413: "rejected", 422: "rejected" };
@@ -27,8 +27,8 @@ afterAll(() => app.close());
 async function expectResultOrRefusal(bodyText) {
   const { status, body } = await app.client.post("/sketch").type("json").send(bodyText);
   if (status === 200) {
-    expect(Object.keys(body)).toEqual(["word", "svgPath"]);
-    expectValidSvgPath(body.svgPath);
+    expect(Object.keys(body)).toEqual(["word", "svgPath", "fills", "variantCount"]);
+    expectValidSketch(body);
   } else {
     expect(ERROR_BY_STATUS).toHaveProperty(String(status));
     expect(body).toEqual({ error: ERROR_BY_STATUS[status] });

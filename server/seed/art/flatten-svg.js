@@ -41,15 +41,28 @@ function parseNumericAttributes(properties) {
   );
 }
 
-function flattenNode({ tagName, properties = {}, children = [] }, parentTransform) {
+function listNodeShapes({ tagName, properties = {}, children = [] }, parent) {
   if (NON_RENDERED_TAGS.has(tagName)) return [];
-  const transform = `${parentTransform} ${properties.transform ?? ""}`.trim();
+  const transform = `${parent.transform} ${properties.transform ?? ""}`.trim();
+  const fill = properties.fill ?? parent.fill;
   const toPathData = PATH_CONVERTERS_BY_TAG[tagName];
-  if (toPathData) return flattenPath(toPathData(parseNumericAttributes(properties)), transform);
-  return children.flatMap((child) => flattenNode(child, transform));
+  if (toPathData) {
+    const polylines = flattenPath(toPathData(parseNumericAttributes(properties)), transform);
+    return [{ polylines, fill, layerId: parent.layerId }];
+  }
+  const layerId = parent.layerId ?? (tagName === "g" ? properties.id : undefined);
+  return children.flatMap((child) => listNodeShapes(child, { transform, fill, layerId }));
+}
+
+/**
+ * Returns the shapes of an SVG document in paint order, as {polylines, fill, layerId}. `layerId`
+ * is the id of the outermost group that has one.
+ */
+export function listShapes(svgText) {
+  return listNodeShapes(parse(svgText), { transform: "" });
 }
 
 /** Converts the shapes of an SVG document to polylines of [x, y] points, ignoring paint. */
 export function flattenSvg(svgText) {
-  return flattenNode(parse(svgText), "");
+  return listShapes(svgText).flatMap(({ polylines }) => polylines);
 }

@@ -19,7 +19,7 @@ function readOwnSvg(slug) {
   return readFileSync(path.join(ARTWORK_DIRECTORY, relativePath), "utf8");
 }
 
-function readPackageFile(specifier) {
+export function readPackageFile(specifier) {
   return readFileSync(require.resolve(specifier), "utf8");
 }
 

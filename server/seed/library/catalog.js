@@ -1,5 +1,4 @@
 import { readFileSync } from "node:fs";
-import { fileURLToPath } from "node:url";
 
 const ARTWORK_URL = new URL("../../artwork/", import.meta.url);
 
@@ -8,7 +7,7 @@ function readJson(relativePath) {
 }
 
 /**
- * Returns the library drawings in display order, as {slug, name, category, tags, filePath}.
+ * Returns the library drawings in display order, as {slug, name, category, tags}.
  * `category` is the name of a directory in artwork/; the app translates it to a title.
  */
 export function readCatalog() {
@@ -17,8 +16,7 @@ export function readCatalog() {
       slug,
       name,
       category,
-      tags,
-      filePath: fileURLToPath(new URL(`${category}/${slug}.svg`, ARTWORK_URL))
+      tags
     }))
   );
 }

@@ -1,8 +1,16 @@
 import simplify from "simplify-js";
 import { applyJitter, applyWarp, createJitter, createWarp } from "./distortion.js";
-import { getDistance, getFitTransform, getLength, interpolatePoint } from "./geometry.js";
+import {
+  getDistance,
+  getFitTransform,
+  getLength,
+  interpolatePoint,
+  resamplePolyline,
+  transformPolylines
+} from "./geometry.js";
 import { createRandom } from "./noise.js";
 import { toPathData } from "./path-data.js";
+import { closeRing, listOutlines } from "./picture.js";
 
 export const MAX_PATH_BYTES = 16_000;
 
@@ -13,6 +21,10 @@ const CLOSED_GAP = 0.002;
 const MAX_OVERSHOOT_LENGTH = 0.035;
 const MAX_OVERSHOOT_FRACTION = 0.08;
 const SIMPLIFY_TOLERANCE = 0.0012;
+// Shading hides the exact edge of a fill, so fills are sampled and simplified more coarsely.
+const FILL_SAMPLE_SPACING = 0.04;
+const FILL_TOLERANCE_FACTOR = 3;
+const MIN_RING_POINT_COUNT = 3;
 
 /** Continues a closed polyline past its start. `scale` converts its units to the unit square. */
 function addOvershoot(polyline, scale) {
@@ -55,10 +67,7 @@ function sampleStroke(polyline, { scale, offsetX, offsetY }, jitter, warp) {
   return samples;
 }
 
-function drawStrokes(polylines, seed, tolerance) {
-  const getRandom = createRandom(seed);
-  const warp = createWarp(getRandom);
-  const transform = getFitTransform(polylines, DRAWING_BOX);
+function drawStrokes(polylines, { transform, warp, getRandom, tolerance }) {
   return polylines
     .map((polyline) => {
       const points = addOvershoot(polyline, transform.scale);
@@ -69,19 +78,47 @@ function drawStrokes(polylines, seed, tolerance) {
     .join(" ");
 }
 
+/** Rings share the warp of the strokes. A stroke's own jitter stays within its drawn width. */
+function drawRings(rings, { transform, warp, tolerance }) {
+  return transformPolylines(rings, transform)
+    .map((ring) => {
+      const samples = resamplePolyline(closeRing(ring), FILL_SAMPLE_SPACING).map(([x, y]) =>
+        applyWarp({ x, y }, warp)
+      );
+      return simplify(samples, tolerance * FILL_TOLERANCE_FACTOR, /* highQuality */ true).slice(1);
+    })
+    .filter((points) => points.length >= MIN_RING_POINT_COUNT)
+    .map(toPathData)
+    .join(" ");
+}
+
+function drawPicture(picture, seed, tolerance) {
+  const getRandom = createRandom(seed);
+  const transform = getFitTransform(listOutlines(picture), DRAWING_BOX);
+  const options = { transform, warp: createWarp(getRandom), getRandom, tolerance };
+  return {
+    svgPath: drawStrokes(picture.polylines, options),
+    fills: picture.fills
+      .map(({ color, rings }) => ({ color, svgPath: drawRings(rings, options) }))
+      .filter(({ svgPath }) => svgPath !== "")
+  };
+}
+
 /**
- * Redraws polylines in the pencil style. The result depends only on the arguments. All
+ * Redraws a picture in the pencil style. The result depends only on the arguments. All
  * displacements together stay below the margin around DRAWING_BOX, so it is within 0..1. A
- * drawing that would exceed MAX_PATH_BYTES is simplified more coarsely.
+ * drawing with a path that would exceed MAX_PATH_BYTES is simplified more coarsely.
  *
- * @param {number[][][]} polylines Center lines of [x, y] points, in any unit.
+ * @param {import("./picture.js").Picture} picture
  * @param {string} seed
- * @returns {string} SVG path data with absolute M and L commands only.
+ * @returns {{svgPath: string, fills: {color: string, svgPath: string}[]}} Each path has absolute
+ *   M and L commands only.
  */
-export function drawSketch(polylines, seed) {
+export function drawSketch(picture, seed) {
   for (let tolerance = SIMPLIFY_TOLERANCE; tolerance < 1; tolerance *= 2) {
-    const svgPath = drawStrokes(polylines, seed, tolerance);
-    if (svgPath.length <= MAX_PATH_BYTES) return svgPath;
+    const sketch = drawPicture(picture, seed, tolerance);
+    const layers = [sketch, ...sketch.fills];
+    if (layers.every(({ svgPath }) => svgPath.length <= MAX_PATH_BYTES)) return sketch;
   }
-  throw new Error(`${polylines.length} strokes do not fit in ${MAX_PATH_BYTES} bytes`);
+  throw new Error(`${picture.polylines.length} strokes do not fit in ${MAX_PATH_BYTES} bytes`);
 }

@@ -4,7 +4,7 @@ import { drawSketch } from "./draw-sketch.js";
 /** Provides the pencil style to other modules. Uncompiled scripts import draw-sketch.js directly. */
 @Injectable()
 export class PencilService {
-  drawSketch(polylines, seed) {
-    return drawSketch(polylines, seed);
+  drawSketch(picture, seed) {
+    return drawSketch(picture, seed);
   }
 }

@@ -1,4 +1,6 @@
 import { getBounds, getLength, resamplePolyline } from "./geometry.js";
+import { listOutlines } from "./picture.js";
+import { intersectPolygons, subtractFromFills } from "./polygons.js";
 
 // Lengths are in the units of a composition, whose main subject is about 1 wide.
 const BAND_WIDTH = 0.02;
@@ -56,6 +58,21 @@ class ExtentProfile {
       value >= this.getMinimum(position) && value <= this.#maxima[this.#getBandIndex(position)]
     );
   }
+
+  /** Returns one ring of [position, value] points for each run of non-empty bands. */
+  toRings() {
+    const rings = [[]];
+    this.#minima.forEach((minimum, index) => {
+      const position = this.#origin + (index + 0.5) * BAND_WIDTH;
+      if (minimum === Infinity) {
+        rings.push([]);
+      } else {
+        rings.at(-1).unshift([position, minimum]);
+        rings.at(-1).push([position, this.#maxima[index]]);
+      }
+    });
+    return rings.filter((ring) => ring.length > 0);
+  }
 }
 
 function resamplePolylines(polylines) {
@@ -74,18 +91,8 @@ export function measureClearance(upper, lower, gap) {
   return clearance;
 }
 
-/**
- * Erases the parts of `background` that lie behind `foreground` or within `margin` of it. Line art
- * has no fill, so a point counts as covered when the foreground surrounds it along both axes.
- */
-export function eraseCovered(background, foreground, margin) {
-  const samples = resamplePolylines(foreground);
-  const columns = new ExtentProfile(samples, X_AXIS, margin);
-  const rows = new ExtentProfile(samples, Y_AXIS, margin);
-  const isCovered = (point) =>
-    columns.contains(point[0], point[1]) && rows.contains(point[1], point[0]);
-
-  return background.flatMap((polyline) => {
+function eraseLines(polylines, isCovered) {
+  return polylines.flatMap((polyline) => {
     const points = resamplePolyline(polyline, BAND_WIDTH);
     if (!points.some(isCovered)) return [polyline];
     const fragments = [[]];
@@ -95,4 +102,23 @@ export function eraseCovered(background, foreground, margin) {
     }
     return fragments.filter((fragment) => getLength(fragment) >= MIN_FRAGMENT_LENGTH);
   });
+}
+
+/**
+ * Erases the lines and fills of the picture `background` that lie behind the picture `foreground`
+ * or within `margin` of it. Outlines may be open, so a point counts as covered when the foreground
+ * surrounds it along both axes.
+ */
+export function eraseCovered(background, foreground, margin) {
+  const samples = resamplePolylines(listOutlines(foreground));
+  const columns = new ExtentProfile(samples, X_AXIS, margin);
+  const rows = new ExtentProfile(samples, Y_AXIS, margin);
+  const isCovered = (point) =>
+    columns.contains(point[0], point[1]) && rows.contains(point[1], point[0]);
+  const rowRings = rows.toRings().map((ring) => ring.map(([y, x]) => [x, y]));
+
+  return {
+    polylines: eraseLines(background.polylines, isCovered),
+    fills: subtractFromFills(background.fills, intersectPolygons(columns.toRings(), rowRings))
+  };
 }

@@ -39,9 +39,13 @@ export class SketchController {
   @ApiError(429, "unavailable", "The client exceeded the rate limit.")
   @ApiError(503, "unavailable", "The database is unreachable.")
   async createSketch({ word, variant = 0, language }) {
-    const { matchType, svgPath } = await this.#sketchService.createSketch(word, variant, language);
+    const { matchType, svgPath, fills, variantCount } = await this.#sketchService.createSketch(
+      word,
+      variant,
+      language
+    );
     if (matchType === MatchType.REJECTED) throw new UnprocessableEntityException();
     if (matchType === MatchType.NOT_FOUND) throw new NotFoundException();
-    return { word, svgPath };
+    return { word, svgPath, fills, variantCount };
   }
 }

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { LANGUAGES } from "../lexicon/languages.js";
 import { MAX_PATH_BYTES } from "../pencil/draw-sketch.js";
+import { PENCIL_NAMES } from "../pencil/pencil-names.js";
 
 export const MAX_BODY_BYTES = 1024;
 export const MAX_WORD_LENGTH = 30;
@@ -35,12 +36,25 @@ export const sketchRequestSchema = z
   })
   .meta({ id: "SketchRequest" });
 
+const fillSchema = z.object({
+  color: z.enum(PENCIL_NAMES),
+  svgPath: z
+    .string()
+    .max(MAX_PATH_BYTES)
+    .describe("Implicitly closed rings of absolute M and L commands, with the even-odd rule.")
+});
+
 export const sketchResultSchema = z
   .object({
     word: z.string().describe("The requested word, trimmed and in lower case."),
     svgPath: z
       .string()
       .max(MAX_PATH_BYTES)
-      .describe("SVG path data with absolute M and L commands and coordinates within 0..1.")
+      .describe("SVG path data with absolute M and L commands and coordinates within 0..1."),
+    fills: z.array(fillSchema).describe("The regions to shade under the lines."),
+    variantCount: z
+      .int()
+      .min(1)
+      .describe("The number of different pictures. Higher variants repeat them with new strokes.")
   })
   .meta({ id: "SketchResult" });

@@ -5,6 +5,9 @@ import { MatchType } from "../lexicon/match-type.js";
 import { PencilService } from "../pencil/pencil.service.js";
 import { SubjectsService } from "../subjects/subjects.service.js";
 
+// Two fonts with three ornaments each.
+const LETTERING_VARIANT_COUNT = 6;
+
 @Injectable()
 @Dependencies(LexiconService, SubjectsService, LetteringService, PencilService)
 export class SketchService {
@@ -23,36 +26,31 @@ export class SketchService {
   /**
    * Sketches `word`. The result is the same for the same arguments and seeded data.
    *
-   * @returns {Promise<{matchType: string, subjects: string[], svgPath?: string}>} `svgPath` is
-   *   absent when `matchType` is "rejected" or "not_found".
+   * @returns {Promise<{matchType: string, subjects: string[]}>} It also has `svgPath`, `fills` and
+   *   `variantCount`, unless `matchType` is "rejected" or "not_found".
    */
   async createSketch(word, variant) {
     const match = await this.#lexiconService.resolveWord(word);
     if (match?.matchType === MatchType.REJECTED)
       return { matchType: MatchType.REJECTED, subjects: [] };
 
-    const { matchType, subjects, polylines } = match
-      ? await this.#createPicture(match, variant)
+    const { subjects, picture, variantCount } = match
+      ? await this.#subjectsService.createPicture(match, variant)
       : this.#createLettering(word, variant);
-    if (!polylines) return { matchType: MatchType.NOT_FOUND, subjects: [] };
+    if (!picture) return { matchType: MatchType.NOT_FOUND, subjects: [] };
 
-    const svgPath = this.#pencilService.drawSketch(polylines, `${word}#${variant}`);
-    return { matchType, subjects, svgPath };
-  }
-
-  /** Successive variants cycle through the targets; each new cycle uses the next drawings. */
-  async #createPicture({ matchType, targets, isStacked }, variant) {
-    const subjects = targets[variant % targets.length];
-    const drawingIndex = Math.floor(variant / targets.length);
-    const polylines = await this.#subjectsService.createPicture(subjects, {
-      drawingIndex,
-      isStacked
-    });
-    return { matchType, subjects, polylines };
+    const sketch = this.#pencilService.drawSketch(picture, `${word}#${variant}`);
+    return {
+      matchType: match?.matchType ?? MatchType.LETTERING,
+      subjects,
+      ...sketch,
+      variantCount
+    };
   }
 
   #createLettering(word, variant) {
     const polylines = this.#letteringService.createLettering(word, variant);
-    return { matchType: MatchType.LETTERING, subjects: [], polylines };
+    const picture = polylines && { polylines, fills: [] };
+    return { subjects: [], picture, variantCount: LETTERING_VARIANT_COUNT };
   }
 }

@@ -3,7 +3,6 @@ import { LRUCache } from "lru-cache";
 import { createRowLoader } from "../database/create-row-loader.js";
 import { DatabaseService } from "../database/database.service.js";
 import { subjects } from "../database/schema/subjects.schema.js";
-import { toPoints } from "../pencil/geometry.js";
 
 const MAX_CACHED_SUBJECT_COUNT = 3000;
 const CACHE_TTL_MS = 10 * 60 * 1000;
@@ -18,13 +17,13 @@ export class DrawingsRepository {
     this.#subjectLoader = createRowLoader(database, subjects, "name");
   }
 
-  /** Returns a drawing of a subject as polylines. `index` wraps around; 0 is the best drawing. */
-  async getDrawing(subjectName, index) {
+  /** Returns a row of the subjects table. Callers share it and must not change it. */
+  async getSubject(subjectName) {
     let subject = this.#subjectCache.get(subjectName);
     if (!subject) {
       subject = await this.#subjectLoader.load(subjectName);
       this.#subjectCache.set(subjectName, subject);
     }
-    return subject.drawings[index % subject.drawings.length].map(toPoints);
+    return subject;
   }
 }

@@ -1,0 +1,1 @@
+ALTER TABLE "subjects" ADD COLUMN "is_quiet" boolean DEFAULT false NOT NULL;

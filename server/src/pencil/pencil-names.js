@@ -1,0 +1,13 @@
+/** The values of a fill's `color`. The app maps each name to a color of its current theme. */
+export const PENCIL_NAMES = [
+  "red",
+  "orange",
+  "yellow",
+  "green",
+  "teal",
+  "blue",
+  "violet",
+  "pink",
+  "brown",
+  "gray"
+];
