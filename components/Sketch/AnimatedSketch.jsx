@@ -44,7 +44,7 @@ function WipeTransition({ size, progress, children }) {
   }));
 
   return (
-    <Animated.View style={[styles.clip, clipStyle]}>
+    <Animated.View style={[styles.clip, clipStyle]} testID="shading-clip">
       <Animated.View style={contentStyle}>{children}</Animated.View>
     </Animated.View>
   );

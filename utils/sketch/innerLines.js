@@ -20,11 +20,12 @@ function isFilled(rowsByFill, x, y) {
 
 function isInnerPolyline(points, rowsByFill) {
   return SAMPLE_FRACTIONS.every((fraction) => {
-    const index = Math.floor(fraction * (points.length - 1));
+    const position = fraction * (points.length - 1);
+    const index = Math.floor(position);
     const start = points[index];
     const end = points[index + 1] ?? start;
-    const x = (start[0] + end[0]) / 2;
-    const y = (start[1] + end[1]) / 2;
+    const x = start[0] + (end[0] - start[0]) * (position - index);
+    const y = start[1] + (end[1] - start[1]) * (position - index);
     const scale = PROBE_DISTANCE / (getDistance(start, end) || 1);
     const offsetX = (end[1] - start[1]) * scale;
     const offsetY = (start[0] - end[0]) * scale;

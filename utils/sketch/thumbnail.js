@@ -74,7 +74,10 @@ function toLines(strokes) {
       linesByStyle.set(style, { color: stroke.color, width, svgPath: "" });
     linesByStyle.get(style).svgPath += formatPolyline(stroke.points);
   }
-  return [...linesByStyle.values()];
+  // Grouping loses the order of the strokes. Graphite goes last, so that colouring never hides it.
+  const lines = [...linesByStyle.values()];
+  const isGraphite = (line) => line.color === GRAPHITE;
+  return [...lines.filter((line) => !isGraphite(line)), ...lines.filter(isGraphite)];
 }
 
 function toFills(rings) {
