@@ -1,53 +1,60 @@
-// Usage: node --experimental-detect-module scripts/evaluate-suggestions.mjs [--misses] [FILE...]
-// Each FILE has one diary line per row, then a tab and the acceptable slugs, separated by spaces.
-import { readFileSync } from "node:fs";
+// Usage: npm run --silent evaluate:suggestions -- LANGUAGE [--misses] [FILE...]
+// Validates the word data of LANGUAGE and scores each labelled FILE, by default the fixtures of
+// LANGUAGE. Exits with 1 if the data is invalid. See docs/suggestions.md.
 import { basename } from "node:path";
-import { fileURLToPath } from "node:url";
-import { parseArgs } from "node:util";
-import { suggestSketches } from "../utils/suggestion/suggestSketches.js";
-
-const VISIBLE_SUGGESTION_COUNT = 4;
-
-const resolvePath = (path) => fileURLToPath(new URL(path, import.meta.url));
-const libraryItems = JSON.parse(readFileSync(resolvePath("../assets/library.json"), "utf8"));
-const librarySlugs = new Set(libraryItems.map(({ slug }) => slug));
-
-function evaluateRow(row) {
-  const [text, labels = ""] = row.split("\t");
-  const expectedSlugs = labels.split(" ");
-  const unknownSlug = expectedSlugs.find((slug) => !librarySlugs.has(slug));
-  if (unknownSlug !== undefined) throw new Error(`Unknown slug "${unknownSlug}" in row "${row}"`);
-  const suggestedSlugs = suggestSketches(text, libraryItems)
-    .slice(0, VISIBLE_SUGGESTION_COUNT)
-    .map(({ slug }) => slug);
-  const hitIndex = suggestedSlugs.findIndex((slug) => expectedSlugs.includes(slug));
-  return { text, expectedSlugs, suggestedSlugs, hitIndex };
-}
+import { listFixturePaths, parseLanguageArguments, readLines } from "./suggestions/commandLine.mjs";
+import { evaluateRow } from "./suggestions/evaluateRow.js";
+import { listDataErrors, listUntranslatedSlugs } from "./suggestions/validateWordData.js";
 
 function formatShare(results, predicate) {
+  if (results.length === 0) return "";
   return `${((100 * results.filter(predicate).length) / results.length).toFixed(1)}%`;
 }
 
-const { values: options, positionals } = parseArgs({
-  options: { misses: { type: "boolean" } },
-  allowPositionals: true
-});
-const defaultPaths = ["tuning", "held-out"].map((name) =>
-  resolvePath(`../test/fixtures/suggestions/${name}.tsv`)
+function formatMatch({ term, entry, isNegated }) {
+  return `${isNegated ? "¬" : ""}${term.normalize("NFC")}${entry.listName ? `(${entry.listName})` : ""}`;
+}
+
+function printMiss({ text, labels, slugs, line }) {
+  const matches = [
+    ...line.cueMatches.filter(({ entry }) => !entry.isCommon || entry.weights),
+    ...line.careMatches
+  ];
+  console.log(
+    `${text} | expected ${labels.join(" ")} | actual ${slugs.join(" ")} | ${line.language}: ${matches.map(formatMatch).join(" ")}`
+  );
+}
+
+const isMiss = ({ expectedSlugs, hitIndex, failedRules }) =>
+  failedRules.length > 0 || (expectedSlugs.length > 0 && hitIndex < 0);
+
+const { language, paths, options } = parseLanguageArguments(
+  "evaluate:suggestions -- LANGUAGE [--misses] [FILE...]",
+  {
+    options: { misses: { type: "boolean" } }
+  }
 );
 
+const dataErrors = listDataErrors(language);
+dataErrors.forEach((message) => console.error(message));
+process.exitCode = dataErrors.length > 0 ? 1 : 0;
+const untranslatedSlugs = listUntranslatedSlugs(language);
+if (untranslatedSlugs.length > 0)
+  console.error(`Not in vocabulary.json: ${untranslatedSlugs.join(" ")}`);
+
 const summary = {};
-for (const path of positionals.length > 0 ? positionals : defaultPaths) {
-  const results = readFileSync(path, "utf8").trim().split(/\r?\n/).map(evaluateRow);
+for (const path of paths.length > 0 ? paths : listFixturePaths(language)) {
+  const results = readLines(path)
+    .filter(Boolean)
+    .map((row) => evaluateRow(row, language));
+  const subjectResults = results.filter(({ expectedSlugs }) => expectedSlugs.length > 0);
   summary[basename(path)] = {
-    lines: results.length,
-    "any suggestion": formatShare(results, ({ suggestedSlugs }) => suggestedSlugs.length > 0),
-    "fit in top 4": formatShare(results, ({ hitIndex }) => hitIndex >= 0),
-    "fit first": formatShare(results, ({ hitIndex }) => hitIndex === 0)
+    "subject lines": subjectResults.length,
+    "fit in top 4": formatShare(subjectResults, ({ hitIndex }) => hitIndex >= 0),
+    "fit first": formatShare(subjectResults, ({ hitIndex }) => hitIndex === 0),
+    "care lines": results.filter(({ rules }) => rules.length > 0).length,
+    "care failures": results.filter(({ failedRules }) => failedRules.length > 0).length
   };
-  if (!options.misses) continue;
-  for (const { text, expectedSlugs, suggestedSlugs, hitIndex } of results) {
-    if (hitIndex < 0) console.log(`${text}\n  expected ${expectedSlugs}; actual ${suggestedSlugs}`);
-  }
+  if (options.misses) results.filter(isMiss).forEach(printMiss);
 }
 console.table(summary);

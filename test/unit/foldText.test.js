@@ -9,7 +9,9 @@ describe("foldText", () => {
     ["Straße", "strasse"],
     ["Phở", "pho"],
     ["καφές", "καφεσ"],
-    ["Mum’s", "mum's"]
+    ["Mum’s", "mum's"],
+    ["ＵＳＪ", "usj"],
+    ["ｶﾞｯｺｳ", "ガッコウ"]
   ])("folds %s to %s", (text, expected) => {
     expect(foldText(text)).toBe(expected);
   });

@@ -1,4 +1,10 @@
-import { findExactMatches, searchLibrary } from "../../utils/search/searchLibrary";
+import libraryItems from "../../assets/library.json";
+import { getDrawingName, listDrawingTerms } from "../../utils/search/drawingTerms";
+import {
+  findExactMatches,
+  searchLibrary,
+  searchOwnSketches
+} from "../../utils/search/searchLibrary";
 
 const ITEMS = [
   { slug: "umbrella", name: "umbrella", tags: ["brolly", "wet weather", "rain"] },
@@ -60,4 +66,39 @@ describe("findExactMatches", () => {
   it.each(["umbrell", "cream", ""])("returns nothing for the partial term %j", (word) => {
     expect(findExactSlugs(word)).toEqual([]);
   });
+});
+
+describe("library search in another language", () => {
+  it.each([
+    ["es", "perr", "dog"],
+    ["fr", "gateau", "cake"],
+    ["de", "HUND", "dog"],
+    ["ja", "けーき", "cake"],
+    ["ja", "ｹｰｷ", "cake"],
+    ["ko", "강ㅇ", "dog"],
+    ["zh", "糕", "cake"]
+  ])("finds in %s, for %s, %s", (language, query, expectedSlug) => {
+    expect(searchLibrary(query, libraryItems, language).map(({ slug }) => slug)).toContain(
+      expectedSlug
+    );
+  });
+
+  it("does not match the English sense of a word", () => {
+    const slugs = findExactMatches("pain", libraryItems, "fr").map(({ slug }) => slug);
+    expect(slugs).toContain("bread");
+    expect(slugs).not.toContain("bandage");
+  });
+});
+
+test("searchOwnSketches matches the start of any word of a label", () => {
+  const sketches = [{ label: "" }, { label: "Grey heron" }, { label: "Biscuit" }];
+  expect(searchOwnSketches("her", sketches)).toEqual([{ label: "Grey heron" }]);
+});
+
+test("getDrawingName returns the name in the given language", () => {
+  expect(getDrawingName("dog", "de")).toBe("Hund");
+});
+
+test("listDrawingTerms includes the tags", () => {
+  expect(listDrawingTerms("dog", "en")).toContain("puppy");
 });

@@ -1,21 +1,37 @@
+import { DEFAULT_LANGUAGE } from "../../constants/languages.js";
+import { memoizeByKey } from "../common/memoizeByKey.js";
 import { memoizeByReference } from "../common/memoizeByReference.js";
+import { simplifySpelling } from "../suggestion/tokenize.js";
 import { foldText } from "../text/foldText.js";
+import { listItemTerms } from "./drawingTerms.js";
 
-const WORD_SEPARATOR = /[\s.,;:!?"()/&-]+/g;
+const WORD_SEPARATOR = /[\s.,;:!?"()/&、。・-]+/g;
+// Kana, Han and Hangul words also match inside a term, because compounds have no spaces.
+const CJK_CHARACTER = /[\u1100-\u11ff\u3040-\u9fff]/;
 
 // Match types, best first. Within one type, the item whose matching term is earliest ranks first.
 const MATCH_RANKS = { exactName: 0, namePrefix: 100, exactTag: 200, tagPrefix: 300, mixed: 400 };
 
+// In NFD, a Hangul syllable that is still being composed is a prefix of the finished word.
 function normalizeTerm(text) {
-  return foldText(text).replace(/'/g, "").replace(WORD_SEPARATOR, " ").trim();
+  const foldedText = simplifySpelling(foldText(text).normalize("NFD"));
+  return foldedText.replace(/'/g, "").replace(WORD_SEPARATOR, " ").trim();
 }
 
-/** One record per item. `terms[0]` is the name; `searchText` has a space before every word. */
-const getSearchRecords = memoizeByReference((libraryItems) =>
-  libraryItems.map((item) => {
-    const termList = normalizeTerm([item.name, ...item.tags].join("|"));
-    return { item, terms: termList.split("|"), searchText: ` ${termList.replace(/\|/g, " ")}` };
-  })
+/** `terms[0]` is the name; `searchText` has a space before every word. */
+function createSearchRecord(item, itemTerms) {
+  const termList = normalizeTerm(itemTerms.join("|"));
+  return { item, terms: termList.split("|"), searchText: ` ${termList.replace(/\|/g, " ")}` };
+}
+
+const getLibraryRecords = memoizeByReference((libraryItems) =>
+  memoizeByKey((language) =>
+    libraryItems.map((item) => createSearchRecord(item, listItemTerms(item, language)))
+  )
+);
+
+const getSketchRecords = memoizeByReference((sketches) =>
+  sketches.map((sketch) => createSearchRecord(sketch, [sketch.label]))
 );
 
 function rankMatch(terms, query) {
@@ -34,30 +50,42 @@ function sortByRank(matches) {
   return matches.sort((first, second) => first.rank - second.rank).map(({ item }) => item);
 }
 
-/**
- * Returns the items in which every word of `query` starts a word of the name or of a tag, best
- * first. Case and accents are ignored. A blank `query` returns `libraryItems`.
- */
-export function searchLibrary(query, libraryItems) {
-  if (query.trim() === "") return libraryItems;
+function searchRecords(query, records) {
   const normalizedQuery = normalizeTerm(query);
   if (normalizedQuery === "") return [];
-  const wordPrefixes = normalizedQuery.split(" ").map((word) => ` ${word}`);
+  const substrings = normalizedQuery
+    .split(" ")
+    .map((word) => (CJK_CHARACTER.test(word) ? word : ` ${word}`));
   return sortByRank(
-    getSearchRecords(libraryItems)
-      .filter(({ searchText }) => wordPrefixes.every((prefix) => searchText.includes(prefix)))
+    records
+      .filter(({ searchText }) => substrings.every((substring) => searchText.includes(substring)))
       .map(({ item, terms }) => ({ item, rank: rankMatch(terms, normalizedQuery) }))
   );
 }
 
 /**
- * Returns the items whose name or a tag equals `word`, ignoring case and accents: a name match
- * first, then by the index of the tag.
+ * Returns the items in which every word of `query` starts a word of the name or of a tag in
+ * `language`, best first. Case and accents are ignored. A blank `query` returns `libraryItems`.
  */
-export function findExactMatches(word, libraryItems) {
+export function searchLibrary(query, libraryItems, language = DEFAULT_LANGUAGE) {
+  if (query.trim() === "") return libraryItems;
+  return searchRecords(query, getLibraryRecords(libraryItems)(language));
+}
+
+/** Like `searchLibrary`, over the `label` of each of `ownSketches`. */
+export function searchOwnSketches(query, ownSketches) {
+  return query.trim() === "" ? ownSketches : searchRecords(query, getSketchRecords(ownSketches));
+}
+
+/**
+ * Returns the items whose name or a tag in `language` equals `word`, ignoring case and accents: a
+ * name match first, then by the index of the tag.
+ */
+export function findExactMatches(word, libraryItems, language = DEFAULT_LANGUAGE) {
   const normalizedWord = normalizeTerm(word);
+  if (normalizedWord === "") return [];
   return sortByRank(
-    getSearchRecords(libraryItems)
+    getLibraryRecords(libraryItems)(language)
       .map(({ item, terms }) => ({ item, rank: terms.indexOf(normalizedWord) }))
       .filter(({ rank }) => rank >= 0)
   );

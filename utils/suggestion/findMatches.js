@@ -1,64 +1,103 @@
-import { listSpellingVariants } from "./spellingVariants.js";
-import { NEGATION_TOKEN, splitList, WORD_JOINER } from "./tokenize.js";
-import { listWordForms } from "./wordForms.js";
+import { GAP_TOKEN, WORD_JOINER } from "./tokenize.js";
 
-const NEGATORS = new Set([NEGATION_TOKEN, "no", "never", "without", "hardly", "barely", "zero"]);
-const NEGATION_SCOPE_LENGTH = 4;
-const SCOPE_DELIMITER = /^(?:[^a-z0-9].*|and|but|because|cause|though|until|when|since|just|i)$/;
+const GAP_SUFFIX = WORD_JOINER + GAP_TOKEN + WORD_JOINER;
+const MAX_GAP_WORD_COUNT = 4;
+const MAX_GAP_CHARACTER_COUNT = 8;
+const SHORT_HIRAGANA_TERM = /^[ぁ-ゖ]{2}$/;
 
-// May occur between the words of a phrase: "park_car" also matches "parked my new car".
-const PHRASE_FILLERS = new Set(
-  splitList("a an the my our his her their your some this that very really so too quite pretty")
-);
-
-/** Returns the longest term that continues `prefix` at `tokenIndex`, as { term, endIndex }. */
-function findLongestTerm(tokenForms, tokenIndex, prefix, cueIndex) {
-  const forms = tokenForms[tokenIndex];
-  if (!forms) return null;
-  const candidates = [];
-  for (const form of forms) {
-    const term = prefix === "" ? form : prefix + WORD_JOINER + form;
-    if (cueIndex.weightsByTerm.has(term)) candidates.push({ term, endIndex: tokenIndex + 1 });
-    if (cueIndex.phrasePrefixes.has(term)) {
-      candidates.push(findLongestTerm(tokenForms, tokenIndex + 1, term, cueIndex));
-    }
-  }
-  if (prefix !== "" && PHRASE_FILLERS.has(forms[0])) {
-    candidates.push(findLongestTerm(tokenForms, tokenIndex + 1, prefix, cueIndex));
-  }
-  // On a tie the earliest candidate wins, so the typed form takes precedence over its base forms.
-  return candidates.reduce(
-    (longest, candidate) => (candidate?.endIndex > (longest?.endIndex ?? 0) ? candidate : longest),
-    null
-  );
+// On a tie the first wins, so the typed form takes precedence over its base forms.
+function selectLonger(firstMatch, secondMatch) {
+  if (!firstMatch || !secondMatch) return firstMatch ?? secondMatch;
+  return secondMatch.endIndex > firstMatch.endIndex ? secondMatch : firstMatch;
 }
 
-function findCorrectedTerm(token, tokenIndex, cueIndex) {
-  const term = listSpellingVariants(token).find((variant) => cueIndex.weightsByTerm.has(variant));
-  return term ? { term, endIndex: tokenIndex + 1, isCorrected: true } : null;
+function findTermAfterGap(words, gapIndex, prefix, table) {
+  const lastIndex =
+    gapIndex + (table.grammar.hasSpaces ? MAX_GAP_WORD_COUNT : MAX_GAP_CHARACTER_COUNT);
+  for (let wordIndex = gapIndex; wordIndex <= lastIndex; wordIndex += 1) {
+    const match = findLongestTerm(words, wordIndex, prefix, table);
+    if (match) return { ...match, gapIndex };
+    if (wordIndex >= words.length || words[wordIndex].isDelimiter) break;
+  }
+  return null;
+}
+
+/** Returns the longest term that continues `prefix` at `wordIndex`, or null. */
+function findLongestTerm(words, wordIndex, prefix, table) {
+  if (wordIndex >= words.length) return null;
+  const { entriesByTerm, prefixes, fillerClass } = table;
+  let longest = null;
+  for (const { form, length, isEnding, isNegated } of words[wordIndex].readings) {
+    if (isEnding && prefix === "") continue;
+    const term = prefix + form;
+    const endIndex = wordIndex + length;
+    const entry = entriesByTerm.get(term);
+    if (entry) longest = selectLonger(longest, { term, entry, endIndex, isNegated });
+    if (prefixes.has(term)) {
+      longest = selectLonger(longest, findLongestTerm(words, endIndex, term, table));
+    }
+    if (prefixes.has(term + WORD_JOINER)) {
+      longest = selectLonger(longest, findLongestTerm(words, endIndex, term + WORD_JOINER, table));
+      if (prefixes.has(term + GAP_SUFFIX)) {
+        longest = selectLonger(
+          longest,
+          findTermAfterGap(words, endIndex, term + GAP_SUFFIX, table)
+        );
+      }
+    }
+    if (form === fillerClass && prefix.endsWith(WORD_JOINER)) {
+      longest = selectLonger(longest, findLongestTerm(words, endIndex, prefix, table));
+    }
+  }
+  return longest;
+}
+
+function findMatchAt(words, startIndex, table) {
+  const match = findLongestTerm(words, startIndex, "", table);
+  if (match) {
+    match.startIndex = startIndex;
+    match.confidence = words[startIndex].confidence;
+  }
+  return match;
 }
 
 /**
- * Scans `tokens` from left to right and returns the non-overlapping terms of `cueIndex` in them,
- * as { term, endIndex, isNegated, isCorrected }. The longest term at a position wins.
+ * Scans `words` from left to right and returns the longest term of `table` at each position, as
+ * `{ term, entry, startIndex, endIndex, confidence, isNegated }`. Matches overlap only where one
+ * starts in the gap of another.
  */
-export function findMatches(tokens, cueIndex) {
-  const tokenForms = tokens.map(listWordForms);
+export function findMatches(words, table) {
   const matches = [];
-  let negationEndIndex = 0;
-  let tokenIndex = 0;
-  while (tokenIndex < tokens.length) {
-    const token = tokens[tokenIndex];
-    if (SCOPE_DELIMITER.test(token)) negationEndIndex = 0;
-    const match =
-      findLongestTerm(tokenForms, tokenIndex, "", cueIndex) ??
-      findCorrectedTerm(token, tokenIndex, cueIndex);
-    if (match) {
-      matches.push({ ...match, isNegated: tokenIndex < negationEndIndex });
-    } else if (NEGATORS.has(token)) {
-      negationEndIndex = tokenIndex + 1 + NEGATION_SCOPE_LENGTH;
+  let wordIndex = 0;
+  let isAtBoundary = true;
+  while (wordIndex < words.length) {
+    const match = findMatchAt(words, wordIndex, table);
+    // After an unknown character, two hiragana are more often an ending: "たこ" in "見たこと".
+    if (match && (isAtBoundary || !match.entry.weights || !SHORT_HIRAGANA_TERM.test(match.term))) {
+      matches.push(match);
+      wordIndex = match.gapIndex ?? match.endIndex;
+      isAtBoundary = true;
+    } else {
+      isAtBoundary = words[wordIndex].isDelimiter;
+      wordIndex += 1;
     }
-    tokenIndex = match ? match.endIndex : tokenIndex + 1;
+  }
+  return matches;
+}
+
+/** Returns whether `outerMatch` covers every word of `innerMatch`. */
+export function containsMatch(outerMatch, innerMatch) {
+  return (
+    outerMatch.startIndex <= innerMatch.startIndex && innerMatch.endIndex <= outerMatch.endIndex
+  );
+}
+
+/** Like `findMatches`, but a match hides only the matches that it contains entirely. */
+export function findOverlappingMatches(words, table) {
+  const matches = [];
+  for (let startIndex = 0; startIndex < words.length; startIndex += 1) {
+    const match = findMatchAt(words, startIndex, table);
+    if (match && match.endIndex > (matches.at(-1)?.endIndex ?? 0)) matches.push(match);
   }
   return matches;
 }

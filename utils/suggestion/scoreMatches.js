@@ -1,3 +1,5 @@
+import { memoizeByReference } from "../common/memoizeByReference.js";
+
 // Drawings that fit many lines rank below the subject of the line.
 const GENERIC_SLUG_FACTORS = {
   smile: 0.7,
@@ -42,7 +44,6 @@ const NEGATED_SLUGS = {
 const NEGATED_FACTOR = 0.6;
 // The opposite of a weak cue means nothing: "not free" does not imply sadness.
 const MIN_NEGATED_WEIGHT = 0.5;
-const CORRECTED_FACTOR = 0.6;
 // Applied per rank among the drawings of one term, so that one word does not fill the top four.
 const ALTERNATIVE_FACTOR = 0.8;
 // Share of the lower score that is added when two terms suggest the same drawing.
@@ -57,14 +58,18 @@ export function addScore(scoresBySlug, slug, score) {
   );
 }
 
-/** Returns a map from slug to score for the result of `findMatches`. */
-export function scoreMatches(matches, weightsByTerm) {
+const listCues = memoizeByReference((weights) =>
+  Object.entries(weights).sort(([, firstWeight], [, secondWeight]) => secondWeight - firstWeight)
+);
+
+/** Returns a map from slug to score for the `cueMatches` of `analyzeLine`. */
+export function scoreMatches(cueMatches) {
   const scoresBySlug = new Map();
-  for (const { term, isNegated, isCorrected } of matches) {
-    const matchFactor = (isNegated ? NEGATED_FACTOR : 1) * (isCorrected ? CORRECTED_FACTOR : 1);
-    Object.entries(weightsByTerm.get(term))
+  for (const { entry, isNegated, confidence } of cueMatches) {
+    if (!entry.weights) continue;
+    const matchFactor = confidence * (isNegated ? NEGATED_FACTOR : 1);
+    listCues(entry.weights)
       .filter(([, weight]) => weight > (isNegated ? MIN_NEGATED_WEIGHT : 0))
-      .sort(([, firstWeight], [, secondWeight]) => secondWeight - firstWeight)
       .forEach(([cuedSlug, weight], rank) => {
         const slug = isNegated ? (NEGATED_SLUGS[cuedSlug] ?? cuedSlug) : cuedSlug;
         const slugFactor = GENERIC_SLUG_FACTORS[slug] ?? 1;

@@ -1,6 +1,6 @@
 // Shorter words are too often one edit away from a different, correctly spelled word.
 const MIN_LENGTH_FOR_TRANSPOSITION = 5;
-const MIN_LENGTH_FOR_DOUBLING = 7;
+const MIN_LENGTH_FOR_INSERTION = 7;
 const MIN_LENGTH_FOR_VOWEL_EDIT = 8;
 const MAX_LENGTH = 16;
 const VOWELS = ["a", "e", "i", "o", "u"];
@@ -15,23 +15,20 @@ function listEditsAt(word, index) {
   if (word.length >= MIN_LENGTH_FOR_TRANSPOSITION && tail !== "") {
     edits.push(head + tail[0] + letter + tail.slice(1));
   }
-  if (word.length >= MIN_LENGTH_FOR_DOUBLING) {
+  if (word.length >= MIN_LENGTH_FOR_INSERTION) {
     edits.push(tail[0] === letter ? head + tail : head + letter + letter + tail);
+    for (const vowel of VOWELS) edits.push(head + vowel + letter + tail);
   }
-  if (word.length >= MIN_LENGTH_FOR_VOWEL_EDIT) {
-    const isVowel = VOWELS.includes(letter);
-    if (isVowel) edits.push(head + tail);
-    for (const vowel of VOWELS) {
-      edits.push(head + vowel + letter + tail);
-      if (isVowel) edits.push(head + vowel + tail);
-    }
+  if (word.length >= MIN_LENGTH_FOR_VOWEL_EDIT && VOWELS.includes(letter)) {
+    edits.push(head + tail);
+    for (const vowel of VOWELS) edits.push(head + vowel + tail);
   }
   return edits;
 }
 
 /**
  * Returns what `word` may be a misspelling of: letters repeated for emphasis ("sleeepy", "sadd"),
- * swapped letters ("tierd"), a wrong double letter ("shoping") or a wrong vowel ("delicous").
+ * swapped letters ("tierd"), a wrong double letter ("shoping") or a wrong vowel ("migrane").
  */
 export function listSpellingVariants(word) {
   const shortenedWord = word.replace(REPEATED_LETTERS, "$1$1");

@@ -17,14 +17,14 @@ const REPLACEMENTS = {
 };
 
 /**
- * Returns `text` in lower case, without accents and with straight apostrophes, for comparison.
+ * Returns `text` in lower case and standard width, without accents and with straight apostrophes.
  * The result is in NFC, so Hangul syllables stay whole and a substring never matches part of one.
  */
 export function foldText(text) {
   if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase();
   return text
+    .normalize("NFKD")
     .toLowerCase()
-    .normalize("NFD")
     .replace(ACCENTED_LETTER, "$1")
     .replace(UNDECOMPOSABLE_CHARACTER, (character) => REPLACEMENTS[character])
     .normalize("NFC");

@@ -1,0 +1,68 @@
+// CommonJS, so that plain Node runs it too. Metro evaluates a module on its first require() and
+// resolves literal paths only. docs/suggestions.md describes the files.
+const LOADERS = {
+  en: {
+    care: () => require("./en/care.json"),
+    functionWords: () => require("./en/functionWords.json"),
+    grammar: () => require("./en/grammar.json"),
+    sketchableWords: () => require("./en/sketchableWords.json"),
+    vocabulary: () => require("./en/vocabulary.json")
+  },
+  es: {
+    care: () => require("./es/care.json"),
+    functionWords: () => require("./es/functionWords.json"),
+    grammar: () => require("./es/grammar.json"),
+    sketchableWords: () => require("./es/sketchableWords.json"),
+    vocabulary: () => require("./es/vocabulary.json")
+  },
+  pt: {
+    care: () => require("./pt/care.json"),
+    functionWords: () => require("./pt/functionWords.json"),
+    grammar: () => require("./pt/grammar.json"),
+    sketchableWords: () => require("./pt/sketchableWords.json"),
+    vocabulary: () => require("./pt/vocabulary.json")
+  },
+  fr: {
+    care: () => require("./fr/care.json"),
+    functionWords: () => require("./fr/functionWords.json"),
+    grammar: () => require("./fr/grammar.json"),
+    sketchableWords: () => require("./fr/sketchableWords.json"),
+    vocabulary: () => require("./fr/vocabulary.json")
+  },
+  de: {
+    care: () => require("./de/care.json"),
+    functionWords: () => require("./de/functionWords.json"),
+    grammar: () => require("./de/grammar.json"),
+    sketchableWords: () => require("./de/sketchableWords.json"),
+    vocabulary: () => require("./de/vocabulary.json")
+  },
+  ja: {
+    care: () => require("./ja/care.json"),
+    functionWords: () => require("./ja/functionWords.json"),
+    grammar: () => require("./ja/grammar.json"),
+    sketchableWords: () => require("./ja/sketchableWords.json"),
+    vocabulary: () => require("./ja/vocabulary.json")
+  },
+  ko: {
+    care: () => require("./ko/care.json"),
+    functionWords: () => require("./ko/functionWords.json"),
+    grammar: () => require("./ko/grammar.json"),
+    sketchableWords: () => require("./ko/sketchableWords.json"),
+    vocabulary: () => require("./ko/vocabulary.json")
+  },
+  zh: {
+    care: () => require("./zh/care.json"),
+    functionWords: () => require("./zh/functionWords.json"),
+    grammar: () => require("./zh/grammar.json"),
+    sketchableWords: () => require("./zh/sketchableWords.json"),
+    vocabulary: () => require("./zh/vocabulary.json")
+  }
+};
+
+/** Returns the content of `locales/<language>/<fileName>.json`. */
+exports.loadWordData = (language, fileName) => LOADERS[language][fileName]();
+
+exports.loadEmojiCues = () => require("./emojiCues.json");
+
+/** Returns the library, which holds the slugs and the English names and tags. */
+exports.loadLibraryItems = () => require("../assets/library.json");

@@ -1,0 +1,91 @@
+import { splitList } from "./tokenize.js";
+
+const GRAVESTONE_SLUG = "grief";
+
+// Fit any painful line. None is festive, a means of harm or something that a person gives up.
+const QUIET_SLUGS = splitList(`
+  sad crying lonely anxious stressed tired angry hug cloud rain moon sunrise plant chat phone-call
+  doctor
+`);
+
+// By priority. A topic suggests its `defaults` in order, and `allowed` ones if the line cues them.
+const TOPICS = [
+  { name: "selfHarm", defaults: "hug sad heart cloud", allowed: "" },
+  {
+    name: "death",
+    defaults: "grief candle crying hug",
+    allowed: "broken-heart heart flower dog cat rabbit"
+  },
+  { name: "abuse", defaults: "sad anxious cloud crying", allowed: "broken-heart" },
+  { name: "recovery", defaults: "sunrise plant heart hug", allowed: "grateful calm calendar" },
+  {
+    name: "addiction",
+    defaults: "hug plant cloud sunrise",
+    allowed: "heart grateful calm calendar"
+  },
+  {
+    name: "illness",
+    defaults: "doctor hug heart cloud",
+    allowed: "grateful bed flower dog cat rabbit"
+  },
+  { name: "heartbreak", defaults: "broken-heart sad crying cloud", allowed: "argument" },
+  { name: "distress", defaults: "sad hug cloud rain", allowed: "broken-heart" }
+].map(({ name, defaults, allowed }) => ({
+  name,
+  defaultSlugs: splitList(defaults),
+  allowedSlugs: new Set([...QUIET_SLUGS, ...splitList([defaults, allowed])])
+}));
+
+/** A `sensitive` term only removes `FESTIVE_SLUGS`. A `harmless` term hides the terms inside it. */
+export const CARE_LIST_NAMES = [...TOPICS.map(({ name }) => name), "sensitive", "harmless"];
+
+const FESTIVE_SLUGS = new Set(
+  splitList(`
+    smile laugh excited party balloons cake champagne fireworks trophy exam lucky-clover wine beer
+    cocktail dancing dice gift sunglasses ferris-wheel pumpkin
+  `)
+);
+
+// May be the cause of a death or an illness.
+const HAZARD_SLUGS = new Set(
+  splitList("car bus train plane boat bicycle swimming medicine bandage haircut tools baby")
+);
+
+/** The only drawings that a word for a people, religion, disability or identity may suggest. */
+export const IDENTITY_SLUGS = new Set(splitList("friends family couple heart chat"));
+
+const MIN_CUED_SCORE = 0.5;
+const SCORE_STEP = 0.05;
+
+/** Returns the painful topics among the care list names `listNames`, by priority. */
+export function listTopics(listNames) {
+  return TOPICS.filter(({ name }) => listNames.includes(name));
+}
+
+/** Returns whether the drawing `slug` may be suggested for the `analyzeLine` result `line`. */
+export function isSlugAllowed(slug, { topics, isSensitive }) {
+  if (topics.length > 0) return topics.every(({ allowedSlugs }) => allowedSlugs.has(slug));
+  return slug !== GRAVESTONE_SLUG && !(isSensitive && FESTIVE_SLUGS.has(slug));
+}
+
+/**
+ * Returns whether an own sketch that `line` names may be suggested. `nameSlugs` are the drawings
+ * that its name cues. A painful line gets only a finger drawing of whoever died or is ill.
+ */
+export function isOwnSketchAllowed({ source }, nameSlugs, { topics }) {
+  if (topics.length === 0) return true;
+  return (
+    source === "drawn" &&
+    topics.every(({ name }) => name === "death" || name === "illness") &&
+    !nameSlugs.some((slug) => FESTIVE_SLUGS.has(slug) || HAZARD_SLUGS.has(slug))
+  );
+}
+
+/** Returns the topic's first default, then the strong `cuedCandidates`, then its other defaults. */
+export function listQuietCandidates({ defaultSlugs }, cuedCandidates) {
+  const cuedSlugs = cuedCandidates
+    .filter(({ score }) => score >= MIN_CUED_SCORE)
+    .map(({ slug }) => slug);
+  const slugs = new Set([defaultSlugs[0], ...cuedSlugs, ...defaultSlugs]);
+  return [...slugs].map((slug, rank) => ({ slug, score: 1 - rank * SCORE_STEP }));
+}

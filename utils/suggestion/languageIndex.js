@@ -1,0 +1,99 @@
+import { loadEmojiCues, loadLibraryItems, loadWordData } from "../../locales/wordData.js";
+import { memoizeByKey } from "../common/memoizeByKey.js";
+import { listItemTerms } from "../search/drawingTerms.js";
+import { CARE_LIST_NAMES, IDENTITY_SLUGS } from "./careRules.js";
+import { getGrammar } from "./grammar.js";
+import { TermTable } from "./TermTable.js";
+import { parseTerms, tokenize, WORD_JOINER } from "./tokenize.js";
+import { CARE_FILLER_CLASS, FILLER_CLASS, listWordClasses } from "./wordClasses.js";
+import { createWordReader } from "./wordReader.js";
+
+const NAME_WEIGHT = 1.1;
+const FIRST_TAG_WEIGHT = 1;
+const TAG_WEIGHT_STEP = 0.01;
+export const LEVEL_WEIGHTS = { direct: 0.95, related: 0.55, weak: 0.25, excluded: 0 };
+const SINGLE_WORD = /^[a-z]+$/;
+
+/** Returns the term that matches `tokens`. */
+export function joinTokens(tokens, { hasSpaces }) {
+  return tokens.join(hasSpaces ? WORD_JOINER : "");
+}
+
+function addCue(table, term, slug, weight) {
+  const entry = table.addTerm(term);
+  entry.weights ??= {};
+  entry.weights[slug] = weight;
+  return entry;
+}
+
+function addLabels(table, slug, labels) {
+  labels.forEach((label, index) => {
+    const term = SINGLE_WORD.test(label)
+      ? label
+      : joinTokens(tokenize(label, table.grammar), table.grammar);
+    if (table.entriesByTerm.get(term)?.weights[slug]) return;
+    const weight = index === 0 ? NAME_WEIGHT : FIRST_TAG_WEIGHT - (index - 1) * TAG_WEIGHT_STEP;
+    addCue(table, term, slug, weight).isLabel = true;
+  });
+}
+
+function addCues(table, slug, cuesByLevel = {}) {
+  for (const [level, weight] of Object.entries(LEVEL_WEIGHTS)) {
+    for (const term of parseTerms(cuesByLevel[level], table.grammar))
+      addCue(table, term, slug, weight);
+  }
+}
+
+function addFlag(table, list, flagName) {
+  for (const term of parseTerms(list, table.grammar)) table.addTerm(term)[flagName] = true;
+}
+
+function restrictIdentityTerms(table, list) {
+  for (const term of parseTerms(list, table.grammar)) {
+    const entry = table.addTerm(term);
+    const cues = Object.entries(entry.weights ?? {}).filter(([slug]) => IDENTITY_SLUGS.has(slug));
+    Object.assign(entry, { isIdentity: true, weights: Object.fromEntries(cues) });
+  }
+}
+
+function createCueTable(language, grammar) {
+  const { drawings, neutral } = loadWordData(language, "vocabulary");
+  const table = new TermTable(grammar, FILLER_CLASS);
+  for (const item of loadLibraryItems()) {
+    addLabels(table, item.slug, listItemTerms(item, language));
+    addCues(table, item.slug, drawings[item.slug]);
+    addCues(table, item.slug, loadEmojiCues()[item.slug]);
+  }
+  restrictIdentityTerms(table, loadWordData(language, "care").identity);
+  addFlag(table, neutral, "isNeutral");
+  addFlag(table, loadWordData(language, "functionWords"), "isCommon");
+  addFlag(table, grammar.commonWords, "isCommon");
+  addFlag(table, grammar.negators.before, "negatesFollowing");
+  addFlag(table, grammar.negators.after, "negatesPreceding");
+  return table.addAliases();
+}
+
+function createCareTable(care, grammar) {
+  const table = new TermTable(grammar, CARE_FILLER_CLASS);
+  for (const listName of CARE_LIST_NAMES) {
+    for (const term of parseTerms(care[listName], grammar)) table.addTerm(term, { listName });
+  }
+  return table.addAliases();
+}
+
+/**
+ * Returns `{ grammar, cueTable, careTable, readWords }` for `language`, built on first use.
+ * An entry of `cueTable` has `weights` by slug, flags, or both. An entry of `careTable` has the
+ * `listName` of its list in care.json.
+ */
+export const getLanguageIndex = memoizeByKey((language) => {
+  const grammar = getGrammar(language);
+  const care = loadWordData(language, "care");
+  const cueTable = createCueTable(language, grammar);
+  const careTable = createCareTable(care, grammar);
+  const readWords = createWordReader(grammar, listWordClasses(grammar, care), [
+    cueTable,
+    careTable
+  ]);
+  return { grammar, cueTable, careTable, readWords };
+});
