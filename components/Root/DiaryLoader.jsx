@@ -3,8 +3,8 @@ import { useEffect } from "react";
 import { StorageContext } from "../../contexts/StorageContext";
 import useAppFonts from "../../hooks/common/useAppFonts";
 import useOpenedDiary from "../../hooks/diary/useOpenedDiary";
-import ReadErrorView from "../common/ReadErrorView";
-import Screen from "../common/Screen";
+import MigrationScreen from "../Recovery/MigrationScreen";
+import OpenErrorScreen from "../Recovery/OpenErrorScreen";
 import BackgroundTasks from "./BackgroundTasks";
 import CalendarProvider from "./CalendarProvider";
 import { StoredLanguageProvider } from "./LanguageProvider";
@@ -15,21 +15,16 @@ SplashScreen.preventAutoHideAsync();
 /** Opens the diary and loads the fonts behind the splash screen, then shows the app. */
 export default function DiaryLoader() {
   const areFontsReady = useAppFonts();
-  const { data: openedDiary, error, refetch } = useOpenedDiary();
-  const isReady = areFontsReady && Boolean(openedDiary || error);
+  const { openedDiary, error, migrationPercent, reopenDiary } = useOpenedDiary();
+  const isReady = areFontsReady && Boolean(openedDiary || error || migrationPercent !== null);
 
   useEffect(() => {
     if (isReady) SplashScreen.hideAsync();
   }, [isReady]);
 
   if (!isReady) return null;
-  if (error) {
-    return (
-      <Screen>
-        <ReadErrorView onRetry={refetch} />
-      </Screen>
-    );
-  }
+  if (error) return <OpenErrorScreen error={error} onRetry={reopenDiary} />;
+  if (!openedDiary) return <MigrationScreen percent={migrationPercent} />;
   return (
     <StorageContext value={openedDiary}>
       <StoredLanguageProvider>

@@ -6,7 +6,7 @@ import AppText from "./AppText";
 import Button from "./Button";
 
 /** An empty or error state: the library drawing `slug`, a title, a message and what to do next. */
-export default function MessageView({ slug, title, message, actionLabel, onAction }) {
+export default function MessageView({ slug, title, message, actionLabel, onAction, children }) {
   const { isCompact } = useSafeFrame();
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
@@ -18,6 +18,7 @@ export default function MessageView({ slug, title, message, actionLabel, onActio
         {message}
       </AppText>
       {actionLabel && <Button label={actionLabel} onPress={onAction} style={styles.action} />}
+      {children}
     </ScrollView>
   );
 }

@@ -1,6 +1,7 @@
 import { DEFAULT_DEVICE_STATE } from "../../storage/diary/deviceState";
 import { openDiaryStore } from "../../storage/diary/diaryStore";
-import { getMonth, toDateString } from "../../utils/dates/dates";
+import { getMonth } from "../../utils/dates/dates";
+import { getToday } from "../../utils/dates/localTime";
 import { DEFAULT_SETTINGS } from "../../utils/diary/schemas";
 import { createSampleDiary } from "../sampleDiary";
 
@@ -8,7 +9,7 @@ const READ_METHODS = ["getItem", "multiGet", "getAllKeys"];
 const WRITE_METHODS = ["setItem", "multiSet", "removeItem", "multiRemove"];
 
 async function prepareDiary({ keyValueStore, clock }, scenarios) {
-  const today = toDateString(clock.now());
+  const today = getToday(clock);
 
   if (scenarios.has("sample-diary") || scenarios.has("locked")) {
     const diary = await openDiaryStore(keyValueStore);
@@ -40,10 +41,11 @@ export function createScenarioStore(services, scenarios) {
 
   // These two change only what is read, so the stored diary stays intact.
   async function multiGet(keys) {
-    const currentMonth = getMonth(toDateString(clock.now()));
+    const currentMonth = getMonth(getToday(clock));
     const isWholeDiaryRead = keys.filter((key) => key.includes(":month:")).length > 2;
     if (scenarios.has("slow-read") && isWholeDiaryRead) await new Promise(() => {});
-    const isDamaged = (key) => scenarios.has("damaged-month") && key.endsWith(currentMonth);
+    const isDamaged = (key) =>
+      scenarios.has("damaged-month") && key.endsWith(`:month:${currentMonth}`);
     return (await store.multiGet(keys)).map(([key, value]) => [key, isDamaged(key) ? "{" : value]);
   }
 

@@ -1,24 +1,34 @@
-// One hook for each function in storage/diary/queries.js. refreshQueries.js keeps them current.
+// The hooks for the functions in storage/diary/queries.js. refreshQueries.js keeps them current.
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
 import { useDiaryStore } from "../../contexts/StorageContext";
 import {
   queryAllEntries,
+  queryDamagedMonths,
   queryDay,
+  queryFullMonth,
   queryMemories,
   queryMonth,
   queryNearbyDates,
-  queryRecentSketchIds,
+  queryOwnSketches,
+  queryRecentEntries,
   querySketch,
+  queryThumbnail,
   queryYear
 } from "../../storage/diary/queries";
 import {
   ALL_ENTRIES_KEY,
+  DAMAGED_MONTHS_KEY,
+  NAMED_SKETCHES_KEY,
+  OWN_SKETCHES_KEY,
   getDayKey,
+  getFullMonthKey,
   getMemoriesKey,
   getMonthKey,
   getNearbyDatesKey,
-  getRecentSketchesKey,
+  getRecentEntriesKey,
   getSketchKey,
+  getThumbnailKey,
   getYearKey
 } from "./queryKeys";
 
@@ -28,6 +38,14 @@ export function getMonthQueryOptions(diary, month) {
 
 export function useMonthQuery(month) {
   return useQuery(getMonthQueryOptions(useDiaryStore(), month));
+}
+
+export function useFullMonthQuery(month) {
+  const diary = useDiaryStore();
+  return useQuery({
+    queryKey: getFullMonthKey(month),
+    queryFn: () => queryFullMonth(diary, month)
+  });
 }
 
 export function useDayQuery(date) {
@@ -48,9 +66,23 @@ export function useSketchQuery(sketchId) {
   });
 }
 
+export function useThumbnailQuery({ sketchId, date }) {
+  const diary = useDiaryStore();
+  return useQuery({
+    // Every date of a sketch has the same thumbnail.
+    queryKey: getThumbnailKey(sketchId),
+    queryFn: () => queryThumbnail(diary, { sketchId, date })
+  });
+}
+
 export function useAllEntriesQuery() {
   const diary = useDiaryStore();
   return useQuery({ queryKey: ALL_ENTRIES_KEY, queryFn: () => queryAllEntries(diary) });
+}
+
+export function useDamagedMonthsQuery() {
+  const diary = useDiaryStore();
+  return useQuery({ queryKey: DAMAGED_MONTHS_KEY, queryFn: () => queryDamagedMonths(diary) });
 }
 
 export function useMemoriesQuery(today, limit) {
@@ -72,10 +104,30 @@ export function useNearbyDatesQuery(month) {
   });
 }
 
-export function useRecentSketchIdsQuery(limit) {
+export function useRecentEntriesQuery(limit) {
   const diary = useDiaryStore();
   return useQuery({
-    queryKey: getRecentSketchesKey(limit),
-    queryFn: () => queryRecentSketchIds(diary, limit)
+    queryKey: getRecentEntriesKey(limit),
+    queryFn: () => queryRecentEntries(diary, limit)
   });
+}
+
+export function useRecentSketchIdsQuery(limit) {
+  const sketchIds = useRecentEntriesQuery(60)
+    .data?.filter((entry) => !entry.sketchSource)
+    .map((entry) => entry.sketchId);
+  return {
+    data: useMemo(() => sketchIds && [...new Set(sketchIds)].slice(0, limit), [sketchIds, limit])
+  };
+}
+
+/** Reads every month, so `enabled` should be false until the whole list is needed. */
+export function useOwnSketchesQuery({ enabled = true } = {}) {
+  const diary = useDiaryStore();
+  return useQuery({ queryKey: OWN_SKETCHES_KEY, queryFn: () => queryOwnSketches(diary), enabled });
+}
+
+export function useNamedSketchesQuery({ enabled = true } = {}) {
+  const diary = useDiaryStore();
+  return useQuery({ queryKey: NAMED_SKETCHES_KEY, queryFn: diary.readSketchNames, enabled });
 }

@@ -1,24 +1,44 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useState } from "react";
 import { useServices } from "../../contexts/ServicesContext";
 import { createBackupManager } from "../../storage/backup/backupManager";
 import { openDiaryStore } from "../../storage/diary/diaryStore";
-import { getMonth, toDateString } from "../../utils/dates/dates";
+import { getMonth } from "../../utils/dates/dates";
+import { getToday } from "../../utils/dates/localTime";
 import { getMonthQueryOptions } from "./diaryQueries";
 import { refreshQueries } from "./refreshQueries";
 
-/** Opens the diary, once. `data` is the value for StorageContext. */
+// A shorter migration stays behind the splash screen.
+const PROGRESS_DELAY_MS = 400;
+
+/**
+ * Opens the diary, once. `openedDiary` is the value for StorageContext. `migrationPercent` is null
+ * unless a long migration is running.
+ */
 export default function useOpenedDiary() {
   const { keyValueStore, backupStore, clock } = useServices();
   const queryClient = useQueryClient();
+  const [migrationPercent, setMigrationPercent] = useState(null);
 
   async function openDiary() {
-    const diary = await openDiaryStore(keyValueStore);
+    const startTime = clock.now();
+    function onProgress(fraction) {
+      if (clock.now() - startTime >= PROGRESS_DELAY_MS)
+        setMigrationPercent(Math.round(fraction * 100));
+    }
+    const diary = await openDiaryStore(keyValueStore, { onProgress });
     diary.subscribeToEntries((change) => refreshQueries(queryClient, change));
     // Reads behind the splash screen. The Month screen reports a failure itself.
-    const currentMonth = getMonth(toDateString(clock.now()));
-    await queryClient.prefetchQuery(getMonthQueryOptions(diary, currentMonth));
+    await queryClient.prefetchQuery(getMonthQueryOptions(diary, getMonth(getToday(clock))));
     return { diary, backupManager: createBackupManager({ diary, backupStore, clock }) };
   }
 
-  return useQuery({ queryKey: ["openedDiary"], queryFn: openDiary, gcTime: Infinity });
+  const query = useQuery({ queryKey: ["openedDiary"], queryFn: openDiary, gcTime: Infinity });
+
+  function reopenDiary() {
+    setMigrationPercent(null);
+    query.refetch();
+  }
+
+  return { openedDiary: query.data, error: query.error, migrationPercent, reopenDiary };
 }

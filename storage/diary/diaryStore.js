@@ -1,176 +1,158 @@
 import pLimit from "p-limit";
-import { getMonth } from "../../utils/dates/dates";
-import { entrySchema, settingsSchema, userSketchSchema } from "../../utils/diary/schemas";
-import { getLibrarySketch, isLibraryId } from "../../utils/sketch/library";
-import { readRoot, tryRemoveStaleKeys, writeNextGeneration } from "../keyValue/generations";
-import { openJournaledStore } from "../keyValue/journaledStore";
-import { draftSchema } from "./draftSchema";
+import { encodeRecords } from "../keyValue/encoding";
+import { putDays, replaceDiary } from "./bulkOperations";
+import { mergeStateChanges, openConnection } from "./connection";
+import { deleteEntry, readDraft, saveEntry, undoChange } from "./dayOperations";
 import {
-  changeMonthIndex,
-  changeMonthRecords,
-  changeSketchRecords,
-  countReferenceChanges
-} from "./entryChanges";
-import { readInitialState } from "./initialState";
-import { createRecordReader } from "./recordReader";
-import { createKeys, decodeRecord, encodeRecord, toStoredEntry } from "./records";
+  readEntries,
+  readFullDays,
+  readFullMonth,
+  readNotes,
+  readSketches,
+  readThumbnails
+} from "./dayReads";
+import { renameSketch } from "./renameSketch";
 
-const EMPTY_MONTH = { entries: [] };
+async function updateState(connection, getChanges) {
+  const { store, reader, state } = connection;
+  const { settings, deviceState } = mergeStateChanges(state, getChanges(state));
+  await connection.ensureStateStored();
+  await store.commit(
+    encodeRecords([
+      [reader.keys.settings, settings],
+      [reader.keys.deviceState, deviceState]
+    ])
+  );
+  connection.setState({ settings, deviceState });
+}
+
+async function acceptLostDays(connection) {
+  const summary = { dayCount: connection.state.dayCount, lostDayCount: 0 };
+  await connection.ensureStateStored();
+  await connection.store.commit(encodeRecords([[connection.reader.keys.summary, summary]]));
+  connection.setState(summary);
+}
+
+async function writeDraft(connection, draft) {
+  await connection.ensureStateStored();
+  await connection.store.write(encodeRecords([[connection.reader.keys.draft, draft]]));
+}
+
+function addListener(listeners, listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
 
 /**
- * Opens the diary in `keyValueStore`. Rejects, without writing, if a read fails.
+ * Opens the diary in `keyValueStore`, after migrating it with `migrationOptions` (see runMigrations)
+ * if its format is older. Rejects if a read or the migration fails.
  *
  * Operations run one at a time in call order, and the state changes only after a write has been
- * committed. The state is `{ months, settings, deviceState, revision }`: `months` lists the months
- * that have entries, and `revision` increases whenever entries change.
+ * committed. The state is `{ months, dayCount, hasLostDays, settings, deviceState, revision }`:
+ * `months` lists the months that have entries, and `revision` increases whenever entries change.
  */
-export async function openDiaryStore(keyValueStore) {
-  const store = await openJournaledStore(keyValueStore);
-  const root = await readRoot(store);
+export async function openDiaryStore(keyValueStore, migrationOptions) {
   const enqueue = pLimit(1);
-  const listeners = new Set();
+  const stateListeners = new Set();
   const entryListeners = new Set();
 
-  let { generation } = root;
-  let keys = createKeys(generation);
-  let reader = createRecordReader(store, keys);
-  let state = { ...(await readInitialState(store, keys)), revision: 0 };
-
-  await store.tryFlushJournal();
-  if (root.hasStaleKeys) await tryRemoveStaleKeys(store, generation);
-
-  function setState(changes) {
-    state = { ...state, ...changes };
-    listeners.forEach((listener) => listener());
+  function notifyListeners(entryChange) {
+    stateListeners.forEach((listener) => listener());
+    if (entryChange) entryListeners.forEach((listener) => listener(entryChange));
   }
 
-  async function readMonths(months, table = reader.months) {
-    const records = await table.read(months.filter((month) => state.months.includes(month)));
-    return new Map(months.map((month) => [month, records.get(month) ?? EMPTY_MONTH]));
-  }
-
-  async function readSketches(sketchIds, table = reader.sketches) {
-    const records = await table.read(sketchIds.filter((id) => !isLibraryId(id)));
-    return new Map(sketchIds.map((id) => [id, records.get(id)?.sketch ?? getLibrarySketch(id)]));
-  }
-
-  async function readEntries(dates) {
-    const records = await readMonths(dates.map(getMonth));
-    const entries = [...records.values()].flatMap((record) => record.entries);
-    return entries.filter((entry) => dates.includes(entry.date));
-  }
-
-  /** Removes the entries on `removedDates` and adds `addedEntry`, if given, in one commit. */
-  async function changeEntries(removedDates, addedEntry, addedSketch) {
-    const references = countReferenceChanges(await readEntries(removedDates), addedEntry);
-    const oldSketchRecords = await reader.sketches.read([...references.keys()]);
-    const oldMonthRecords = await readMonths(removedDates.map(getMonth));
-    const sketchRecords = changeSketchRecords(oldSketchRecords, references, addedSketch);
-    const monthRecords = changeMonthRecords(oldMonthRecords, removedDates, addedEntry);
-    const months = changeMonthIndex(state.months, monthRecords);
-    const deviceState = { ...state.deviceState, isBackupPending: true };
-
-    const records = [
-      ...[...sketchRecords].map(([id, record]) => [keys.getSketchKey(id), record]),
-      ...[...monthRecords].map(([month, record]) => [keys.getMonthKey(month), record]),
-      [keys.deviceState, deviceState]
-    ];
-    if (months !== state.months) records.push([keys.index, { months }]);
-    if (addedEntry) records.push([keys.draft, null]);
-    await store.commit(records.map(([key, record]) => [key, record && encodeRecord(record)]));
-
-    sketchRecords.forEach((record, id) => reader.sketches.cache.set(id, record));
-    monthRecords.forEach((record, month) => reader.months.cache.set(month, record));
-    setState({ months, deviceState, revision: state.revision + 1 });
-    entryListeners.forEach((listener) => listener({ dates: [...new Set(removedDates)] }));
-  }
-
-  async function saveEntry({ date, text, sketch, originalDate, savedAt }) {
-    const [originalEntry] = originalDate ? await readEntries([originalDate]) : [];
-    const createdAt = originalEntry?.createdAt ?? savedAt;
-    const entry = entrySchema.parse({
-      date,
-      text,
-      sketchId: sketch.id,
-      createdAt,
-      updatedAt: savedAt
-    });
-    const userSketch = isLibraryId(sketch.id) ? null : userSketchSchema.parse(sketch);
-    await changeEntries([date, originalDate ?? date], toStoredEntry(entry, sketch), userSketch);
-  }
-
-  async function updateState(getChanges) {
-    const changes = getChanges(state);
-    const settings = settingsSchema.parse({ ...state.settings, ...changes.settings });
-    const deviceState = { ...state.deviceState, ...changes.deviceState };
-    await store.commit([
-      [keys.settings, encodeRecord(settings)],
-      [keys.deviceState, encodeRecord(deviceState)]
-    ]);
-    setState({ settings, deviceState });
-  }
-
-  async function replaceDiary(contents, onProgress) {
-    const months = await writeNextGeneration(store, generation, contents, onProgress);
-    generation += 1;
-    keys = createKeys(generation);
-    reader = createRecordReader(store, keys);
-    const { settings, deviceState } = contents;
-    setState({ months, settings, deviceState, revision: state.revision + 1 });
-    entryListeners.forEach((listener) => listener({ isDiaryReplaced: true }));
-    return { isOldDiaryRemoved: await tryRemoveStaleKeys(store, generation) };
-  }
-
-  async function exportMonth(month) {
-    const uncachedReader = createRecordReader(store, keys);
-    const record = (await readMonths([month], uncachedReader.months)).get(month);
-    const sketchIds = record.entries.map((entry) => entry.sketchId);
-    return { ...record, sketches: await readSketches(sketchIds, uncachedReader.sketches) };
-  }
+  const connection = await openConnection(keyValueStore, {
+    ...migrationOptions,
+    onChange: notifyListeners
+  });
+  // The reader is looked up when the read starts, because a new generation replaces it.
+  const enqueueRead = (readRecords, ids) => enqueue(() => readRecords(connection.reader, ids));
 
   return {
-    getState: () => state,
+    /** True if storage held no diary at all when it was opened. */
+    isNew: connection.isNew,
 
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getState: () => connection.state,
 
-    /** Calls `listener` with `{ dates }` or `{ isDiaryReplaced: true }` after entries change. */
-    subscribeToEntries(listener) {
-      entryListeners.add(listener);
-      return () => entryListeners.delete(listener);
-    },
+    subscribe: (listener) => addListener(stateListeners, listener),
 
-    /** Resolves to a Map from each month to `{ entries, damagedValue }`. */
-    readMonths: (months) => enqueue(readMonths, months),
+    /**
+     * Calls `listener` after entries change, with `{ isDiaryReplaced: true }` or with the changed
+     * `dates`, the `sketchIds` that were stored or renamed, and the flags `changesDateList`,
+     * `changesNotes`, `changesOwnSketches` and `changesSketchNames`.
+     */
+    subscribeToEntries: (listener) => addListener(entryListeners, listener),
 
-    /** Resolves to the entries that exist on `dates`. */
-    readEntries: (dates) => enqueue(readEntries, dates),
+    /** Resolves to a Map from each month to its record. The entries have no `note`. */
+    readMonths: (months) => enqueue(() => connection.reader.readMonths(months)),
+
+    /** Resolves to the entries that exist on `dates`, without their notes. */
+    readEntries: (dates) => enqueueRead(readEntries, dates),
 
     /** Resolves to a Map from each id to its Sketch, or to null if the sketch is unreadable. */
-    readSketches: (sketchIds) => enqueue(readSketches, sketchIds),
+    readSketches: (sketchIds) => enqueueRead(readSketches, sketchIds),
 
-    /** Reads a month and its sketches from the disk, bypassing the caches. */
-    exportMonth: (month) => enqueue(exportMonth, month),
+    /** Like readSketches for a list of `{ sketchId, date }`, but user sketches are thumbnails. */
+    readThumbnails: (uses) => enqueueRead(readThumbnails, uses),
 
-    /** Saves onto `date` and clears the draft. `originalDate` is the date of the edited entry. */
-    saveEntry: (input) => enqueue(saveEntry, input),
+    /** Resolves to a Map from date to note, for those of `entries` that have a readable note. */
+    readNotes: (entries) => enqueueRead(readNotes, entries),
 
-    deleteEntry: (date) => enqueue(changeEntries, [date]),
+    /** Resolves to `{ entry, sketch }` for each of `entries`, with its note and its whole sketch. */
+    readFullDays: (entries) => enqueueRead(readFullDays, entries),
 
-    /** Merges `getChanges(state)`, a partial `{ settings, deviceState }`, into the stored state. */
-    updateState: (getChanges) => enqueue(updateState, getChanges),
+    /** Resolves to `{ days, damagedIds }` for an export. It reads the disk, not the cache. */
+    readFullMonth: (month) => enqueue(() => readFullMonth(connection.createReader(), month)),
 
-    updateSettings: (settings) => enqueue(updateState, () => ({ settings })),
+    exportMonth: (month) =>
+      enqueue(async () => {
+        const reader = connection.createReader();
+        const record = (await reader.readMonths([month])).get(month);
+        const sketchIds = record.entries.map((entry) => entry.sketchId);
+        return { ...record, sketches: await readSketches(reader, sketchIds) };
+      }),
 
-    /** Atomically replaces everything with `{ entries, sketches, settings, deviceState }`. */
-    replaceDiary: (contents, onProgress) => enqueue(replaceDiary, contents, onProgress),
+    /** Resolves to `{ sketchId, label }` for each named finger drawing, last named first. */
+    readSketchNames: () => enqueue(() => connection.reader.readSketchNames()),
 
-    readDraft: () =>
-      enqueue(async () => decodeRecord((await store.read([keys.draft]))[0], draftSchema)),
+    readDraft: () => enqueue(readDraft, connection),
 
     /** Stores `draft`, or removes the stored draft if `draft` is null. */
-    writeDraft: (draft) => enqueue(() => store.write([[keys.draft, draft && encodeRecord(draft)]]))
+    writeDraft: (draft) => enqueue(writeDraft, connection, draft),
+
+    /**
+     * Saves `{ date, text, mood, sketch, originalDate, savedAt }` and removes the draft. An edit
+     * passes the entry's `originalDate`, and keeps its note. Resolves to a change.
+     */
+    saveEntry: (input) => enqueue(saveEntry, connection, input),
+
+    /** Removes the entry on `date` and a draft of that day. Resolves to a change. */
+    deleteEntry: (date) => enqueue(deleteEntry, connection, date),
+
+    /** Reverts `change`. Resolves to false, without writing, if its days have changed since. */
+    undoChange: (change) => enqueue(undoChange, connection, change),
+
+    renameSketch: (sketchId, label) => enqueue(renameSketch, connection, sketchId, label),
+
+    /**
+     * Atomically adds or replaces the days in `{ entries, sketches }`. The options are `onProgress`,
+     * `signal`, `getChanges` as for updateState, and `repairsDamage` if the days come from a copy
+     * of this diary.
+     */
+    putDays: (contents, options) => enqueue(putDays, connection, contents, options),
+
+    /**
+     * Atomically replaces everything with `{ entries, sketches, settings, deviceState }`. The
+     * options are `onProgress` and `signal`. Resolves to `{ isOldDiaryRemoved }`.
+     */
+    replaceDiary: (contents, options) => enqueue(replaceDiary, connection, contents, options),
+
+    /** Merges `getChanges(state)`, a partial `{ settings, deviceState }`, into the stored state. */
+    updateState: (getChanges) => enqueue(updateState, connection, getChanges),
+
+    updateSettings: (settings) => enqueue(updateState, connection, () => ({ settings })),
+
+    /** Clears `hasLostDays`. */
+    acceptLostDays: () => enqueue(acceptLostDays, connection)
   };
 }

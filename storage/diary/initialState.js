@@ -1,31 +1,56 @@
 import { DEFAULT_SETTINGS, settingsSchema } from "../../utils/diary/schemas";
+import { decodeRecord } from "../keyValue/encoding";
+import { listStoredIds } from "../keyValue/keys";
 import { DEFAULT_DEVICE_STATE, deviceStateSchema } from "./deviceState";
-import { decodeRecord, indexSchema } from "./records";
+import { listEntries } from "./monthRecord";
+import { createRecordReader } from "./recordReader";
+import { indexSchema, summarySchema } from "./records";
 
-async function rebuildMonthIndex(store, keys) {
-  const monthPrefix = keys.getMonthKey("");
-  return (await store.listKeys())
-    .filter((key) => key.startsWith(monthPrefix))
-    .map((key) => key.slice(monthPrefix.length))
-    .sort();
+// Recorded when nothing says how many days there were.
+export const UNKNOWN_LOST_DAY_COUNT = 1;
+
+export const EMPTY_STATE = {
+  months: [],
+  dayCount: 0,
+  lostDayCount: 0,
+  settings: DEFAULT_SETTINGS,
+  deviceState: DEFAULT_DEVICE_STATE
+};
+
+/** Derives the index and the summary from the months, when either of them is unreadable. */
+async function rebuildIndex(store, keys, index, summary) {
+  const months = index?.months ?? listStoredIds(await store.listKeys(), keys.getMonthKey);
+  const reader = createRecordReader(store, keys, () => months);
+  const dayCount = listEntries(await reader.readMonths(months)).length;
+  // A month that the index lists reports its own damage.
+  if (index) return { months, dayCount, lostDayCount: 0 };
+  const lostDayCount = summary
+    ? summary.lostDayCount + Math.max(0, summary.dayCount - dayCount)
+    : UNKNOWN_LOST_DAY_COUNT;
+  return { months, dayCount, lostDayCount };
 }
 
-function decodeSettings(value) {
-  if (value === null) return DEFAULT_SETTINGS;
-  // Unreadable settings may have had the lock on, so the lock fails closed.
-  return decodeRecord(value, settingsSchema) ?? { ...DEFAULT_SETTINGS, lockOn: true };
-}
-
-/** Reads the small records that every screen needs. */
+/** Reads the small records that every screen needs. Resolves to `{ state, isRebuilt }`. */
 export async function readInitialState(store, keys) {
-  const [index, settings, deviceState] = await store.read([
-    keys.index,
-    keys.settings,
-    keys.deviceState
-  ]);
-  return {
-    months: decodeRecord(index, indexSchema)?.months ?? (await rebuildMonthIndex(store, keys)),
-    settings: decodeSettings(settings),
-    deviceState: decodeRecord(deviceState, deviceStateSchema) ?? DEFAULT_DEVICE_STATE
+  const values = await store.read([keys.index, keys.summary, keys.settings, keys.deviceState]);
+  const index = decodeRecord(values[0], indexSchema);
+  const summary = decodeRecord(values[1], summarySchema);
+  const isRebuilt = !index || !summary;
+  const state = {
+    ...(isRebuilt ? await rebuildIndex(store, keys, index, summary) : { ...index, ...summary }),
+    // Missing or unreadable settings may have had the lock on, so the lock fails closed.
+    settings: decodeRecord(values[2], settingsSchema) ?? { ...DEFAULT_SETTINGS, lockOn: true },
+    deviceState: decodeRecord(values[3], deviceStateSchema) ?? DEFAULT_DEVICE_STATE
   };
+  return { state, isRebuilt };
+}
+
+/** Returns the `[key, record]` pairs that readInitialState reads. The index comes last. */
+export function listStateRecords(keys, { months, dayCount, lostDayCount, settings, deviceState }) {
+  return [
+    [keys.settings, settings],
+    [keys.deviceState, deviceState],
+    [keys.summary, { dayCount, lostDayCount }],
+    [keys.index, { months }]
+  ];
 }

@@ -1,62 +1,90 @@
 import QuickLRU from "quick-lru";
-import { getMonth } from "../../utils/dates/dates";
-import { decodeRecord, monthSchema, sketchRecordSchema, storedEntrySchema } from "./records";
+import { decodeRecord } from "../keyValue/encoding";
+import { readAvailableValues } from "../keyValue/readAvailableValues";
+import { EMPTY_MONTH, decodeMonth } from "./monthRecord";
+import { notePageSchema, sketchNamesSchema, sketchRecordSchema, thumbnailsSchema } from "./records";
 
-const SKETCH_CACHE_SIZE = 400;
+// Holds the months of 30 years, which Search reads, beside the thumbnails and sketches on screen.
+const CACHE_SIZE = 450;
+const DAMAGED_SKETCH_RECORD = { sketch: null };
 
-const isFirstOfDate = ({ date }, index, entries) =>
-  entries.findIndex((entry) => entry.date === date) === index;
+function decodeSketch(value, sketchId) {
+  if (value === null) return null;
+  const record = decodeRecord(value, sketchRecordSchema);
+  return record?.sketch.id === sketchId ? record : DAMAGED_SKETCH_RECORD;
+}
+
+const decodeThumbnails = (value) => decodeRecord(value, thumbnailsSchema) ?? { thumbnails: [] };
+const decodeNotePage = (value) => decodeRecord(value, notePageSchema) ?? { notes: {} };
 
 /**
- * Returns `{ entries, damagedValue }`. `damagedValue` is set if part of the month is unreadable.
- * It holds the original value, and is written back with the month so that it is never lost.
+ * Reads the records under `keys`. `getMonths()` returns the months that the index lists. The plural
+ * methods resolve to a Map from each id to its record.
  */
-function decodeMonth(month, value) {
-  const record = decodeRecord(value, monthSchema);
-  if (!record) return { entries: [], damagedValue: value ?? "" };
+export function createRecordReader(store, keys, getMonths) {
+  const cache = new QuickLRU({ maxSize: CACHE_SIZE });
 
-  const entries = record.entries
-    .map((entry) => storedEntrySchema.safeParse(entry).data)
-    .filter((entry) => entry && getMonth(entry.date) === month)
-    .filter(isFirstOfDate);
-  const isComplete = entries.length === record.entries.length;
-  return { entries, damagedValue: isComplete ? record.damagedValue : value };
-}
+  async function readRequiredValues(storageKeys) {
+    const values = await store.read(storageKeys);
+    return new Map(storageKeys.map((key, index) => [key, values[index]]));
+  }
 
-function decodeSketch(sketchId, value) {
-  const record = decodeRecord(value, sketchRecordSchema);
-  return record?.sketch.id === sketchId ? record : null;
-}
+  // A picture whose read rejects counts as damaged, so that it does not hide any text.
+  const readPictureValues = (storageKeys) => readAvailableValues(store, storageKeys);
 
-/** Creates a read-through cache for one kind of record. */
-function createTable({ store, getKey, decode, cache }) {
-  return {
-    cache,
-
-    /** Returns a Map from each of `ids` to its record. */
-    async read(ids) {
-      const records = new Map(ids.map((id) => [id, cache.get(id)]));
-      const missingIds = [...records.keys()].filter((id) => records.get(id) === undefined);
-      const values = await store.read(missingIds.map(getKey));
-      missingIds.forEach((id, index) => {
-        const record = decode(id, values[index]);
-        records.set(id, record);
-        cache.set(id, record);
-      });
-      return records;
+  async function readThroughCache(ids, getKey, decodeValue, readValues) {
+    const records = new Map(ids.map((id) => [id, cache.get(getKey(id))]));
+    const uncachedIds = [...records.keys()].filter((id) => records.get(id) === undefined);
+    const values = await readValues(uncachedIds.map(getKey));
+    for (const id of uncachedIds) {
+      const key = getKey(id);
+      records.set(id, decodeValue(values.get(key), id));
+      if (values.has(key)) cache.set(key, records.get(id));
     }
-  };
-}
+    return records;
+  }
 
-/** Reads and caches the month and sketch records of a generation. A damaged sketch is null. */
-export function createRecordReader(store, keys) {
   return {
-    months: createTable({ store, getKey: keys.getMonthKey, decode: decodeMonth, cache: new Map() }),
-    sketches: createTable({
-      store,
-      getKey: keys.getSketchKey,
-      decode: decodeSketch,
-      cache: new QuickLRU({ maxSize: SKETCH_CACHE_SIZE })
-    })
+    keys,
+    getMonths,
+
+    async readMonths(months) {
+      const records = await readThroughCache(
+        months.filter((month) => getMonths().includes(month)),
+        keys.getMonthKey,
+        decodeMonth,
+        readRequiredValues
+      );
+      return new Map(months.map((month) => [month, records.get(month) ?? EMPTY_MONTH]));
+    },
+
+    /** A record is null if its key is absent. Its `sketch` is null if it is unreadable. */
+    readSketchRecords: (sketchIds) =>
+      readThroughCache(sketchIds, keys.getSketchKey, decodeSketch, readPictureValues),
+
+    readThumbnailRecords: (months) =>
+      readThroughCache(months, keys.getThumbnailsKey, decodeThumbnails, readPictureValues),
+
+    /** Not cached, because a search reads every page. */
+    async readNotePages(pageIds) {
+      const uniqueIds = [...new Set(pageIds)];
+      const values = await store.read(uniqueIds.map(keys.getNotePageKey));
+      return new Map(uniqueIds.map((pageId, index) => [pageId, decodeNotePage(values[index])]));
+    },
+
+    async readSketchNames() {
+      const [value] = await store.read([keys.sketchNames]);
+      return decodeRecord(value, sketchNamesSchema)?.names ?? [];
+    },
+
+    /** Brings the cache up to date with `[key, record]` pairs that have been written. */
+    updateCache(records) {
+      for (const [key, record] of records) {
+        if (record === null) cache.delete(key);
+        else if (cache.has(key)) cache.set(key, record);
+      }
+    },
+
+    clearCache: () => cache.clear()
   };
 }

@@ -1,66 +1,54 @@
-// Keys and value formats. Every value is a JSON object with a schemaVersion.
+// The records of a generation. docs/storage.md explains their fields.
 import { z } from "zod";
-import { SCHEMA_VERSION } from "../../constants/limits";
 import { entrySchema, userSketchSchema } from "../../utils/diary/schemas";
-
-export const ROOT_KEY = "pencilday:root";
-export const JOURNAL_KEY = "pencilday:journal";
-export const GENERATION_KEY_PATTERN = /^pencilday:\d+:/;
-
-/** Returns the keys of one generation. A restore writes a new generation and switches to it. */
-export function createKeys(generation) {
-  const prefix = `pencilday:${generation}:`;
-  return {
-    prefix,
-    index: `${prefix}index`,
-    settings: `${prefix}settings`,
-    deviceState: `${prefix}device-state`,
-    draft: `${prefix}draft`,
-    getMonthKey: (month) => `${prefix}month:${month}`,
-    getSketchKey: (sketchId) => `${prefix}sketch:${sketchId}`
-  };
-}
-
-export const rootSchema = z.object({ generation: z.int().min(0), hasStaleKeys: z.boolean() });
-
-export const journalSchema = z.object({
-  changes: z.array(z.tuple([z.string(), z.string().nullable()]))
-});
+import { isValidThumbnail } from "../../utils/sketch/thumbnail";
 
 export const indexSchema = z.object({ months: z.array(z.string().regex(/^\d{4}-\d{2}$/)) });
+
+export const summarySchema = z.object({ dayCount: z.int().min(0), lostDayCount: z.int().min(0) });
 
 // Entries are validated one by one, so that one invalid entry does not hide its month.
 export const monthSchema = z.object({
   entries: z.array(z.unknown()),
+  notePageIds: z.record(z.string(), z.array(z.string().regex(/^\d{4}-\d{2}:\d+$/))).catch({}),
   damagedValue: z.string().optional()
 });
 
-// The next two schemas are compiled, because Search and Year validate thousands of records.
-// sketchLabel repeats a user sketch's label, so that search reads no sketch.
+// The next two schemas are compiled, because Search and export validate thousands of records.
 export const storedEntrySchema = z.compile(
-  entrySchema.extend({ sketchLabel: z.string().optional() })
+  entrySchema.omit({ note: true }).extend({
+    hasNote: z.literal(true).optional(),
+    sketchLabel: z.string().optional(),
+    sketchSource: z.string().optional()
+  })
 );
 
 export const sketchRecordSchema = z.compile(
-  z.object({ sketch: userSketchSchema, referenceCount: z.int().min(1) })
+  z.object({ sketch: userSketchSchema, isShared: z.boolean() })
 );
 
-export function encodeRecord(record) {
-  return JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...record });
+export const thumbnailsSchema = z.object({ thumbnails: z.array(z.custom(isValidThumbnail)) });
+
+export const notePageSchema = z.object({ notes: z.record(z.string(), z.string()) });
+
+export const sketchNamesSchema = z.object({
+  names: z.array(z.object({ sketchId: z.string(), label: z.string() }))
+});
+
+/** Returns the Entry in `entry`, without the fields that only storage uses. */
+export function toEntry({ date, text, sketchId, mood, note, createdAt, updatedAt }) {
+  return { date, text, sketchId, mood, note, createdAt, updatedAt };
 }
 
-/** Returns the record in `value`, or null if `value` is absent or does not match `schema`. */
-export function decodeRecord(value, schema) {
-  let record;
-  try {
-    record = JSON.parse(value);
-  } catch {
-    return null;
-  }
-  return record?.schemaVersion === SCHEMA_VERSION ? (schema.safeParse(record).data ?? null) : null;
+/** Returns `entry` with the label and source of its user sketch, so that lists read no sketch. */
+export function addSketchFields({ sketchLabel, sketchSource, ...entry }, sketch) {
+  if (!sketch || sketch.source === "library") return entry;
+  const sourcedEntry = { ...entry, sketchSource: sketch.source };
+  return sketch.label === "" ? sourcedEntry : { ...sourcedEntry, sketchLabel: sketch.label };
 }
 
-export function toStoredEntry(entry, sketch) {
-  const hasLabel = sketch && sketch.source !== "library" && sketch.label !== "";
-  return hasLabel ? { ...entry, sketchLabel: sketch.label } : entry;
+/** Returns the entry of a day as its month record holds it. */
+export function toStoredEntry({ entry, sketch }) {
+  const { note, ...fields } = toEntry(entry);
+  return addSketchFields(note === null ? fields : { ...fields, hasNote: true }, sketch);
 }

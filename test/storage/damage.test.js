@@ -57,11 +57,11 @@ test.each([
   ["an entry of another month", createEntry("2026-03-01")],
   ["a second entry for a date", createEntry("2026-01-01", "Second")]
 ])("%s is reported without hiding its month", async (_name, entry) => {
-  const value = JSON.stringify({ schemaVersion: 1, entries: [CONTENTS.entries[0], entry] });
+  const value = JSON.stringify({ schemaVersion: 2, entries: [CONTENTS.entries[0], entry] });
   const { diary } = await openWithValue("month:2026-01", value);
-  expect((await diary.readMonths(["2026-01"])).get("2026-01")).toEqual({
-    entries: [CONTENTS.entries[0]],
-    damagedValue: value
+  expect((await diary.readMonths(["2026-01"])).get("2026-01")).toMatchObject({
+    entries: [{ text: "Line of 2026-01-01" }],
+    damagedValue: JSON.stringify(entry)
   });
 });
 
@@ -115,15 +115,15 @@ test("a corrupt draft reads as no draft", async () => {
 });
 
 test.each([
-  ["a corrupt root", TRUNCATED_VALUE],
-  ["a root from a newer release", '{"schemaVersion":2,"generation":1,"hasStaleKeys":true}']
-])("%s refuses to open and changes nothing", async (_name, value) => {
+  ["a corrupt root", TRUNCATED_VALUE, "damaged_root"],
+  ["a root from a newer release", '{"schemaVersion":3,"hasStaleKeys":true}', "newer_version"]
+])("%s refuses to open and changes nothing", async (_name, value, code) => {
   const storage = await openSeededStorage(CONTENTS);
   const { values } = storage.keyValueStore;
   values.set("pencilday:root", value);
   const expectedValues = new Map(values);
 
-  await expect(openStorage(storage)).rejects.toThrow("pencilday:root is invalid");
+  await expect(openStorage(storage)).rejects.toMatchObject({ code });
 
   expect(values).toEqual(expectedValues);
 });

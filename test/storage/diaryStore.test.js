@@ -17,7 +17,7 @@ test("every stored value has a schemaVersion", async () => {
   const { diary, keyValueStore } = await openSeededStorage();
   await saveDay(diary, "2026-01-01", { sketch: createDrawnSketch("drawn") });
   const versions = [...keyValueStore.values.values()].map((json) => JSON.parse(json).schemaVersion);
-  expect(new Set(versions)).toEqual(new Set([1]));
+  expect(new Set(versions)).toEqual(new Set([2]));
 });
 
 test("saves that are started together in one month are all kept", async () => {

@@ -5,14 +5,15 @@ import {
   EMPTY_MODEL,
   createDay,
   createDelete,
-  createDeleteAll,
   createDraftWrite,
   createEdit,
-  createRestore,
+  createPut,
+  createReplace,
   createSave,
   createSettingsChange,
+  createUndo,
+  expectExactRecords,
   listAllowedModels,
-  listOrphanKeys,
   readModel
 } from "./support/diaryModel";
 import { FAULT_TYPES, createFaultyStore, waitForOutcome } from "./support/faultInjection";
@@ -22,21 +23,21 @@ const sharedSketch = createDrawnSketch("shared");
 const newSketch = createDrawnSketch("new");
 
 const SETUP = [
-  createRestore([
-    createDay("2026-01-01", sharedSketch),
-    createDay("2026-01-02", sharedSketch),
+  createReplace([
+    createDay("2026-01-01", sharedSketch, { note: "First note" }),
+    createDay("2026-01-02", sharedSketch, { note: "Second note" }),
     createDay("2026-01-03", getLibrarySketch("lib:cloud")),
-    createDay("2026-02-01", createDrawnSketch("drawn")),
+    createDay("2026-02-01", createDrawnSketch("drawn", "Biscuit"), { note: "Third note" }),
     createDay("2026-03-01", createGeneratedSketch("word"))
   ]),
   createSettingsChange({ lockOn: true }),
   createDraftWrite(createDraft())
 ];
 
-// 25 sketches in 25 months and three more records need two write batches.
-const largeFileDays = Array.from({ length: 25 }, (_, index) =>
-  createDay(`${2000 + index}-05-05`, createDrawnSketch(`restored-${index}`))
-);
+const incomingDays = [
+  createDay("2020-05-05", newSketch, { note: "Incoming note" }),
+  createDay("2026-02-01", newSketch)
+];
 
 const CASES = [
   ["the first save", createSave("2026-01-01", newSketch), []],
@@ -47,11 +48,15 @@ const CASES = [
   ["a move onto an entry", createEdit("2026-01-01", "2026-03-01", newSketch), SETUP],
   ["a delete of a month's last entry", createDelete("2026-02-01"), SETUP],
   ["a delete of an entry with a shared sketch", createDelete("2026-01-01"), SETUP],
+  ["a reuse of a sketch", createSave("2026-04-01", createGeneratedSketch("word")), SETUP],
+  ["an undo of a delete", createUndo(createDelete("2026-02-01")), SETUP],
+  ["an undo of a move onto an entry", createUndo(createEdit("2026-01-01", "2026-02-01")), SETUP],
   ["a settings change", createSettingsChange({ lockOn: false }), SETUP],
   ["a draft write", createDraftWrite(createDraft({ text: "A whole line" })), SETUP],
-  ["a restore onto a new installation", createRestore([createDay("2020-01-01", newSketch)]), []],
-  ["a restore", createRestore(largeFileDays), SETUP],
-  ["delete all", createDeleteAll(), SETUP]
+  ["a restore onto a new installation", createReplace([createDay("2020-01-01", newSketch)]), []],
+  ["a restore", createReplace(incomingDays), SETUP],
+  ["a merge", createPut(incomingDays), SETUP],
+  ["delete all", createReplace([]), SETUP]
 ];
 
 async function runSetup(operations) {
@@ -82,7 +87,7 @@ async function expectModelAfterRestart(storage, allowedModels) {
   const restartedStorage = await openStorage(storage);
   const model = await readModel(restartedStorage);
   expect(allowedModels).toContainEqual(model);
-  expect(listOrphanKeys(restartedStorage, model)).toEqual([]);
+  expectExactRecords(restartedStorage, model);
 }
 
 beforeEach(() => expect.hasAssertions());
@@ -110,7 +115,7 @@ describe.each(CASES)("%s", (_name, operation, setup) => {
 
 test.each([
   ["a move", createEdit("2026-01-01", "2026-03-01", newSketch)],
-  ["a restore", createRestore([createDay("2020-01-01", newSketch)])]
+  ["a restore", createReplace([createDay("2020-01-01", newSketch)])]
 ])(
   "recovery from a kill during %s survives a second kill at any step",
   async (_name, operation) => {
@@ -128,8 +133,8 @@ test.each([
 );
 
 test("a restore takes over no key of an interrupted restore", async () => {
-  const interruptedRestore = createRestore([createDay("2020-01-01", newSketch)]);
-  const nextRestore = createRestore([createDay("2021-01-01", sharedSketch)]);
+  const interruptedRestore = createReplace([createDay("2020-01-01", newSketch)]);
+  const nextRestore = createReplace([createDay("2021-01-01", sharedSketch)]);
   for await (const { storage } of runWithEachFault(interruptedRestore, [], "kill")) {
     await nextRestore.run(storage);
     await expectModelAfterRestart(storage, [nextRestore.apply(EMPTY_MODEL)]);

@@ -1,6 +1,5 @@
 import { DEFAULT_DEVICE_STATE } from "../../storage/diary/deviceState";
 import { openDiaryStore } from "../../storage/diary/diaryStore";
-import { queryAllEntries } from "../../storage/diary/queries";
 import { DEFAULT_SETTINGS } from "../../utils/diary/schemas";
 import { createFakeKeyValueStore } from "./fakeKeyValueStore";
 
@@ -10,14 +9,14 @@ export function createEntry(date, text = `Line of ${date}`, sketchId = "lib:clou
   return { date, text, sketchId, mood: null, note: null, createdAt: SAVED_AT, updatedAt: SAVED_AT };
 }
 
-export function createDrawnSketch(id) {
+export function createDrawnSketch(id, label = "") {
   const points = [
     [0.1, 0.1],
     [0.5, 0.8],
     [0.9, 0.1]
   ];
   const strokes = [{ points, width: 0.015, color: "graphite" }];
-  return { id, source: "drawn", label: "", strokes, svgPath: null, fills: [], createdAt: SAVED_AT };
+  return { id, source: "drawn", label, strokes, svgPath: null, fills: [], createdAt: SAVED_AT };
 }
 
 export function createGeneratedSketch(id, label = "seagull") {
@@ -36,12 +35,18 @@ export async function seedDiary(keyValueStore, { entries = [], sketches = [], se
   });
 }
 
+/** Resolves to every `{ entry, sketch }` of `diary`, oldest first, with notes and strokes. */
+export async function readAllDays(diary) {
+  const months = await Promise.all(diary.getState().months.map(diary.readFullMonth));
+  return months.flatMap((month) => month.days);
+}
+
 /** Reads what a restart would find, without changing `keyValueStore`. */
 export async function readStoredDiary({ values }) {
   const diary = await openDiaryStore(createFakeKeyValueStore({ values: new Map(values) }));
   const sketchKeys = [...values.keys()].filter((key) => key.includes(":sketch:"));
   return {
-    entries: await queryAllEntries(diary),
+    entries: (await readAllDays(diary)).map((day) => day.entry),
     sketches: sketchKeys.map((key) => JSON.parse(values.get(key)).sketch),
     settings: diary.getState().settings,
     draft: await diary.readDraft()

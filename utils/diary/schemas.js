@@ -8,10 +8,10 @@ import {
   MAX_STROKE_WIDTH,
   MAX_TEXT_LENGTH,
   MIN_DATE,
-  MIN_STROKE_WIDTH,
-  SCHEMA_VERSION
+  MIN_STROKE_WIDTH
 } from "../../constants/limits";
 import { GRAPHITE, MOODS, PENCIL_NAMES } from "../../constants/pencils";
+import { STORAGE_VERSION } from "../../constants/storage";
 import { isLibraryId } from "../sketch/library";
 import { isValidSvgPath } from "../sketch/svgPath";
 import { isValidFill } from "../sketch/thumbnail";
@@ -102,7 +102,7 @@ export const settingsSchema = z.object({
   sketchStyle: z.enum(["color", "graphite"]).default("color"),
   // A BCP 47 tag. null follows the phone.
   language: z.string().max(MAX_LANGUAGE_TAG_LENGTH).nullable().default(null),
-  schemaVersion: z.literal(SCHEMA_VERSION)
+  schemaVersion: z.int()
 });
 
 export const backupSettingsSchema = settingsSchema.omit({ lockOn: true });
@@ -115,5 +115,5 @@ export const DEFAULT_SETTINGS = {
   lastBackupAt: null,
   sketchStyle: "color",
   language: null,
-  schemaVersion: SCHEMA_VERSION
+  schemaVersion: STORAGE_VERSION
 };

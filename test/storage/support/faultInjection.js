@@ -1,3 +1,4 @@
+import { UnreadableValueError } from "../../../storage/keyValue/storageErrors";
 import { createFakeKeyValueStore } from "../../support/fakeKeyValueStore";
 
 /**
@@ -52,13 +53,13 @@ export function createFaultyStore(values) {
   return store;
 }
 
-/** Resolves to whether `promise` resolved. Any error but an injected one is rethrown. */
+/** Resolves to whether `promise` resolved. An error that no fault explains is rethrown. */
 export async function waitForOutcome(promise) {
   try {
     await promise;
     return true;
   } catch (error) {
-    if (error instanceof InjectedError) return false;
+    if (error instanceof InjectedError || error instanceof UnreadableValueError) return false;
     throw error;
   }
 }

@@ -1,6 +1,7 @@
 import { createBackupManager } from "../../../storage/backup/backupManager";
 import { exportDiary } from "../../../storage/backup/diaryExport";
 import { openDiaryStore } from "../../../storage/diary/diaryStore";
+import { draftSchema } from "../../../storage/diary/draftSchema";
 import { queryAllEntries } from "../../../storage/diary/queries";
 import { getLibrarySketch } from "../../../utils/sketch/library";
 import { SAVED_AT, createDrawnSketch, seedDiary } from "../../support/diaryFixtures";
@@ -48,10 +49,9 @@ export function saveDay(diary, date, overrides) {
 
 /** Resolves to each entry, oldest first, with its Sketch in place of `sketchId`. */
 export async function readDays(diary) {
-  const entries = await queryAllEntries(diary);
-  const sketches = await diary.readSketches(entries.map((entry) => entry.sketchId));
-  return entries.map(({ date, text, sketchId, createdAt, updatedAt }) => {
-    return { date, text, sketch: sketches.get(sketchId), createdAt, updatedAt };
+  const days = await diary.readFullDays(await queryAllEntries(diary));
+  return days.map(({ entry: { date, text, mood, note, createdAt, updatedAt }, sketch }) => {
+    return { date, text, mood, note, sketch, createdAt, updatedAt };
   });
 }
 
@@ -75,7 +75,8 @@ export function restartWithValue(storage, suffix, value) {
 
 export function createDraft(overrides) {
   const content = { text: "Half a line", strokes: [], selection: null };
-  return { date: null, writtenOn: "2026-10-22", originalDate: null, ...content, ...overrides };
+  const dates = { date: null, writtenOn: "2026-10-22", originalDate: null };
+  return draftSchema.parse({ ...dates, ...content, ...overrides });
 }
 
 /** The defaults are the largest drawing that the editor can produce. */
@@ -83,6 +84,6 @@ export function createLargeSketch(
   id,
   { strokeCount = 200, pointCount = 500, point = [0.123, 0.456] } = {}
 ) {
-  const stroke = { points: Array(pointCount).fill(point), width: 0.015 };
+  const stroke = { points: Array(pointCount).fill(point), width: 0.015, color: "graphite" };
   return { ...createDrawnSketch(id), strokes: Array(strokeCount).fill(stroke) };
 }

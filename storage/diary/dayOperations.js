@@ -1,0 +1,100 @@
+// The operations on one or two days. Each resolves to a change, which undoChange accepts.
+import { entrySchema, userSketchSchema } from "../../utils/diary/schemas";
+import { isLibraryId } from "../../utils/sketch/library";
+import { decodeRecord, encodeRecords } from "../keyValue/encoding";
+import { planDayChanges } from "./changes/planDayChanges";
+import { hasUserSketch, readEntries, readNotes } from "./dayReads";
+import { draftSchema } from "./draftSchema";
+import { toEntry } from "./records";
+
+const listSortedDates = (days) => days.map((day) => day.entry.date).sort();
+
+const serializeEntries = (entries) =>
+  entries
+    .map((entry) => JSON.stringify(toEntry({ ...entry, note: null })))
+    .sort()
+    .join();
+
+export async function readDraft({ store, reader }) {
+  const [value] = await store.read([reader.keys.draft]);
+  return decodeRecord(value, draftSchema);
+}
+
+async function writePlan({ store, reader }, { sharedRecords, newRecords, changes }, isDeletion) {
+  try {
+    await store.write(encodeRecords(sharedRecords));
+    if (isDeletion) await store.commitDeletion(encodeRecords(changes));
+    else await store.commit(encodeRecords(changes), encodeRecords(newRecords));
+  } catch (error) {
+    // Some of the records may have been written.
+    reader.clearCache();
+    throw error;
+  }
+  reader.updateCache([...sharedRecords, ...newRecords, ...changes]);
+}
+
+/** Empties `dates` and stores `addedDays` in one commit. */
+async function changeDays(connection, { dates, addedDays, removesDraft }) {
+  const { reader, state } = connection;
+  const { keys } = reader;
+  const plan = await planDayChanges(reader, { dates, addedDays });
+  const { months, removedDays } = plan;
+  const dayCount = Math.max(0, state.dayCount + addedDays.length - removedDays.length);
+  const deviceState = { ...state.deviceState, isBackupPending: true };
+
+  const changes = [
+    [keys.summary, { dayCount, lostDayCount: state.lostDayCount }],
+    ...(months === state.months ? [] : [[keys.index, { months }]]),
+    ...plan.changes,
+    ...(removesDraft ? [[keys.draft, null]] : []),
+    [keys.deviceState, deviceState]
+  ];
+  await writePlan(connection, { ...plan, changes }, addedDays.length === 0);
+
+  const changedEntries = [...removedDays, ...addedDays].map((day) => day.entry);
+  connection.setState(
+    { months, dayCount, deviceState },
+    {
+      dates,
+      sketchIds: plan.addedSketchIds,
+      changesDateList: listSortedDates(removedDays).join() !== listSortedDates(addedDays).join(),
+      changesNotes: changedEntries.some((entry) => entry.note !== null),
+      changesOwnSketches: changedEntries.some(hasUserSketch),
+      changesSketchNames: changes.some(([key]) => key === keys.sketchNames)
+    }
+  );
+  return { generation: connection.root.generation, dates, removedDays, addedDays };
+}
+
+export async function saveEntry(connection, { date, text, mood, sketch, originalDate, savedAt }) {
+  const originalEntries = await readEntries(connection.reader, originalDate ? [originalDate] : []);
+  const entry = entrySchema.parse({
+    date,
+    text,
+    sketchId: sketch.id,
+    mood,
+    note: (await readNotes(connection.reader, originalEntries)).get(originalDate),
+    createdAt: originalEntries[0]?.createdAt ?? savedAt,
+    updatedAt: savedAt
+  });
+  const day = { entry, sketch: isLibraryId(sketch.id) ? sketch : userSketchSchema.parse(sketch) };
+  const dates = [...new Set([date, originalDate ?? date])];
+  await connection.ensureStateStored();
+  return changeDays(connection, { dates, addedDays: [day], removesDraft: true });
+}
+
+export async function deleteEntry(connection, date) {
+  const draft = await readDraft(connection);
+  const removesDraft = draft && (draft.originalDate ?? draft.date ?? draft.writtenOn) === date;
+  await connection.ensureStateStored();
+  return changeDays(connection, { dates: [date], addedDays: [], removesDraft });
+}
+
+export async function undoChange(connection, { generation, dates, removedDays, addedDays }) {
+  if (generation !== connection.root.generation) return false;
+  const currentEntries = await readEntries(connection.reader, dates);
+  const expectedEntries = addedDays.map((day) => day.entry);
+  if (serializeEntries(currentEntries) !== serializeEntries(expectedEntries)) return false;
+  await changeDays(connection, { dates, addedDays: removedDays, removesDraft: false });
+  return true;
+}
