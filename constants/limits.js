@@ -1,5 +1,3 @@
-export const SCHEMA_VERSION = 1;
-
 export const MAX_TEXT_LENGTH = 80;
 export const MAX_WORD_LENGTH = 30;
 export const MAX_LABEL_LENGTH = 40;

@@ -1,5 +1,6 @@
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
+import { SketchStyleProvider } from "../../contexts/SketchStyleContext";
 import { StorageContext } from "../../contexts/StorageContext";
 import useAppFonts from "../../hooks/common/useAppFonts";
 import useOpenedDiary from "../../hooks/diary/useOpenedDiary";
@@ -30,7 +31,9 @@ export default function DiaryLoader() {
       <StoredLanguageProvider>
         <CalendarProvider>
           <BackgroundTasks />
-          <LockGate />
+          <SketchStyleProvider>
+            <LockGate />
+          </SketchStyleProvider>
         </CalendarProvider>
       </StoredLanguageProvider>
     </StorageContext>

@@ -83,7 +83,7 @@ export function createBackupManager({ diary, backupStore, clock }) {
         ownedBackupTimes: [exportedAt]
       }
     };
-    return diary.replaceDiary(contents, onProgress);
+    return diary.replaceDiary(contents, { onProgress });
   }
 
   return {

@@ -30,14 +30,6 @@ function serializeSettings(settings) {
   });
 }
 
-async function readFullMonth(diary, month) {
-  const { entries, sketches, damagedValue } = await diary.exportMonth(month);
-  const damagedIds = [...sketches.keys()].filter((sketchId) => !sketches.get(sketchId));
-  if (damagedValue !== undefined) damagedIds.push(`${month}:${damagedValue.length}`);
-  const toDay = ({ sketchLabel, ...entry }) => ({ entry, sketch: sketches.get(entry.sketchId) });
-  return { days: entries.map(toDay), damagedIds };
-}
-
 async function serializeDiary(diary, exportedAt, { onProgress, signal }) {
   const { months, settings } = diary.getState();
   const header = `{"schemaVersion":${BACKUP_VERSION},"exportedAt":"${exportedAt}","app":"${APP_NAME}","entries":[`;
@@ -57,7 +49,7 @@ async function serializeDiary(diary, exportedAt, { onProgress, signal }) {
 
   for (const [index, month] of months.entries()) {
     throwIfAborted(signal);
-    const fullMonth = await readFullMonth(diary, month);
+    const fullMonth = await diary.readFullMonth(month);
     const { entries, sketches } = toDiaryContents(fullMonth.days.map(toExportedDay));
     damagedIds.push(...fullMonth.damagedIds);
     entries.forEach((entry) => appendItem(entryChunks, entry));

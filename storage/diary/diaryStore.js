@@ -104,14 +104,6 @@ export async function openDiaryStore(keyValueStore, migrationOptions) {
     /** Resolves to `{ days, damagedIds }` for an export. It reads the disk, not the cache. */
     readFullMonth: (month) => enqueue(() => readFullMonth(connection.createReader(), month)),
 
-    exportMonth: (month) =>
-      enqueue(async () => {
-        const reader = connection.createReader();
-        const record = (await reader.readMonths([month])).get(month);
-        const sketchIds = record.entries.map((entry) => entry.sketchId);
-        return { ...record, sketches: await readSketches(reader, sketchIds) };
-      }),
-
     /** Resolves to `{ sketchId, label }` for each named finger drawing, last named first. */
     readSketchNames: () => enqueue(() => connection.reader.readSketchNames()),
 

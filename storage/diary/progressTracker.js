@@ -1,3 +1,4 @@
+import { throwIfAborted } from "../../utils/common/abort";
 import { yieldToEventLoop } from "../../utils/common/batches";
 
 const MAX_TASK_DURATION_MS = 25;
@@ -18,8 +19,6 @@ export function createProgressTracker(totalStepCount, { onProgress, signal }) {
       await yieldToEventLoop();
       taskStartTime = Date.now();
     }
-    if (signal?.aborted) {
-      throw Object.assign(new Error("The operation was aborted"), { name: "AbortError" });
-    }
+    throwIfAborted(signal);
   };
 }

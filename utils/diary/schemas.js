@@ -102,10 +102,8 @@ export const settingsSchema = z.object({
   sketchStyle: z.enum(["color", "graphite"]).default("color"),
   // A BCP 47 tag. null follows the phone.
   language: z.string().max(MAX_LANGUAGE_TAG_LENGTH).nullable().default(null),
-  schemaVersion: z.int()
+  schemaVersion: z.literal(STORAGE_VERSION)
 });
-
-export const backupSettingsSchema = settingsSchema.omit({ lockOn: true });
 
 export const DEFAULT_SETTINGS = {
   reminderOn: false,
