@@ -1,10 +1,15 @@
 // Writes assets/mark.json and assets/images/ from server/artwork/brand/. The output is deterministic.
-import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
+import { readFileSync, writeFileSync } from "node:fs";
 import { createRequire } from "node:module";
-import { DARK_COLORS, ICON_BACKGROUND_COLOR, LIGHT_COLORS } from "../constants/colors.js";
-
-import { flattenSvg } from "../server/seed/art/flatten-svg.js";
+import { ICON_BACKGROUND_COLOR } from "../constants/colors.js";
+import { GRAPHITE } from "../constants/pencils.js";
+import { flattenSvg, listShapes } from "../server/seed/art/flatten-svg.js";
 import { drawSketch } from "../server/src/pencil/draw-sketch.js";
+import { toCurveData } from "../utils/sketch/curves.js";
+import { getPalette } from "../utils/sketch/palette.js";
+import { parseSvgPath } from "../utils/sketch/svgPath.js";
+import { writeSketchSvg, writeSvg } from "../utils/sketch/svgWriter.js";
+import { VIEW_BOX, VIEW_SIZE } from "../utils/sketch/viewBox.js";
 
 // The rasterizer is one of the server's packages, like the distortion.
 const requireFromServer = createRequire(new URL("../server/package.json", import.meta.url));
@@ -15,65 +20,69 @@ const ASSET_DIRECTORY = new URL("../assets/", import.meta.url);
 // The page outweighs the pencil, so the mark looks centered when it is slightly to the right.
 const OPTICAL_OFFSET_X = 0.02;
 const SEED = "pencilday-9";
+// The size in points for which the mark is rendered. It sets the coarseness of the hatching.
+const MARK_SIZE = 130;
+// An icon is seen at about 60 pt, so its line is twice as wide as that of a sketch.
+const ICON_LINE_WIDTH = 0.03;
 
-const ROSE = ICON_BACKGROUND_COLOR;
-const GRAPHITE = LIGHT_COLORS.text;
-const INK = "#3A2A28";
-const CHALK = DARK_COLORS.text;
-const WHITE = "#FFFFFF";
+const readArtwork = (fileName) => readFileSync(new URL(fileName, ARTWORK_DIRECTORY), "utf8");
+
+const mark = drawSketch(
+  {
+    polylines: flattenSvg(readArtwork("mark.svg")),
+    fills: listShapes(readArtwork("mark-colors.svg")).map(({ fill, polylines }) => ({
+      color: fill,
+      rings: polylines
+    }))
+  },
+  SEED
+);
+const boldMark = {
+  lines: [{ color: GRAPHITE, width: ICON_LINE_WIDTH, svgPath: mark.svgPath }],
+  fills: mark.fills
+};
+
+const writeShadedMark = (sketch, paletteOptions) =>
+  writeSketchSvg(sketch, MARK_SIZE, getPalette(paletteOptions));
+
+/** Returns the outline in solid white, for images that the system tints. */
+function writeMaskMark(strokeWidth) {
+  const pathData = parseSvgPath(mark.svgPath, VIEW_SIZE).map(toCurveData).join("");
+  const frame = { width: MARK_SIZE, height: MARK_SIZE };
+  return writeSvg([{ d: pathData, stroke: "#FFFFFF", strokeWidth }], VIEW_BOX, frame);
+}
 
 // `scale` is the mark's size relative to the image. Android's launchers can mask an adaptive icon
 // to a circle of 61% of the canvas.
 const IMAGES = {
-  "icon.png": { size: 1024, scale: 0.92, background: ROSE, stroke: INK, isColored: true },
-  "icon-dark.png": { size: 1024, scale: 0.92, stroke: CHALK, strokeWidth: 0.034 },
-  "icon-tinted.png": {
-    size: 1024,
-    scale: 0.92,
-    background: "#000000",
-    stroke: WHITE,
-    strokeWidth: 0.034
+  "icon.png": {
+    markSvg: writeShadedMark(boldMark),
+    scale: 0.96,
+    background: ICON_BACKGROUND_COLOR
   },
-  "adaptive-icon.png": { size: 1024, scale: 0.55, stroke: INK, isColored: true },
-  "monochrome-icon.png": { size: 1024, scale: 0.54, stroke: WHITE, strokeWidth: 0.04 },
-  "notification-icon.png": { size: 96, scale: 1.04, stroke: WHITE, strokeWidth: 0.055 },
-  "splash.png": { size: 1024, scale: 0.96, stroke: GRAPHITE, strokeWidth: 0.016 },
-  "splash-dark.png": { size: 1024, scale: 0.96, stroke: CHALK, strokeWidth: 0.016 }
+  "icon-dark.png": { markSvg: writeShadedMark(boldMark, { isDark: true }), scale: 0.96 },
+  "icon-tinted.png": { markSvg: writeMaskMark(34), scale: 0.96, background: "#000000" },
+  "adaptive-icon.png": { markSvg: writeShadedMark(boldMark), scale: 0.55 },
+  "monochrome-icon.png": { markSvg: writeMaskMark(40), scale: 0.54 },
+  "notification-icon.png": { markSvg: writeMaskMark(55), scale: 1.04, pixelSize: 96 },
+  "splash.png": { markSvg: writeShadedMark(mark), scale: 0.96, pixelSize: 800 },
+  "splash-dark.png": {
+    markSvg: writeShadedMark(mark, { isDark: true }),
+    scale: 0.96,
+    pixelSize: 800
+  }
 };
 
-const readArtwork = (fileName) => readFileSync(new URL(fileName, ARTWORK_DIRECTORY), "utf8");
-
-/** Distorts the outline and the color shapes in one call, so that both get the same warp. */
-function drawMark() {
-  const strokePolylines = flattenSvg(readArtwork("mark.svg"));
-  const colorSvg = readArtwork("mark-colors.svg");
-  const colors = [...colorSvg.matchAll(/fill="(#\w+)"/g)].map(([, color]) => color);
-  const subpaths = drawSketch([...strokePolylines, ...flattenSvg(colorSvg)], SEED).split(/ (?=M)/);
-  const colorSubpaths = subpaths.slice(strokePolylines.length);
-  return {
-    svgPath: subpaths.slice(0, strokePolylines.length).join(" "),
-    colorShapes: colorSubpaths.map((subpath, index) => ({ subpath, color: colors[index] }))
-  };
-}
-
-function renderImage(mark, { size, scale, background, stroke, strokeWidth = 0.026, isColored }) {
-  const colorShapes = isColored ? mark.colorShapes : [];
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 1 1">
-    <g transform="translate(0.5 0.5) scale(${scale}) translate(${OPTICAL_OFFSET_X - 0.5} -0.5)">
-      ${colorShapes.map(({ subpath, color }) => `<path d="${subpath}" fill="${color}"/>`).join("")}
-      <path d="${mark.svgPath}" fill="none" stroke="${stroke}" stroke-width="${strokeWidth}"
-        stroke-linecap="round" stroke-linejoin="round"/>
-    </g>
-  </svg>`;
+function renderImage({ markSvg, scale, background, pixelSize = 1024 }) {
+  const side = MARK_SIZE / scale;
+  const top = (MARK_SIZE - side) / 2;
+  const left = top - OPTICAL_OFFSET_X * MARK_SIZE;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${pixelSize}" height="${pixelSize}"
+    viewBox="${left} ${top} ${side} ${side}">${markSvg}</svg>`;
   return new Resvg(svg, { background, font: { loadSystemFonts: false } }).render().asPng();
 }
 
-const mark = drawMark();
-mkdirSync(new URL("images/", ASSET_DIRECTORY), { recursive: true });
-writeFileSync(
-  new URL("mark.json", ASSET_DIRECTORY),
-  `${JSON.stringify({ svgPath: mark.svgPath })}\n`
-);
+writeFileSync(new URL("mark.json", ASSET_DIRECTORY), `${JSON.stringify(mark)}\n`);
 for (const [fileName, options] of Object.entries(IMAGES)) {
-  writeFileSync(new URL(`images/${fileName}`, ASSET_DIRECTORY), renderImage(mark, options));
+  writeFileSync(new URL(`images/${fileName}`, ASSET_DIRECTORY), renderImage(options));
 }

@@ -48,12 +48,12 @@ function createLightTones(color, paper) {
 function createDarkTones(color, paper) {
   // A colour that is only thinned with dark paper turns muddy. Deepening it first keeps it saturated.
   const deepColor = mixColors(color, deepenColor(deepenColor(color)), 0.45);
-  const wash = mixColors(paper, deepColor, 0.8);
+  const wash = mixColors(paper, deepColor, 0.85);
   return {
     wash,
     hatch: mixColors(color, WHITE, 0.1),
     accent: mixColors(color, WHITE, 0.36),
-    grain: mixColors(paper, deepColor, 0.62),
+    grain: mixColors(paper, deepColor, 0.7),
     flat: mixColors(wash, color, 0.58)
   };
 }

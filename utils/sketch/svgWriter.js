@@ -20,7 +20,8 @@ function writeAttributes(props) {
     .join(" ");
 }
 
-function writeSvg(paths, viewBox, frame) {
+/** Returns an svg element of `paths`. `frame` holds its `width` and `height`, and `x` and `y` if any. */
+export function writeSvg(paths, viewBox, frame) {
   const content = paths.map((path) => `<path ${writeAttributes(path)}/>`).join("");
   const attributes = writeAttributes({ ...frame, ...ROOT_PROPS });
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}" ${attributes}>${content}</svg>`;
