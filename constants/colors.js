@@ -34,4 +34,4 @@ export const DARK_COLORS = {
   shadow: "rgba(0, 0, 0, 0.3)"
 };
 
-export const ICON_BACKGROUND_COLOR = "#E0606E";
+export const ICON_BACKGROUND_COLOR = LIGHT_COLORS.background;
