@@ -16,9 +16,9 @@ export function createMemoryFile(content, name = "") {
   };
 }
 
-/** Decodes `file` as UTF-8, one range in each task. */
-export async function readText(file, { onProgress, signal } = {}) {
-  const decoder = new TextDecoder();
+/** Decodes `file` as UTF-8, one range in each task. With `isStrict`, an invalid byte rejects. */
+export async function readText(file, { isStrict = false, onProgress, signal } = {}) {
+  const decoder = new TextDecoder("utf-8", { fatal: isStrict });
   const parts = [];
   for (let offset = 0; offset < file.size; offset += RANGE_BYTE_COUNT) {
     if (offset > 0) await yieldToEventLoop();
