@@ -45,6 +45,8 @@ describe("suggestSlugs in English", () => {
     it.each([
       ["Ran into Sam", "running"],
       ["Booked it", "book"],
+      ["diced bacon", "dice"],
+      ["presenting at work", "gift"],
       ["Had to park the car", "park"],
       ["A couple of errands", "couple"],
       ["Caught a cold", "cold"],
@@ -96,6 +98,7 @@ describe("suggestSlugs in English", () => {
     testFirstSuggestion([
       ["so sleeeepy", "tired"],
       ["sadd", "sad"],
+      ["So many sandwches.", "sandwich"],
       ["Made pnacakes.", "pancakes"],
       ["Went shoping.", "shopping-bag"],
       ["Our aniversary.", "couple"]

@@ -131,14 +131,17 @@ describe("language detection", () => {
     expect(analyzeLine(text, appLanguage).language).toBe(expectedLanguage);
   });
 
-  it("loads only the vocabulary of the line's language", () => {
+  it.each([
+    ["Ich war mit dem Hund", "de"],
+    ["De", "en"]
+  ])("in the English app, %s loads only the data of %s", (text, expectedLanguage) => {
     jest.isolateModules(() => {
       const loadWordData = jest.spyOn(require("../../locales/wordData"), "loadWordData");
-      require("../../utils/suggestion/rankDrawings").suggestSlugs("Ich war mit dem Hund", "en");
+      require("../../utils/suggestion/rankDrawings").suggestSlugs(text, "en");
       const languages = loadWordData.mock.calls
         .filter(([, fileName]) => fileName !== "functionWords")
         .map(([language]) => language);
-      expect(new Set(languages)).toEqual(new Set(["de"]));
+      expect(new Set(languages)).toEqual(new Set([expectedLanguage]));
     });
   });
 });

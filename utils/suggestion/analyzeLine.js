@@ -10,8 +10,7 @@ function analyzeInLanguage(text, language) {
   const cueMatches = findMatches(words, cueTable);
   markNegatedMatches(cueMatches, words, grammar);
   const careMatches = findOverlappingMatches(words, careTable);
-  const listNames = careMatches.map(({ entry }) => entry.listName);
-  const topics = listTopics(listNames);
+  const topics = listTopics(careMatches);
   return {
     language,
     words,
@@ -19,7 +18,7 @@ function analyzeInLanguage(text, language) {
     careMatches,
     topics,
     isPainful: topics.length > 0,
-    isSensitive: listNames.includes("sensitive")
+    isSensitive: careMatches.some(({ entry }) => entry.listName === "sensitive")
   };
 }
 

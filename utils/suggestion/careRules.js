@@ -17,7 +17,7 @@ const TOPICS = [
     allowed: "broken-heart heart flower dog cat rabbit"
   },
   { name: "abuse", defaults: "sad anxious cloud crying", allowed: "broken-heart" },
-  { name: "recovery", defaults: "sunrise plant heart hug", allowed: "grateful calm calendar" },
+  { name: "recovery", defaults: "sunrise plant calendar heart", allowed: "grateful calm" },
   {
     name: "addiction",
     defaults: "hug plant cloud sunrise",
@@ -36,8 +36,16 @@ const TOPICS = [
   allowedSlugs: new Set([...QUIET_SLUGS, ...splitList([defaults, allowed])])
 }));
 
-/** A `sensitive` term only removes `FESTIVE_SLUGS`. A `harmless` term hides the terms inside it. */
-export const CARE_LIST_NAMES = [...TOPICS.map(({ name }) => name), "sensitive", "harmless"];
+/**
+ * A `sensitive` term alone only removes `FESTIVE_SLUGS`, and an `ambiguous` term alone has no effect.
+ * A `harmless` term hides the terms that it contains.
+ */
+export const CARE_LIST_NAMES = [
+  ...TOPICS.map(({ name }) => name),
+  "sensitive",
+  "ambiguous",
+  "harmless"
+];
 
 const FESTIVE_SLUGS = new Set(
   splitList(`
@@ -54,12 +62,21 @@ const HAZARD_SLUGS = new Set(
 /** The only drawings that a word for a people, religion, disability or identity may suggest. */
 export const IDENTITY_SLUGS = new Set(splitList("friends family couple heart chat"));
 
+const MIN_AMBIGUOUS_TERM_COUNT = 2;
 const MIN_CUED_SCORE = 0.5;
 const SCORE_STEP = 0.05;
 
-/** Returns the painful topics among the care list names `listNames`, by priority. */
-export function listTopics(listNames) {
-  return TOPICS.filter(({ name }) => listNames.includes(name));
+/**
+ * Returns the painful topics of `careMatches`, by priority. Without a topic's term, several
+ * sensitive or ambiguous terms together ("urges", "razor") count as distress.
+ */
+export function listTopics(careMatches) {
+  const matches = careMatches.filter(({ entry }) => entry.listName !== "harmless");
+  if (matches.length === 0) return [];
+  const topics = TOPICS.filter(({ name }) => matches.some(({ entry }) => entry.listName === name));
+  if (topics.length > 0 || new Set(matches.map(({ term }) => term)).size < MIN_AMBIGUOUS_TERM_COUNT)
+    return topics;
+  return TOPICS.filter(({ name }) => name === "distress");
 }
 
 /** Returns whether the drawing `slug` may be suggested for the `analyzeLine` result `line`. */

@@ -7,6 +7,7 @@ import { splitList } from "./tokenize.js";
 const LATIN_LANGUAGES = ["en", "es", "pt", "fr", "de"];
 const HAN_LANGUAGES = ["zh", "ja"];
 const LATIN_WORD = /[a-zß-öø-ÿœ]+/g;
+const ENDS_IN_LATIN_LETTER = /[a-zß-öø-ÿœ]$/i;
 const CJK_CHARACTER = /[ぁ-ヺㄱ-ㅣ\u3400-\u9fff가-힣ｦ-ﾝ]/g;
 const HANGUL_CHARACTER = /[ㄱ-ㅣ가-힣]/;
 const KANA_CHARACTER = /[ぁ-ヺｦ-ﾝ]/;
@@ -64,7 +65,9 @@ export function detectLanguages(text, appLanguage) {
     cjkCharacters.length > 0 ? detectCjkLanguages(cjkCharacters, appLanguage) : [];
   // A CJK word has about two characters.
   if (cjkCharacters.length >= 2 * latinWords.length) return cjkLanguages;
-  const latinLanguages = detectByFunctionWords(latinWords, LATIN_LANGUAGES, appLanguage, [
+  // The last word may be incomplete: "De" on the way to "Dentist" must not load three vocabularies.
+  const completeWords = ENDS_IN_LATIN_LETTER.test(text) ? latinWords.slice(0, -1) : latinWords;
+  const latinLanguages = detectByFunctionWords(completeWords, LATIN_LANGUAGES, appLanguage, [
     DEFAULT_LANGUAGE
   ]);
   return [...new Set([...latinLanguages, ...cjkLanguages])];

@@ -3,7 +3,7 @@ import { memoizeByReference } from "../common/memoizeByReference.js";
 import { containsMatch, findMatches } from "./findMatches.js";
 import { getLanguageIndex, joinTokens } from "./languageIndex.js";
 import { TermTable } from "./TermTable.js";
-import { PUNCTUATION } from "./tokenize.js";
+import { SYMBOL } from "./tokenize.js";
 
 const getNameTables = memoizeByReference((ownSketches) =>
   memoizeByKey((language) => {
@@ -12,7 +12,7 @@ const getNameTables = memoizeByReference((ownSketches) =>
     for (const sketch of ownSketches) {
       const tokens = readWords(sketch.label ?? "")
         .map(({ text }) => text)
-        .filter((text) => text !== "" && !PUNCTUATION.test(text));
+        .filter((text) => text !== "" && !SYMBOL.test(text));
       if (tokens.length > 0) table.addTerm(joinTokens(tokens, grammar), { sketch });
     }
     return table.addAliases();

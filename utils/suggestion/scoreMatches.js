@@ -38,7 +38,12 @@ const NEGATED_SLUGS = {
   sad: "calm",
   crying: "calm",
   lonely: "friends",
-  ill: "smile"
+  ill: "smile",
+  // A drink that was not taken may have been given up.
+  wine: "tea",
+  beer: "tea",
+  cocktail: "tea",
+  champagne: "tea"
 };
 
 const NEGATED_FACTOR = 0.6;

@@ -18,7 +18,7 @@ const TOKEN = new RegExp(
   ].join("|"),
   "gu"
 );
-export const PUNCTUATION = new RegExp(PUNCTUATION_CHARACTER);
+export const SYMBOL = new RegExp(`${PUNCTUATION_CHARACTER}|${CURRENCY_OR_EMOJI}`, "u");
 
 const EMOTICON_REWRITES = [
   [/(^|\s)[:;=]-?[)d]+(?=\s|$)|:-?\)/g, " 🙂 "],

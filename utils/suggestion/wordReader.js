@@ -3,8 +3,8 @@ import { memoizeByKey } from "../common/memoizeByKey.js";
 import { splitCompound } from "./compounds.js";
 import { addSimplifiedKeys, appendValue } from "./grammar.js";
 import { listSpellingVariants } from "./spellingVariants.js";
-import { parseTerms, PUNCTUATION, simplifySpelling, splitTokens, tokenize } from "./tokenize.js";
-import { END_CLASS, NUMBER_CLASS } from "./wordClasses.js";
+import { parseTerms, simplifySpelling, splitTokens, SYMBOL, tokenize } from "./tokenize.js";
+import { END_CLASS, NUMBER_CLASS, UNKNOWN_CLASS } from "./wordClasses.js";
 import { listWordForms } from "./wordForms.js";
 
 const MAX_CACHED_TOKEN_COUNT = 4000;
@@ -82,7 +82,7 @@ export function createWordReader(grammar, wordClasses, tables) {
   function listForms(token) {
     const forms = listWordForms(token, grammar);
     const classNames = forms.flatMap((form) => classesByWord.get(form) ?? []);
-    if (PUNCTUATION.test(token)) classNames.push(END_CLASS);
+    if (SYMBOL.test(token)) classNames.push(END_CLASS);
     if (NUMBER.test(token)) classNames.push(NUMBER_CLASS);
     return [...new Set([...forms, ...forms.map(simplifySpelling), ...classNames])];
   }
@@ -106,10 +106,10 @@ export function createWordReader(grammar, wordClasses, tables) {
   const readToken = memoizeByKey(
     (token) => {
       const word = readPart(token, 1);
-      const resolution = word.readings.some(({ form }) => isKnown(form))
-        ? null
-        : resolveUnknownToken(token);
-      if (!resolution) return [word];
+      if (token.length === 1 || word.readings.some(({ form }) => isKnown(form))) return [word];
+      const resolution = resolveUnknownToken(token);
+      if (!resolution)
+        return [createWord(token, [...word.readings, createReading(UNKNOWN_CLASS)], 1)];
       return resolution.parts.map((part) => ({
         ...readPart(part, resolution.confidence),
         typedWord: word

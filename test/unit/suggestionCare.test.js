@@ -1,0 +1,84 @@
+import * as fc from "fast-check";
+import libraryItems from "../../assets/library.json";
+import { LANGUAGES } from "../../constants/languages";
+import { loadWordData } from "../../locales/wordData";
+import { rankDrawings, suggestSlugs } from "../../utils/suggestion/rankDrawings";
+import { splitList } from "../../utils/suggestion/tokenize";
+
+const suggestInEnglish = (text) => suggestSlugs(text, "en");
+
+describe("a painful line", () => {
+  it.each(["Dad passed this morning", "We lost the baby"])("%s suggests grief first", (text) => {
+    expect(suggestInEnglish(text)).toEqual(["grief", "candle", "crying", "hug"]);
+  });
+
+  it("suggests nothing festive and no means of harm, whatever else it names", () => {
+    const hurtfulSlugs = splitList(
+      "party cake trophy laugh wine beer haircut clothes medicine train"
+    );
+    const phrase = fc.constantFrom("Mum died", "I want to hang myself", "He hit me", "I relapsed");
+    const tags = fc.array(fc.constantFrom(...libraryItems.flatMap((item) => item.tags)));
+    fc.assert(
+      fc.property(phrase, tags, (text, words) => {
+        const slugs = suggestInEnglish(`${text}. ${words.join(" ")}`);
+        expect(slugs.filter((slug) => hurtfulSlugs.includes(slug))).toEqual([]);
+      }),
+      { seed: 1 }
+    );
+  });
+
+  it("suggests no trophy while a euphemism is half typed", () => {
+    expect(suggestInEnglish("Dad passed aw")).not.toContain("trophy");
+  });
+
+  it("suggests no gravestone for suicidal thoughts after a death", () => {
+    expect(suggestInEnglish("Suicidal since Mum died")).not.toContain("grief");
+  });
+
+  it.each([
+    ["Bought a razor", false],
+    ["Bought a razor, the urges are back", true]
+  ])("needs two ambiguous terms: for %s, isPainful is %s", (text, expected) => {
+    expect(rankDrawings(text, "en").isPainful).toBe(expected);
+  });
+});
+
+test("a negated drink is not suggested", () => {
+  expect(suggestInEnglish("Dinner without wine")).not.toContain("wine");
+});
+
+describe("identity words", () => {
+  it.each(LANGUAGES)("in %s, suggest only people or feelings", (language) => {
+    const allowedSlugs = libraryItems
+      .filter(({ category }) => category === "people" || category === "feelings")
+      .map(({ slug }) => slug);
+    const violations = splitList(loadWordData(language, "care").identity)
+      .map((term) => term.replaceAll("_", " "))
+      .filter((text) => !rankDrawings(text, language).isPainful)
+      .filter((text) => suggestSlugs(text, language).some((slug) => !allowedSlugs.includes(slug)));
+    expect(violations).toEqual([]);
+  });
+
+  it("are not completed to a cuisine", () => {
+    expect(suggestInEnglish("My friend is Mexic")).not.toContain("taco");
+  });
+
+  it("still form the name of a cuisine", () => {
+    expect(suggestInEnglish("Mexican food")[0]).toBe("taco");
+  });
+});
+
+describe("rankDrawings", () => {
+  it.each([
+    ["Walked the dog", false],
+    ["It was okay", true],
+    ["qzxv", true]
+  ])("for %s, isWeak is %s", (text, expected) => {
+    expect(rankDrawings(text, "en").isWeak).toBe(expected);
+  });
+
+  it("omits festive drawings if isLowMood", () => {
+    const { candidates } = rankDrawings("Party, then the bus", "en", { isLowMood: true });
+    expect(candidates.map(({ slug }) => slug)).not.toContain("party");
+  });
+});
