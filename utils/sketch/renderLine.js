@@ -12,6 +12,8 @@ const SECOND_PASS_MATRIX = multiplyMatrices(
   UNIT_MATRIX
 );
 const SECOND_PASS_DASHES = [0.23, 0.035, 0.06, 0.03, 0.34, 0.11, 0.02, 0.04];
+const MAX_SPECK_WIDTH = 3.2;
+// A faint first attempt at the outline, beside the final line.
 const CONSTRUCTION_MATRIX = createMatrix({ degrees: 1.3, scale: 1.02 });
 const CONSTRUCTION_DASHES = [0.1, 240, 410, 140, 290, 60];
 
@@ -61,49 +63,46 @@ export function renderDoubleLine(line, size, palette, isPrint) {
   ];
 }
 
-const getSpeckWidth = (lineWidth) => Math.min(3.2, lineWidth * 0.24);
-
-/** Returns a soft band of varying width around a darker core, with the paper's grain on top. */
+/**
+ * Returns a soft band of varying width around a darker core, with the paper's grain on top. Dashes
+ * are slow to rasterize and a drawing can have 200 strokes, so only an outline has a ragged edge.
+ */
 export function renderPressureLine(line, size, palette, isPrint) {
   const polylines = listPolylines(line);
   const color = getLineColor(line, palette);
   const width = getLargeLineWidth(line, size);
-  const centerData = polylines.map((points) => createCoreLine(points, width)).join("");
+  const coreData = polylines.map((points) => createCoreLine(points, width)).join("");
   const bandData = polylines.map((points) => createPressureOutline(points, width)).join("");
-  const band = {
-    d: bandData,
-    fill: color,
-    fillOpacity: palette.isDark ? 0.8 : 0.66,
-    fillRule: "nonzero"
-  };
-  const core = createStrokePath(centerData, color, width * 0.5, 0.6);
+  const fillOpacity = palette.isDark ? 0.8 : 0.66;
+  const band = { d: bandData, fill: color, fillOpacity, fillRule: "nonzero" };
+  const core = createStrokePath(coreData, color, width * 0.5, 0.6);
   if (isPrint) return [band, core];
 
-  const speckWidth = getSpeckWidth(width);
-  const paths = [
-    { ...band, ...createGrainPath(bandData, { color, width: speckWidth, opacity: 0.42 }) },
-    core,
-    createGrainPath(bandData, {
-      color: palette.paper,
-      width: speckWidth * 0.83,
-      opacity: 0.36,
-      transform: createMatrix({ x: width * 0.24, y: width * 0.2 })
-    })
-  ];
+  const isOutline = !line.points;
+  const speckWidth = Math.min(MAX_SPECK_WIDTH, width * 0.24);
+  const raggedEdge =
+    isOutline && createGrainPath(bandData, { color, width: speckWidth, opacity: 0.42 });
+  const grain = createGrainPath(bandData, {
+    color: palette.paper,
+    width: isOutline ? speckWidth * 0.83 : MAX_SPECK_WIDTH,
+    opacity: 0.36,
+    transform: createMatrix({ x: width * 0.24, y: width * 0.2 })
+  });
+  const paths = [{ ...band, ...raggedEdge }, core, grain];
+
   if (palette.isDark && color === palette.pencils.graphite) {
     // A margin of bare paper separates a light line from a bright fill.
-    paths.unshift(createStrokePath(centerData, palette.paper, width * 1.9, 0.75));
-  } else if (!line.points) {
-    const constructionLine = createStrokePath(
-      centerData,
-      color,
-      width * 0.22,
-      0.3,
-      CONSTRUCTION_MATRIX
-    );
-    paths.unshift({ ...constructionLine, strokeDasharray: CONSTRUCTION_DASHES });
+    return [createStrokePath(coreData, palette.paper, width * 1.9, 0.75), ...paths];
   }
-  return paths;
+  if (!isOutline) return paths;
+  const constructionLine = createStrokePath(
+    coreData,
+    color,
+    width * 0.22,
+    0.3,
+    CONSTRUCTION_MATRIX
+  );
+  return [{ ...constructionLine, strokeDasharray: CONSTRUCTION_DASHES }, ...paths];
 }
 
 /** Returns the stroke under the finger. It has no pressure, so that a touch move stays cheap. */
