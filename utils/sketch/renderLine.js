@@ -12,7 +12,8 @@ const SECOND_PASS_MATRIX = multiplyMatrices(
   UNIT_MATRIX
 );
 const SECOND_PASS_DASHES = [0.23, 0.035, 0.06, 0.03, 0.34, 0.11, 0.02, 0.04];
-const MAX_SPECK_WIDTH = 3.2;
+// Smaller specks are more numerous, and slow to rasterize.
+const MIN_SPECK_WIDTH = 2.8;
 // A faint first attempt at the outline, beside the final line.
 const CONSTRUCTION_MATRIX = createMatrix({ degrees: 1.3, scale: 1.02 });
 const CONSTRUCTION_DASHES = [0.1, 240, 410, 140, 290, 60];
@@ -63,10 +64,7 @@ export function renderDoubleLine(line, size, palette, isPrint) {
   ];
 }
 
-/**
- * Returns a soft band of varying width around a darker core, with the paper's grain on top. Dashes
- * are slow to rasterize and a drawing can have 200 strokes, so only an outline has a ragged edge.
- */
+/** Returns a ragged band of varying width around a darker core, with the paper's grain on top. */
 export function renderPressureLine(line, size, palette, isPrint) {
   const polylines = listPolylines(line);
   const color = getLineColor(line, palette);
@@ -78,23 +76,21 @@ export function renderPressureLine(line, size, palette, isPrint) {
   const core = createStrokePath(coreData, color, width * 0.5, 0.6);
   if (isPrint) return [band, core];
 
-  const isOutline = !line.points;
-  const speckWidth = Math.min(MAX_SPECK_WIDTH, width * 0.24);
-  const raggedEdge =
-    isOutline && createGrainPath(bandData, { color, width: speckWidth, opacity: 0.42 });
-  const grain = createGrainPath(bandData, {
-    color: palette.paper,
-    width: isOutline ? speckWidth * 0.83 : MAX_SPECK_WIDTH,
-    opacity: 0.36,
-    transform: createMatrix({ x: width * 0.24, y: width * 0.2 })
-  });
-  const paths = [{ ...band, ...raggedEdge }, core, grain];
+  const speckWidth = Math.max(MIN_SPECK_WIDTH, width * 0.2);
+  const raggedEdge = createGrainPath(bandData, { color, width: speckWidth, opacity: 0.42 });
+  const paths = [{ ...band, ...raggedEdge }, core];
+  // Grain would break a thin line into dashes.
+  if (line.width >= STROKE_WIDTHS.medium) {
+    const transform = createMatrix({ x: width * 0.24, y: width * 0.2 });
+    const options = { color: palette.paper, width: speckWidth * 0.83, opacity: 0.34, transform };
+    paths.push(createGrainPath(bandData, options));
+  }
 
   if (palette.isDark && color === palette.pencils.graphite) {
     // A margin of bare paper separates a light line from a bright fill.
     return [createStrokePath(coreData, palette.paper, width * 1.9, 0.75), ...paths];
   }
-  if (!isOutline) return paths;
+  if (line.points) return paths;
   const constructionLine = createStrokePath(
     coreData,
     color,
