@@ -2,6 +2,7 @@ const path = require("node:path");
 const { pathToFileURL } = require("node:url");
 const { DARK_COLORS, ICON_BACKGROUND_COLOR, LIGHT_COLORS } = require("./constants/colors");
 const { LANGUAGES } = require("./constants/languages");
+const { RECOVERY_DIRECTORY_NAME } = require("./constants/storage");
 const permissionTexts = require("./locales/en/permissions.json");
 const { toLanguageTag } = require("./utils/language/languageTag");
 
@@ -120,6 +121,7 @@ module.exports = {
       { light: LIGHT_COLORS.primary, dark: DARK_COLORS.primary }
     ],
     [require.resolve("./plugins/withAsyncStorageSize"), { sizeInMegabytes: STORAGE_SIZE_MB }],
+    [require.resolve("./plugins/withBackupRules"), { excludedDirectory: RECOVERY_DIRECTORY_NAME }],
     [
       require.resolve("./plugins/withNotificationIcon"),
       { image: resolveImage("notification-icon.png") }

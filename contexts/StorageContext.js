@@ -1,7 +1,11 @@
 import { createContext, useContext, useSyncExternalStore } from "react";
 
-/** Holds `{ diary, backupManager }` once the diary has been opened. */
+/** Holds `{ diary, backupManager, recoveryCopy }` once the diary has been opened. */
 export const StorageContext = createContext(null);
+
+export function useStorage() {
+  return useContext(StorageContext);
+}
 
 export function useDiaryStore() {
   return useContext(StorageContext).diary;
@@ -9,6 +13,10 @@ export function useDiaryStore() {
 
 export function useBackupManager() {
   return useContext(StorageContext).backupManager;
+}
+
+export function useRecoveryCopy() {
+  return useContext(StorageContext).recoveryCopy;
 }
 
 /** Subscribes to one value of the diary store's state. */

@@ -17,6 +17,7 @@ import {
   hideFieldOutlines,
   keepKoreanWordsWhole
 } from "./standIns/phoneInput";
+import { createBrowserRecoveryFiles } from "./standIns/recoveryFiles";
 
 const logCall =
   (name) =>
@@ -67,6 +68,7 @@ export function createBrowserServices(scenarios) {
     locale: scenarios.has("render-error") ? createFailingLocale() : locale,
     network: scenarios.has("offline") ? offlineNetwork : createNetwork(),
     notifications: createFakeNotifications({ isPermitted: !scenarios.has("notifications-denied") }),
+    recoveryFiles: createBrowserRecoveryFiles(),
     screenPrivacy: { setEnabled: logCall("screenPrivacy.setEnabled") },
     systemSettings: { open: logCall("systemSettings.open") },
     webBrowser

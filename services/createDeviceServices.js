@@ -15,6 +15,7 @@ import { images } from "./images";
 import { locale } from "./locale";
 import { createNetwork } from "./network";
 import { notifications } from "./notifications";
+import { recoveryFiles } from "./recoveryFiles";
 import { screenPrivacy } from "./screenPrivacy";
 import { createSketchService } from "./sketchService";
 import { systemSettings } from "./systemSettings";
@@ -39,6 +40,7 @@ export function createDeviceServices() {
     locale,
     network: createNetwork(),
     notifications,
+    recoveryFiles,
     screenPrivacy,
     sketchService: createSketchService(process.env.EXPO_PUBLIC_SKETCH_API_URL),
     systemSettings,

@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 import { useServices } from "../../contexts/ServicesContext";
 import { createBackupManager } from "../../storage/backup/backupManager";
+import { createRecoveryCopy } from "../../storage/backup/recoveryCopy";
 import { openDiaryStore } from "../../storage/diary/diaryStore";
 import { getMonth } from "../../utils/dates/dates";
 import { getToday } from "../../utils/dates/localTime";
@@ -16,7 +17,7 @@ const PROGRESS_DELAY_MS = 400;
  * unless a long migration is running.
  */
 export default function useOpenedDiary() {
-  const { keyValueStore, backupStore, clock } = useServices();
+  const { keyValueStore, backupStore, recoveryFiles, clock } = useServices();
   const queryClient = useQueryClient();
   const [migrationPercent, setMigrationPercent] = useState(null);
 
@@ -27,10 +28,16 @@ export default function useOpenedDiary() {
         setMigrationPercent(Math.round(fraction * 100));
     }
     const diary = await openDiaryStore(keyValueStore, { onProgress });
+    const recoveryCopy = createRecoveryCopy({ diary, recoveryFiles, clock });
+    await recoveryCopy.detectLoss();
     diary.subscribeToEntries((change) => refreshQueries(queryClient, change));
     // Reads behind the splash screen. The Month screen reports a failure itself.
     await queryClient.prefetchQuery(getMonthQueryOptions(diary, getMonth(getToday(clock))));
-    return { diary, backupManager: createBackupManager({ diary, backupStore, clock }) };
+    return {
+      diary,
+      recoveryCopy,
+      backupManager: createBackupManager({ diary, backupStore, clock })
+    };
   }
 
   const query = useQuery({ queryKey: ["openedDiary"], queryFn: openDiary, gcTime: Infinity });

@@ -2,10 +2,10 @@
 import { encodeRecords } from "../keyValue/encoding";
 import { tryRemoveStaleKeys, writeGeneration } from "../keyValue/generations";
 import { isDiskFullError } from "../keyValue/storageErrors";
-import { mergeStateChanges } from "./connection";
 import { createGenerationWriter } from "./generationWriter";
 import { EMPTY_STATE, listStateRecords } from "./initialState";
 import { createProgressTracker } from "./progressTracker";
+import { markEntriesChanged, mergeStateChanges } from "./stateOperations";
 
 /** `writeDays(keys)` fills the next generation and resolves to its state. */
 async function switchGeneration(connection, writeDays) {
@@ -18,7 +18,7 @@ async function switchGeneration(connection, writeDays) {
     return state;
   });
   connection.setRoot(nextRoot);
-  connection.setState(nextState, { isDiaryReplaced: true });
+  connection.setState({ ...nextState, hasDamage: false }, { isDiaryReplaced: true });
   return { isOldDiaryRemoved: await tryRemoveStaleKeys(store, nextRoot) };
 }
 
@@ -80,7 +80,7 @@ export async function putDays(connection, contents, options = {}) {
     const summary = repairsDamage
       ? { dayCount: readableCount, lostDayCount: missingCount }
       : { dayCount: state.dayCount + addedDateCount, lostDayCount: state.lostDayCount };
-    const pendingState = mergeStateChanges(state, { deviceState: { isBackupPending: true } });
+    const pendingState = { ...state, deviceState: markEntriesChanged(state.deviceState) };
     return {
       ...mergeStateChanges(pendingState, getChanges(state)),
       ...summary,

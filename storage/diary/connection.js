@@ -1,5 +1,4 @@
 import { STORAGE_VERSION } from "../../constants/storage";
-import { settingsSchema } from "../../utils/diary/schemas";
 import { encodeRecords } from "../keyValue/encoding";
 import { tryRemoveStaleKeys } from "../keyValue/generations";
 import { openJournaledStore } from "../keyValue/journaledStore";
@@ -22,15 +21,6 @@ async function loadDiary(store, migrationOptions) {
   return { root, state, isStored: storedRoot !== null && !isRebuilt, isNew: false };
 }
 
-/** Returns the settings and the device state of `state` with the partial `changes` applied. */
-export function mergeStateChanges(state, changes) {
-  const settings = { ...state.settings, ...changes.settings, schemaVersion: STORAGE_VERSION };
-  return {
-    settings: settingsSchema.parse(settings),
-    deviceState: { ...state.deviceState, ...changes.deviceState }
-  };
-}
-
 /**
  * Opens and, if necessary, migrates the stored diary. Resolves to what the store's operations share:
  * the journaled `store`, the current `root`, its record `reader` and the `state`.
@@ -44,7 +34,7 @@ export async function openConnection(keyValueStore, { onChange, ...migrationOpti
   const connection = {
     store,
     isNew,
-    state: { ...state, hasLostDays: state.lostDayCount > 0, revision: 0 },
+    state: { ...state, hasLostDays: state.lostDayCount > 0, hasDamage: false, revision: 0 },
 
     /** Returns a reader of the current generation with an empty cache. */
     createReader: () =>

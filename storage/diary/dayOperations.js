@@ -1,11 +1,11 @@
 // The operations on one or two days. Each resolves to a change, which undoChange accepts.
 import { entrySchema, userSketchSchema } from "../../utils/diary/schemas";
 import { isLibraryId } from "../../utils/sketch/library";
-import { decodeRecord, encodeRecords } from "../keyValue/encoding";
+import { encodeRecords } from "../keyValue/encoding";
 import { planDayChanges } from "./changes/planDayChanges";
 import { hasUserSketch, readEntries, readNotes } from "./dayReads";
-import { draftSchema } from "./draftSchema";
 import { toEntry } from "./records";
+import { markEntriesChanged, readDraft } from "./stateOperations";
 
 const listSortedDates = (days) => days.map((day) => day.entry.date).sort();
 
@@ -14,11 +14,6 @@ const serializeEntries = (entries) =>
     .map((entry) => JSON.stringify(toEntry({ ...entry, note: null })))
     .sort()
     .join();
-
-export async function readDraft({ store, reader }) {
-  const [value] = await store.read([reader.keys.draft]);
-  return decodeRecord(value, draftSchema);
-}
 
 async function writePlan({ store, reader }, { sharedRecords, newRecords, changes }, isDeletion) {
   try {
@@ -40,7 +35,7 @@ async function changeDays(connection, { dates, addedDays, removesDraft }) {
   const plan = await planDayChanges(reader, { dates, addedDays });
   const { months, removedDays } = plan;
   const dayCount = Math.max(0, state.dayCount + addedDays.length - removedDays.length);
-  const deviceState = { ...state.deviceState, isBackupPending: true };
+  const deviceState = markEntriesChanged(state.deviceState);
 
   const changes = [
     [keys.summary, { dayCount, lostDayCount: state.lostDayCount }],

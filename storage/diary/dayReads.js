@@ -76,10 +76,15 @@ export async function readFullDays(reader, entries) {
   return attachContent(reader, entries, await readNotes(reader, entries).catch(() => new Map()));
 }
 
+export const getDamagedNoteId = (date) => `note:${date}`;
+
 /** Returns an id for each unreadable part of a day from readFullDays. */
 export function listDamagedIds({ entry, sketch }) {
   const isNoteDamaged = entry.hasNote && entry.note === null;
-  return [...(sketch ? [] : [entry.sketchId]), ...(isNoteDamaged ? [`note:${entry.date}`] : [])];
+  return [
+    ...(sketch ? [] : [entry.sketchId]),
+    ...(isNoteDamaged ? [getDamagedNoteId(entry.date)] : [])
+  ];
 }
 
 export async function readFullMonth(reader, month) {

@@ -1,9 +1,9 @@
 import pLimit from "p-limit";
-import { encodeRecords } from "../keyValue/encoding";
 import { putDays, replaceDiary } from "./bulkOperations";
-import { mergeStateChanges, openConnection } from "./connection";
-import { deleteEntry, readDraft, saveEntry, undoChange } from "./dayOperations";
+import { openConnection } from "./connection";
+import { deleteEntry, saveEntry, undoChange } from "./dayOperations";
 import {
+  listDamagedIds,
   readEntries,
   readFullDays,
   readFullMonth,
@@ -11,32 +11,9 @@ import {
   readSketches,
   readThumbnails
 } from "./dayReads";
+import { isDamagedMonth } from "./monthRecord";
 import { renameSketch } from "./renameSketch";
-
-async function updateState(connection, getChanges) {
-  const { store, reader, state } = connection;
-  const { settings, deviceState } = mergeStateChanges(state, getChanges(state));
-  await connection.ensureStateStored();
-  await store.commit(
-    encodeRecords([
-      [reader.keys.settings, settings],
-      [reader.keys.deviceState, deviceState]
-    ])
-  );
-  connection.setState({ settings, deviceState });
-}
-
-async function acceptLostDays(connection) {
-  const summary = { dayCount: connection.state.dayCount, lostDayCount: 0 };
-  await connection.ensureStateStored();
-  await connection.store.commit(encodeRecords([[connection.reader.keys.summary, summary]]));
-  connection.setState(summary);
-}
-
-async function writeDraft(connection, draft) {
-  await connection.ensureStateStored();
-  await connection.store.write(encodeRecords([[connection.reader.keys.draft, draft]]));
-}
+import { acceptLostDays, readDraft, updateState, writeDraft } from "./stateOperations";
 
 function addListener(listeners, listener) {
   listeners.add(listener);
@@ -48,8 +25,13 @@ function addListener(listeners, listener) {
  * if its format is older. Rejects if a read or the migration fails.
  *
  * Operations run one at a time in call order, and the state changes only after a write has been
- * committed. The state is `{ months, dayCount, hasLostDays, settings, deviceState, revision }`:
- * `months` lists the months that have entries, and `revision` increases whenever entries change.
+ * committed. Besides `settings` and `deviceState`, the state has:
+ *
+ * - `months`: the months that have entries
+ * - `dayCount`: the number of stored days
+ * - `hasLostDays`: whether days have disappeared without leaving a damaged month
+ * - `hasDamage`: whether a read has found a damaged month, sketch or note
+ * - `revision`: a number that increases whenever entries change
  */
 export async function openDiaryStore(keyValueStore, migrationOptions) {
   const enqueue = pLimit(1);
@@ -68,6 +50,14 @@ export async function openDiaryStore(keyValueStore, migrationOptions) {
   // The reader is looked up when the read starts, because a new generation replaces it.
   const enqueueRead = (readRecords, ids) => enqueue(() => readRecords(connection.reader, ids));
 
+  const enqueueCheckedRead = (readRecords, isDamaged) =>
+    enqueue(async () => {
+      const result = await readRecords();
+      if (!connection.state.hasDamage && isDamaged(result))
+        connection.setState({ hasDamage: true });
+      return result;
+    });
+
   return {
     /** True if storage held no diary at all when it was opened. */
     isNew: connection.isNew,
@@ -84,7 +74,11 @@ export async function openDiaryStore(keyValueStore, migrationOptions) {
     subscribeToEntries: (listener) => addListener(entryListeners, listener),
 
     /** Resolves to a Map from each month to its record. The entries have no `note`. */
-    readMonths: (months) => enqueue(() => connection.reader.readMonths(months)),
+    readMonths: (months) =>
+      enqueueCheckedRead(
+        () => connection.reader.readMonths(months),
+        (records) => [...records.values()].some(isDamagedMonth)
+      ),
 
     /** Resolves to the entries that exist on `dates`, without their notes. */
     readEntries: (dates) => enqueueRead(readEntries, dates),
@@ -99,10 +93,18 @@ export async function openDiaryStore(keyValueStore, migrationOptions) {
     readNotes: (entries) => enqueueRead(readNotes, entries),
 
     /** Resolves to `{ entry, sketch }` for each of `entries`, with its note and its whole sketch. */
-    readFullDays: (entries) => enqueueRead(readFullDays, entries),
+    readFullDays: (entries) =>
+      enqueueCheckedRead(
+        () => readFullDays(connection.reader, entries),
+        (days) => days.flatMap(listDamagedIds).length > 0
+      ),
 
     /** Resolves to `{ days, damagedIds }` for an export. It reads the disk, not the cache. */
-    readFullMonth: (month) => enqueue(() => readFullMonth(connection.createReader(), month)),
+    readFullMonth: (month) =>
+      enqueueCheckedRead(
+        () => readFullMonth(connection.createReader(), month),
+        ({ damagedIds }) => damagedIds.length > 0
+      ),
 
     /** Resolves to `{ sketchId, label }` for each named finger drawing, last named first. */
     readSketchNames: () => enqueue(() => connection.reader.readSketchNames()),
@@ -139,8 +141,11 @@ export async function openDiaryStore(keyValueStore, migrationOptions) {
      */
     replaceDiary: (contents, options) => enqueue(replaceDiary, connection, contents, options),
 
-    /** Merges `getChanges(state)`, a partial `{ settings, deviceState }`, into the stored state. */
-    updateState: (getChanges) => enqueue(updateState, connection, getChanges),
+    /**
+     * Merges `getChanges(state)`, a partial `{ settings, deviceState }`, into the stored state. With
+     * the option `isBestEffort`, the change applies in memory even if it cannot be written.
+     */
+    updateState: (getChanges, options) => enqueue(updateState, connection, getChanges, options),
 
     updateSettings: (settings) => enqueue(updateState, connection, () => ({ settings })),
 

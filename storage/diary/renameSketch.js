@@ -4,6 +4,7 @@ import { encodeRecords } from "../keyValue/encoding";
 import { planNameChanges } from "./changes/sketchChanges";
 import { listEntries } from "./monthRecord";
 import { addSketchFields } from "./records";
+import { markEntriesChanged } from "./stateOperations";
 
 const MONTH_BATCH_SIZE = 12;
 
@@ -23,7 +24,7 @@ export async function renameSketch(connection, sketchId, label) {
   const usesSketch = (entry) => entry.sketchId === sketchId;
   const relabelEntry = (entry) => (usesSketch(entry) ? addSketchFields(entry, sketch) : entry);
 
-  const deviceState = { ...connection.state.deviceState, isBackupPending: true };
+  const deviceState = markEntriesChanged(connection.state.deviceState);
   const records = [[keys.deviceState, deviceState]];
   const dates = [];
   for (const months of splitIntoBatches(reader.getMonths(), MONTH_BATCH_SIZE)) {

@@ -134,8 +134,20 @@ describe("Android", () => {
 
   test("includes the diary in the system backup", () => {
     expect(readManifest()).toContain('android:allowBackup="true"');
-    expect(readManifest()).not.toMatch(/fullBackupContent|dataExtractionRules/);
   });
+
+  test.each(["fullBackupContent", "dataExtractionRules"])(
+    "excludes only the recovery copy in its %s",
+    (attribute) => {
+      const [, resourceName] = readManifest().match(
+        new RegExp(`android:${attribute}="@xml/(\\w+)"`)
+      );
+      const rules = readOutput(`${ANDROID_RESOURCES}/xml/${resourceName}.xml`);
+      expect(rules.match(/<(include|exclude) [^>]*>/g)).toEqual([
+        '<exclude domain="file" path="recovery" />'
+      ]);
+    }
+  );
 
   test("points Gradle at Notifee's Maven repository", () => {
     const [{ url }] = JSON.parse(readGradleProperty("android.extraMavenRepos"));

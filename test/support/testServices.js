@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { View } from "react-native";
 import { createFakeAuthenticator } from "../../dev/standIns/authenticator";
 import { createFakeNotifications } from "../../dev/standIns/notifications";
+import { createFakeRecoveryFiles } from "../../dev/standIns/recoveryFiles";
 import { createFakeSketchService } from "../../dev/standIns/sketchService";
 import { clock } from "../../services/clock";
 import { createFakeBackupStore } from "./fakeBackupStore";
@@ -78,6 +79,7 @@ export function createTestServices(overrides = {}) {
     },
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),
+    recoveryFiles: createFakeRecoveryFiles(),
     screenPrivacy: { setEnabled: jest.fn(async () => {}) },
     sketchService,
     systemSettings: { open: jest.fn() },

@@ -1,5 +1,7 @@
+import { createFakeRecoveryFiles } from "../../../dev/standIns/recoveryFiles";
 import { createBackupManager } from "../../../storage/backup/backupManager";
 import { exportDiary } from "../../../storage/backup/diaryExport";
+import { createRecoveryCopy } from "../../../storage/backup/recoveryCopy";
 import { openDiaryStore } from "../../../storage/diary/diaryStore";
 import { draftSchema } from "../../../storage/diary/draftSchema";
 import { queryAllEntries } from "../../../storage/diary/queries";
@@ -26,11 +28,14 @@ export function createTestClock(time = "2026-10-22T20:00:00.000Z") {
 export async function openStorage({
   keyValueStore = createFakeKeyValueStore(),
   backupStore = createFakeBackupStore(),
+  recoveryFiles = createFakeRecoveryFiles(),
   clock = createTestClock()
 } = {}) {
   const diary = await openDiaryStore(keyValueStore);
   const backupManager = createBackupManager({ diary, backupStore, clock });
-  return { keyValueStore, backupStore, clock, diary, backupManager };
+  const recoveryCopy = createRecoveryCopy({ diary, recoveryFiles, clock });
+  await recoveryCopy.detectLoss();
+  return { keyValueStore, backupStore, recoveryFiles, clock, diary, backupManager, recoveryCopy };
 }
 
 /** Stores `contents`, which is `{ entries, sketches, settings }`, and then opens it. */

@@ -1,0 +1,39 @@
+import { getMonth } from "../../utils/dates/dates";
+import { getLibrarySketch } from "../../utils/sketch/library";
+import { getDamagedNoteId } from "../diary/dayReads";
+
+/** Returns `day` with the unreadable parts that `copiedDay` has, or null if there are none. */
+function repairDay({ entry, sketch }, copiedDay, damagedIds) {
+  const repairsSketch = !sketch && entry.sketchId === copiedDay.entry.sketchId;
+  const repairsNote =
+    damagedIds.includes(getDamagedNoteId(entry.date)) && copiedDay.entry.note !== null;
+  if (!repairsSketch && !repairsNote) return null;
+  return {
+    entry: repairsNote ? { ...entry, note: copiedDay.entry.note } : entry,
+    sketch: repairsSketch ? copiedDay.sketch : sketch
+  };
+}
+
+/**
+ * Resolves to the days that `copy`, a parsed backup file, can return to `diary`. Nothing readable
+ * is ever replaced. A date that the diary lacks counts if its month is damaged or if `hasLostDays`;
+ * otherwise the user deleted it.
+ */
+export async function findRecoverableDays(diary, copy, hasLostDays) {
+  const sketchesById = new Map(copy.sketches.map((sketch) => [sketch.id, sketch]));
+  const recoverableDays = [];
+
+  for (const month of new Set(copy.entries.map((entry) => getMonth(entry.date)))) {
+    const { days, damagedIds } = await diary.readFullMonth(month);
+    if (!hasLostDays && damagedIds.length === 0) continue;
+    const hasLostEntries = hasLostDays || damagedIds.some((id) => id.startsWith(`${month}:`));
+
+    for (const entry of copy.entries.filter(({ date }) => date.startsWith(month))) {
+      const sketch = sketchesById.get(entry.sketchId) ?? getLibrarySketch(entry.sketchId);
+      const day = days.find((other) => other.entry.date === entry.date);
+      if (day) recoverableDays.push(repairDay(day, { entry, sketch }, damagedIds));
+      else if (hasLostEntries) recoverableDays.push({ entry, sketch });
+    }
+  }
+  return recoverableDays.filter(Boolean);
+}
