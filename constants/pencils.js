@@ -33,6 +33,11 @@ export const DARK_PENCILS = {
 
 export const PENCIL_NAMES = Object.keys(LIGHT_PENCILS);
 
+// The fill of what is left as paper, such as skin and snow. Only dark paper needs it painted.
+export const WHITE = "white";
+export const DARK_WHITE_COLOR = "#EEEAE6";
+export const FILL_COLOR_NAMES = [...PENCIL_NAMES, WHITE];
+
 // From worst to best.
 export const MOODS = [1, 2, 3, 4, 5];
 

@@ -4,13 +4,15 @@ import {
   DARK_MOOD_COLORS,
   DARK_MOOD_DAB_COLORS,
   DARK_PENCILS,
+  DARK_WHITE_COLOR,
   GRAPHITE,
   LIGHT_PENCILS,
   MOOD_COLORS,
-  MOOD_DAB_COLORS
+  MOOD_DAB_COLORS,
+  WHITE
 } from "../../constants/pencils.js";
 
-const WHITE = "#FFFFFF";
+const HIGHLIGHT_COLOR = "#FFFFFF";
 
 const parseColor = (color) => [1, 3, 5].map((index) => parseInt(color.slice(index, index + 2), 16));
 
@@ -51,8 +53,8 @@ function createDarkTones(color, paper) {
   const wash = mixColors(paper, deepColor, 0.85);
   return {
     wash,
-    hatch: mixColors(color, WHITE, 0.1),
-    accent: mixColors(color, WHITE, 0.36),
+    hatch: mixColors(color, HIGHLIGHT_COLOR, 0.1),
+    accent: mixColors(color, HIGHLIGHT_COLOR, 0.36),
     grain: mixColors(paper, deepColor, 0.7),
     flat: mixColors(wash, color, 0.58)
   };
@@ -70,7 +72,12 @@ function createPalette(isDark, sketchStyle) {
   const createTones = isDark ? createDarkTones : createLightTones;
   const moods = isDark ? DARK_MOOD_COLORS : MOOD_COLORS;
   // A graphite fill is lighter than a graphite line, so that lines stay visible on it.
-  const fillColors = { ...pencils, ...moods, [GRAPHITE]: mixColors(paper, text, 0.8) };
+  const fillColors = {
+    ...pencils,
+    ...moods,
+    [GRAPHITE]: mixColors(paper, text, 0.8),
+    [WHITE]: isDark ? DARK_WHITE_COLOR : paper
+  };
   return {
     isDark,
     paper,
@@ -88,4 +95,9 @@ export function getPalette({ isDark = false, sketchStyle = "color" } = {}) {
   const key = `${isDark} ${sketchStyle}`;
   if (!palettesByKey.has(key)) palettesByKey.set(key, createPalette(isDark, sketchStyle));
   return palettesByKey.get(key);
+}
+
+/** Returns `fills` without those that are invisible on the paper of `palette`. */
+export function listVisibleFills(fills, palette) {
+  return palette.isDark ? fills : fills.filter((fill) => fill.color !== WHITE);
 }

@@ -1,6 +1,7 @@
 // Many small sketches in one Svg root. Each Path is a native view, so parts of the same colour share
 // a path across sketches.
 import { memoizeByReference } from "../common/memoizeByReference.js";
+import { listVisibleFills } from "./palette.js";
 import { renderPlainLine } from "./renderLine.js";
 import { getSketchParts } from "./renderSketch.js";
 import { parseSvgPath } from "./svgPath.js";
@@ -46,7 +47,7 @@ export function renderGrid(cells, size, palette) {
   for (const { sketch, left, top, testID } of cells) {
     const { lines, fills } = getSketchParts(sketch, size);
     const origin = `M${Math.round(left / unitSize)} ${Math.round(top / unitSize)}`;
-    addToLayers(fillLayers, fills, origin);
+    addToLayers(fillLayers, listVisibleFills(fills, palette), origin);
     lines.forEach((line, index) => {
       // The last line, usually the only one, keeps its stored path and is never parsed.
       if (index === lines.length - 1) {

@@ -4,6 +4,7 @@ import { GRAPHITE } from "../../constants/pencils.js";
 import { memoizeByReference } from "../common/memoizeByReference.js";
 import { memoizeLatest } from "../common/memoizeLatest.js";
 import { splitInnerLines } from "./innerLines.js";
+import { listVisibleFills } from "./palette.js";
 import { createRandom, hashText } from "./random.js";
 import { renderFlatFill, renderHatchedFill, renderShadedFill } from "./renderFill.js";
 import { renderDoubleLine, renderPlainLine, renderPressureLine } from "./renderLine.js";
@@ -77,7 +78,9 @@ export function renderSketch(sketch, size, palette, { date, isPrint = false } = 
   const { lines, fills } = getSketchParts(sketch, size);
   const { renderFill, renderLine } = getDetail(size);
   const seed = date ? hashText(date) : 0;
-  const fillPaths = fills.flatMap((fill) => renderFill(fill, size, palette, seed, isPrint));
+  const fillPaths = listVisibleFills(fills, palette).flatMap((fill) =>
+    renderFill(fill, size, palette, seed, isPrint)
+  );
   const visibleLines = palette.isDark
     ? lines.flatMap((line) => getDarkPaperLines(line, fills))
     : lines;

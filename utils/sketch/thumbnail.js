@@ -1,7 +1,7 @@
 // A thumbnail is `{ lines: [{ color, width, svgPath }], fills: [{ color, svgPath }] }`: a sketch
 // reduced to a bounded number of points, for sizes up to about 80 pt.
 import { MAX_STROKE_WIDTH, MIN_STROKE_WIDTH, STROKE_WIDTHS } from "../../constants/limits.js";
-import { GRAPHITE, PENCIL_NAMES } from "../../constants/pencils.js";
+import { FILL_COLOR_NAMES, GRAPHITE, PENCIL_NAMES } from "../../constants/pencils.js";
 import { getBounds, getPolylineLength, simplifyPolyline } from "./geometry.js";
 import { isValidFillPath, isValidSvgPath, parseSvgPath, toSvgPath } from "./svgPath.js";
 
@@ -127,7 +127,7 @@ function isValidLine(line) {
 }
 
 export function isValidFill(fill) {
-  return PENCIL_NAMES.includes(fill?.color) && isValidFillPath(fill.svgPath);
+  return FILL_COLOR_NAMES.includes(fill?.color) && isValidFillPath(fill.svgPath);
 }
 
 /** Checks everything that the renderer relies on, without parsing coordinates. */

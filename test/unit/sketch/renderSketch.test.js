@@ -66,6 +66,12 @@ describe("fills", () => {
     expect(Math.max(maxX, maxY)).toBeLessThan(840);
   });
 
+  test.each(SIZES)("a white fill is painted only on dark paper at %d pt", (size) => {
+    const sketch = createTestSketch({ fills: [createSquareFill("white", 0.2, 0.8)] });
+    expect(renderSketch(sketch, size, palette).fillPaths).toEqual([]);
+    expect(renderSketch(sketch, size, darkPalette).fillPaths).not.toEqual([]);
+  });
+
   test("a hole in a fill gets no pencil marks", () => {
     const fill = { color: "red", svgPath: toSquarePath(0.1, 0.9) + toSquarePath(0.3, 0.7) };
     const { fillPaths } = renderSketch(createTestSketch({ fills: [fill] }), DETAIL_SIZE, palette);
