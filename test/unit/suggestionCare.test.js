@@ -3,7 +3,7 @@ import libraryItems from "../../assets/library.json";
 import { LANGUAGES } from "../../constants/languages";
 import { loadWordData } from "../../locales/wordData";
 import { rankDrawings, suggestSlugs } from "../../utils/suggestion/rankDrawings";
-import { splitList } from "../../utils/suggestion/tokenize";
+import { parseTerms, splitList } from "../../utils/suggestion/tokenize";
 
 const suggestInEnglish = (text) => suggestSlugs(text, "en");
 
@@ -52,7 +52,7 @@ describe("identity words", () => {
     const allowedSlugs = libraryItems
       .filter(({ category }) => category === "people" || category === "feelings")
       .map(({ slug }) => slug);
-    const violations = splitList(loadWordData(language, "care").identity)
+    const violations = parseTerms(loadWordData(language, "care").identity, { hasSpaces: false })
       .map((term) => term.replaceAll("_", " "))
       .filter((text) => !rankDrawings(text, language).isPainful)
       .filter((text) => suggestSlugs(text, language).some((slug) => !allowedSlugs.includes(slug)));

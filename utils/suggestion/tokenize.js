@@ -27,6 +27,7 @@ const EMOTICON_REWRITES = [
 ];
 
 const NON_ASCII_CHARACTER = /[^ -~\n]/;
+const ALTERNATIVES = /^(.*?)\{(.*?)\}(.*)$/;
 const TERM_PUNCTUATION = /['-]/g;
 const SIMPLIFIABLE_CHARACTER = /[\u0300-\u036fßæœァ-ヶ]/g;
 const LIGATURES = { ß: "ss", æ: "ae", œ: "oe" };
@@ -73,8 +74,18 @@ export function splitList(list) {
   return joinList(list).match(/\S+/g) ?? [];
 }
 
-/** Like `splitList`, with each term spelled as its tokens. */
+function expandAlternatives(term) {
+  const match = ALTERNATIVES.exec(term);
+  if (!match) return [term];
+  const [, start, alternatives, end] = match;
+  return alternatives
+    .split(",")
+    .flatMap((alternative) => expandAlternatives(start + alternative + end));
+}
+
+/** Like `splitList`, with each term spelled as its tokens and each "{a,b}" expanded. */
 export function parseTerms(list, grammar) {
   const text = foldCaseAndWidth(joinList(list)).replace(TERM_PUNCTUATION, WORD_JOINER);
-  return splitList(decomposeText(text, grammar));
+  const terms = splitList(decomposeText(text, grammar));
+  return text.includes("{") ? terms.flatMap(expandAlternatives) : terms;
 }
