@@ -4,7 +4,7 @@ import { existsSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { text as readText } from "node:stream/consumers";
 import { loadColoredArt, loadGridLines } from "../seed/colors/load-colored-art.js";
-import { EMPTY_FIELD, parseColoring } from "../seed/colors/read-colorings.js";
+import { EMPTY_FIELD, parseColoring, parsePointChain } from "../seed/colors/read-colorings.js";
 import { splitField } from "../seed/read-tsv.js";
 import { readSubjects } from "../seed/subjects/read-subjects.js";
 import { getDistance, resamplePolyline } from "../src/pencil/geometry.js";
@@ -58,7 +58,7 @@ function snapPoint(point, polylines) {
 
 function replacePointChains(borderText, polylines) {
   return borderText.replace(POINT_CHAIN_PATTERN, (chain) => {
-    const points = chain.split(">").map((pointText) => pointText.split(",").map(Number));
+    const points = parsePointChain(chain);
     const [start, end] = [points[0], points.at(-1)].map((point) => snapPoint(point, polylines));
     return `M${[start, ...points.slice(1, -1), end].flat().join(" ")}`;
   });

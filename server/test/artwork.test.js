@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { describe, expect, test } from "vitest";
 import { isValidSvgPath } from "../../utils/sketch/svgPath.js";
+import { isValidFill } from "../../utils/sketch/thumbnail.js";
 import { buildLibrary } from "../seed/library/build-library.js";
 import { readCatalog } from "../seed/library/catalog.js";
 
@@ -9,8 +10,8 @@ const libraryText = buildLibrary(catalog);
 const library = JSON.parse(libraryText);
 
 describe("the library", () => {
-  test("has 192 drawings", () => {
-    expect(library).toHaveLength(192);
+  test("has 204 drawings", () => {
+    expect(library).toHaveLength(204);
   });
 
   test("has distinct slugs", () => {
@@ -36,6 +37,13 @@ describe("the library", () => {
 
   test("has a valid path for each drawing", () => {
     for (const { svgPath } of library) expect(svgPath).toSatisfy(isValidSvgPath);
+  });
+
+  test("has one to four valid fills for each drawing", () => {
+    const violations = library.filter(
+      ({ fills }) => fills.length < 1 || fills.length > 4 || !fills.every(isValidFill)
+    );
+    expect(violations.map(({ slug }) => slug)).toEqual([]);
   });
 
   test("equals the committed assets/library.json", () => {

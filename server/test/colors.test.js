@@ -41,6 +41,10 @@ describe("a coloring", () => {
     expect(getColorsAt(CENTER, "own:sun", "yellow 50,35", "M20 40H80")).toEqual([]);
   });
 
+  test("fills a shape that no line encloses", () => {
+    expect(getColorsAt([50, 90], "own:sun", "blue 0,80>100,80>50,100")).toEqual(["blue"]);
+  });
+
   test("fills a backdrop around a drawing", () => {
     expect(getColorsAt([35, 20], "own:sun", "blue backdrop")).toEqual(["blue"]);
   });

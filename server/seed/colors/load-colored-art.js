@@ -65,7 +65,7 @@ function listSourceLayers(artId, { rules }) {
   }));
 }
 
-/** Returns the {colors, rings} to paint, in order: backdrop, source colors, labelled regions. */
+/** Returns the {colors, rings} to paint, in order: backdrop, source colors, shapes, regions. */
 function listLayers(artId, polylines, coloring) {
   const { location, rules, borderPathData } = coloring;
   const needsRegions = rules.some(({ points, hasBackdrop }) => points.length > 0 || hasBackdrop);
@@ -82,6 +82,7 @@ function listLayers(artId, polylines, coloring) {
       .filter(({ hasBackdrop }) => hasBackdrop)
       .map(({ colors }) => ({ colors, rings: createBackdrop(polylines, regions) })),
     ...listSourceLayers(artId, coloring),
+    ...rules.flatMap(({ colors, shapes }) => shapes.map((ring) => ({ colors, rings: [ring] }))),
     ...rules.flatMap(({ colors, points }) =>
       points.map((point) => ({ colors, rings: getRegion(point) }))
     )

@@ -3,16 +3,25 @@ import { readDirectoryRecords, splitField } from "../read-tsv.js";
 
 export const PAPER = "paper";
 export const EMPTY_FIELD = "-";
-export const FLAGS = ["no-mirror", "quiet"];
+const FLAGS = ["no-mirror", "quiet"];
 
 const BACKDROP = "backdrop";
 const SOURCE_COLORS = [...PENCIL_NAMES, "silver", "white", "skin"];
-const POINT_PATTERN = /^-?\d+(\.\d+)?,-?\d+(\.\d+)?$/;
+const POINT_CHAIN_PATTERN = /^-?\d+,-?\d+(>-?\d+,-?\d+)*$/;
+
+/**
+ * @typedef {object} Rule Pencils and the targets that they fill.
+ * @property {string[]} colors The usual pencil, then its alternatives.
+ * @property {number[][]} points Each selects the region around it.
+ * @property {number[][][]} shapes Rings that are filled whatever lines cross them.
+ * @property {string[]} sourceColors Colors of an OpenMoji to replace.
+ * @property {boolean} hasBackdrop
+ */
 
 /**
  * @typedef {object} Coloring One line of data/colors. docs/library.md describes the format.
  * @property {string} location
- * @property {{colors: string[], points: number[][], sourceColors: string[], hasBackdrop: boolean}[]} rules
+ * @property {Rule[]} rules
  * @property {string} borderPathData Invisible lines that close or divide regions.
  * @property {string[]} flags
  */
@@ -24,17 +33,24 @@ function assertKnown(values, knownValues, location) {
   }
 }
 
+/** Parses "1,2>3,4" into [[1, 2], [3, 4]]. */
+export function parsePointChain(text) {
+  return text.split(">").map((pointText) => pointText.split(",").map(Number));
+}
+
 function parseRule(text, location) {
   const [colorText, ...targets] = splitField(text, " ");
   const colors = colorText.split("/");
-  const isPoint = (target) => POINT_PATTERN.test(target);
-  const names = targets.filter((target) => !isPoint(target));
+  const isChain = (target) => POINT_CHAIN_PATTERN.test(target);
+  const chains = targets.filter(isChain).map(parsePointChain);
+  const names = targets.filter((target) => !isChain(target));
   if (colorText !== PAPER) assertKnown(colors, PENCIL_NAMES, location);
   assertKnown(names, [BACKDROP, ...SOURCE_COLORS], location);
   if (targets.length === 0) throw new Error(`${location}: "${text}" has no target`);
   return {
     colors,
-    points: targets.filter(isPoint).map((target) => target.split(",").map(Number)),
+    points: chains.filter((chain) => chain.length === 1).flat(),
+    shapes: chains.filter((chain) => chain.length > 1),
     sourceColors: names.filter((name) => name !== BACKDROP),
     hasBackdrop: names.includes(BACKDROP)
   };
