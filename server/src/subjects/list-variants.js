@@ -7,7 +7,7 @@ export const COMPANIONS = {
   everyday: ["sparkles", "sun", "moon", "cloud", "bird"],
   // A second sky subject would change the weather that the picture shows.
   sky: ["sparkles", "bird", "leaf", "butterfly", "feather"],
-  quiet: ["leaf", "cloud", "feather", "herb", "fog"]
+  quiet: ["herb", "feather", "leaf", "fern", "lavender"]
 };
 
 /**
