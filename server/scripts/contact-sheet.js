@@ -8,6 +8,7 @@ import { readSubjects } from "../seed/subjects/read-subjects.js";
 import { runMain } from "../src/cli/run-main.js";
 import { SetupError } from "../src/cli/setup-error.js";
 import { createRandom } from "../src/pencil/noise.js";
+import { WHITE } from "../src/pencil/pencil-names.js";
 import { paginateCells, renderContactSheet } from "./lib/render-contact-sheet.js";
 import { writeRegionCell } from "./lib/write-region-cell.js";
 
@@ -90,6 +91,8 @@ await runMain(() => {
     writeFileSync(filePath, renderContactSheet(pageCells, options));
     console.log(`Wrote ${pageCells.length} drawings to ${filePath}`);
   });
-  const unfilledArtIds = cells.filter(({ fills }) => fills?.length === 0).map(({ artId }) => artId);
-  if (unfilledArtIds.length > 0) console.log(`Without fills: ${unfilledArtIds.join(" ")}`);
+  const uncoloredArtIds = cells
+    .filter(({ fills }) => fills?.every(({ color }) => color === WHITE))
+    .map(({ artId }) => artId);
+  if (uncoloredArtIds.length > 0) console.log(`Without color: ${uncoloredArtIds.join(" ")}`);
 });

@@ -3,6 +3,7 @@
 import { existsSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { text as readText } from "node:stream/consumers";
+import { createHitTest, getArea } from "../seed/colors/find-regions.js";
 import { loadColoredArt, loadGridLines } from "../seed/colors/load-colored-art.js";
 import { EMPTY_FIELD, parseColoring, parsePointChain } from "../seed/colors/read-colorings.js";
 import { splitField } from "../seed/read-tsv.js";
@@ -14,6 +15,9 @@ const HEADER = `# Model-labelled colors of the pictures in the file of the same 
 # art id\tpencils and their targets\tborders\tflags`;
 const REGION_RANGE_PATTERN = /(?<= )(\d+)(?:-(\d+))?(?=[ ;]|$)/g;
 const POINT_CHAIN_PATTERN = /\d+,\d+(?:>\d+,\d+)+/g;
+const REST_RULE_PATTERN = /(?:^|;) *(\S+) rest$/;
+// Smaller regions, such as the dot of an eye, keep the color of the paper.
+const MIN_REST_AREA = 25;
 const SNAP_DISTANCE = 4;
 const SNAP_SAMPLE_SPACING = 1;
 
@@ -64,6 +68,23 @@ function replacePointChains(borderText, polylines) {
   });
 }
 
+/** Replaces a final "PENCIL rest" with the points of the regions that no other rule covers. */
+function replaceRestRule(artId, polylines, [ruleText, borderText]) {
+  const restMatch = REST_RULE_PATTERN.exec(ruleText);
+  if (!restMatch) return ruleText;
+  const otherRuleText = ruleText.slice(0, restMatch.index);
+  const coloring = parseColoring([otherRuleText, borderText], "input");
+  const fillTests = loadColoredArt(artId, coloring).fills.map(({ rings }) => createHitTest(rings));
+  const labelledPoints = coloring.rules.flatMap(({ points }) => points);
+  const restPoints = numberRegions(polylines, coloring.borderPathData)
+    .filter(({ polygon }) => getArea(polygon) >= MIN_REST_AREA)
+    .filter(({ polygon }) => !labelledPoints.some(createHitTest(polygon)))
+    .map(({ point }) => point)
+    .filter((point) => !fillTests.some((containsPoint) => containsPoint(point)));
+  if (restPoints.length === 0) return otherRuleText || EMPTY_FIELD;
+  return ruleText.replace(/rest$/, restPoints.join(" "));
+}
+
 function mergeField(savedField, field, separator) {
   if (!field.startsWith("+")) return field || savedField;
   const addition = field.slice(1).trim();
@@ -81,6 +102,7 @@ function saveLabel(artId, [ruleText = "", borderText = "", flagText = ""]) {
     mergeField(savedFields[1], replacePointChains(borderText, polylines), " "),
     mergeField(savedFields[2], flagText, " ")
   ];
+  fields[0] = replaceRestRule(artId, polylines, fields);
   // Throws before the file changes if a point is outside every region.
   loadColoredArt(artId, parseColoring(fields, "input"));
 

@@ -39,9 +39,9 @@ describe("the library", () => {
     for (const { svgPath } of library) expect(svgPath).toSatisfy(isValidSvgPath);
   });
 
-  test("has one to four valid fills for each drawing", () => {
+  test("has one to five valid fills for each drawing", () => {
     const violations = library.filter(
-      ({ fills }) => fills.length < 1 || fills.length > 4 || !fills.every(isValidFill)
+      ({ fills }) => fills.length < 1 || fills.length > 5 || !fills.every(isValidFill)
     );
     expect(violations.map(({ slug }) => slug)).toEqual([]);
   });

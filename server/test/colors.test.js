@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { GRAPHITE, PENCIL_NAMES as APP_PENCIL_NAMES } from "../../constants/pencils.js";
+import { FILL_COLOR_NAMES, GRAPHITE } from "../../constants/pencils.js";
 import { createHitTest, findRegions, getArea } from "../seed/colors/find-regions.js";
 import { loadColoredArt } from "../seed/colors/load-colored-art.js";
 import { parseColoring } from "../seed/colors/read-colorings.js";
@@ -16,8 +16,8 @@ function getColorsAt(point, artId, ...fields) {
   return fills.filter(({ rings }) => createHitTest(rings)(point)).flatMap(({ colors }) => colors);
 }
 
-test("the server and the app have the same colored pencils", () => {
-  expect([GRAPHITE, ...PENCIL_NAMES]).toEqual(APP_PENCIL_NAMES);
+test("the server and the app have the same fill colors", () => {
+  expect([GRAPHITE, ...PENCIL_NAMES]).toEqual(FILL_COLOR_NAMES);
 });
 
 describe("findRegions", () => {
@@ -68,8 +68,8 @@ describe("an OpenMoji", () => {
     expect(getColorsAt(CENTER, RED_CIRCLE)).toEqual(["red"]);
   });
 
-  test("has no fill on skin", () => {
-    expect(getColorsAt(CENTER, BOY)).toEqual([]);
+  test("has the white pencil on skin", () => {
+    expect(getColorsAt(CENTER, BOY)).toEqual(["white"]);
   });
 
   test.each([

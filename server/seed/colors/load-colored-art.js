@@ -1,5 +1,6 @@
 import { flattenPath } from "../../src/pencil/flatten-path.js";
 import { getBounds, getLength, transformPolylines } from "../../src/pencil/geometry.js";
+import { WHITE } from "../../src/pencil/pencil-names.js";
 import { closeRing } from "../../src/pencil/picture.js";
 import { subtractFromFills, subtractPolygon, unitePolygons } from "../../src/pencil/polygons.js";
 import { loadArt } from "../art/load-art.js";
@@ -119,5 +120,7 @@ export function loadColoredArt(artId, coloring = DEFAULT_COLORING) {
     .reduce(paintLayer, [])
     .map(({ colors, rings }) => ({ colors, rings: rings.filter(isVisibleRing) }))
     .filter(({ rings }) => rings.length > 0);
-  return { polylines, fills };
+  // White comes first, so that its shading does not cover the edges of its neighbors.
+  const getRank = ({ colors }) => (colors[0] === WHITE ? 0 : 1);
+  return { polylines, fills: fills.sort((first, second) => getRank(first) - getRank(second)) };
 }

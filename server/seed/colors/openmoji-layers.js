@@ -1,6 +1,6 @@
+import { WHITE } from "../../src/pencil/pencil-names.js";
 import { listShapes } from "../art/flatten-svg.js";
 import { readPackageFile } from "../art/read-art-svg.js";
-import { PAPER } from "./read-colorings.js";
 
 // OpenMoji's palette. A shadow tone maps to the pencil of the color that it usually shades.
 const COLOR_NAMES_BY_FILL = new Map(
@@ -33,9 +33,9 @@ export function readOpenmojiLayers(hexcode, replacements) {
   const shapes = listShapes(readPackageFile(`openmoji/color/svg/${hexcode}.svg`))
     .map((shape) => ({ name: getColorName(shape), rings: shape.polylines }))
     .filter(({ name }) => name);
-  // There is one gray pencil, so silver becomes paper where it has to differ from gray.
+  // There is one gray pencil, so silver becomes white where it has to differ from gray.
   const hasGray = shapes.some(({ name }) => name === "gray");
-  const defaultPencils = { silver: hasGray ? PAPER : "gray", white: PAPER, skin: PAPER };
+  const defaultPencils = { silver: hasGray ? WHITE : "gray", skin: WHITE };
   return shapes.map(({ name, rings }) => ({
     colors: replacements.get(name) ?? [defaultPencils[name] ?? name],
     rings

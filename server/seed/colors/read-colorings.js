@@ -6,7 +6,7 @@ export const EMPTY_FIELD = "-";
 const FLAGS = ["no-mirror", "quiet"];
 
 const BACKDROP = "backdrop";
-const SOURCE_COLORS = [...PENCIL_NAMES, "silver", "white", "skin"];
+const SOURCE_COLORS = [...PENCIL_NAMES, "silver", "skin"];
 const POINT_CHAIN_PATTERN = /^-?\d+,-?\d+(>-?\d+,-?\d+)*$/;
 
 /**

@@ -1,3 +1,6 @@
+/** Marks skin and white things. The app leaves it as paper in light mode and shades it in dark. */
+export const WHITE = "white";
+
 /** The values of a fill's `color`. The app maps each name to a color of its current theme. */
 export const PENCIL_NAMES = [
   "red",
@@ -9,5 +12,6 @@ export const PENCIL_NAMES = [
   "violet",
   "pink",
   "brown",
-  "gray"
+  "gray",
+  WHITE
 ];
