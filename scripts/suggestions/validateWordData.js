@@ -62,6 +62,7 @@ function listDrawingErrors(language) {
   const slugs = loadLibraryItems().map(({ slug }) => slug);
   const requiredKeys = language === DEFAULT_LANGUAGE ? [] : ["name", "tags"];
   return [
+    ...formatErrors("Duplicate names", listDuplicates(slugs.map((slug) => drawings[slug]?.name).filter(Boolean))),
     ...formatErrors("Unknown slugs", listUnknownKeys(drawings, slugs)),
     ...Object.entries(drawings).flatMap(([slug, drawing]) => [
       ...formatErrors(
@@ -123,10 +124,10 @@ function listNameErrors(language) {
 
 /** Returns one message for each kind of error in the word data of `language`. */
 export function listDataErrors(language) {
-  const formatErrorMessages = [...listStructureErrors(language), ...listDrawingErrors(language)];
+  const structureErrors = [...listStructureErrors(language), ...listDrawingErrors(language)];
   // The remaining checks build the index, which requires well-formed data.
-  return formatErrorMessages.length > 0
-    ? formatErrorMessages
+  return structureErrors.length > 0
+    ? structureErrors
     : [...listTermErrors(language), ...listNameErrors(language)];
 }
 

@@ -92,12 +92,21 @@ export function containsMatch(outerMatch, innerMatch) {
   );
 }
 
+// The words in a gap are not part of the term: "passed_*_exam" must not hide "passed away".
+function hidesMatch(outerMatch, innerMatch) {
+  const endsInGap = innerMatch.endIndex > outerMatch.gapIndex && innerMatch.endIndex < outerMatch.endIndex;
+  return containsMatch(outerMatch, innerMatch) && !endsInGap;
+}
+
 /** Like `findMatches`, but a match hides only the matches that it contains entirely. */
 export function findOverlappingMatches(words, table) {
   const matches = [];
+  let openMatches = [];
   for (let startIndex = 0; startIndex < words.length; startIndex += 1) {
     const match = findMatchAt(words, startIndex, table);
-    if (match && match.endIndex > (matches.at(-1)?.endIndex ?? 0)) matches.push(match);
+    if (!match || openMatches.some((outerMatch) => hidesMatch(outerMatch, match))) continue;
+    matches.push(match);
+    openMatches = [...openMatches.filter(({ endIndex }) => endIndex > startIndex), match];
   }
   return matches;
 }
