@@ -62,7 +62,10 @@ function listDrawingErrors(language) {
   const slugs = loadLibraryItems().map(({ slug }) => slug);
   const requiredKeys = language === DEFAULT_LANGUAGE ? [] : ["name", "tags"];
   return [
-    ...formatErrors("Duplicate names", listDuplicates(slugs.map((slug) => drawings[slug]?.name).filter(Boolean))),
+    ...formatErrors(
+      "Duplicate names",
+      listDuplicates(slugs.map((slug) => drawings[slug]?.name).filter(Boolean))
+    ),
     ...formatErrors("Unknown slugs", listUnknownKeys(drawings, slugs)),
     ...Object.entries(drawings).flatMap(([slug, drawing]) => [
       ...formatErrors(

@@ -94,10 +94,25 @@ describe("suggestSlugs in English", () => {
     ]);
   });
 
+  describe("people", () => {
+    testFirstSuggestion([
+      ["My son", "boy"],
+      ["My daughter", "child"]
+    ]);
+
+    it.each([
+      ["Dinner with my wife", "two-women"],
+      ["Walk with my boyfriend", "two-men"]
+    ])("%j has %s in the top four", (text, expectedSlug) => {
+      expect(suggestInEnglish(text).slice(0, 4)).toContain(expectedSlug);
+    });
+  });
+
   describe("misspellings", () => {
     testFirstSuggestion([
       ["so sleeeepy", "tired"],
       ["sadd", "sad"],
+      ["migrane all day", "headache"],
       ["So many sandwches.", "sandwich"],
       ["Made pnacakes.", "pancakes"],
       ["Went shoping.", "shopping-bag"],

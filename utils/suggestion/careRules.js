@@ -26,7 +26,7 @@ const TOPICS = [
   {
     name: "illness",
     defaults: "doctor hug heart cloud",
-    allowed: "grateful bed flower dog cat rabbit"
+    allowed: "hospital vet grateful bed flower dog cat rabbit"
   },
   { name: "heartbreak", defaults: "broken-heart sad crying cloud", allowed: "argument" },
   { name: "distress", defaults: "sad hug cloud rain", allowed: "broken-heart" }
@@ -56,11 +56,15 @@ const FESTIVE_SLUGS = new Set(
 
 // May be the cause of a death or an illness.
 const HAZARD_SLUGS = new Set(
-  splitList("car bus train plane boat bicycle swimming medicine bandage haircut tools baby")
+  splitList(
+    "car bus train plane boat bicycle skateboard skiing swimming medicine bandage haircut tools baby"
+  )
 );
 
 /** The only drawings that a word for a people, religion, disability or identity may suggest. */
-export const IDENTITY_SLUGS = new Set(splitList("friends family couple heart chat"));
+export const IDENTITY_SLUGS = new Set(
+  splitList("friends family couple two-women two-men heart chat")
+);
 
 const MIN_AMBIGUOUS_TERM_COUNT = 2;
 const MIN_CUED_SCORE = 0.5;

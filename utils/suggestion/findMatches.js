@@ -38,7 +38,7 @@ function findLongestTerm(words, wordIndex, prefix, table) {
     }
     if (prefixes.has(term + WORD_JOINER)) {
       longest = selectLonger(longest, findLongestTerm(words, endIndex, term + WORD_JOINER, table));
-      if (prefixes.has(term + GAP_SUFFIX)) {
+      if (prefixes.has(term + GAP_SUFFIX) && !table.ignoresGaps) {
         longest = selectLonger(
           longest,
           findTermAfterGap(words, endIndex, term + GAP_SUFFIX, table)
@@ -94,8 +94,18 @@ export function containsMatch(outerMatch, innerMatch) {
 
 // The words in a gap are not part of the term: "passed_*_exam" must not hide "passed away".
 function hidesMatch(outerMatch, innerMatch) {
-  const endsInGap = innerMatch.endIndex > outerMatch.gapIndex && innerMatch.endIndex < outerMatch.endIndex;
+  const endsInGap =
+    innerMatch.endIndex > outerMatch.gapIndex && innerMatch.endIndex < outerMatch.endIndex;
   return containsMatch(outerMatch, innerMatch) && !endsInGap;
+}
+
+/** Returns the longest match at `startIndex` and, if it has a gap, the longest one without. */
+function listMatchesAt(words, startIndex, table) {
+  const match = findMatchAt(words, startIndex, table);
+  if (!match) return [];
+  const gaplessMatch =
+    match.gapIndex && findMatchAt(words, startIndex, { ...table, ignoresGaps: true });
+  return gaplessMatch ? [match, gaplessMatch] : [match];
 }
 
 /** Like `findMatches`, but a match hides only the matches that it contains entirely. */
@@ -103,10 +113,11 @@ export function findOverlappingMatches(words, table) {
   const matches = [];
   let openMatches = [];
   for (let startIndex = 0; startIndex < words.length; startIndex += 1) {
-    const match = findMatchAt(words, startIndex, table);
-    if (!match || openMatches.some((outerMatch) => hidesMatch(outerMatch, match))) continue;
-    matches.push(match);
-    openMatches = [...openMatches.filter(({ endIndex }) => endIndex > startIndex), match];
+    for (const match of listMatchesAt(words, startIndex, table)) {
+      if (openMatches.some((outerMatch) => hidesMatch(outerMatch, match))) continue;
+      matches.push(match);
+      openMatches = [...openMatches.filter(({ endIndex }) => endIndex > startIndex), match];
+    }
   }
   return matches;
 }

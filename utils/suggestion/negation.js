@@ -16,7 +16,9 @@ function findPrecedingCue(matches, negatorIndex, words, scopeLength) {
   const { startIndex } = matches[negatorIndex];
   return matches
     .slice(Math.max(0, negatorIndex - scopeLength), negatorIndex)
-    .filter((match) => hasCues(match) && isInScope(words.slice(match.endIndex, startIndex), scopeLength))
+    .filter(
+      (match) => hasCues(match) && isInScope(words.slice(match.endIndex, startIndex), scopeLength)
+    )
     .at(-1);
 }
 
@@ -26,7 +28,9 @@ function findPrecedingCue(matches, negatorIndex, words, scopeLength) {
  */
 export function markNegatedMatches(matches, words, { negators }) {
   matches.forEach(({ entry }, index) => {
-    const followingCues = entry.negatesFollowing ? listFollowingCues(matches, index, words, negators.scopeBefore) : [];
+    const followingCues = entry.negatesFollowing
+      ? listFollowingCues(matches, index, words, negators.scopeBefore)
+      : [];
     for (const cue of followingCues) cue.isNegated = true;
     if (!entry.negatesPreceding || followingCues.length > 0) return;
     const precedingCue = findPrecedingCue(matches, index, words, negators.scopeAfter);

@@ -5,6 +5,7 @@ const GENERIC_SLUG_FACTORS = {
   smile: 0.7,
   briefcase: 0.85,
   child: 0.85,
+  boy: 0.85,
   couple: 0.85,
   family: 0.85,
   father: 0.85,
