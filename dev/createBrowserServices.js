@@ -57,7 +57,7 @@ export function createBrowserServices(scenarios) {
     appState: AppState,
     authenticator: createScenarioAuthenticator(scenarios),
     backupFiles: browserBackupFiles,
-    backupStore: createBrowserBackupStore(scenarios),
+    backupStore: createBrowserBackupStore(scenarios, clock),
     clock,
     createId,
     dateTimePicker: { hasOwnDialog: true, Picker: BrowserDateTimeDialog },

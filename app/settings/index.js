@@ -1,8 +1,8 @@
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
-import BackupSection from "../../components/Backup/BackupSection";
-import LanguageRow from "../../components/Settings/LanguageRow";
+import BackupStatusRow from "../../components/Backup/BackupStatusRow";
 import DrawingsSection from "../../components/Settings/DrawingsSection";
+import LanguageRow from "../../components/Settings/LanguageRow";
 import LockSection from "../../components/Settings/LockSection";
 import ReminderSection from "../../components/Settings/ReminderSection";
 import SettingsPage from "../../components/Settings/SettingsPage";
@@ -16,7 +16,9 @@ export default function SettingsScreen() {
       <ReminderSection />
       <DrawingsSection />
       <LockSection />
-      <BackupSection />
+      <SettingsSection title={t`Your diary`}>
+        <BackupStatusRow />
+      </SettingsSection>
       <SettingsSection title="Pencilday">
         <LanguageRow />
         <SettingsRow

@@ -1,47 +1,62 @@
-import { useDateFormat, useToday } from "../../contexts/CalendarContext";
+import { useLingui } from "@lingui/react/macro";
 import { useServices } from "../../contexts/ServicesContext";
-import { useDiaryStore, useStoredState } from "../../contexts/StorageContext";
-import { describeBackupStatus } from "../../hooks/backup/backupMessages";
-import useBackupFlow, { BACKUP_FAILURE_DIALOG } from "../../hooks/backup/useBackupFlow";
-import useRestoreFlow from "../../hooks/backup/useRestoreFlow";
-import useExclusiveAction from "../../hooks/common/useExclusiveAction";
+import { useStoredState } from "../../contexts/StorageContext";
+import useBackupAction from "../../hooks/backup/useBackupAction";
+import useBackupFlow from "../../hooks/backup/useBackupFlow";
+import useBackupStatus from "../../hooks/backup/useBackupStatus";
+import { useDestination } from "../../hooks/backup/useDestination";
 import SettingsRow from "../Settings/SettingsRow";
 import SettingsSection from "../Settings/SettingsSection";
+import { BACKUP_OVERLAYS } from "./backupOverlays";
 
-export default function BackupSection() {
-  const { backupStore } = useServices();
-  const diary = useDiaryStore();
-  const state = useStoredState((storedState) => storedState);
-  const status = describeBackupStatus(state, useToday(), useDateFormat());
-  const { enableBackup, backUpNow, changeDestination, exportCopy } = useBackupFlow();
-  const { chooseRestoreSource } = useRestoreFlow();
-  const runAction = useExclusiveAction();
-  const { backupOn } = state.settings;
+function DirectoryRow({ onPress }) {
+  const { t } = useLingui();
+  const destination = useDestination();
 
-  const disableBackup = () => diary.updateSettings({ backupOn: false });
-  const createHandler = (action) => () => runAction(action, BACKUP_FAILURE_DIALOG);
+  function describeDestination() {
+    if (!destination) return t`A cloud folder also survives a lost phone`;
+    if (!destination.isOnDevice) return destination.name ?? t`A folder in another app`;
+    return [destination.name, t`On this phone only`].filter(Boolean).join(" · ");
+  }
 
   return (
-    <SettingsSection title="Backup">
+    <SettingsRow
+      icon="folder"
+      label={destination ? t`Backup folder` : t`Choose backup folder`}
+      detail={describeDestination()}
+      isDetailWarning={destination?.isOnDevice}
+      onPress={onPress}
+    />
+  );
+}
+
+export default function BackupSection() {
+  const { t } = useLingui();
+  const { destinationType } = useServices().backupStore;
+  const backupOn = useStoredState((state) => state.settings.backupOn);
+  const { summary, reason } = useBackupStatus();
+  const { enableBackup, disableBackup, backUpNow, changeDestination } =
+    useBackupFlow(BACKUP_OVERLAYS);
+  const runAction = useBackupAction();
+
+  return (
+    <SettingsSection title={destinationType === "icloud" ? t`Backup to iCloud Drive` : t`Backup`}>
       <SettingsRow
-        icon="cloud"
-        label="Automatic backup"
-        detail={status.text}
-        isDetailWarning={status.isWarning}
+        icon={reason ? "cloud-off" : "cloud"}
+        label={t`Automatic backup`}
+        detail={[summary, reason].filter(Boolean).join("\n")}
+        isDetailWarning={Boolean(reason)}
         isOn={backupOn}
-        onPress={createHandler(backupOn ? disableBackup : enableBackup)}
+        onPress={() => runAction(backupOn ? disableBackup : enableBackup)}
       />
-      <SettingsRow icon="upload-cloud" label="Back up now" onPress={createHandler(backUpNow)} />
-      {backupStore.canChooseDestination && (
-        <SettingsRow
-          icon="folder"
-          label="Choose backup folder"
-          detail="A cloud folder also survives a lost phone"
-          onPress={createHandler(changeDestination)}
-        />
+      <SettingsRow
+        icon="upload-cloud"
+        label={t`Back up now`}
+        onPress={() => runAction(backUpNow)}
+      />
+      {destinationType === "directory" && (
+        <DirectoryRow onPress={() => runAction(changeDestination)} />
       )}
-      <SettingsRow icon="rotate-ccw" label="Restore" onPress={createHandler(chooseRestoreSource)} />
-      <SettingsRow icon="share" label="Export a copy" onPress={createHandler(exportCopy)} />
     </SettingsSection>
   );
 }

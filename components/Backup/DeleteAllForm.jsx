@@ -1,59 +1,60 @@
-import { router } from "expo-router";
+import { plural } from "@lingui/core/macro";
+import { useLingui } from "@lingui/react/macro";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { useOverlay } from "../../contexts/OverlayContext";
-import { useServices } from "../../contexts/ServicesContext";
-import { useBackupManager, useStoredState } from "../../contexts/StorageContext";
+import { useStoredState } from "../../contexts/StorageContext";
 import { useColors } from "../../contexts/ThemeContext";
-import useBackupFlow, { BACKUP_FAILURE_DIALOG } from "../../hooks/backup/useBackupFlow";
+import useBackupAction from "../../hooks/backup/useBackupAction";
+import useBackupFlow from "../../hooks/backup/useBackupFlow";
+import useDeleteAllFlow from "../../hooks/backup/useDeleteAllFlow";
 import useExclusiveAction from "../../hooks/common/useExclusiveAction";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import Card from "../common/Card";
 import Notice from "../common/Notice";
 import TextField from "../common/TextField";
-
-const CONFIRMATION_WORD = "DELETE";
-const CONFIRMATION_LABEL = `Type ${CONFIRMATION_WORD} to confirm`;
-
-const FAILURE_DIALOG = {
-  title: "Couldn't delete your data",
-  message: "Your diary is still on this phone. Please try again."
-};
+import { BACKUP_OVERLAYS } from "./backupOverlays";
 
 export default function DeleteAllForm() {
+  const { t } = useLingui();
   const colors = useColors();
-  const { backupFiles } = useServices();
-  const { showToast, runWithProgress } = useOverlay();
-  const backupManager = useBackupManager();
-  const { backUpNow } = useBackupFlow();
+  const { backUpNow } = useBackupFlow(BACKUP_OVERLAYS);
+  const deleteAll = useDeleteAllFlow();
+  const runBackupAction = useBackupAction();
   const runAction = useExclusiveAction();
   const [input, setInput] = useState("");
-  const hasDaysWithoutBackup = useStoredState(
-    ({ months, deviceState }) => months.length > 0 && deviceState.isBackupPending
+  const dayCount = useStoredState((state) => state.dayCount);
+  // With backup on, deleting backs up by itself.
+  const offersBackup = useStoredState(
+    ({ settings, deviceState }) => dayCount > 0 && !settings.backupOn && deviceState.isBackupPending
   );
 
-  async function deleteAllData() {
-    const { isOldDiaryRemoved } = await runWithProgress("Deleting", async () => {
-      await backupFiles.clearTemporaryFiles();
-      return backupManager.deleteAllData();
-    });
-    router.dismissTo("/");
-    showToast(isOldDiaryRemoved ? "All data deleted" : "Deleting will finish at the next start");
-  }
+  const confirmationWord = t({
+    message: "DELETE",
+    comment: "The user types this word to confirm deleting everything"
+  });
+  const confirmationLabel = t`Type ${confirmationWord} to confirm`;
+  const failureDialog = {
+    title: t`Couldn't delete your data`,
+    message: t`Your diary is still on this phone. Please try again.`
+  };
 
   return (
     <>
       <Card style={styles.card}>
         <AppText>
-          Every day, drawing and setting on this phone will be erased for good. A backup in your
-          cloud storage is not touched.
+          {t`${plural(dayCount, {
+            0: "Every setting on this phone will be erased for good. A backup in your cloud storage is kept.",
+            one: "The # day on this phone, its drawing and every setting will be erased for good. A backup in your cloud storage is kept.",
+            other:
+              "All # days on this phone, their drawings and every setting will be erased for good. A backup in your cloud storage is kept."
+          })}`}
         </AppText>
         <AppText variant="label" aria-hidden>
-          {CONFIRMATION_LABEL}
+          {confirmationLabel}
         </AppText>
         <TextField
-          label={CONFIRMATION_LABEL}
+          label={confirmationLabel}
           placeholder=""
           autoCapitalize="characters"
           autoCorrect={false}
@@ -62,22 +63,22 @@ export default function DeleteAllForm() {
           style={{ borderColor: colors.decoration }}
         />
       </Card>
-      {hasDaysWithoutBackup && (
+      {offersBackup && (
         <>
-          <Notice icon="cloud-off" message="Some days are not backed up yet." />
+          <Notice icon="cloud-off" message={t`Some days are not backed up yet.`} />
           <Button
-            label="Back up first"
+            label={t`Back up first`}
             icon="upload-cloud"
             variant="secondary"
-            onPress={() => runAction(backUpNow, BACKUP_FAILURE_DIALOG)}
+            onPress={() => runBackupAction(backUpNow)}
           />
         </>
       )}
       <Button
-        label="Delete everything"
+        label={t`Delete everything`}
         icon="trash-2"
-        disabled={input.trim().toUpperCase() !== CONFIRMATION_WORD}
-        onPress={() => runAction(deleteAllData, FAILURE_DIALOG)}
+        disabled={input.trim().toUpperCase() !== confirmationWord.toUpperCase()}
+        onPress={() => runAction(deleteAll, failureDialog)}
       />
     </>
   );

@@ -1,45 +1,38 @@
-import { View } from "react-native";
-import { RADII } from "../../constants/layout";
-import { useDateFormat } from "../../contexts/CalendarContext";
-import { createThemedStyles } from "../../contexts/ThemeContext";
-import { describeEntries } from "../../hooks/backup/backupMessages";
-import AppText from "../common/AppText";
-import ChoiceDialog from "../common/ChoiceDialog";
+import { plural } from "@lingui/core/macro";
+import { useLingui } from "@lingui/react/macro";
+import { countMergedDays, countUniqueDays } from "../../utils/backup/planMerge";
+import ComparisonDialog from "./ComparisonDialog";
 
-/** Compares the backup with the phone. `localEntries` is null if they could not be read. */
-export default function RestoreDialog({ backupEntries, localEntries, onClose }) {
-  const styles = useStyles();
-  const dateFormat = useDateFormat();
+/** Calls `onClose` with "merge", "replace" or null. */
+export default function RestoreDialog(props) {
+  const { t } = useLingui();
+  const { plan } = props;
+  const mergedCount = countMergedDays(plan);
+  const lostCount = countUniqueDays(plan).local;
 
-  const renderSummary = (label, entries) => (
-    <View accessible style={styles.summary}>
-      <AppText variant="caption" color="textSecondary">
-        {label}
-      </AppText>
-      <AppText variant="label">
-        {entries ? describeEntries(entries, dateFormat) : "couldn't be read"}
-      </AppText>
-    </View>
-  );
-
+  if (lostCount === 0 && !plan.isLocalDamaged) {
+    return (
+      <ComparisonDialog
+        title={t`Restore this backup?`}
+        message={t`No day on this phone will be lost.`}
+        actions={[{ label: t`Restore my diary`, value: "replace" }]}
+        {...props}
+      />
+    );
+  }
   return (
-    <ChoiceDialog
-      title="Restore this backup?"
-      message="Everything on this phone will be replaced."
-      actions={[{ label: "Replace and restore", value: true }]}
-      onClose={onClose}
-    >
-      {renderSummary("In the backup", backupEntries)}
-      {renderSummary("On this phone", localEntries)}
-    </ChoiceDialog>
+    <ComparisonDialog
+      title={t`Restore this backup?`}
+      message={
+        lostCount > 0
+          ? t`Keeping both gives you ${plural(mergedCount, { one: "# day", other: "# days" })}. Replacing loses ${plural(lostCount, { one: "# day", other: "# days" })} from this phone.`
+          : t`Keeping both gives you ${plural(mergedCount, { one: "# day", other: "# days" })}. Replacing also removes whatever can't be read on this phone.`
+      }
+      actions={[
+        { label: t`Keep both`, value: "merge" },
+        { label: t`Replace and restore`, value: "replace", isRisky: true }
+      ]}
+      {...props}
+    />
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  summary: {
-    paddingHorizontal: 16,
-    paddingVertical: 10,
-    borderRadius: RADII.small,
-    backgroundColor: colors.surfaceVariant
-  }
-}));

@@ -4,6 +4,7 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { FontScaleProvider } from "../../contexts/FontScaleContext";
+import { PickedFileProvider } from "../../contexts/PickedFileContext";
 import { ThemeProvider, useColors } from "../../contexts/ThemeContext";
 import { createQueryClient } from "../../hooks/common/createQueryClient";
 
@@ -29,7 +30,9 @@ export default function AppFrame({ children }) {
     <QueryClientProvider client={queryClient}>
       <ThemeProvider>
         <FontScaleProvider>
-          <RootBackground>{children}</RootBackground>
+          <PickedFileProvider>
+            <RootBackground>{children}</RootBackground>
+          </PickedFileProvider>
         </FontScaleProvider>
       </ThemeProvider>
     </QueryClientProvider>

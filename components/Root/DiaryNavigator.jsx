@@ -3,6 +3,7 @@ import { useMemo } from "react";
 import { useColors } from "../../contexts/ThemeContext";
 import { VisibleMonthProvider } from "../../contexts/VisibleMonthContext";
 import useStartRoute from "../../hooks/common/useStartRoute";
+import PickedFileHandlers from "./PickedFileHandlers";
 
 // A card that slides up, because the app-switcher protection does not cover a native modal.
 // Without the dismiss gesture, no finger stroke can close the editor.
@@ -21,7 +22,7 @@ export default function DiaryNavigator(startRouteProps) {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
     [background]
   );
-  useStartRoute(startRouteProps);
+  const isStarted = useStartRoute(startRouteProps);
 
   return (
     <VisibleMonthProvider>
@@ -33,6 +34,7 @@ export default function DiaryNavigator(startRouteProps) {
           <Stack.Screen name="picture/[period]" options={MODAL_OPTIONS} />
         </Stack>
       </ThemeProvider>
+      {isStarted && <PickedFileHandlers />}
     </VisibleMonthProvider>
   );
 }

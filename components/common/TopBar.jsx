@@ -8,14 +8,14 @@ import IconButton from "./IconButton";
 const TOP_BAR_HEIGHT = 52;
 
 /** A back button, a centered `title` or `children`, and an optional `action` on the right. */
-export default function TopBar({ title, isModal, action, children }) {
+export default function TopBar({ title, isModal, action, onClose = goBack, children }) {
   const { t } = useLingui();
   return (
     <View style={styles.bar}>
       <IconButton
         icon={isModal ? "x" : "arrow-left"}
         label={isModal ? t`Close` : t`Back`}
-        onPress={goBack}
+        onPress={onClose}
       />
       <View style={styles.center}>
         {title && (

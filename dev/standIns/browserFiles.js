@@ -19,15 +19,23 @@ export function createBrowserImages({ isDenied }) {
   };
 }
 
+const toReadableFile = (file) => ({
+  name: file.name,
+  size: file.size,
+  readBytes: async (offset, length) =>
+    new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+  close() {}
+});
+
 export const browserBackupFiles = {
-  share: async (text) =>
-    downloadUrl(URL.createObjectURL(new Blob([text])), "Pencilday backup.json"),
+  share: async (chunks, { name, mimeType }) =>
+    downloadUrl(URL.createObjectURL(new Blob(chunks, { type: mimeType })), name),
   clearTemporaryFiles: async () => {},
 
   pick: () =>
     new Promise((resolve) => {
       const input = Object.assign(document.createElement("input"), { type: "file" });
-      input.addEventListener("change", () => resolve(input.files[0].text()));
+      input.addEventListener("change", () => resolve(toReadableFile(input.files[0])));
       input.addEventListener("cancel", () => resolve(null));
       input.click();
     })

@@ -1,34 +1,39 @@
-import { useCallback, useEffect } from "react";
+import { useEffect } from "react";
 import { BACKUP_DEBOUNCE_MS } from "../../constants/limits";
-import { useServices } from "../../contexts/ServicesContext";
-import { useBackupManager, useDiaryStore, useStoredState } from "../../contexts/StorageContext";
-import { getBackupDelay } from "../../storage/backup/backupManager";
+import { useBackupManager, useDiaryStore } from "../../contexts/StorageContext";
 import useAppStateChange from "../common/useAppStateChange";
 
 /**
- * Backs up after a change, debounced. Timers stop in the background, so a pending backup also runs
- * on launch, on foreground and on background.
+ * Backs up after a change, debounced. Timers stop in the background, so a backup that is due also
+ * runs on launch, on foreground and on background.
  */
 export default function useAutomaticBackup() {
-  const { clock } = useServices();
   const diary = useDiaryStore();
   const backupManager = useBackupManager();
-  const revision = useStoredState((state) => state.revision);
-  const lastBackupAt = useStoredState((state) => state.settings.lastBackupAt);
 
-  const backUpIfDue = useCallback(() => {
-    backupManager
-      .backUpIfDue()
-      .catch((error) => console.warn("The backup result could not be stored", error));
-  }, [backupManager]);
-
-  useEffect(backUpIfDue, [backUpIfDue]);
-  useAppStateChange((appState) => appState !== "inactive" && backUpIfDue());
+  useAppStateChange((appState) => appState !== "inactive" && backupManager.backUpIfDue());
 
   useEffect(() => {
-    const delayMs = getBackupDelay(diary.getState(), clock.now());
-    if (delayMs === null) return undefined;
-    const timer = setTimeout(backUpIfDue, Math.max(delayMs, BACKUP_DEBOUNCE_MS));
-    return () => clearTimeout(timer);
-  }, [diary, clock, backUpIfDue, revision, lastBackupAt]);
+    let timer;
+    function scheduleBackup() {
+      clearTimeout(timer);
+      const delayMs = backupManager.getDelay();
+      if (delayMs !== null)
+        timer = setTimeout(handleTimeout, Math.max(delayMs, BACKUP_DEBOUNCE_MS));
+    }
+    // A timer can fire before the clock has reached its time.
+    function handleTimeout() {
+      if (backupManager.getDelay() === 0) backupManager.backUpIfDue();
+      else scheduleBackup();
+    }
+
+    backupManager.backUpIfDue();
+    scheduleBackup();
+    // The result of a backup is a change of the state too, so a failure schedules its retry.
+    const unsubscribe = diary.subscribe(scheduleBackup);
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [diary, backupManager]);
 }

@@ -1,92 +1,60 @@
-import RestoreDialog from "../../components/Backup/RestoreDialog";
-import { useDateFormat } from "../../contexts/CalendarContext";
+import { useLingui } from "@lingui/react/macro";
 import { useOverlay } from "../../contexts/OverlayContext";
+import { usePickedFile } from "../../contexts/PickedFileContext";
 import { useServices } from "../../contexts/ServicesContext";
-import { useBackupManager, useDiaryStore } from "../../contexts/StorageContext";
-import { queryAllEntries } from "../../storage/diary/queries";
-import { parseBackupFile } from "../../utils/backup/backupFile";
-import { BackupFileError } from "../../utils/backup/BackupFileError";
-import { describeBackupFileError } from "./backupMessages";
+import { useStorage } from "../../contexts/StorageContext";
+import { restoreBackup } from "../../storage/backup/bulkChanges";
+import useBackupSource from "./useBackupSource";
+import useCancellableProgress from "./useCancellableProgress";
+import useMergeFlow from "./useMergeFlow";
+import useUndoFlow from "./useUndoFlow";
 
-const READING_TITLE = "Reading the backup";
+/** The dialogs of a restore. `overlays` is BACKUP_OVERLAYS. */
+export default function useRestoreFlow(overlays) {
+  const { t } = useLingui();
+  const { notifications } = useServices();
+  const { showOverlay } = useOverlay();
+  const storage = useStorage();
+  const { pickFile } = usePickedFile();
+  const runCancellable = useCancellableProgress();
+  const { chooseSource, readCloudBackup, readPickedBackup } = useBackupSource();
+  const { compareContents, mergeDays } = useMergeFlow(overlays);
+  const { announceChange } = useUndoFlow();
 
-/** The dialogs of a restore. Each function resolves when its last dialog has closed. */
-export default function useRestoreFlow() {
-  const { backupStore, backupFiles, notifications, haptics } = useServices();
-  const { showDialog, showOverlay, showToast, runWithProgress } = useOverlay();
-  const diary = useDiaryStore();
-  const backupManager = useBackupManager();
-  const dateFormat = useDateFormat();
-  const { destinationName } = backupStore;
-
-  async function confirmRestore(backupFile) {
-    // An unreadable diary must not block the restore that repairs it.
-    const localEntries = await queryAllEntries(diary).catch(() => null);
-    return showOverlay((close) => (
-      <RestoreDialog
-        backupEntries={backupFile.entries}
-        localEntries={localEntries}
-        onClose={close}
-      />
-    ));
-  }
-
-  /** `readText` resolves to the file's text, or to null if there is nothing to restore. */
-  async function restoreFrom(readText, isCloudFile) {
-    let backupFile;
-    try {
-      const text = await readText();
-      if (text === null) return;
-      backupFile = await runWithProgress(READING_TITLE, (onProgress) =>
-        parseBackupFile(text, { onProgress })
-      );
-    } catch (error) {
-      if (!(error instanceof BackupFileError)) throw error;
-      await showDialog(describeBackupFileError(error, dateFormat));
-      return;
-    }
-    if (!(await confirmRestore(backupFile))) return;
-
+  async function replaceDiary(backupFile, plan) {
     // A new phone has not been asked yet, and the reminder would turn itself off.
     if (backupFile.settings.reminderOn) await notifications.requestPermission();
-    await runWithProgress("Restoring your diary", (onProgress) =>
-      backupManager.restoreBackup(backupFile, { isCloudFile, onProgress })
-    );
-    haptics.playSuccess();
-    showToast("Diary restored");
-  }
-
-  async function readCloudFile() {
-    const connection = (await backupStore.isConnected())
-      ? "connected"
-      : await backupStore.connect();
-    if (connection === "cancelled") return null;
-    if (connection === "unavailable") throw new Error(`${destinationName} is unavailable`);
-
-    const text = await runWithProgress(READING_TITLE, () => backupStore.get());
-    if (text === null) {
-      await showDialog({
-        title: "No backup found",
-        message: `There is no Pencilday backup in ${destinationName}. On a new phone it can take a few minutes to appear. You can also restore from a file.`
-      });
-    }
-    return text;
-  }
-
-  const restoreFromCloud = () => restoreFrom(readCloudFile, true);
-
-  async function chooseRestoreSource() {
-    const source = await showDialog({
-      title: "Restore from where?",
-      message: "You'll see what the backup holds before anything changes.",
-      actions: [
-        { label: `From ${destinationName}`, value: "cloud" },
-        { label: "From a file", value: "file" }
-      ]
+    const isRestored = await runCancellable(t`Restoring your diary`, async (options) => {
+      await restoreBackup(storage, { backupFile, plan }, options);
+      return true;
     });
-    if (source === "cloud") await restoreFromCloud();
-    if (source === "file") await restoreFrom(() => backupFiles.pick(), false);
+    if (isRestored) announceChange(t`Diary restored`);
+    return Boolean(isRestored);
   }
 
-  return { chooseRestoreSource, restoreFromCloud };
+  /** Resolves to whether the user restored or merged `backupFile`. */
+  async function offerRestore(backupFile, plan) {
+    const choice = await showOverlay((onClose) =>
+      overlays.renderRestoreDialog({ plan, omissions: backupFile.omissions, onClose })
+    );
+    if (choice === "merge") return mergeDays(plan, { source: "backup", backupFile });
+    return choice === "replace" && replaceDiary(backupFile, plan);
+  }
+
+  async function compareAndOffer(backupFile) {
+    const plan = backupFile && (await compareContents(backupFile));
+    if (plan) await offerRestore(backupFile, plan);
+  }
+
+  return {
+    offerRestore,
+
+    async startRestore() {
+      const source = await chooseSource();
+      if (source === "cloud") await compareAndOffer(await readCloudBackup());
+      if (source === "file") await pickFile("restore");
+    },
+
+    restorePickedFile: async (file) => compareAndOffer(await readPickedBackup(file))
+  };
 }

@@ -2,17 +2,22 @@ import { useLingui } from "@lingui/react/macro";
 import { router, usePathname } from "expo-router";
 import { useContext, useEffect, useEffectEvent, useState } from "react";
 import { useOverlay } from "../../contexts/OverlayContext";
+import { usePickedFile } from "../../contexts/PickedFileContext";
 import { RunningActionsContext } from "../../contexts/RunningActionsContext";
 import { useDiaryStore } from "../../contexts/StorageContext";
 import { openEditor } from "./navigation";
 
-/** Leads to Month after an unlock, and to the editor if a draft or a tapped reminder is waiting. */
+/**
+ * Leads to Month after an unlock, and to the editor if a draft or a tapped reminder is waiting.
+ * Returns whether that has been done.
+ */
 export default function useStartRoute({ wasLocked, reminderDate, onReminderOpened }) {
   const { t } = useLingui();
   const diary = useDiaryStore();
   const pathname = usePathname();
   const runningActions = useContext(RunningActionsContext);
   const { closeOverlays, showToast } = useOverlay();
+  const { pickedFile } = usePickedFile();
   const [isStarted, setIsStarted] = useState(false);
 
   const start = useEffectEvent((draft) => {
@@ -21,7 +26,10 @@ export default function useStartRoute({ wasLocked, reminderDate, onReminderOpene
     if (wasLocked && !isDraftOffered) router.dismissTo("/");
     if (draft && !isDraftOffered && !reminderDate) openEditor({ resume: "draft" });
 
-    if (runningActions.size > 0) showToast(t`The diary locked before that was finished`);
+    // The flow of a picked file starts again by itself.
+    if (runningActions.size > 0 && !pickedFile) {
+      showToast(t`The diary locked before that was finished`);
+    }
     runningActions.clear();
     setIsStarted(true);
   });
@@ -47,4 +55,6 @@ export default function useStartRoute({ wasLocked, reminderDate, onReminderOpene
   useEffect(() => {
     if (isStarted && reminderDate) openReminder(reminderDate);
   }, [isStarted, reminderDate]);
+
+  return isStarted;
 }

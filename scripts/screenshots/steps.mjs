@@ -21,7 +21,7 @@ export const selectRainSuggestion = (page) => pressControl(page.getByTestId("sug
 export const writeLine = (text) => runSteps(fill("Your line", text), selectRainSuggestion);
 export const reopen = (path, scenarios) => (page) =>
   page.goto(new URL(`${path}?scenarios=${scenarios}`, page.url()).href);
-export const enableBackup = runSteps(toggle(/^Automatic backup/), waitForText(/^Last backup/));
+export const enableBackup = runSteps(toggle(/^Automatic backup/), waitForText("Backed up"));
 export const createScene = (path, scenarios, ...steps) => ({
   path,
   scenarios,

@@ -3,18 +3,21 @@ import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
+import { openFile, writeChunks } from "../files/localFiles";
 import { clearTemporaryFiles, prepareTemporaryFile } from "../temporaryFiles";
-import { assertBackupSize, BACKUP_FILE_NAME, BACKUP_MIME_TYPE } from "./fileFormat";
 
 export const backupFiles = {
-  /** Resolves when the share sheet closes. The platforms do not report whether it was cancelled. */
-  async share(text) {
-    const file = prepareTemporaryFile(BACKUP_FILE_NAME);
-    file.write(text);
-    await shareAsync(file.uri, { mimeType: BACKUP_MIME_TYPE, UTI: "public.json" });
+  /**
+   * Shares the strings in `chunks` as one file. Resolves when the share sheet
+   * closes. The platforms do not report whether it was cancelled.
+   */
+  async share(chunks, { name, mimeType, UTI }) {
+    const file = prepareTemporaryFile(name);
+    writeChunks(file, chunks);
+    await shareAsync(file.uri, { mimeType, UTI });
   },
 
-  /** Returns the text of the file that the user picks, or null if the picker is cancelled. */
+  /** Resolves to the ReadableFile that the user picks, or to null if the picker is cancelled. */
   async pick() {
     const { canceled, assets } = await getDocumentAsync({
       // Some providers report another type for JSON, and a filter would disable those files.
@@ -24,14 +27,9 @@ export const backupFiles = {
     });
     if (canceled) return null;
 
-    const file = new File(assets[0].uri);
-    try {
-      assertBackupSize(file.size);
-      return await file.text();
-    } finally {
-      // iOS hands over a copy in the app's temporary directory; Android, the user's own document.
-      if (Platform.OS === "ios") file.delete();
-    }
+    const [{ uri, name }] = assets;
+    // iOS hands over a copy in the app's temporary directory; Android, the user's own document.
+    return openFile(new File(uri), { name, isTemporary: Platform.OS === "ios" });
   },
 
   clearTemporaryFiles

@@ -5,19 +5,40 @@ import { parseJson } from "../../utils/common/parseJson";
 const KEY = "pencilday:backup-location";
 const SCHEMA_VERSION = 1;
 
-const locationSchema = z.object({ directoryUri: z.string(), fileUri: z.string().nullable() });
+const ON_DEVICE_AUTHORITIES = [
+  "com.android.externalstorage.documents",
+  "com.android.providers.downloads.documents"
+];
+// expo-file-system gives no display name for a directory with an opaque id.
+const PROVIDER_NAMES = {
+  "com.google.android.apps.docs.storage": "Google Drive",
+  "org.nextcloud.documents": "Nextcloud"
+};
+
+const locationSchema = z.object({ directoryUri: z.string() });
 
 /**
- * Returns the Android backup destination as `{ directoryUri, fileUri }`, or null if none was chosen.
- * An invalid value is also null, because choosing the directory again replaces it without loss.
+ * Resolves to the tree URI of the Android backup directory, or to null if none was chosen. An
+ * invalid value is also null, because choosing the directory again replaces it without loss.
  */
-export async function readBackupLocation(keyValueStore) {
-  return locationSchema.safeParse(parseJson(await keyValueStore.getItem(KEY))).data ?? null;
+export async function readDirectoryUri(keyValueStore) {
+  const location = locationSchema.safeParse(parseJson(await keyValueStore.getItem(KEY))).data;
+  return location?.directoryUri ?? null;
 }
 
-export function writeBackupLocation(keyValueStore, { directoryUri, fileUri }) {
+export function writeDirectoryUri(keyValueStore, directoryUri) {
   return keyValueStore.setItem(
     KEY,
-    JSON.stringify({ schemaVersion: SCHEMA_VERSION, directoryUri, fileUri })
+    JSON.stringify({ schemaVersion: SCHEMA_VERSION, directoryUri })
   );
+}
+
+/** Returns `{ name, isOnDevice }` for "content://<authority>/tree/<id>". `name` can be null. */
+export function describeDirectory(directoryUri) {
+  const [authority, , documentId] = directoryUri.replace("content://", "").split("/");
+  const isOnDevice = ON_DEVICE_AUTHORITIES.includes(authority);
+  const name = isOnDevice
+    ? decodeURIComponent(documentId).split(/[:/]/).pop()
+    : PROVIDER_NAMES[authority];
+  return { name: name || null, isOnDevice };
 }

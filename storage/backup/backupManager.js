@@ -1,112 +1,70 @@
 import pLimit from "p-limit";
-import { BACKUP_INTERVAL_MS } from "../../constants/limits";
 import { BackupFileError } from "../../utils/backup/BackupFileError";
-import { findExportedAt } from "../../utils/backup/backupFormat";
-import { DEFAULT_SETTINGS } from "../../utils/diary/schemas";
-import { DEFAULT_DEVICE_STATE } from "../diary/deviceState";
-import { exportDiary } from "./diaryExport";
+import { isAbortError, rejectOnAbort } from "../../utils/common/abort";
+import { getBackupDelay } from "./backupSchedule";
+import { CloudError } from "./cloudFile";
+import { uploadDiary } from "./diaryUpload";
 
-/** Returns the milliseconds until an automatic backup may run, or null if none is needed. */
-export function getBackupDelay({ settings, deviceState }, now) {
-  if (!settings.backupOn || !deviceState.isBackupPending) return null;
-  if (settings.lastBackupAt === null) return 0;
-  const elapsedMs = now.getTime() - Date.parse(settings.lastBackupAt);
-  // A negative value means that the clock was set back.
-  return elapsedMs < 0 ? 0 : Math.max(0, BACKUP_INTERVAL_MS - elapsedMs);
+const NO_FAILURES = { count: 0, lastTime: null };
+
+function toErrorResult(error) {
+  if (isAbortError(error)) return { status: "cancelled" };
+  if (error instanceof CloudError) return { status: "unavailable" };
+  return { status: error instanceof BackupFileError ? "too_large" : "export_failed" };
 }
 
-/**
- * The rules of backup, restore and delete all. They share one queue, so that a backup in progress
- * cannot record its result in the diary that replaced its own.
- */
+/** Runs backups one at a time, and keeps the diary's record of how the last one ended. */
 export function createBackupManager({ diary, backupStore, clock }) {
   const enqueue = pLimit(1);
-  const updateDeviceState = (deviceState) => diary.updateState(() => ({ deviceState }));
+  // Not stored, so that a launch retries at once.
+  let failures = NO_FAILURES;
 
-  async function writeBackup({ replacesForeignFile, acceptsDamage, onProgress }) {
-    const { ownedBackupTimes, acceptedDamagedIds } = diary.getState().deviceState;
-    const existingText = (await backupStore.get())?.trim();
-    const existingTime = existingText ? findExportedAt(existingText) : null;
-    const isOwnFile = ownedBackupTimes.includes(existingTime);
-    if (existingText && !isOwnFile && !replacesForeignFile) return "conflict";
+  const getDelay = () => getBackupDelay(diary.getState(), failures, clock.now());
 
-    const exportedAt = clock.now().toISOString();
-    const { chunks, revision, damagedIds } = await exportDiary(diary, exportedAt, { onProgress });
-    const text = chunks.join("");
-    const hasNewDamage = damagedIds.some((id) => !acceptedDamagedIds.includes(id));
-    if (hasNewDamage && !acceptsDamage) return "damaged";
-
-    // Recorded before the write, so that the file is recognized whether or not the write ends.
-    await updateDeviceState({
-      isBackupPending: true,
-      ownedBackupTimes: isOwnFile ? [existingTime, exportedAt] : [exportedAt]
+  function recordFailure(backupErrorCode) {
+    const time = clock.now().toISOString();
+    failures = { count: failures.count + 1, lastTime: time };
+    const getChanges = ({ settings, deviceState }) => ({
+      deviceState: {
+        isBackupPending: true,
+        backupErrorCode,
+        backupFailingSince: (settings.backupOn && deviceState.backupFailingSince) || time
+      }
     });
-    await backupStore.put(text);
-    if ((await backupStore.get())?.trimEnd() !== text) return "unavailable";
-
-    await diary.updateState((state) => ({
-      settings: { lastBackupAt: exportedAt },
-      deviceState: {
-        isBackupPending: state.revision !== revision,
-        backupProblem: null,
-        ownedBackupTimes: [exportedAt],
-        acceptedDamagedIds: damagedIds
-      }
-    }));
-    return null;
+    return diary.updateState(getChanges, { isBestEffort: true });
   }
 
-  async function runBackup(options = {}) {
-    const backupProblem = await writeBackup(options).catch((error) =>
-      error instanceof BackupFileError ? "too_large" : "unavailable"
+  async function runBackup(options) {
+    const result = await uploadDiary({ diary, backupStore, clock }, options).catch(toErrorResult);
+    if (result.status === "uploaded" || result.status === "empty") failures = NO_FAILURES;
+    else if (result.status !== "cancelled") await recordFailure(result.status);
+    return result;
+  }
+
+  async function runExclusive(task, signal) {
+    await rejectOnAbort(
+      enqueue(() => {}),
+      signal
     );
-    if (backupProblem) await updateDeviceState({ backupProblem, isBackupPending: true });
-    return backupProblem;
-  }
-
-  function restoreBackup(backupFile, { isCloudFile, onProgress }) {
-    const { entries, sketches, settings, exportedAt } = backupFile;
-    // An automatic backup can overwrite the cloud file while the user confirms the restore.
-    const { ownedBackupTimes } = diary.getState().deviceState;
-    const isOverwritten = ownedBackupTimes.some((time) => time > exportedAt);
-    const contents = {
-      entries,
-      sketches,
-      settings: {
-        ...diary.getState().settings,
-        ...settings,
-        ...(isCloudFile && { lastBackupAt: exportedAt })
-      },
-      deviceState: {
-        ...DEFAULT_DEVICE_STATE,
-        isBackupPending: !isCloudFile || isOverwritten,
-        ownedBackupTimes: [exportedAt]
-      }
-    };
-    return diary.replaceDiary(contents, { onProgress });
+    return enqueue(task);
   }
 
   return {
+    getDelay,
+
+    /** Runs `task` while no backup is running. `signal` ends the wait with an AbortError. */
+    runExclusive,
+
     /**
-     * Backs up regardless of the hourly limit. Resolves to null once the file has been read back
-     * and matched, otherwise to the problem: "unavailable", "too_large", "conflict" (override with
-     * `replacesForeignFile`) or "damaged" (override with `acceptsDamage`).
+     * Backs up regardless of the hourly limit. Resolves to the result of uploadDiary, or to the
+     * `status` "cancelled", "unavailable", "too_large" or "export_failed".
      */
-    backUpNow: (options) => enqueue(runBackup, options),
+    backUpNow: (options = {}) =>
+      runExclusive(() => runBackup(options), options.signal).catch(toErrorResult),
 
     backUpIfDue: () =>
       enqueue(async () => {
-        if (getBackupDelay(diary.getState(), clock.now()) === 0) await runBackup();
-      }),
-
-    restoreBackup: (backupFile, options) => enqueue(restoreBackup, backupFile, options),
-
-    deleteAllData: () =>
-      enqueue(diary.replaceDiary, {
-        entries: [],
-        sketches: [],
-        settings: DEFAULT_SETTINGS,
-        deviceState: DEFAULT_DEVICE_STATE
+        if (getDelay() === 0) await runBackup({ isAutomatic: true });
       })
   };
 }

@@ -31,7 +31,7 @@ function serializeSettings(settings) {
 }
 
 async function serializeDiary(diary, exportedAt, { onProgress, signal }) {
-  const { months, settings } = diary.getState();
+  const { months, settings, dayCount } = diary.getState();
   const header = `{"schemaVersion":${BACKUP_VERSION},"exportedAt":"${exportedAt}","app":"${APP_NAME}","entries":[`;
   const divider = '\n],"sketches":[';
   const footer = `\n],"settings":${serializeSettings(settings)}}`;
@@ -60,6 +60,8 @@ async function serializeDiary(diary, exportedAt, { onProgress, signal }) {
     onProgress?.((index + 1) / months.length);
   }
 
+  // The stored count includes unreadable days, so it reveals any further loss in a damaged month.
+  if (entryChunks.length < dayCount) damagedIds.push(`missing:${dayCount - entryChunks.length}`);
   const chunks = [header, ...entryChunks, divider, ...sketchChunks, footer];
   return { chunks, dayCount: entryChunks.length, damagedIds };
 }

@@ -1,29 +1,44 @@
 import { screen } from "@testing-library/react-native";
+import { CLOUD_TIMEOUT_MS } from "../../storage/backup/cloudFile";
 import {
   advanceTime,
   changeAppState,
   killApp,
   launchApp,
+  leaveAndReturn,
   pressControl,
   recordToday
 } from "../support/appDriver";
-import { createBackupText } from "../support/backupFixtures";
-import { createEntry, readStoredDiary } from "../support/diaryFixtures";
-import { createFakeBackupStore } from "../support/fakeBackupStore";
+import {
+  HOUR_MS,
+  countCloudEntries,
+  getBackupSwitch,
+  openBackupPage,
+  toggleBackup
+} from "../support/backupDriver";
+import { createEntry } from "../support/diaryFixtures";
 import { createTestServices } from "../support/testServices";
 
-const HOUR_MS = 60 * 60 * 1000;
 const entries = [createEntry("2026-10-01")];
 
-const countCloudEntries = ({ backupStore }) => JSON.parse(backupStore.text).entries.length;
-const getBackupSwitch = () => screen.getByRole("switch", { name: /^Automatic backup/ });
-const toggleBackup = () => pressControl(/^Automatic backup/, "switch");
-const launchSettings = (options) => launchApp({ diary: { entries }, url: "/settings", ...options });
+const launchBackupPage = (options) =>
+  launchApp({ diary: { entries }, url: "/settings/data", ...options });
+const getSharedEntries = ({ backupFiles }) =>
+  JSON.parse(backupFiles.share.mock.calls[0][0].join("")).entries;
 
-/** Leaves the app on Month, `elapsedMs` after a successful backup. */
+/** Leaves the app on Month, `elapsedMs` after a successful automatic backup. */
 async function launchAfterBackup(elapsedMs) {
   const services = await launchApp({ diary: { entries, settings: { backupOn: true } } });
   jest.setSystemTime(Date.now() + elapsedMs);
+  return services;
+}
+
+async function launchAfterFailure(failure) {
+  const services = await launchAfterBackup(2 * HOUR_MS);
+  services.backupStore.failure = failure;
+  await recordToday("New");
+  await advanceTime(30 * 1000 + CLOUD_TIMEOUT_MS);
+  services.backupStore.failure = null;
   return services;
 }
 
@@ -37,7 +52,7 @@ describe("automatic backup", () => {
     expect(countCloudEntries(services)).toBe(2);
   });
 
-  test("waits until an hour after the last backup", async () => {
+  test("waits until an hour after the last one", async () => {
     const services = await launchAfterBackup(0);
     await recordToday("New");
     await advanceTime(HOUR_MS - 60 * 1000);
@@ -54,22 +69,26 @@ describe("automatic backup", () => {
   });
 
   test("is retried at the next launch after a failure", async () => {
-    const services = await launchAfterBackup(2 * HOUR_MS);
-    services.backupStore.failure = "error";
-    await recordToday("New");
-    await advanceTime(30 * 1000);
+    const services = await launchAfterFailure("error");
     await killApp(services);
-
-    services.backupStore.failure = null;
-    await launchApp({ services, time: "2026-10-23T08:00" });
+    await launchApp({ services, time: "2026-10-22T22:16" });
     expect(countCloudEntries(services)).toBe(2);
   });
 
-  test("that fails without an error shows Not backed up since", async () => {
-    const services = await launchAfterBackup(2 * HOUR_MS);
-    services.backupStore.failure = "silent";
-    await recordToday("New");
-    await advanceTime(30 * 1000);
+  test("is not retried at each foreground and background after a failure", async () => {
+    const services = await launchAfterFailure("error");
+    await leaveAndReturn(services, 1000);
+    expect(countCloudEntries(services)).toBe(1);
+  });
+
+  test("is retried five minutes after a failure", async () => {
+    const services = await launchAfterFailure("error");
+    await advanceTime(5 * 60 * 1000);
+    expect(countCloudEntries(services)).toBe(2);
+  });
+
+  test.each(["silent", "hang"])("that fails (%s) shows Not backed up since", async (failure) => {
+    await launchAfterFailure(failure);
     await pressControl("Settings");
     expect(screen.getByText(/^Not backed up since today, 20:14/)).toBeOnTheScreen();
   });
@@ -82,15 +101,15 @@ describe("automatic backup", () => {
   });
 });
 
-describe("Settings", () => {
+describe("Backup and export", () => {
   test("turning backup on backs up and shows the time", async () => {
-    await launchSettings();
+    await launchBackupPage();
     await toggleBackup();
     expect(screen.getByText("Last backup today, 20:14")).toBeOnTheScreen();
   });
 
   test("backup stays off if no destination is chosen", async () => {
-    const { backupStore } = await launchSettings();
+    const { backupStore } = await launchBackupPage();
     backupStore.connection = "cancelled";
     await toggleBackup();
     expect(getBackupSwitch()).not.toBeChecked();
@@ -99,54 +118,45 @@ describe("Settings", () => {
   test("Back up now ignores the hourly limit", async () => {
     const services = await launchAfterBackup(0);
     await recordToday("New");
-    await pressControl("Settings");
+    await openBackupPage();
     await pressControl("Back up now");
     expect(countCloudEntries(services)).toBe(2);
   });
 
-  test("without a destination the file goes to the share sheet, not counted as a backup", async () => {
-    const { backupStore, backupFiles } = await launchSettings();
-    backupStore.connection = "unavailable";
+  test("Cancel ends a backup that never returns", async () => {
+    const { backupStore } = await launchBackupPage();
+    backupStore.failure = "hang";
+    await pressControl("Back up now");
+    await pressControl("Cancel");
+    expect(screen.queryByRole("progressbar")).toBeNull();
+  });
+
+  test("without a destination the file goes to the share sheet", async () => {
+    const services = await launchBackupPage();
+    services.backupStore.connection = "unavailable";
     await pressControl("Back up now");
     await pressControl("Export a copy");
-    expect(JSON.parse(backupFiles.share.mock.calls[0][0]).entries).toEqual(entries);
+    expect(getSharedEntries(services)).toEqual(entries);
+  });
+
+  test("an exported copy is not counted as a backup", async () => {
+    await launchBackupPage();
+    await pressControl(/^Export a copy/);
     expect(screen.getByText("No backup yet")).toBeOnTheScreen();
   });
-});
 
-describe("turning backup on while another diary's file exists", () => {
-  const foreignText = createBackupText({
-    entries: [createEntry("2020-05-05", "From the old phone")]
+  test("a copy is exported when storage is full", async () => {
+    const services = await launchBackupPage();
+    services.keyValueStore.capacityBytes = 0;
+    await pressControl(/^Export a copy/);
+    expect(getSharedEntries(services)).toEqual(entries);
   });
 
-  async function enableBackup() {
-    const services = createTestServices({ backupStore: createFakeBackupStore(foreignText) });
-    await launchSettings({ services, diary: {} });
-    await toggleBackup();
-    return services;
-  }
-
-  test("leaves the file and the toggle alone if the question is declined", async () => {
-    const { backupStore } = await enableBackup();
-    await pressControl("Cancel");
-    await advanceTime(2 * HOUR_MS);
-    expect(backupStore.text).toBe(foreignText);
-    expect(getBackupSwitch()).not.toBeChecked();
-  });
-
-  test("can restore the file, with backup then on", async () => {
-    const { keyValueStore } = await enableBackup();
-    await pressControl("Restore that backup");
-    await pressControl("Replace and restore");
-    expect(await readStoredDiary(keyValueStore)).toMatchObject({
-      entries: [{ text: "From the old phone" }],
-      settings: { backupOn: true }
-    });
-  });
-
-  test("overwrites the file when told to", async () => {
-    const services = await enableBackup();
-    await pressControl("Overwrite it");
-    expect(countCloudEntries(services)).toBe(0);
+  test("a local directory is named and marked as on this phone only", async () => {
+    const services = createTestServices();
+    const destination = { name: "Documents", isOnDevice: true };
+    Object.assign(services.backupStore, { destinationType: "directory", destination });
+    await launchBackupPage({ services });
+    expect(screen.getByText("Documents · On this phone only")).toBeOnTheScreen();
   });
 });

@@ -93,6 +93,7 @@ describe("unlocking", () => {
     const services = await launchApp({ diary });
     services.backupFiles.pick.mockReturnValue(new Promise(() => {}));
     await pressControl("Settings");
+    await pressControl(/^Backup and export/);
     await pressControl("Restore");
     await pressControl("From a file");
     await leaveAndReturn(services, 61 * 1000);

@@ -17,8 +17,8 @@ function createServices(os) {
 }
 
 test.each([
-  ["ios", { destinationName: "iCloud Drive", canChooseDestination: false }],
-  ["android", { destinationName: "your backup folder", canChooseDestination: true }]
+  ["ios", { destinationType: "icloud" }],
+  ["android", { destinationType: "directory" }]
 ])("selects the backup store of %s", (os, expected) => {
   expect(createServices(os).services.backupStore).toMatchObject(expected);
 });

@@ -1,3 +1,4 @@
+import { deleteAllData } from "../../storage/backup/deleteAll";
 import { createDrawnSketch, createEntry, createGeneratedSketch } from "../support/diaryFixtures";
 import {
   findKey,
@@ -91,18 +92,19 @@ test("an invalid setting is refused, because it would reset every setting at lau
 });
 
 test("delete all leaves keys that are not the diary's", async () => {
-  const { keyValueStore, backupManager } = await openStorage();
+  const storage = await openStorage();
+  const { keyValueStore } = storage;
   keyValueStore.values.set("pencilday:backup-location", "{}");
-  await backupManager.deleteAllData();
+  await deleteAllData(storage);
   expect(keyValueStore.values.get("pencilday:backup-location")).toBe("{}");
 });
 
 test("delete all reports that the old diary could not be removed yet", async () => {
-  const { keyValueStore, backupManager } = await openSeededStorage({
+  const storage = await openSeededStorage({
     entries: [createEntry("2026-01-01")]
   });
-  keyValueStore.interceptStep = ({ type, key }) => {
+  storage.keyValueStore.interceptStep = ({ type, key }) => {
     if (type === "remove" && key.includes(":month:")) throw new Error("Injected remove failure");
   };
-  expect(await backupManager.deleteAllData()).toEqual({ isOldDiaryRemoved: false });
+  expect(await deleteAllData(storage)).toEqual({ isOldDiaryRemoved: false });
 });

@@ -144,7 +144,7 @@ describe("a full disk", () => {
       })
     );
 
-    const restore = storage.backupManager.restoreBackup(backupFile, { isCloudFile: false });
+    const restore = storage.diary.replaceDiary(backupFile);
 
     await expect(restore).rejects.toThrow("disk is full");
     expect(await listDates((await openStorage(storage)).diary)).toEqual(["2026-01-01"]);

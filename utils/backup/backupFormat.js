@@ -27,6 +27,11 @@ export function assertBackupSize(byteCount) {
   }
 }
 
+/** The name differs from the automatic backup's, which would replace a copy in its directory. */
+export function describeExportedFile(date) {
+  return { name: `${APP_NAME} ${date}.json`, mimeType: "application/json", UTI: "public.json" };
+}
+
 export const findExportedAt = (text) => EXPORTED_AT_PATTERN.exec(text)?.[1] ?? null;
 
 /** Returns whether `text`, however short, starts as the app starts a backup file. */

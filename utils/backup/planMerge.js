@@ -53,6 +53,18 @@ export function countUniqueDays({ localOnlyDates, incomingOnlyDays, differences 
   };
 }
 
+export function countMergedDays({ localOnlyDates, identicalDates, incomingOnlyDays, differences }) {
+  return (
+    localOnlyDates.length + identicalDates.length + incomingOnlyDays.length + differences.length
+  );
+}
+
+/** Returns how many days a backup file would lose, including those that could not be parsed. */
+export function countLostBackupDays(plan, omissions) {
+  const unreadableCount = omissions.filter(({ code }) => code === "invalid_entry").length;
+  return countUniqueDays(plan).incoming + unreadableCount;
+}
+
 function countIntactParts({ entry, sketch }) {
   return [sketch, sketch && sketch.id !== REPLACEMENT_SKETCH_ID, entry.note].filter(Boolean).length;
 }

@@ -1,7 +1,14 @@
 import { SAMPLE, createMainScene, createScene, enableBackup, toggle } from "../steps.mjs";
 
 export default {
-  settings: createMainScene("/settings", SAMPLE, toggle("Evening reminder"), enableBackup),
+  settings: createMainScene(
+    "/settings",
+    SAMPLE,
+    toggle("Evening reminder"),
+    /^Backup and export/,
+    enableBackup,
+    "Back"
+  ),
   "reminder-time": createScene("/settings", "", /^Time/),
   "reminder-denied": createScene("/settings", "notifications-denied", toggle("Evening reminder")),
   "lock-enable-cancelled": createScene("/settings", "face-cancelled", toggle(/^Face lock/)),

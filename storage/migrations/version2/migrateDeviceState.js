@@ -1,4 +1,4 @@
 /** Converts the fields of a version 1 device state. The schema supplies the defaults of new ones. */
-export function migrateDeviceState(deviceState) {
-  return deviceState;
+export function migrateDeviceState({ backupProblem, ...deviceState }) {
+  return { ...deviceState, backupErrorCode: backupProblem };
 }

@@ -1,3 +1,4 @@
+import { mockFileSystem } from "./mockFileSystem";
 import { startProcess } from "./startProcess";
 
 const createError = (code) => Object.assign(new Error(code), { code });
@@ -5,7 +6,8 @@ const createError = (code) => Object.assign(new Error(code), { code });
 /**
  * An iPhone with react-native-cloud-storage 3.1's native module, below the library's real
  * JavaScript. `files` maps names in the container's Documents directory to
- * `{ text, mtimeMs, isDownloaded, size? }`.
+ * `{ text, mtimeMs, isDownloaded, isUnlisted?, size? }`. An unlisted file is in iCloud but not yet
+ * in the local container, and a write to its name replaces it. `fileSystem` is the app's own disk.
  */
 export function createICloudDevice() {
   const device = {
@@ -13,8 +15,7 @@ export function createICloudDevice() {
     isSignedIn: true,
     isDriveEnabled: true,
     isOnline: true,
-    hasDocumentsDirectory: false,
-    readCount: 0
+    hasDocumentsDirectory: false
   };
 
   function openContainer(scope) {
@@ -37,9 +38,9 @@ export function createICloudDevice() {
     async listFiles(path, scope) {
       openContainer(scope);
       if (!device.hasDocumentsDirectory) throw createError("ERR_READ_ERROR");
-      return [...device.files].map(([name, file]) =>
-        file.isDownloaded ? name : `.${name}.icloud`
-      );
+      return [...device.files]
+        .filter(([, file]) => !file.isUnlisted)
+        .map(([name, file]) => (file.isDownloaded ? name : `.${name}.icloud`));
     },
     async fileExists(name, scope) {
       openContainer(scope);
@@ -54,9 +55,15 @@ export function createICloudDevice() {
       const { text, mtimeMs, size = Buffer.byteLength(text) } = openFile(name, scope);
       return { size, mtimeMs, birthtimeMs: mtimeMs, isFile: true, isDirectory: false };
     },
-    async readFile(name, scope) {
-      device.readCount += 1;
-      return openFile(name, scope).text;
+    async downloadFile(name, localPath, scope) {
+      const uri = `file://${encodeURI(localPath)}`;
+      if (!localPath.startsWith("/")) throw createError("ERR_DIRECTORY_NOT_FOUND");
+      if (device.fileSystem.files.has(uri)) throw createError("ERR_FILE_EXISTS");
+      device.fileSystem.addFile(uri, openFile(name, scope).text);
+    },
+    async deleteFile(name, scope) {
+      openFile(name, scope);
+      device.files.delete(name);
     },
     async createFile(name, text, scope) {
       openContainer(scope);
@@ -67,5 +74,6 @@ export function createICloudDevice() {
 
   const { NativeModules } = startProcess("ios");
   NativeModules.CloudStorageCloudKit = nativeModule;
+  device.fileSystem = mockFileSystem();
   return device;
 }

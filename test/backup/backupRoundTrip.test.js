@@ -4,9 +4,10 @@ import { BackupFileError } from "../../utils/backup/BackupFileError";
 import { libraryItems, toLibrarySketch } from "../../utils/sketch/library";
 import { toSvgPath } from "../../utils/sketch/svgPath";
 import { normalizeEntryText, normalizeWord } from "../../utils/text/entryText";
+import { exportText, openStorage, readDays, saveDay } from "../storage/support/storageHarness";
 import { createBackupText } from "../support/backupFixtures";
 import { createDrawnSketch, createEntry, createGeneratedSketch } from "../support/diaryFixtures";
-import { exportText, openStorage, readDays, saveDay } from "./support/storageHarness";
+import { restoreFile, runBackup } from "./support/backupScenarios";
 
 const timestamp = fc
   .date({ min: new Date("1900-01-01"), max: new Date("2100-01-01"), noInvalidDate: true })
@@ -33,6 +34,7 @@ const sketch = fc.oneof(
 const day = fc.record({
   date: timestamp.map((value) => value.slice(0, 10)),
   text: text.map(normalizeEntryText).filter(Boolean),
+  mood: fc.constantFrom(null, 1, 5),
   sketch,
   savedAt: timestamp
 });
@@ -43,35 +45,59 @@ const settings = fc.record({
   language: fc.constantFrom(null, "ja")
 });
 
-/** Restores `backupFile` on a new installation and restarts it. */
-async function restoreOnNewDevice(backupFile) {
+/** Restores `fileText` on a new installation and restarts it. */
+async function restoreOnNewDevice(fileText) {
   const storage = await openStorage();
-  await storage.backupManager.restoreBackup(backupFile, { isCloudFile: false });
+  await restoreFile(storage, fileText);
   return (await openStorage(storage)).diary;
 }
 
-test("backup then restore returns any diary unchanged", async () => {
-  const property = fc.asyncProperty(fc.array(day), settings, async (days, savedSettings) => {
-    const { diary } = await openStorage();
-    await diary.updateSettings(savedSettings);
-    for (const [index, input] of days.entries()) {
-      const id = input.sketch.id ?? `sketch-${index}`;
-      await saveDay(diary, input.date, { ...input, sketch: { ...input.sketch, id } });
+async function uploadText(storage) {
+  await runBackup(storage);
+  return storage.backupStore.text;
+}
+
+test.each([
+  ["an exported copy", ({ diary }) => exportText(diary)],
+  ["the cloud file", uploadText]
+])("%s restores any diary unchanged", async (_name, createText) => {
+  const property = fc.asyncProperty(
+    fc.array(day, { minLength: 1 }),
+    settings,
+    async (days, savedSettings) => {
+      const storage = await openStorage();
+      const { diary } = storage;
+      await diary.updateSettings(savedSettings);
+      for (const [index, input] of days.entries()) {
+        const id = input.sketch.id ?? `sketch-${index}`;
+        await saveDay(diary, input.date, { ...input, sketch: { ...input.sketch, id } });
+      }
+
+      const fileBytes = Buffer.from(await createText(storage));
+      const restoredDiary = await restoreOnNewDevice(fileBytes.toString());
+
+      expect(await readDays(restoredDiary)).toEqual(await readDays(diary));
+      expect(restoredDiary.getState().settings).toMatchObject(savedSettings);
     }
+  );
+  await fc.assert(property, { seed: 1, numRuns: 50 });
+});
 
-    const fileBytes = Buffer.from(await exportText(diary));
-    const restoredDiary = await restoreOnNewDevice(await parseBackupFile(fileBytes.toString()));
-
-    expect(await readDays(restoredDiary)).toEqual(await readDays(diary));
-    expect(restoredDiary.getState().settings).toEqual(diary.getState().settings);
+test("a note, a pencil colour and a fill survive a restore and an export", async () => {
+  const { strokes, ...drawnSketch } = createDrawnSketch("drawn");
+  const fills = [{ color: "red", svgPath: "M0 0L1 0L1 1" }];
+  const fileText = createBackupText({
+    entries: [{ ...createEntry("2026-01-01", "Line", "drawn"), note: "Two\nparagraphs" }],
+    sketches: [{ ...drawnSketch, strokes: [{ ...strokes[0], color: "blue" }], fills }]
   });
-  await fc.assert(property, { seed: 1, numRuns: 100 });
+  const diary = await restoreOnNewDevice(fileText);
+  expect(JSON.parse(await exportText(diary))).toEqual(JSON.parse(fileText));
 });
 
 test("a sketch that two months share is exported once", async () => {
   const entries = ["2026-01-01", "2026-02-01"].map((date) => createEntry(date, "Line", "shared"));
   const fileText = createBackupText({ entries, sketches: [createDrawnSketch("shared")] });
-  const diary = await restoreOnNewDevice(await parseBackupFile(fileText));
+  const diary = await restoreOnNewDevice(fileText);
   expect(JSON.parse(await exportText(diary))).toEqual(JSON.parse(fileText));
 });
 
@@ -99,7 +125,7 @@ test("a file with any one value replaced is refused, or else gives readable days
       expect(error).toBeInstanceOf(BackupFileError);
       return;
     }
-    const days = await readDays(await restoreOnNewDevice(backupFile));
+    const days = await readDays(await restoreOnNewDevice(JSON.stringify(file)));
     expect(days.filter((restoredDay) => restoredDay.sketch)).toHaveLength(
       backupFile.entries.length
     );

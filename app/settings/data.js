@@ -1,0 +1,19 @@
+import { useLingui } from "@lingui/react/macro";
+import BackupSection from "../../components/Backup/BackupSection";
+import ExportCopyRow from "../../components/Backup/ExportCopyRow";
+import RestoreSection from "../../components/Backup/RestoreSection";
+import SettingsPage from "../../components/Settings/SettingsPage";
+import SettingsSection from "../../components/Settings/SettingsSection";
+
+export default function DataScreen() {
+  const { t } = useLingui();
+  return (
+    <SettingsPage title={t`Backup and export`}>
+      <BackupSection />
+      <RestoreSection />
+      <SettingsSection title={t`Take days out`}>
+        <ExportCopyRow />
+      </SettingsSection>
+    </SettingsPage>
+  );
+}

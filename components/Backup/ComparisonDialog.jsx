@@ -1,0 +1,13 @@
+import ChoiceDialog from "../common/ChoiceDialog";
+import DiaryComparison from "./DiaryComparison";
+import OmissionList from "./OmissionList";
+
+/** A ChoiceDialog that gives both day counts of `plan`, and what the backup file lost. */
+export default function ComparisonDialog({ plan, omissions, ...props }) {
+  return (
+    <ChoiceDialog {...props}>
+      <DiaryComparison plan={plan} />
+      <OmissionList omissions={omissions} />
+    </ChoiceDialog>
+  );
+}

@@ -1,0 +1,46 @@
+import { memo, useContext } from "react";
+import { StyleSheet, View } from "react-native";
+import { useDateFormat } from "../../contexts/CalendarContext";
+import { FontScaleContext } from "../../contexts/FontScaleContext";
+import AppText from "../common/AppText";
+import DayVersion from "./DayVersion";
+
+const SIDES = ["local", "incoming"];
+// Above this, a word of the line no longer fits half of the screen.
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.5;
+
+/** A date and its two versions. `labels` names each side. */
+function DifferenceRow({ difference, labels, selectedSide, onSelect }) {
+  const title = useDateFormat().formatFullDate(difference.date);
+  const isSideBySide = useContext(FontScaleContext) <= MAX_SIDE_BY_SIDE_FONT_SCALE;
+
+  return (
+    <View style={styles.row}>
+      <AppText variant="handwriting" color="textSecondary" role="heading" style={styles.title}>
+        {title}
+      </AppText>
+      <View role="radiogroup" style={[styles.versions, isSideBySide && styles.columns]}>
+        {SIDES.map((side) => (
+          <DayVersion
+            key={side}
+            day={difference[side]}
+            label={labels[side]}
+            isSelected={side === selectedSide}
+            onPress={() => onSelect(difference.date, side)}
+            style={isSideBySide && styles.column}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export default memo(DifferenceRow);
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: 14 },
+  title: { marginLeft: 8, marginBottom: 2 },
+  versions: { gap: 10 },
+  columns: { flexDirection: "row" },
+  column: { flex: 1 }
+});

@@ -1,0 +1,6 @@
+import RestoreFileHandler from "../Backup/RestoreFileHandler";
+
+/** The flows that start from a picked file, whichever screen is open. */
+export default function PickedFileHandlers() {
+  return <RestoreFileHandler />;
+}

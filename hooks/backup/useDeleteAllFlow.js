@@ -1,0 +1,54 @@
+import { plural } from "@lingui/core/macro";
+import { useLingui } from "@lingui/react/macro";
+import { router } from "expo-router";
+import { useOverlay } from "../../contexts/OverlayContext";
+import { useServices } from "../../contexts/ServicesContext";
+import { useStorage } from "../../contexts/StorageContext";
+import { deleteAllData, finishPendingBackup } from "../../storage/backup/deleteAll";
+import useCancellableProgress from "./useCancellableProgress";
+
+/** Returns `deleteAll()`: the device check, the waiting backup, then the deletion. */
+export default function useDeleteAllFlow() {
+  const { t } = useLingui();
+  const { authenticator, backupFiles } = useServices();
+  const { showDialog, showToast, runWithProgress } = useOverlay();
+  const storage = useStorage();
+  const runCancellable = useCancellableProgress();
+
+  // Deleting turns the lock off, and Restore would then open the diary to anyone.
+  async function checkIdentity() {
+    if (!storage.diary.getState().settings.lockOn) return true;
+    if ((await authenticator.getCapability()) === "none") return true;
+    const result = await authenticator.authenticate({ promptMessage: t`Delete all data` });
+    return result === "success";
+  }
+
+  function confirmLoss(lostDayCount) {
+    const { dayCount } = storage.diary.getState();
+    return showDialog({
+      title: t`${plural(lostDayCount, { one: "Lose # day for good?", other: "Lose # days for good?" })}`,
+      message: t`The backup couldn't be finished. Of the ${plural(dayCount, { one: "# day", other: "# days" })} on this phone, ${plural(lostDayCount, { one: "# is", other: "# are" })} not backed up.`,
+      actions: [{ label: t`Delete anyway`, value: true, isRisky: true }]
+    });
+  }
+
+  async function finishBackup() {
+    const { isCancelled, lostDayCount } = await runCancellable(t`Backing up first`, (options) =>
+      finishPendingBackup(storage, options)
+    );
+    return !isCancelled && (lostDayCount === 0 || confirmLoss(lostDayCount));
+  }
+
+  return async function deleteAll() {
+    if (!(await checkIdentity()) || !(await finishBackup())) {
+      showToast(t`Nothing was deleted`);
+      return;
+    }
+    const { isOldDiaryRemoved } = await runWithProgress(t`Deleting`, async () => {
+      await backupFiles.clearTemporaryFiles();
+      return deleteAllData(storage);
+    });
+    router.dismissTo("/");
+    showToast(isOldDiaryRemoved ? t`All data deleted` : t`Deleting will finish at the next start`);
+  };
+}

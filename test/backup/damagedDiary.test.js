@@ -1,0 +1,135 @@
+import { undoBulkChange } from "../../storage/backup/bulkChanges";
+import { queryMonth } from "../../storage/diary/queries";
+import {
+  findKey,
+  listDates,
+  openSeededStorage,
+  openStorage,
+  readDays,
+  restartWithValue,
+  saveDay
+} from "../storage/support/storageHarness";
+import { createEntries } from "../support/backupFixtures";
+import {
+  CONTENTS,
+  FOREIGN_TEXT,
+  listCloudDates,
+  mergeFile,
+  openBackedUpStorage,
+  restoreFile,
+  runBackup
+} from "./support/backupScenarios";
+
+const YEAR_CONTENTS = { entries: createEntries("2025-01-01", 365), settings: { backupOn: true } };
+
+const openDamagedStorage = async (keySuffix) =>
+  restartWithValue(await openBackedUpStorage(), keySuffix, "{");
+
+const overwriteCloudFile = (storage) =>
+  runBackup(storage, { replacedFileId: JSON.parse(storage.backupStore.text).exportedAt });
+
+test.each(["month:2026-01", "sketch:drawn"])(
+  "a diary with a corrupt %s does not replace its cloud file",
+  async (keySuffix) => {
+    const storage = await openDamagedStorage(keySuffix);
+    expect([await runBackup(storage), storage.backupStore.putCount]).toEqual(["damaged", 1]);
+  }
+);
+
+test("damage is detected even if the month was cached while it was intact", async () => {
+  const storage = await openBackedUpStorage();
+  await listDates(storage.diary);
+  storage.keyValueStore.values.set(findKey(storage.keyValueStore, "month:2026-01"), "{");
+  expect(await runBackup(storage)).toBe("damaged");
+});
+
+test("a sketch whose read rejects is damage, not a cloud failure", async () => {
+  const storage = await openBackedUpStorage();
+  storage.keyValueStore.interceptStep = ({ key }) => {
+    if (key?.endsWith("sketch:drawn")) throw new Error("Row too big to fit into CursorWindow");
+  };
+  expect(await runBackup(storage)).toBe("damaged");
+});
+
+test("a diary without its index and 11 months is not uploaded", async () => {
+  const storage = await openBackedUpStorage(YEAR_CONTENTS);
+  const { values } = storage.keyValueStore;
+  const lostKeys = [...values.keys()].filter((key) => /:index$|:month:2025-(?!12)/.test(key));
+  lostKeys.forEach((key) => values.delete(key));
+  const restartedStorage = await openStorage(storage);
+  await saveDay(restartedStorage.diary, "2026-01-01");
+
+  expect(await runBackup(await openStorage(restartedStorage))).toBe("damaged");
+  expect(listCloudDates(storage)).toHaveLength(365);
+});
+
+test("the readable days are backed up when there is no cloud file to lose", async () => {
+  const storage = await restartWithValue(await openSeededStorage(CONTENTS), "month:2026-01", "{");
+  await runBackup(storage);
+  expect(listCloudDates(storage)).toEqual(["2026-02-01"]);
+});
+
+test("an edit is backed up once the damage was accepted", async () => {
+  const storage = await openDamagedStorage("month:2026-01");
+  await overwriteCloudFile(storage);
+  await saveDay(storage.diary, "2026-02-01", { text: "Edited" });
+  expect(await runBackup(storage)).toBe("uploaded");
+});
+
+test.each([
+  ["other damage", '{"schemaVer'],
+  ["the same damage", "{"]
+])("%s to a month that was written again stops the backup again", async (_name, value) => {
+  const storage = await openDamagedStorage("month:2026-01");
+  await saveDay(storage.diary, "2026-01-02");
+  await overwriteCloudFile(storage);
+
+  expect(await runBackup(await restartWithValue(storage, "month:2026-01", value))).toBe("damaged");
+});
+
+describe("merging the cloud file after March was corrupt for 60 more days", () => {
+  let storage;
+
+  beforeAll(async () => {
+    storage = await restartWithValue(
+      await openBackedUpStorage(YEAR_CONTENTS),
+      "month:2025-03",
+      "{"
+    );
+    for (const { date } of createEntries("2026-01-01", 60)) await saveDay(storage.diary, date);
+    await mergeFile(storage);
+  });
+
+  test("gives all 425 days", async () => {
+    expect(await listDates(storage.diary)).toHaveLength(425);
+  });
+
+  test("clears the notice of March", async () => {
+    expect((await queryMonth(storage.diary, "2025-03")).isDamaged).toBe(false);
+  });
+
+  test("lets the backup run again", async () => {
+    await runBackup(storage);
+    expect(listCloudDates(storage)).toHaveLength(425);
+  });
+});
+
+test("merging the cloud file repairs a corrupt drawing", async () => {
+  const storage = await openDamagedStorage("sketch:drawn");
+  await mergeFile(storage);
+  expect((await readDays(storage.diary))[1].sketch).toEqual(CONTENTS.sketches[0]);
+});
+
+test("restoring another file over a damaged diary does not overwrite the cloud file", async () => {
+  const storage = await openDamagedStorage("month:2026-01");
+  await restoreFile(storage, FOREIGN_TEXT);
+  expect(await runBackup(storage)).toBe("conflict");
+});
+
+test("undoing a repair does not overwrite the cloud file", async () => {
+  const storage = await openDamagedStorage("month:2026-01");
+  await mergeFile(storage);
+  await undoBulkChange(storage);
+  await runBackup(storage);
+  expect(listCloudDates(storage)).toEqual(["2026-01-01", "2026-02-01"]);
+});
