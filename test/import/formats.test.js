@@ -72,6 +72,12 @@ test("Pixy's tags and emotions are kept", async () => {
   expect(entry.note).toBe("Snow\nSledging, at ease");
 });
 
+test("a Pixy rating that is unknown is asked for", async () => {
+  const askMoods = jest.fn(async () => null);
+  await importJson({ items: [{ date: "2022-02-01", rating: "sublime" }] }, { askMoods });
+  expect(askMoods.mock.calls[0][0]).toMatchObject([{ label: "sublime" }]);
+});
+
 test.each([
   { mood: 4, notes: "Snow", emotions: ["calm"] },
   { entries: [{ value: 4, notes: "Snow", tags: [{ type: "Emotions", entries: ["calm"] }] }] },

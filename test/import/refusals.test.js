@@ -14,6 +14,7 @@ test.each([
   ["a CSV in Windows-1252", "wrong_encoding", Buffer.from(CSV, "latin1")],
   ["a CSV in UTF-16", "wrong_encoding", Buffer.from(`\ufeff${CSV}`, "utf16le")],
   ["half a JSON file", "damaged_file", readSample("pixy.json").slice(0, 90)],
+  ["JSON under a comment", "damaged_file", '// Mine\n[{"date": "2022-9-20", "scores": [5]}]'],
   ["half an archive", "damaged_archive", readSample("day-one.zip").slice(0, 400)],
   [
     "an archive of photos",

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { LANGUAGES } from "../../constants/languages";
 import { shiftDate } from "../../utils/dates/dates";
 import { createSpreadsheetWriter } from "../../utils/import/spreadsheetWriter";

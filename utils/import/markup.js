@@ -37,7 +37,8 @@ export function convertHtmlToText(html) {
   }
 
   new Parser({
-    ontext: appendText,
+    // Rich text editors write ordinary spaces as &nbsp;.
+    ontext: (text) => appendText(text.replaceAll("\u00a0", " ")),
     onopentag(name, attributes) {
       endBlock(name);
       if (name === "br") lines.push("");

@@ -29,7 +29,7 @@ const LIKELY_SCALES = [
   ["😭|😢|😫", "🙁|😞|😔|😕", "😐|😑|😶", "🙂|😊", "😀|😃|😄|😁|😆|🤩"]
 ];
 
-export const toMoodKey = (label) => foldText(label).trim();
+export const toMoodKey = (label) => foldText(label).trim().replace(/\.$/, "");
 
 function indexScales(scales) {
   const listPairs = (labels, index) =>

@@ -20,7 +20,8 @@ import { createRecord } from "./records";
 const JSON_FORMATS = [daylioBackup, dayOne, journey, pixy, joodle, pixels];
 const CSV_FORMATS = [daylioCsv, pencildayCsv, genericCsv];
 
-const JSON_START = /^\s*(?:\{|\[\s*(?:[{[\]]|$))/;
+// Also after a comment or a code fence, so that edited JSON is refused and not read as a table.
+const JSON_START = /^\s*(?:[/#`].*[\r\n]\s*){0,3}(?:\{|\[\s*(?:[{[\]]|$))/;
 // "{" and the character after it, in base64.
 const BASE64_JSON_START = /^e[wy][A-Za-z\d+/]{18}/;
 const BASE64_CHUNK = /.{1,65536}/g;

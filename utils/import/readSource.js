@@ -8,7 +8,8 @@ export const MAX_TEXT_BYTES = 100 * 1024 * 1024;
 
 const HEAD_BYTE_COUNT = 64;
 const UTF16_HEAD = /^(?:\xff\xfe|\xfe\xff|\0?(?:[ -~]\0){4})/;
-const CONTROL_CHARACTER = /[\0-\x08\x0e-\x1a]/;
+const CONTROL_CHARACTER = /[\0-\x08\x0e-\x1a]/g;
+const MAX_CONTROL_CHARACTER_COUNT = 1;
 const TEXT_MEMBER = /\.(?:json|csv|tsv|daylio)$/i;
 const HIDDEN_MEMBER = /(?:^|\/)(?:__MACOSX\/|\.[^./])/;
 // The main parts of Excel, OpenDocument and Numbers files.
@@ -34,7 +35,8 @@ function assertTextHead(firstBytes) {
   if (head.startsWith("\xd0\xcf\x11\xe0"))
     throw new ImportError("workbook", "the file is an Office document");
   if (UTF16_HEAD.test(head)) throw createEncodingError();
-  if (CONTROL_CHARACTER.test(head)) throw new ImportError("unknown_format", "the file is binary");
+  if (head.match(CONTROL_CHARACTER)?.length > MAX_CONTROL_CHARACTER_COUNT)
+    throw new ImportError("unknown_format", "the file is binary");
   if (head.startsWith("{\\rtf")) throw new ImportError("unknown_format", "the file is rich text");
 }
 

@@ -58,7 +58,8 @@ export const joodle = {
 
   findItems(json) {
     const isEntry = (item) =>
-      typeof item?.body === "string" && (item.dateString || typeof item.createdAt === "number");
+      (typeof item?.body === "string" || item?.drawingData) &&
+      (item.dateString || typeof item.createdAt === "number");
     return Array.isArray(json) && json.some(isEntry) ? json : null;
   },
 
@@ -67,11 +68,13 @@ export const joodle = {
     const timestamp = APPLE_EPOCH_MS + Number.parseFloat(entry.createdAt) * 1000;
     const { drawing, isComplete } = parseDrawing(entry.drawingData);
     const extraDrawingCount = decodeList(entry.extraDoodlesData)?.length ?? 1;
+    const mood = findStandardMood(toText(entry.mood));
     return createRecord({
       ...(hasDate(statedDate) ? statedDate : locateInstant(timestamp, timeZone)),
       sortKey: timestamp || 0,
       text: entry.body,
-      mood: findStandardMood(toText(entry.mood)),
+      mood,
+      moodLabel: mood ? "" : entry.mood,
       drawing,
       omittedDrawingCount: extraDrawingCount + (isComplete ? 0 : 1)
     });

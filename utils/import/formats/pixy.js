@@ -1,3 +1,4 @@
+import { toMoodKey } from "../moodLabels";
 import { parseDateField } from "../parseDate";
 import { createRecord, toList, toText } from "../records";
 import { findById } from "./findById";
@@ -14,30 +15,33 @@ const MOODS_BY_RATING = new Map(
   })
 );
 
+function listActivities(item, { tags, people, settings }) {
+  return [
+    ...toList(item.tags).map((tag) => findById(tags ?? settings?.tags, tag.id)?.title ?? tag.title),
+    ...toList(item.people).map((person) => findById(people, person.id)?.name ?? person.name),
+    ...toList(item.emotions).map((emotion) => toText(emotion).replaceAll("_", " "))
+  ];
+}
+
 export const pixy = {
   name: "pixy",
 
   findItems(json) {
     // An array, or in old exports an object keyed by date.
     const items = Object.values(json.items ?? {});
-    return items.some((item) => MOODS_BY_RATING.has(item?.rating)) ? items : null;
+    return items.some((item) => typeof item?.rating === "string") ? items : null;
   },
 
-  parseItem: (item, { json, timeZone }) =>
-    createRecord({
+  parseItem(item, { json, timeZone }) {
+    const mood = MOODS_BY_RATING.get(toMoodKey(toText(item.rating))) ?? null;
+    return createRecord({
       ...parseDateField(item.date ?? item.dateTime, timeZone),
       sortKey: Date.parse(item.dateTime) || 0,
       text: item.message,
-      activities: [
-        ...toList(item.tags).map(
-          (tag) => findById(json.tags ?? json.settings?.tags, tag.id)?.title ?? tag.title
-        ),
-        ...toList(item.people).map(
-          (person) => findById(json.people, person.id)?.name ?? person.name
-        ),
-        ...toList(item.emotions).map((emotion) => toText(emotion).replaceAll("_", " "))
-      ],
-      mood: MOODS_BY_RATING.get(item.rating) ?? null,
+      activities: listActivities(item, json),
+      mood,
+      moodLabel: mood ? "" : item.rating,
       omittedMediaCount: toList(item.photos).length
-    })
+    });
+  }
 };
