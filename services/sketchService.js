@@ -5,7 +5,8 @@ const WORD_ERRORS = ["not_found", "rejected"];
 
 function parseResponseBody(body) {
   if (typeof body?.word === "string" && typeof body.svgPath === "string") {
-    return { word: body.word, svgPath: body.svgPath };
+    const { word, svgPath, fills, variantCount } = body;
+    return { word, svgPath, fills, variantCount };
   }
   return WORD_ERRORS.includes(body?.error) ? { error: body.error } : UNAVAILABLE;
 }
@@ -17,12 +18,13 @@ export function createSketchService(baseUrl) {
   return {
     /**
      * Never rejects: a network error, an abort and an unexpected body are all "unavailable".
-     * The caller enforces the timeout through `signal` and validates `svgPath`.
-     * @returns {Promise<{word: string, svgPath: string} | {error: "not_found" | "rejected" | "unavailable"}>}
+     * The caller enforces the timeout through `signal` and validates the sketch.
+     * @returns {Promise<{word: string, svgPath: string, fills: unknown, variantCount: unknown} | {error: "not_found" | "rejected" | "unavailable"}>}
      */
-    async requestSketch({ word, variant, signal }) {
+    async requestSketch({ word, language, variant, signal }) {
       try {
-        const { data, error } = await client.POST("/sketch", { body: { word, variant }, signal });
+        const body = { word, language, variant };
+        const { data, error } = await client.POST("/sketch", { body, signal });
         return parseResponseBody(data ?? error);
       } catch {
         return UNAVAILABLE;

@@ -1,126 +1,104 @@
 import { useLingui } from "@lingui/react/macro";
-import { useState } from "react";
 import { Keyboard, Platform, StyleSheet, View } from "react-native";
-import { RADII, SCREEN_PADDING, TOUCH_TARGET_SIZE } from "../../constants/layout";
-import { MAX_STROKE_COUNT, STROKE_WIDTHS } from "../../constants/limits";
+import { SCREEN_PADDING } from "../../constants/layout";
+import { MAX_STROKE_COUNT } from "../../constants/limits";
 import { useOverlay } from "../../contexts/OverlayContext";
 import useLayoutSize from "../../hooks/common/useLayoutSize";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
-import { isCompleteDrawing } from "../../utils/editor/strokes";
+import { isBlankDrawing } from "../../utils/editor/drawing";
+import { applyTool } from "../../utils/editor/tools";
 import AppText from "../common/AppText";
-import Button from "../common/Button";
 import Card from "../common/Card";
 import DrawingCanvas from "./DrawingCanvas";
-import StrokeWidthPicker from "./StrokeWidthPicker";
+import DrawingToolbar from "./DrawingToolbar";
+import DrawOnButton from "./DrawOnButton";
+import FinishedDrawingForm from "./FinishedDrawingForm";
 
-// With the keyboard up, the canvas keeps this size and the keyboard covers the tools.
-const MIN_CANVAS_SIZE = 160;
+// With the keyboard up, the canvas keeps this size and the keyboard covers what is below it.
+const MIN_CANVAS_SIZE = 110;
 // Keeps the canvas out of the screen edges where Android starts its back gesture.
-const CANVAS_MARGIN = Platform.OS === "android" ? 16 : 0;
+const CANVAS_MARGIN = SCREEN_PADDING + (Platform.OS === "android" ? 16 : 0);
 
-export default function DrawTab({ strokes, onChange, onDone }) {
+export default function DrawTab({ editor, picker, onFieldFocus, onConfirm }) {
   const { t } = useLingui();
   const { showToast } = useOverlay();
-  const { width, isNarrow } = useSafeFrame();
-  const [area, handleLayout] = useLayoutSize({
-    width: width - 2 * (SCREEN_PADDING + CANVAS_MARGIN),
-    height: width
-  });
-  const [strokeWidth, setStrokeWidth] = useState(STROKE_WIDTHS.medium);
-  const [isFinished, setIsFinished] = useState(false);
-  // Lets Undo bring back a cleared drawing.
-  const [clearedStrokes, setClearedStrokes] = useState([]);
+  const { width } = useSafeFrame();
+  const [area, handleLayout] = useLayoutSize({ width: width - 2 * CANVAS_MARGIN, height: width });
   const canvasSize = Math.floor(Math.max(MIN_CANVAS_SIZE, Math.min(area.width, area.height)));
-  const isEmpty = strokes.length === 0;
+  const { draft, sketch, drawnSketch } = editor;
+  const isBlank = isBlankDrawing(draft.drawing);
+  const errorMessages = {
+    stroke_limit: t`A drawing can have up to ${MAX_STROKE_COUNT} strokes`,
+    fill_limit: t`This drawing has no room for more colour`,
+    not_enclosed: t`Tap inside a closed shape to colour it`
+  };
 
-  function addStroke(stroke) {
+  function applyGesture(points) {
     Keyboard.dismiss();
-    if (strokes.length >= MAX_STROKE_COUNT) {
-      showToast(t`A drawing can have up to ${MAX_STROKE_COUNT} strokes`);
-      return;
-    }
-    setClearedStrokes([]);
-    onChange([...strokes, stroke]);
-  }
-
-  function undo() {
-    onChange(isEmpty ? clearedStrokes : strokes.slice(0, -1));
-    setClearedStrokes([]);
-  }
-
-  function clearCanvas() {
-    setClearedStrokes(strokes);
-    onChange([]);
+    const { drawing, errorCode } = applyTool(draft.drawing, points, picker.tool);
+    if (errorCode) showToast(errorMessages[errorCode]);
+    if (drawing !== draft.drawing) picker.changeSketch({ type: "draw", drawing });
   }
 
   function finishDrawing() {
-    setIsFinished(true);
-    onDone();
+    picker.finishDrawing();
+    onConfirm();
   }
-
-  const editingButtons = [
-    {
-      label: t`Undo`,
-      icon: isNarrow ? null : "corner-up-left",
-      disabled: isEmpty && clearedStrokes.length === 0,
-      onPress: undo
-    },
-    { label: t`Clear`, icon: isNarrow ? null : "trash-2", disabled: isEmpty, onPress: clearCanvas },
-    {
-      label: t`Done`,
-      variant: "primary",
-      disabled: !isCompleteDrawing(strokes),
-      onPress: finishDrawing
-    }
-  ];
-  const buttons = isFinished
-    ? [{ label: t`Keep drawing`, icon: "edit-2", onPress: () => setIsFinished(false) }]
-    : editingButtons;
 
   return (
     <View style={styles.tab}>
       <View style={styles.canvasArea} onLayout={handleLayout}>
         <Card radius="large" style={styles.card}>
-          {isEmpty && (
+          {isBlank && (
             <AppText variant="handwriting" color="textSecondary" isCompact style={styles.hint}>
               {t`A few strokes are enough`}
             </AppText>
           )}
           <DrawingCanvas
-            strokes={strokes}
+            drawing={draft.drawing}
+            tool={picker.tool}
             size={canvasSize}
-            strokeWidth={strokeWidth}
-            isEnabled={!isFinished}
-            onStroke={addStroke}
+            isEnabled={!picker.isDrawingFinished}
+            onGesture={applyGesture}
           />
+          {!isBlank && !drawnSketch && (
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              isCentered
+              maxScale={1.5}
+              style={[styles.hint, styles.topHint]}
+            >
+              {t`Add a line to make it a drawing`}
+            </AppText>
+          )}
+          {sketch && sketch !== drawnSketch && (
+            <DrawOnButton
+              sketch={sketch}
+              onPress={() => picker.drawOnSketch(sketch)}
+              style={styles.drawOnButton}
+            />
+          )}
         </Card>
       </View>
-      <View style={styles.tools}>
-        {isFinished ? (
-          <AppText color="textSecondary" isCentered isCompact>
-            {t`This is the day's drawing.`}
-          </AppText>
-        ) : (
-          <StrokeWidthPicker strokeWidth={strokeWidth} onChange={setStrokeWidth} />
-        )}
-      </View>
-      <View style={styles.buttons}>
-        {buttons.map((button) => (
-          <Button
-            key={button.label}
-            variant="secondary"
-            isCompact
-            style={styles.button}
-            {...button}
-          />
-        ))}
-      </View>
+      {picker.isDrawingFinished ? (
+        <FinishedDrawingForm
+          name={draft.drawingName ?? draft.drawing.label}
+          onChangeName={(drawingName) =>
+            editor.dispatch({ type: "change", changes: { drawingName } })
+          }
+          onFieldFocus={onFieldFocus}
+          onKeepDrawing={() => picker.changeTab("draw")}
+        />
+      ) : (
+        <DrawingToolbar editor={editor} picker={picker} onDone={finishDrawing} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tab: { flex: 1, gap: 10, paddingHorizontal: SCREEN_PADDING, paddingBottom: 12 },
+  tab: { flex: 1, gap: 8, paddingBottom: 8 },
   canvasArea: {
     flex: 1,
     minHeight: MIN_CANVAS_SIZE,
@@ -128,8 +106,7 @@ const styles = StyleSheet.create({
     alignItems: "center"
   },
   card: { alignItems: "center", justifyContent: "center" },
-  hint: { position: "absolute", maxWidth: "94%" },
-  tools: { height: TOUCH_TARGET_SIZE, justifyContent: "center" },
-  buttons: { flexDirection: "row", gap: 8 },
-  button: { flex: 1, minHeight: 50, paddingHorizontal: 8, borderRadius: RADII.small }
+  hint: { position: "absolute", maxWidth: "90%", pointerEvents: "none" },
+  topHint: { top: 12 },
+  drawOnButton: { position: "absolute", bottom: 12 }
 });

@@ -1,13 +1,11 @@
 import { useLingui } from "@lingui/react/macro";
-import { useCallback, useRef, useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { SCREEN_PADDING } from "../../constants/layout";
-import { useServices } from "../../contexts/ServicesContext";
 import useKeyboardVisible from "../../hooks/common/useKeyboardVisible";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
 import useEntryEditor from "../../hooks/editor/useEntryEditor";
-import { applyStrokes } from "../../utils/editor/draft";
-import Button from "../common/Button";
+import useSketchPicker from "../../hooks/editor/useSketchPicker";
 import Screen from "../common/Screen";
 import SegmentedControl from "../common/SegmentedControl";
 import TopBar from "../common/TopBar";
@@ -15,78 +13,60 @@ import DateButton from "./DateButton";
 import DrawTab from "./DrawTab";
 import LibraryTab from "./LibraryTab";
 import LineCard from "./LineCard";
+import SaveButton from "./SaveButton";
 import WordTab from "./WordTab";
 import YesterdayShortcut from "./YesterdayShortcut";
 
 export default function EntryEditor({ session }) {
   const { t } = useLingui();
-  const { haptics } = useServices();
-  const { draft, setDraft, sketch, canSave, save } = useEntryEditor(session);
-  const isDrawingSelected = sketch?.source === "drawn";
-  const [tab, setTab] = useState(isDrawingSelected ? "draw" : "library");
-  const [wordInput, setWordInput] = useState("");
+  const editor = useEntryEditor(session);
+  const picker = useSketchPicker(editor);
+  const { draft, sketch } = editor;
+  const { tab } = picker;
   const [wasLineFocusedLast, setWasLineFocusedLast] = useState(true);
   const lineInputRef = useRef(null);
   const { isCompact } = useSafeFrame();
   const isCompactWithKeyboard = useKeyboardVisible() && isCompact;
   const isLineHidden = isCompactWithKeyboard && !wasLineFocusedLast;
+  // The shortcut appears at midnight, so it would move the canvas under the finger. On a small
+  // phone it gives its room to the suggestions.
+  const hasShortcutRoom = tab !== "draw" && !(isCompactWithKeyboard && draft.text !== "");
 
-  const updateDraft = (changes) => setDraft((current) => ({ ...current, ...changes }));
-  const handleTabFieldFocus = () => setWasLineFocusedLast(false);
-  const changeDate = (date) => updateDraft({ date });
+  const changeDraft = (changes) => editor.dispatch({ type: "change", changes });
+  const changeDate = (date) => changeDraft({ date });
 
-  const selectSketch = useCallback(
-    (selection) => {
-      haptics.playSelection();
-      setDraft((current) => ({ ...current, selection }));
-    },
-    [haptics, setDraft]
-  );
-  const selectLibrarySketch = useCallback(
-    (sketchId) => selectSketch({ type: "existing", sketchId }),
-    [selectSketch]
-  );
-
-  function confirmSketch(selection) {
-    selectSketch(selection);
-    if (draft.text.trim() === "") lineInputRef.current?.focus();
+  function getLineLayout() {
+    if (!isCompact) return "regular";
+    if (isCompactWithKeyboard) return "compactWithKeyboard";
+    return tab === "draw" && !picker.isDrawingFinished ? "singleRow" : "compact";
   }
 
-  function changeTab(newTab) {
-    if (newTab === "draw") Keyboard.dismiss();
-    setTab(newTab);
-  }
-
-  function openWordTab(word) {
-    setWordInput(word);
-    setTab("word");
-  }
+  const tabProps = {
+    editor,
+    picker,
+    onFieldFocus: () => setWasLineFocusedLast(false),
+    onConfirm() {
+      if (draft.text.trim() === "") lineInputRef.current?.focus();
+    }
+  };
 
   return (
     <Screen avoidsKeyboard scrollsToBottomEdge={tab === "library"}>
-      <TopBar
-        isModal
-        action={
-          <Button
-            label={t`Save`}
-            isCompact
-            disabled={!canSave}
-            onPress={save}
-            style={styles.save}
-          />
-        }
-      >
+      <TopBar isModal action={<SaveButton editor={editor} picker={picker} />}>
         <DateButton date={draft.date} onChange={changeDate} />
       </TopBar>
-      {draft.date === null && !draft.originalDate && <YesterdayShortcut onChange={changeDate} />}
+      {draft.date === null && hasShortcutRoom && <YesterdayShortcut onChange={changeDate} />}
       <View style={[styles.header, isCompact && styles.compactHeader]}>
         {/* On a small phone the keyboard leaves room for only the field that is being typed in. */}
         <View aria-hidden={isLineHidden} collapsable={false} style={isLineHidden && styles.hidden}>
           <LineCard
             text={draft.text}
+            mood={draft.mood}
             sketch={sketch}
+            layout={getLineLayout()}
             inputRef={lineInputRef}
-            onChangeText={(text) => updateDraft({ text })}
+            autoFocus={!session.openedDraft.isDrawingSelected}
+            onChange={changeDraft}
             onFocus={() => setWasLineFocusedLast(true)}
           />
         </View>
@@ -97,44 +77,18 @@ export default function EntryEditor({ session }) {
             { value: "draw", label: t`Draw` }
           ]}
           selectedValue={tab}
-          onChange={changeTab}
+          onChange={picker.changeTab}
         />
       </View>
-      {tab === "library" && (
-        <LibraryTab
-          text={draft.text}
-          selectedId={sketch?.id}
-          hidesSearch={isCompactWithKeyboard && wasLineFocusedLast}
-          onSelect={selectLibrarySketch}
-          onFieldFocus={handleTabFieldFocus}
-          onSketchWord={openWordTab}
-        />
-      )}
-      {tab === "word" && (
-        <WordTab
-          input={wordInput}
-          selectedSketch={sketch}
-          onChangeInput={setWordInput}
-          onFieldFocus={handleTabFieldFocus}
-          onUse={confirmSketch}
-        />
-      )}
-      {tab === "draw" && (
-        <DrawTab
-          strokes={draft.strokes}
-          onChange={(strokes) =>
-            setDraft((current) => applyStrokes(current, strokes, isDrawingSelected))
-          }
-          onDone={() => confirmSketch(isDrawingSelected ? draft.selection : { type: "drawn" })}
-        />
-      )}
+      {tab === "library" && <LibraryTab {...tabProps} wasLineFocusedLast={wasLineFocusedLast} />}
+      {tab === "word" && <WordTab {...tabProps} />}
+      {tab === "draw" && <DrawTab {...tabProps} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  save: { marginRight: SCREEN_PADDING - 8, paddingHorizontal: 20 },
-  header: { gap: 12, paddingHorizontal: SCREEN_PADDING, paddingTop: 6, paddingBottom: 10 },
+  header: { gap: 10, paddingHorizontal: SCREEN_PADDING, paddingTop: 4, paddingBottom: 10 },
   // With display "none", iOS would recreate the field and focus it again.
   hidden: { height: 0, overflow: "hidden" },
   compactHeader: { gap: 6, paddingTop: 0, paddingBottom: 6 }

@@ -1,114 +1,125 @@
 import { useLingui } from "@lingui/react/macro";
-import { useCallback, useEffect, useMemo, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCREEN_PADDING } from "../../constants/layout";
 import { MAX_WORD_LENGTH } from "../../constants/limits";
+import useKeyboardVisible from "../../hooks/common/useKeyboardVisible";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
-import { useRecentSketchIdsQuery } from "../../hooks/diary/diaryQueries";
-import { TILES_PER_ROW, listBrowseRows, listSearchRows } from "../../utils/editor/libraryRows";
-import { limitInput } from "../../utils/text/entryText";
+import useLibraryRows from "../../hooks/editor/useLibraryRows";
+import { TILES_PER_ROW } from "../../utils/editor/libraryRows";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
-import TextField from "../common/TextField";
+import LimitedTextField from "./LimitedTextField";
+import OwnSectionLabel from "./OwnSectionLabel";
 import SectionLabel from "./SectionLabel";
 import Suggestions from "./Suggestions";
-import TileRow, { TILE_GAP } from "./TileRow";
+import { TILE_GAP } from "./Tile";
+import TileRow from "./TileRow";
 
-export default function LibraryTab({
-  text,
-  selectedId,
-  hidesSearch,
-  onSelect,
-  onFieldFocus,
-  onSketchWord
-}) {
+export default function LibraryTab({ editor, picker, wasLineFocusedLast, onFieldFocus }) {
   const { t } = useLingui();
-  const { width } = useSafeFrame();
+  const { width, isCompact } = useSafeFrame();
   const { bottom } = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardVisible();
   const [input, setInput] = useState("");
-  const { data: recentSketchIds } = useRecentSketchIdsQuery(TILES_PER_ROW);
+  const [showsAllOwn, setShowsAllOwn] = useState(false);
+  // Above the keyboard there is room for the suggestions or for a search, but not for both.
+  const hidesSearch = isCompact && isKeyboardVisible && wasLineFocusedLast;
   const query = hidesSearch ? "" : input.trim();
-  const tileSize = (width - 2 * SCREEN_PADDING - (TILES_PER_ROW - 1) * TILE_GAP) / TILES_PER_ROW;
+  const hidesSuggestions = !wasLineFocusedLast && (isKeyboardVisible || query !== "");
+  const { rows, canShowAllOwn, hasOwnSketches } = useLibraryRows(query, showsAllOwn);
+  const tileWidth = (width - 2 * SCREEN_PADDING - (TILES_PER_ROW - 1) * TILE_GAP) / TILES_PER_ROW;
+  const selectedId = editor.sketch?.id;
+  const { selectSketch } = picker;
 
-  // Typing the line brings its suggestions, at the top of the list, back into view.
+  // Typing brings the suggestions or the best results, at the top of the list, back into view.
   const listRef = useRef(null);
+  const scrollToTop = () => listRef.current?.scrollToOffset({ offset: 0, animated: false });
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [text]);
+    scrollToTop();
+  }, [editor.draft.text, query]);
 
-  const rows = useMemo(
-    () => (query ? listSearchRows(query) : listBrowseRows(recentSketchIds ?? [])),
-    [query, recentSketchIds]
-  );
+  function handleSearchFocus() {
+    scrollToTop();
+    onFieldFocus();
+  }
+
   const renderRow = useCallback(
-    ({ item: { section, sketches } }) =>
-      section ? (
-        <SectionLabel section={section} />
-      ) : (
-        <TileRow
-          sketches={sketches}
-          tileSize={tileSize}
-          selectedId={selectedId}
-          onSelect={onSelect}
+    ({ item: { section, tiles } }) => {
+      if (tiles) {
+        return (
+          <TileRow
+            tiles={tiles}
+            tileWidth={tileWidth}
+            selectedId={selectedId}
+            onSelect={selectSketch}
+          />
+        );
+      }
+      if (section !== "own") return <SectionLabel section={section} />;
+      return (
+        <OwnSectionLabel
+          isEmpty={!hasOwnSketches}
+          canExpand={canShowAllOwn}
+          isExpanded={showsAllOwn}
+          onChangeExpanded={setShowsAllOwn}
         />
-      ),
-    [tileSize, selectedId, onSelect]
+      );
+    },
+    [tileWidth, selectedId, selectSketch, hasOwnSketches, canShowAllOwn, showsAllOwn]
   );
 
   return (
-    <>
-      {!hidesSearch && (
-        <TextField
-          label={t`Search drawings`}
-          isSearch
-          value={input}
-          onChangeText={(value) => setInput(limitInput(value, input, MAX_WORD_LENGTH))}
-          onFocus={onFieldFocus}
-          style={styles.search}
-        />
-      )}
-      <FlatList
-        // A search starts at the top of its results.
-        key={query ? "search" : "browse"}
-        ref={listRef}
-        data={rows}
-        renderItem={renderRow}
-        initialNumToRender={7}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={[styles.list, { paddingBottom: bottom + TILE_GAP }]}
-        ListHeaderComponent={
-          query ? null : (
-            <Suggestions
-              text={text}
-              tileSize={tileSize}
-              selectedId={selectedId}
-              onSelect={onSelect}
+    <FlatList
+      ref={listRef}
+      data={rows}
+      renderItem={renderRow}
+      initialNumToRender={7}
+      windowSize={5}
+      // Android would take the focus from the search field when the rows change.
+      removeClippedSubviews={false}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={[styles.list, { paddingBottom: bottom + TILE_GAP }]}
+      ListHeaderComponent={
+        <View>
+          {!hidesSuggestions && !hidesSearch && <SectionLabel section="suggested" />}
+          {!hidesSuggestions && (
+            <Suggestions editor={editor} picker={picker} tileWidth={tileWidth} />
+          )}
+          {!hidesSearch && (
+            <LimitedTextField
+              label={t`Search drawings`}
+              isSearch
+              value={input}
+              maxLength={MAX_WORD_LENGTH}
+              onChangeText={setInput}
+              onFocus={handleSearchFocus}
+              style={styles.search}
             />
-          )
-        }
-        ListEmptyComponent={
-          <View style={styles.noResult}>
-            <AppText color="textSecondary" isCentered>
-              {t`No drawing of that in the library yet.`}
-            </AppText>
-            <Button
-              label={t`Sketch “${query}”`}
-              icon="edit-2"
-              variant="secondary"
-              onPress={() => onSketchWord(query)}
-            />
-          </View>
-        }
-      />
-    </>
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        <View style={styles.noResult}>
+          <AppText color="textSecondary" isCentered>
+            {t`No drawing of that in the library yet.`}
+          </AppText>
+          <Button
+            label={t`Sketch “${query}”`}
+            icon="edit-2"
+            variant="secondary"
+            onPress={() => picker.openWordTab(query)}
+          />
+        </View>
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: SCREEN_PADDING, marginBottom: 6 },
-  list: { paddingHorizontal: SCREEN_PADDING, paddingTop: 2 },
+  search: { marginTop: 4, marginBottom: TILE_GAP },
+  list: { paddingHorizontal: SCREEN_PADDING },
   noResult: { alignItems: "center", gap: 12, paddingTop: 16 }
 });

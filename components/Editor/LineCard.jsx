@@ -1,120 +1,106 @@
 import { useLingui } from "@lingui/react/macro";
 import { TextInput, View } from "react-native";
-import { RADII } from "../../constants/layout";
 import { MAX_TEXT_LENGTH } from "../../constants/limits";
 import { MAX_COMPACT_FONT_SCALE } from "../../constants/typography";
 import { useScaledTextStyle } from "../../contexts/FontScaleContext";
 import { createThemedStyles, useColors } from "../../contexts/ThemeContext";
-import useSafeFrame from "../../hooks/common/useSafeFrame";
 import useSelectionColorProps from "../../hooks/common/useSelectionColorProps";
+import useLimitedInput from "../../hooks/editor/useLimitedInput";
 import useHandwritingStyle from "../../hooks/language/useHandwritingStyle";
-import { countCharacters, limitInput } from "../../utils/text/entryText";
+import { countCharacters } from "../../utils/text/entryText";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
-import Icon from "../common/Icon";
-import PencilSketch from "../Sketch/PencilSketch";
+import ChosenSketch from "./ChosenSketch";
+import MoodPicker from "./MoodPicker";
 
-// The field has a fixed height, so that the suggestions below it never move while typing.
+// Most lines fit `minRows`, so the suggestions rarely move while typing. A longer line makes the
+// field grow, up to `maxRows` where the keyboard or the canvas needs the room.
+const COMPACT_LAYOUT = { variant: "handwritingSmall", lineHeight: 24, minRows: 2, sketchSize: 48 };
 const LAYOUTS = {
-  regular: { variant: "handwriting", lineHeight: 27, lineCount: 3, sketchSize: 76 },
-  compact: { variant: "handwritingSmall", lineHeight: 24, lineCount: 2, sketchSize: 56 }
+  regular: { variant: "handwriting", lineHeight: 27, minRows: 3, sketchSize: 76 },
+  compact: COMPACT_LAYOUT,
+  compactWithKeyboard: { ...COMPACT_LAYOUT, maxRows: 2 },
+  singleRow: { ...COMPACT_LAYOUT, minRows: 1, maxRows: 1, sketchSize: 36 }
 };
 
-export default function LineCard({ text, sketch, inputRef, onChangeText, onFocus }) {
+/** `layout` is a key of LAYOUTS. `onChange` receives `{ text }` or `{ mood }`. */
+export default function LineCard({
+  text,
+  mood,
+  sketch,
+  layout,
+  inputRef,
+  onChange,
+  ...inputProps
+}) {
   const { t } = useLingui();
   const colors = useColors();
   const styles = useStyles();
   const selectionColorProps = useSelectionColorProps();
-  const { isCompact } = useSafeFrame();
-  const { variant, lineHeight, lineCount, sketchSize } = LAYOUTS[isCompact ? "compact" : "regular"];
+  const limitedInputProps = useLimitedInput({
+    value: text,
+    maxLength: MAX_TEXT_LENGTH,
+    onChangeText: (newText) => onChange({ text: newText })
+  });
+  const { variant, lineHeight, minRows, maxRows, sketchSize } = LAYOUTS[layout];
   const textStyle = useScaledTextStyle(
     { ...useHandwritingStyle(text, variant), lineHeight },
     MAX_COMPACT_FONT_SCALE
   );
-  const characterCount = countCharacters(text);
-
-  function describeSketch() {
-    if (!sketch) return t`No drawing chosen yet`;
-    const { label } = sketch;
-    return label ? t`Drawing: ${label}` : t`Drawing: your own`;
-  }
+  const getHeight = (rowCount) => rowCount && Math.ceil(textStyle.lineHeight * rowCount) + 2;
+  const characterCount = countCharacters(limitedInputProps.value);
 
   return (
-    <Card style={[styles.card, isCompact && styles.compactCard]}>
-      <View
-        accessible
-        role="img"
-        aria-label={describeSketch()}
-        style={[
-          styles.sketch,
-          !sketch && styles.noSketch,
-          { width: sketchSize, height: sketchSize }
-        ]}
-      >
-        {sketch ? (
-          <PencilSketch sketch={sketch} size={sketchSize} />
-        ) : (
-          <Icon name="edit-2" size={20} color={colors.decoration} />
-        )}
-      </View>
-      <View style={styles.field}>
+    <Card>
+      <View style={[styles.lineRow, styles[layout]]}>
+        <ChosenSketch sketch={sketch} size={sketchSize} />
         <TextInput
           ref={inputRef}
           aria-label={t`Your line`}
           placeholder={t`How was your day?`}
           placeholderTextColor={colors.textSecondary}
-          {...selectionColorProps}
-          autoFocus
           multiline
           enterKeyHint="done"
           submitBehavior="blurAndSubmit"
           allowFontScaling={false}
-          value={text}
-          onChangeText={(input) => onChangeText(limitInput(input, text))}
-          onFocus={onFocus}
+          hitSlop={10}
           style={[
             textStyle,
             styles.input,
-            { height: Math.ceil(textStyle.lineHeight * lineCount) + 2 }
+            { minHeight: getHeight(minRows), maxHeight: getHeight(maxRows) }
           ]}
+          {...selectionColorProps}
+          {...limitedInputProps}
+          {...inputProps}
         />
-        <AppText
-          variant="caption"
-          color={characterCount === MAX_TEXT_LENGTH ? "primary" : "textSecondary"}
-          aria-label={t`${characterCount} of ${MAX_TEXT_LENGTH} characters`}
-          isCompact
-          style={styles.counter}
-        >
-          {characterCount}/{MAX_TEXT_LENGTH}
-        </AppText>
       </View>
+      {layout !== "singleRow" && (
+        <View style={styles.moodRow}>
+          <MoodPicker mood={mood} onChange={(newMood) => onChange({ mood: newMood })} />
+          <AppText
+            variant="caption"
+            color={characterCount >= MAX_TEXT_LENGTH ? "primary" : "textSecondary"}
+            aria-label={t`${characterCount} of ${MAX_TEXT_LENGTH} characters`}
+            isCompact
+          >
+            {characterCount}/{MAX_TEXT_LENGTH}
+          </AppText>
+        </View>
+      )}
     </Card>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: {
+  lineRow: { flexDirection: "row", gap: 10, paddingLeft: 12, paddingRight: 14, paddingTop: 6 },
+  regular: { paddingTop: 12 },
+  singleRow: { alignItems: "center", paddingTop: 4, paddingBottom: 4 },
+  input: { flex: 1, minWidth: 0, paddingVertical: 0, textAlignVertical: "top", color: colors.text },
+  moodRow: {
     flexDirection: "row",
     alignItems: "center",
-    gap: 10,
-    paddingLeft: 12,
-    paddingRight: 16,
-    paddingTop: 12,
-    paddingBottom: 6
-  },
-  compactCard: { paddingTop: 6, paddingBottom: 4 },
-  sketch: { alignItems: "center", justifyContent: "center" },
-  noSketch: {
-    borderRadius: RADII.small,
-    borderWidth: 1,
-    borderStyle: "dashed",
-    borderColor: colors.decoration
-  },
-  field: { flex: 1 },
-  input: {
-    paddingVertical: 0,
-    textAlignVertical: "top",
-    color: colors.text
-  },
-  counter: { textAlign: "right", marginTop: 2 }
+    justifyContent: "space-between",
+    paddingLeft: 6,
+    paddingRight: 14
+  }
 }));

@@ -1,53 +1,44 @@
 import { useLingui } from "@lingui/react/macro";
-import { View } from "react-native";
-import { TOUCH_TARGET_SIZE } from "../../constants/layout";
+import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
 import { STROKE_WIDTHS } from "../../constants/limits";
-import { createThemedStyles } from "../../contexts/ThemeContext";
-import Touchable from "../common/Touchable";
+import usePalette from "../../hooks/sketch/usePalette";
+import RoundOption from "./RoundOption";
 
-export default function StrokeWidthPicker({ strokeWidth, onChange }) {
+/** Choosing a width also takes up the pencil. */
+export default function StrokeWidthPicker({ tool, onChange }) {
   const { t } = useLingui();
-  const styles = useStyles();
+  const { pencils } = usePalette();
   const options = [
-    { label: t`Thin pencil`, width: STROKE_WIDTHS.thin, dotSize: 4 },
-    { label: t`Medium pencil`, width: STROKE_WIDTHS.medium, dotSize: 8 },
-    { label: t`Thick pencil`, width: STROKE_WIDTHS.thick, dotSize: 13 }
+    { label: t`Thin pencil`, width: STROKE_WIDTHS.thin, sampleWidth: 1.4 },
+    { label: t`Medium pencil`, width: STROKE_WIDTHS.medium, sampleWidth: 2.8 },
+    { label: t`Thick pencil`, width: STROKE_WIDTHS.thick, sampleWidth: 5 }
   ];
 
   return (
     <View role="radiogroup" style={styles.row}>
-      {options.map(({ label, width, dotSize }) => (
-        <Touchable
-          key={label}
-          role="radio"
-          aria-label={label}
-          aria-checked={width === strokeWidth}
-          onPress={() => onChange(width)}
-          style={[styles.option, width === strokeWidth && styles.selectedOption]}
+      {options.map(({ label, width, sampleWidth }) => (
+        <RoundOption
+          key={width}
+          label={label}
+          isSelected={tool.mode === "pencil" && width === tool.width}
+          onPress={() => onChange({ width, mode: "pencil" })}
         >
-          <View style={[styles.dot, { width: dotSize, height: dotSize }]} />
-        </Touchable>
+          <Svg width={24} height={24}>
+            <Path
+              d="M4 16C7 8 10 8 12 12S17 16 20 8"
+              fill="none"
+              stroke={pencils[tool.color]}
+              strokeWidth={sampleWidth}
+              strokeLinecap="round"
+            />
+          </Svg>
+        </RoundOption>
       ))}
     </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: "row", justifyContent: "center", gap: 14 },
-  option: {
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: TOUCH_TARGET_SIZE / 2,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface
-  },
-  selectedOption: {
-    borderWidth: 2,
-    borderColor: colors.highlight,
-    backgroundColor: colors.primaryContainer
-  },
-  dot: { borderRadius: 7, backgroundColor: colors.text }
-}));
+const styles = StyleSheet.create({
+  row: { flexDirection: "row" }
+});

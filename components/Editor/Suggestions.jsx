@@ -1,45 +1,48 @@
 import { useLingui } from "@lingui/react/macro";
-import { useDeferredValue, useMemo } from "react";
 import { View } from "react-native";
 import { RADII } from "../../constants/layout";
 import { createThemedStyles } from "../../contexts/ThemeContext";
+import useIsOnline from "../../hooks/common/useIsOnline";
+import useSuggestions from "../../hooks/editor/useSuggestions";
 import { TILES_PER_ROW } from "../../utils/editor/libraryRows";
-import { libraryItems, toLibrarySketch } from "../../utils/sketch/library";
-import { suggestSketches } from "../../utils/suggestion/suggestSketches";
 import AppText from "../common/AppText";
-import SectionLabel from "./SectionLabel";
-import TileRow, { TILE_GAP } from "./TileRow";
+import { TILE_GAP, getTileHeight } from "./Tile";
+import TileRow from "./TileRow";
+import WordTile from "./WordTile";
 
-/** "For your line". It has the same height with and without suggestions. */
-export default function Suggestions({ text, tileSize, selectedId, onSelect }) {
+/** The tiles of "For your line". It has the same height with and without suggestions. */
+export default function Suggestions({ editor: { draft, sketch }, picker, tileWidth }) {
   const { t } = useLingui();
   const styles = useStyles();
-  // Keystrokes render first. The first call builds an index, so it waits for the first frame too.
-  const deferredText = useDeferredValue(text, null);
-  const sketches = useMemo(() => {
-    const items = deferredText === null ? [] : suggestSketches(deferredText, libraryItems);
-    return items.slice(0, TILES_PER_ROW).map(toLibrarySketch);
-  }, [deferredText]);
+  const { tiles, sketchableWord } = useSuggestions(draft.text, draft.originalDate);
+  const hasWordTile = useIsOnline() && sketchableWord !== null;
 
+  if (tiles.length === 0 && !hasWordTile) {
+    return (
+      <View style={[styles.hint, { height: getTileHeight(tileWidth) }]}>
+        <AppText variant="caption" color="textSecondary" isCentered maxScale={1.5}>
+          {t`Drawings that fit appear here as you write.`}
+        </AppText>
+      </View>
+    );
+  }
   return (
-    <>
-      <SectionLabel section="suggested" />
-      {sketches.length > 0 ? (
-        <TileRow
-          sketches={sketches}
-          tileSize={tileSize}
-          selectedId={selectedId}
-          onSelect={onSelect}
-          testID="suggestions"
+    <TileRow
+      tiles={tiles.slice(0, hasWordTile ? TILES_PER_ROW - 1 : TILES_PER_ROW)}
+      tileWidth={tileWidth}
+      selectedId={sketch?.id}
+      onSelect={picker.selectSketch}
+      testID="suggestions"
+    >
+      {hasWordTile && (
+        <WordTile
+          request={sketchableWord}
+          width={tileWidth}
+          selectedSketch={sketch}
+          picker={picker}
         />
-      ) : (
-        <View style={[styles.hint, { height: tileSize }]}>
-          <AppText variant="caption" color="textSecondary" isCentered maxScale={1.5}>
-            {t`Drawings that fit appear here as you write.`}
-          </AppText>
-        </View>
       )}
-    </>
+    </TileRow>
   );
 }
 

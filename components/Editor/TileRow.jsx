@@ -1,56 +1,66 @@
+import { useLingui } from "@lingui/react/macro";
 import { memo } from "react";
-import { View } from "react-native";
-import { RADII } from "../../constants/layout";
-import { createThemedStyles } from "../../contexts/ThemeContext";
-import Touchable from "../common/Touchable";
+import { StyleSheet, View } from "react-native";
+import { useDateFormat } from "../../contexts/CalendarContext";
+import { useThumbnailQuery } from "../../hooks/diary/diaryQueries";
+import useLanguage from "../../hooks/language/useLanguage";
+import { getSketchLabel } from "../../utils/editor/sketchLabel";
+import { getLibrarySketch, isLibraryId } from "../../utils/sketch/library";
 import PencilSketch from "../Sketch/PencilSketch";
+import Tile, { TILE_GAP, getTileSketchSize } from "./Tile";
 
-export const TILE_GAP = 8;
-
-const LibraryTile = memo(function LibraryTile({ sketch, size, isSelected, onSelect }) {
-  const styles = useStyles();
+const LibraryTile = memo(function LibraryTile({ sketchId, width, isSelected, onSelect }) {
+  const sketch = getLibrarySketch(sketchId);
+  const caption = getSketchLabel(sketch, useLanguage());
   return (
-    <Touchable
-      aria-label={sketch.label}
-      aria-selected={isSelected}
-      onPress={() => onSelect(sketch.id)}
-      style={[styles.tile, isSelected && styles.selectedTile, { width: size, height: size }]}
-    >
-      <PencilSketch sketch={sketch} size={Math.round(size * 0.82)} />
-    </Touchable>
+    <Tile caption={caption} width={width} isSelected={isSelected} onPress={() => onSelect(sketch)}>
+      <PencilSketch sketch={sketch} size={getTileSketchSize(width)} />
+    </Tile>
   );
 });
 
-export default function TileRow({ sketches, tileSize, selectedId, onSelect, testID }) {
-  const styles = useStyles();
+/** One of the user's sketches. Without a `label`, its caption is the `date` of its last use. */
+const OwnTile = memo(function OwnTile({ sketchId, label, date, width, isSelected, onSelect }) {
+  const { t } = useLingui();
+  const { formatShortDay } = useDateFormat();
+  const { data: thumbnail = null, isPending } = useThumbnailQuery({ sketchId, date });
+  const day = date && formatShortDay(date);
+  return (
+    <Tile
+      caption={label || day}
+      aria-label={label || t`Your drawing from ${day}`}
+      width={width}
+      isSelected={isSelected}
+      onPress={() => onSelect({ id: sketchId })}
+    >
+      {!isPending && <PencilSketch sketch={thumbnail} size={getTileSketchSize(width)} />}
+    </Tile>
+  );
+});
+
+/** `children` follow the `tiles`. */
+export default function TileRow({ tiles, tileWidth, selectedId, onSelect, testID, children }) {
   return (
     <View style={styles.row} testID={testID}>
-      {sketches.map((sketch) => (
-        <LibraryTile
-          key={sketch.id}
-          sketch={sketch}
-          size={tileSize}
-          isSelected={sketch.id === selectedId}
-          onSelect={onSelect}
-        />
-      ))}
+      {tiles.map(({ sketchId, label, date }) => {
+        const SketchTile = isLibraryId(sketchId) ? LibraryTile : OwnTile;
+        return (
+          <SketchTile
+            key={sketchId}
+            sketchId={sketchId}
+            label={label}
+            date={date}
+            width={tileWidth}
+            isSelected={sketchId === selectedId}
+            onSelect={onSelect}
+          />
+        );
+      })}
+      {children}
     </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: "row", gap: TILE_GAP, paddingBottom: TILE_GAP },
-  tile: {
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADII.small,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface
-  },
-  selectedTile: {
-    borderWidth: 2,
-    borderColor: colors.highlight,
-    backgroundColor: colors.primaryContainer
-  }
-}));
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: TILE_GAP, paddingBottom: TILE_GAP }
+});

@@ -5,10 +5,11 @@ import { getLibrarySketch, toLibraryId } from "../../utils/sketch/library";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import EntryLine from "../common/EntryLine";
+import IconButton from "../common/IconButton";
 import AnimatedSketch from "../Sketch/AnimatedSketch";
 import PencilSketch from "../Sketch/PencilSketch";
 
-export default function WordPreview({ word, sketch, isLoading, sketchSize }) {
+export default function WordPreview({ word, sketch, isLoading, isRepeat, sketchSize, onDrawOn }) {
   const { t } = useLingui();
   const colors = useColors();
 
@@ -33,6 +34,17 @@ export default function WordPreview({ word, sketch, isLoading, sketchSize }) {
             testID="word-sketch"
           />
           <EntryLine text={word} maxScale={1.5} style={styles.word} />
+          {isRepeat && (
+            <AppText variant="caption" color="textSecondary" isCentered>
+              {t`You have seen every picture of this word, so they now repeat.`}
+            </AppText>
+          )}
+          <IconButton
+            icon="edit-2"
+            label={t`Draw on it`}
+            onPress={onDrawOn}
+            style={styles.drawOnButton}
+          />
         </>
       );
     }
@@ -41,7 +53,6 @@ export default function WordPreview({ word, sketch, isLoading, sketchSize }) {
         <PencilSketch
           sketch={getLibrarySketch(toLibraryId("writing"))}
           size={Math.floor(sketchSize / 2)}
-          color={colors.decoration}
         />
         <AppText variant="handwriting" color="textSecondary" isCentered>
           {t`Any word can be a drawing`}
@@ -62,5 +73,6 @@ export default function WordPreview({ word, sketch, isLoading, sketchSize }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 4, padding: 12 },
-  word: { textAlign: "center" }
+  word: { textAlign: "center" },
+  drawOnButton: { position: "absolute", top: 8, right: 8 }
 });

@@ -5,53 +5,58 @@ import { MAX_WORD_LENGTH } from "../../constants/limits";
 import useAnnouncement from "../../hooks/common/useAnnouncement";
 import useIsOnline from "../../hooks/common/useIsOnline";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
-import useWordSketch from "../../hooks/editor/useWordSketch";
-import { limitInput, normalizeWord } from "../../utils/text/entryText";
 import Button from "../common/Button";
 import ButtonRow from "../common/ButtonRow";
 import Notice from "../common/Notice";
-import TextField from "../common/TextField";
+import LimitedTextField from "./LimitedTextField";
 import WordPreview from "./WordPreview";
 
-export default function WordTab({ input, selectedSketch, onChangeInput, onFieldFocus, onUse }) {
+export default function WordTab({ picker, onFieldFocus, onConfirm }) {
   const { t } = useLingui();
   const { height, isCompact } = useSafeFrame();
   const isOnline = useIsOnline();
-  const word = normalizeWord(input);
-  const { candidate, errorCode, isLoading, requestNextVariant } = useWordSketch(word);
+  const { input, word, preview, isRepeat, errorCode, isLoading, changeInput, requestNextVariant } =
+    picker.wordSketch;
   const canRequest = isOnline && word !== "" && !isLoading;
-  const isInUse = candidate?.sketch.svgPath === selectedSketch?.svgPath;
+  // A library match is already shown, and needs no request.
+  const canSubmit = canRequest && preview?.source !== "library";
+  const isInUse = picker.unusedSketch === null;
   const errorMessages = {
     rejected: t`Can't sketch that word`,
     not_found: t`Can't sketch that word`,
     unavailable: t`Try again later`
   };
   const message = isOnline ? errorMessages[errorCode] : t`Needs a connection; try Library or Draw`;
-  useAnnouncement(message ?? (candidate && !isLoading ? t`Sketch of ${word} ready` : null));
+  useAnnouncement(message ?? (preview && !isLoading ? t`Sketch of ${word} ready` : null));
 
   function sketchWord() {
     Keyboard.dismiss();
-    // A library match is already shown, and needs no request.
-    if (canRequest && candidate?.sketch.source !== "library") requestNextVariant();
+    if (canSubmit) requestNextVariant();
+  }
+
+  function selectPreview() {
+    picker.selectSketch(preview);
+    onConfirm();
   }
 
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
       <View style={styles.form}>
-        <TextField
+        <LimitedTextField
           label={t`Type any word`}
           enterKeyHint="go"
           value={input}
-          onChangeText={(value) => onChangeInput(limitInput(value, input, MAX_WORD_LENGTH))}
+          maxLength={MAX_WORD_LENGTH}
+          onChangeText={changeInput}
           onFocus={onFieldFocus}
           onSubmitEditing={sketchWord}
           style={styles.field}
         />
         <Button
           label={t`Sketch it`}
-          variant={candidate ? "secondary" : "primary"}
+          variant={preview ? "secondary" : "primary"}
           isCompact
-          disabled={!canRequest}
+          disabled={!canSubmit}
           onPress={sketchWord}
           style={styles.submit}
         />
@@ -61,11 +66,13 @@ export default function WordTab({ input, selectedSketch, onChangeInput, onFieldF
       )}
       <WordPreview
         word={word}
-        sketch={candidate?.sketch}
+        sketch={preview}
+        isRepeat={isRepeat}
         isLoading={isLoading}
-        sketchSize={Math.floor(height * (isCompact ? 0.28 : 0.35))}
+        sketchSize={Math.floor(height * (isCompact ? 0.24 : 0.32))}
+        onDrawOn={() => picker.drawOnSketch(preview)}
       />
-      {candidate && (
+      {preview && (
         <ButtonRow
           buttons={[
             {
@@ -79,7 +86,7 @@ export default function WordTab({ input, selectedSketch, onChangeInput, onFieldF
               icon: isInUse ? "check" : null,
               variant: isInUse ? "secondary" : "primary",
               disabled: isLoading,
-              onPress: () => onUse(candidate.selection)
+              onPress: selectPreview
             }
           ]}
         />

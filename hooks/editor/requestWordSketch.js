@@ -1,23 +1,37 @@
+import { z } from "zod";
 import { SKETCH_TIMEOUT_MS } from "../../constants/limits";
+import { fillsSchema, svgPathSchema } from "../../utils/diary/schemas";
+import { createWordSketch } from "../../utils/editor/draft";
 import { WordSketchError } from "../../utils/editor/WordSketchError";
-import { isValidSvgPath } from "../../utils/sketch/svgPath";
 
-/** Calls the service with the timeout. Resolves to `{ svgPath }` or rejects with a WordSketchError. */
-export async function requestWordSketch(sketchService, { word, variant, signal }) {
+// An older server sends neither fills nor variantCount. The lines are a whole sketch without them.
+const replySchema = z.object({
+  svgPath: svgPathSchema,
+  fills: fillsSchema.catch([]),
+  variantCount: z.int().positive().catch(Infinity)
+});
+
+/**
+ * Calls the service with the timeout. Resolves to `{ sketch, variant, isRepeat }`, where `isRepeat`
+ * means that `variant` has wrapped around. Rejects with a WordSketchError.
+ */
+export async function requestWordSketch(sketchService, { word, language, variant }) {
   const controller = new AbortController();
-  const abortRequest = () => controller.abort();
-  signal.addEventListener("abort", abortRequest);
-  const timer = setTimeout(abortRequest, SKETCH_TIMEOUT_MS);
-  const abortReply = new Promise((resolve) => {
+  const timer = setTimeout(() => controller.abort(), SKETCH_TIMEOUT_MS);
+  const timeoutReply = new Promise((resolve) => {
     controller.signal.addEventListener("abort", () => resolve({ error: "unavailable" }));
   });
   const reply = await Promise.race([
-    sketchService.requestSketch({ word, variant, signal: controller.signal }),
-    abortReply
+    sketchService.requestSketch({ word, language, variant, signal: controller.signal }),
+    timeoutReply
   ]);
   clearTimeout(timer);
 
-  if (reply.error) throw new WordSketchError(reply.error);
-  if (!isValidSvgPath(reply.svgPath)) throw new WordSketchError("unavailable");
-  return { svgPath: reply.svgPath };
+  const { data } = replySchema.safeParse(reply);
+  if (!data) throw new WordSketchError(reply.error ?? "unavailable");
+  return {
+    sketch: createWordSketch({ ...data, word }),
+    variant,
+    isRepeat: variant >= data.variantCount
+  };
 }

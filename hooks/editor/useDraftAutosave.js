@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent } from "react";
-import { useToday } from "../../contexts/CalendarContext";
 import { useDiaryStore } from "../../contexts/StorageContext";
 import useAppStateChange from "../common/useAppStateChange";
 
@@ -11,13 +10,10 @@ const DEBOUNCE_MS = 300;
  */
 export default function useDraftAutosave(draft, isClosedRef) {
   const diary = useDiaryStore();
-  const today = useToday();
 
   function writeDraft() {
     if (isClosedRef.current) return;
-    diary
-      .writeDraft(draft && { ...draft, writtenOn: today })
-      .catch((error) => console.warn("The draft could not be stored", error));
+    diary.writeDraft(draft).catch((error) => console.warn("The draft could not be stored", error));
   }
   const writeLatestDraft = useEffectEvent(writeDraft);
 

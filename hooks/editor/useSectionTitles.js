@@ -6,6 +6,7 @@ export default function useSectionTitles() {
   return {
     suggested: t`For your line`,
     recent: t`Recent`,
+    own: t({ message: "Yours", comment: "Title of the drawings that the user made" }),
     feelings: t`Feelings`,
     weather: t`Weather and sky`,
     meals: t`Meals`,

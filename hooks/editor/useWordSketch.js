@@ -1,47 +1,76 @@
-import { useInfiniteQuery } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useMutation } from "@tanstack/react-query";
+import { useMemo, useState } from "react";
 import { useServices } from "../../contexts/ServicesContext";
-import { createUnsavedSketch } from "../../utils/editor/draft";
 import { findExactMatches } from "../../utils/search/searchLibrary";
 import { libraryItems, toLibrarySketch } from "../../utils/sketch/library";
+import { normalizeWord } from "../../utils/text/entryText";
+import useLanguage from "../language/useLanguage";
 import { requestWordSketch } from "./requestWordSketch";
 
-function findLibraryCandidate(word) {
-  const [item] = word === "" ? [] : findExactMatches(word, libraryItems);
-  if (!item) return null;
-  const sketch = toLibrarySketch(item);
-  return { sketch, selection: { type: "existing", sketchId: sketch.id } };
+function findLibrarySketch(word, language) {
+  const [item] = word === "" ? [] : findExactMatches(word, libraryItems, language);
+  return item ? toLibrarySketch(item) : null;
 }
 
 /**
- * Finds a sketch for the normalized `word`. `candidate` is `{ sketch, selection }`: an exact library
- * match at once, then each result of `requestNextVariant`.
+ * The Word tab's field and its `preview`: an exact library match at once, then each result of
+ * `requestNextVariant`. After `cancelRequest`, the reply to the current request is ignored.
  */
-export default function useWordSketch(word) {
+export default function useWordSketch() {
   const { sketchService } = useServices();
-  const libraryCandidate = useMemo(() => findLibraryCandidate(word), [word]);
+  const appLanguage = useLanguage();
+  const [{ input, language }, setField] = useState({ input: "", language: appLanguage });
+  const [result, setResult] = useState(null);
+  const word = normalizeWord(input);
+  const librarySketch = useMemo(() => findLibrarySketch(word, language), [word, language]);
 
-  async function requestCandidate({ pageParam: variant, signal }) {
-    const { svgPath } = await requestWordSketch(sketchService, { word, variant, signal });
-    const selection = { type: "generated", word, svgPath };
-    return { sketch: createUnsavedSketch(selection), selection };
-  }
-
-  const { data, error, isFetching, fetchNextPage } = useInfiniteQuery({
-    queryKey: ["wordSketch", word],
-    queryFn: requestCandidate,
-    // The library drawing counts as variant 0.
-    initialPageParam: libraryCandidate ? 1 : 0,
-    getNextPageParam: (_lastCandidate, _candidates, lastVariant) => lastVariant + 1,
-    // The word leaves the phone only on a tap.
-    enabled: false,
-    gcTime: 0
+  const {
+    mutate,
+    reset: cancelRequest,
+    isPending,
+    error
+  } = useMutation({
+    mutationFn: (request) => requestWordSketch(sketchService, request),
+    // The default mode would hold the request back while offline, and send it later.
+    networkMode: "always"
   });
 
+  function changeInput(newInput) {
+    const isSameWord = normalizeWord(newInput) === word;
+    setField({ input: newInput, language: isSameWord ? language : appLanguage });
+    if (isSameWord) return;
+    cancelRequest();
+    setResult(null);
+  }
+
+  function requestNextVariant() {
+    // The library drawing counts as variant 0.
+    const firstVariant = librarySketch ? 1 : 0;
+    const variant = result ? result.variant + 1 : firstVariant;
+    mutate({ word, language, variant }, { onSuccess: setResult });
+  }
+
+  /** Enters `request.word` in the field and requests its first variant. */
+  function requestWord(request, { onSketch, onError }) {
+    function handleResult(newResult) {
+      setResult(newResult);
+      onSketch(newResult.sketch);
+    }
+    setField({ input: request.word, language: request.language });
+    setResult(null);
+    mutate({ ...request, variant: 0 }, { onSuccess: handleResult, onError });
+  }
+
   return {
-    candidate: data?.pages.at(-1) ?? libraryCandidate,
-    errorCode: isFetching ? undefined : error?.code,
-    isLoading: isFetching,
-    requestNextVariant: () => fetchNextPage({ cancelRefetch: false })
+    input,
+    word,
+    preview: result?.sketch ?? librarySketch,
+    isRepeat: Boolean(result?.isRepeat),
+    isLoading: isPending,
+    errorCode: error?.code,
+    changeInput,
+    requestNextVariant,
+    requestWord,
+    cancelRequest
   };
 }

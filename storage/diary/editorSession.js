@@ -2,10 +2,10 @@ import { isValidDate } from "../../utils/dates/dates";
 import { createBlankDraft, createDraftFromDay, resumeDraft } from "../../utils/editor/draft";
 import { queryDay } from "./queries";
 
-async function createSession(diary, date, originalDate) {
+async function createSession(diary, { date, originalDate }, today) {
   const day = originalDate ? await queryDay(diary, originalDate) : null;
-  const savedDraft = day ? createDraftFromDay(day) : createBlankDraft(date);
-  return { savedDraft, openedDraft: savedDraft, originalSketch: day?.sketch ?? null };
+  const savedDraft = day ? createDraftFromDay(day, today) : createBlankDraft(date, today);
+  return { savedDraft, openedDraft: savedDraft };
 }
 
 /**
@@ -20,12 +20,16 @@ export async function loadEditorSessions(diary, { date, edit, resume }, today) {
     : date === undefined || (isValidDate(date) && date <= today);
   if (!isValidRequest) return { requestedSession: null, draftSession: null };
 
-  const requestedSession = await createSession(diary, date ?? null, edit);
+  const requestedSession = await createSession(
+    diary,
+    { date: date ?? null, originalDate: edit },
+    today
+  );
   const storedDraft = await diary.readDraft();
   if (!storedDraft) return { requestedSession, draftSession: null };
 
   const draft = resumeDraft(storedDraft, today);
-  const session = await createSession(diary, draft.date, draft.originalDate);
+  const session = await createSession(diary, draft, today);
   const draftDate = draft.originalDate ?? draft.date ?? today;
   const isDraftRequested = Boolean(resume) || (edit ?? date ?? today) === draftDate;
   return {

@@ -1,6 +1,6 @@
-import { act, screen } from "@testing-library/react-native";
-import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { screen } from "@testing-library/react-native";
 import { drawStroke, pressControl, typeText } from "../support/appDriver";
+import { beginTouch, moveTouch } from "../support/canvasDriver";
 import { launchDiary } from "./support/launchDiary";
 import { listNativeViews, listViewsOfComponent, trackRenders } from "./support/nativeViews";
 
@@ -41,10 +41,6 @@ describe("typing", () => {
 });
 
 describe("a touch move", () => {
-  function moveTouch(x, y) {
-    act(() => getByGestureTestId("canvas").handlers.onUpdate({ x, y }));
-  }
-
   beforeEach(async () => {
     await pressControl("Draw");
     await drawStroke([
@@ -52,7 +48,7 @@ describe("a touch move", () => {
       [80, 120],
       [150, 20]
     ]);
-    moveTouch(20, 200);
+    beginTouch([20, 200]);
   });
 
   test("renders no finished stroke", () => {
@@ -60,7 +56,7 @@ describe("a touch move", () => {
       listNativeViews(screen.getByTestId("finished-strokes"))
     );
 
-    moveTouch(60, 220);
+    moveTouch([60, 220]);
 
     expect(countRenders()).toBe(0);
   });
@@ -68,7 +64,7 @@ describe("a touch move", () => {
   test("renders the stroke in progress and nothing else", () => {
     const countRenders = trackRenders(() => listNativeViews(screen.UNSAFE_root));
 
-    moveTouch(60, 220);
+    moveTouch([60, 220]);
 
     expect(countRenders()).toBe(listViewsOfComponent(screen.UNSAFE_root, "ActiveStroke").length);
   });

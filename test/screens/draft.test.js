@@ -3,15 +3,21 @@ import {
   TODAY,
   advanceTime,
   changeAppState,
+  drawStroke,
   killApp,
   launchApp,
   leaveAndReturn,
   pressControl,
+  pressDay,
   recordToday,
   selectLibrarySketch,
   typeText
 } from "../support/appDriver";
-import { readStoredDiary } from "../support/diaryFixtures";
+import { createEntry, readStoredDiary } from "../support/diaryFixtures";
+import { V_STROKE, openTab, saveAndRead } from "../support/editorDriver";
+
+const MINUTE_MS = 60 * 1000;
+const NIGHT_MS = 10 * 60 * MINUTE_MS;
 
 async function startDraft(options) {
   const services = await launchApp(options);
@@ -87,6 +93,80 @@ test("a draft that returns the next morning stays on the day it was written", as
   const services = await launchApp({ services: await killWithDraft(), time: "2026-10-23T08:00" });
   await pressControl("Save");
   expect((await readStoredDiary(services.keyValueStore)).entries[0].date).toBe(TODAY);
+});
+
+describe("with the app still in memory", () => {
+  const saveAndReadDate = async (services) => (await saveAndRead(services)).entries[0].date;
+
+  test("a draft left overnight stays on the day it was written", async () => {
+    const services = await startDraft({ time: `${TODAY}T22:00` });
+    await leaveAndReturn(services, NIGHT_MS);
+    expect(await saveAndReadDate(services)).toBe(TODAY);
+  });
+
+  test("a draft typed at 23:59 and left at 00:01 stays on the day it was typed", async () => {
+    const services = await startDraft({ time: `${TODAY}T23:59` });
+    await advanceTime(2 * MINUTE_MS);
+    await leaveAndReturn(services, NIGHT_MS);
+    expect(await saveAndReadDate(services)).toBe(TODAY);
+  });
+
+  test("a draft edited again after midnight resumes on the new day", async () => {
+    const services = await startDraft({ time: `${TODAY}T23:59` });
+    await advanceTime(2 * MINUTE_MS);
+    await typeText("Your line", "Half a thought");
+    await leaveAndReturn(services, NIGHT_MS);
+    expect(await saveAndReadDate(services)).toBe("2026-10-23");
+  });
+
+  test("a blank editor left overnight moves to the new day", async () => {
+    await leaveAndReturn(await launchApp({ url: "/editor" }), NIGHT_MS);
+    expect(screen.getByText("Today, Oct 23")).toBeOnTheScreen();
+  });
+});
+
+test("a draft typed at 23:59 and killed at 00:01 stays on the day it was typed", async () => {
+  const services = await startDraft({ time: `${TODAY}T23:59` });
+  await advanceTime(2 * MINUTE_MS);
+  await changeAppState(services, "background");
+  await killApp(services);
+  await launchApp({ services, time: "2026-10-23T08:00" });
+  expect((await saveAndRead(services)).entries[0].date).toBe(TODAY);
+});
+
+test("a mood and a named drawing return after a kill", async () => {
+  const services = await openTab("Draw");
+  await drawStroke(V_STROKE);
+  await pressControl("Done");
+  await typeText("Name it, if you like", "Biscuit");
+  await pressControl("Good", "radio");
+  await advanceTime(1000);
+  await killApp(services);
+
+  await launchApp({ services });
+
+  expect(await saveAndRead(services)).toMatchObject({
+    entries: [{ mood: 4 }],
+    sketches: [{ label: "Biscuit" }]
+  });
+});
+
+test("a deleted day does not return as its unsaved edit", async () => {
+  const diary = { entries: [createEntry(TODAY)] };
+  const services = await launchApp({ diary, url: `/editor?edit=${TODAY}` });
+  await typeText("Your line", "Unsaved edit");
+  await advanceTime(1000);
+  await killApp(services);
+  await launchApp({ services, url: "/editor?date=2026-10-05" });
+  await pressControl("Close");
+
+  await pressDay(TODAY);
+  await pressControl("Delete");
+  await pressControl("Delete day");
+  await killApp(services);
+  await launchApp({ services });
+
+  expect(screen).toHavePathname("/");
 });
 
 test("a reminder for another date does not overwrite the draft", async () => {

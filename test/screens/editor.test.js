@@ -18,6 +18,7 @@ import {
   createEntry,
   readStoredDiary
 } from "../support/diaryFixtures";
+import { editToday, saveAndRead } from "../support/editorDriver";
 
 const FAMILY_EMOJI = "👨‍👩‍👧‍👦";
 
@@ -41,10 +42,50 @@ describe("the line", () => {
     expect(screen.getByLabelText("Your line")).toHaveDisplayValue(`a b${FAMILY_EMOJI.repeat(77)}`);
   });
 
+  test("lets an input method compose past the limit and convert within it", async () => {
+    const start = "a".repeat(78);
+    await launchApp({ url: "/editor" });
+    for (const ending of ["とう", "とうき", "とうきょう", "東京"]) {
+      await typeText("Your line", start + ending);
+      expect(screen.getByLabelText("Your line")).toHaveDisplayValue(start + ending);
+    }
+  });
+
+  test("is cut to 80 characters if a composition ends unconverted", async () => {
+    await launchApp({ url: "/editor" });
+    await typeText("Your line", "あ".repeat(80));
+    await typeText("Your line", "あ".repeat(81));
+    fireEvent(screen.getByLabelText("Your line"), "blur");
+    expect(screen.getByLabelText("Your line")).toHaveDisplayValue("あ".repeat(80));
+  });
+
   test("is stored trimmed, with Korean intact", async () => {
     const { keyValueStore } = await launchApp();
     await recordToday("  비 오는 날  ");
     expect((await readStoredDiary(keyValueStore)).entries[0].text).toBe("비 오는 날");
+  });
+});
+
+describe("the mood", () => {
+  const pressMood = (name) => pressControl(name, "radio");
+
+  test("is not preselected or needed", async () => {
+    const { keyValueStore } = await launchApp();
+    await recordToday("Rainy walk");
+    expect((await readStoredDiary(keyValueStore)).entries[0].mood).toBeNull();
+  });
+
+  test("is saved with the day", async () => {
+    const services = await editToday();
+    await pressMood("Good");
+    expect((await saveAndRead(services)).entries[0].mood).toBe(4);
+  });
+
+  test("of an edited day is cleared by a tap on its face", async () => {
+    const diary = { entries: [{ ...createEntry(TODAY), mood: 4 }] };
+    const services = await launchApp({ diary, url: `/editor?edit=${TODAY}` });
+    await pressMood("Good");
+    expect((await saveAndRead(services)).entries[0].mood).toBeNull();
   });
 });
 
@@ -55,9 +96,9 @@ describe("saving", () => {
     expect(getSaveButton()).toBeDisabled();
   });
 
-  test("needs a line that is not only spaces", async () => {
+  test.each(["   ", "\u200B"])("needs more of a line than %j", async (text) => {
     await launchApp({ url: "/editor" });
-    await typeText("Your line", "   ");
+    await typeText("Your line", text);
     await selectLibrarySketch("cloud");
     expect(getSaveButton()).toBeDisabled();
   });
@@ -118,6 +159,15 @@ describe("saving", () => {
     await recordToday("New");
     await pressControl("Cancel");
     expect((await readStoredDiary(keyValueStore)).entries).toEqual(entries);
+  });
+
+  test("refuses a chosen date that has become future", async () => {
+    const services = await launchApp({ url: `/editor?date=${TODAY}` });
+    await typeText("Your line", "Flew west");
+    await selectLibrarySketch("cloud");
+    jest.setSystemTime(new Date("2026-10-21T20:00"));
+    expect((await saveAndRead(services)).entries).toEqual([]);
+    expect(screen.getByText("That day hasn't come yet")).toBeOnTheScreen();
   });
 
   test("cannot use a future date from the picker", async () => {
@@ -183,6 +233,22 @@ describe("editing an entry", () => {
     await openEditor();
     await moveTo("2026-10-06");
     expect(screen.getByText("Replace this day?")).toBeOnTheScreen();
+  });
+
+  test("names the year of an occupied date in another year", async () => {
+    const entries = [createEntry("2025-10-05", "Last year"), createEntry("2026-10-05")];
+    await launchApp({ diary: { entries }, url: "/editor?edit=2026-10-05" });
+    await moveTo("2025-10-05");
+    expect(screen.getByText("Oct 5, 2025 already says “Last year”")).toBeOnTheScreen();
+  });
+
+  test("leaves Month where it was if the day was opened from a memory", async () => {
+    await launchApp({ diary: { entries: [createEntry("2025-10-22", "Last year")] } });
+    await pressControl(/Last year/);
+    await pressControl("Edit");
+    await pressControl("Save");
+    await pressControl("Back");
+    expect(screen.getByText("October 2026")).toBeOnTheScreen();
   });
 
   test("removes the old user sketch when another is chosen", async () => {

@@ -1,30 +1,43 @@
-import { act, screen, within } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { FAKE_SVG_PATH } from "../../dev/standIns/sketchService";
 import { getLibrarySketch } from "../../utils/sketch/library";
 import {
-  TODAY,
   advanceTime,
   drawStroke,
   getSketchPaths,
   launchApp,
   pressControl,
+  selectLibrarySketch,
+  settleApp,
   typeText
 } from "../support/appDriver";
-import { createDrawnSketch, createEntry, readStoredDiary } from "../support/diaryFixtures";
+import { createEntry, readStoredDiary } from "../support/diaryFixtures";
+import {
+  V_STROKE,
+  editToday,
+  getButton,
+  listSuggestions,
+  openTab,
+  saveAndRead
+} from "../support/editorDriver";
 import { createTestServices } from "../support/testServices";
 
-const V_STROKE = [
-  [20, 20],
-  [80, 120],
-  [140, 20]
-];
+/** Returns services whose sketch request stays open until `services.sendReply()`. */
+function createDelayedServices() {
+  const services = createTestServices();
+  const reply = new Promise((resolve) => {
+    services.sendReply = () => {
+      resolve({ word: "seagull", svgPath: FAKE_SVG_PATH });
+      return settleApp();
+    };
+  });
+  services.sketchService.requestSketch.mockReturnValue(reply);
+  return services;
+}
 
-const getButton = (name) => screen.getByRole("button", { name });
-
-async function openTab(name, options) {
-  const services = await launchApp({ url: "/editor", ...options });
-  await typeText("Your line", "A day");
-  await pressControl(name);
+function createServicesWithReply(reply) {
+  const services = createTestServices();
+  services.sketchService.requestSketch.mockResolvedValue(reply);
   return services;
 }
 
@@ -33,8 +46,7 @@ describe("Library", () => {
     const { keyValueStore } = await launchApp();
     await pressControl("Add today");
     await typeText("Your line", "Had a great time at the beach");
-    const [suggestion] = within(screen.getByTestId("suggestions")).getAllByRole("button");
-    await pressControl(suggestion.props.accessibilityLabel);
+    await pressControl(listSuggestions()[0]);
     await pressControl("Save");
     expect((await readStoredDiary(keyValueStore)).entries[0].sketchId).toBe("lib:beach");
   });
@@ -43,6 +55,12 @@ describe("Library", () => {
     await openTab("Library", { diary: { entries: [createEntry("2026-10-01")] } });
     const titles = screen.getAllByRole("heading").map((heading) => heading.props.children);
     expect(titles.slice(0, 3)).toEqual(["For your line", "Recent", "Feelings"]);
+  });
+
+  test("a tile has a caption", async () => {
+    await openTab("Library");
+    await typeText("Search drawings", "puppy");
+    expect(getButton("dog")).toHaveTextContent("dog");
   });
 
   test("a search without a result offers the text to the Word tab", async () => {
@@ -61,16 +79,6 @@ describe("Word", () => {
     return launchedServices;
   }
 
-  function createDelayedServices() {
-    const services = createTestServices();
-    const reply = new Promise((resolve) => {
-      services.sendReply = () =>
-        act(async () => resolve({ word: "seagull", svgPath: FAKE_SVG_PATH }));
-    });
-    services.sketchService.requestSketch.mockReturnValue(reply);
-    return services;
-  }
-
   test("sends the word trimmed and in lower case", async () => {
     const { sketchService } = await sketchWord("  SeaGull ");
     expect(sketchService.requestSketch.mock.calls[0][0].word).toBe("seagull");
@@ -80,6 +88,11 @@ describe("Word", () => {
     const { sketchService } = await sketchWord("Cloud");
     expect(getSketchPaths("word-sketch")).toEqual([getLibrarySketch("lib:cloud").svgPath]);
     expect(sketchService.requestSketch).not.toHaveBeenCalled();
+  });
+
+  test("Sketch it is disabled while a library match is shown", async () => {
+    await sketchWord("cloud");
+    expect(getButton("Sketch it")).toBeDisabled();
   });
 
   test("a library match can be used offline", async () => {
@@ -111,9 +124,7 @@ describe("Word", () => {
     [{ error: "unavailable" }, "Try again later"],
     [{ word: "seagull", svgPath: "M0.1 L<script>" }, "Try again later"]
   ])("the reply %j shows %s", async (reply, message) => {
-    const services = createTestServices();
-    services.sketchService.requestSketch.mockResolvedValue(reply);
-    await sketchWord("seagull", services);
+    await sketchWord("seagull", createServicesWithReply(reply));
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
 
@@ -134,63 +145,145 @@ describe("Word", () => {
     expect(screen.queryByTestId("word-sketch")).toBeNull();
   });
 
-  test("a reply is ignored after the tab was left", async () => {
+  test("a reply that arrives on another tab is shown on return", async () => {
     const services = await sketchWord("seagull", createDelayedServices());
     await pressControl("Draw");
     await services.sendReply();
     await pressControl("Word");
-    expect(screen.queryByTestId("word-sketch")).toBeNull();
+    expect(getSketchPaths("word-sketch")).toEqual([FAKE_SVG_PATH]);
+  });
+
+  test("a preview stays after a visit to another tab", async () => {
+    await sketchWord("seagull");
+    await pressControl("Library");
+    await pressControl("Word");
+    expect(getSketchPaths("word-sketch")).toEqual([FAKE_SVG_PATH]);
+  });
+
+  test.each([
+    ["valid fills", [{ color: "red", svgPath: FAKE_SVG_PATH }], 1],
+    ["no fills", undefined, 0],
+    ["a malformed fill", [{ color: "red", svgPath: "M0.1 L<script>" }], 0],
+    ["an unknown pencil", [{ color: "gold", svgPath: FAKE_SVG_PATH }], 0]
+  ])("a reply with %s is saved with its lines", async (_name, fills, expectedFillCount) => {
+    const reply = { word: "seagull", svgPath: FAKE_SVG_PATH, fills };
+    const services = await sketchWord("seagull", createServicesWithReply(reply));
+    await pressControl("Use");
+    const [sketch] = (await saveAndRead(services)).sketches;
+    expect(sketch.svgPath).toBe(FAKE_SVG_PATH);
+    expect(sketch.fills).toHaveLength(expectedFillCount);
+  });
+
+  test.each([
+    [2, true],
+    [3, false],
+    [undefined, false]
+  ])(
+    "with variantCount %p, the third picture is called a repeat: %p",
+    async (variantCount, isRepeat) => {
+      const reply = { word: "seagull", svgPath: FAKE_SVG_PATH, variantCount };
+      await sketchWord("seagull", createServicesWithReply(reply));
+      await pressControl("Try again");
+      await pressControl("Try again");
+      expect(screen.queryByText(/they now repeat/) !== null).toBe(isRepeat);
+    }
+  );
+});
+
+describe("Save with a preview that is not in use", () => {
+  async function saveWithPreview() {
+    const services = await editToday();
+    await pressControl("Word");
+    await typeText("Type any word", "seagull");
+    await pressControl("Sketch it");
+    await pressControl("Save");
+    return services;
+  }
+
+  test("can save the preview", async () => {
+    const { keyValueStore } = await saveWithPreview();
+    await pressControl("This one");
+    expect((await readStoredDiary(keyValueStore)).sketches).toMatchObject([{ label: "seagull" }]);
+  });
+
+  test("can save the earlier sketch", async () => {
+    const { keyValueStore } = await saveWithPreview();
+    await pressControl("Chosen earlier");
+    expect(screen.getByText("Saved")).toBeOnTheScreen();
+    expect((await readStoredDiary(keyValueStore)).entries[0].sketchId).toBe("lib:cloud");
+  });
+
+  test("can be cancelled", async () => {
+    await saveWithPreview();
+    await pressControl("Cancel");
+    expect(screen).toHavePathname("/editor");
   });
 });
 
-describe("Draw", () => {
-  const countStrokes = () => getSketchPaths("finished-strokes").join("").match(/M/g)?.length ?? 0;
-
-  function editDrawing(strokeCount) {
-    const sketch = createDrawnSketch("drawn-1");
-    const sketches = [{ ...sketch, strokes: Array(strokeCount).fill(sketch.strokes[0]) }];
-    const entries = [createEntry(TODAY, "Doodle", "drawn-1")];
-    return launchApp({ diary: { entries, sketches }, url: `/editor?edit=${TODAY}` });
+describe("the Sketch it tile", () => {
+  async function writeAboutHeron(services) {
+    const launchedServices = await launchApp({ services });
+    await pressControl("Add today");
+    await typeText("Your line", "Saw a heron in the rain");
+    return launchedServices;
   }
 
-  test("a dot alone is not a drawing", async () => {
-    await openTab("Draw");
-    await drawStroke([[50, 50]]);
-    expect(getButton("Done")).toBeDisabled();
+  async function sketchHeron(services) {
+    const launchedServices = await writeAboutHeron(services);
+    await pressControl("Sketch it: heron");
+    return launchedServices;
+  }
+
+  test("records a day in three taps: +, the tile and Save", async () => {
+    const { sketches } = await saveAndRead(await sketchHeron());
+    expect(sketches).toMatchObject([{ source: "generated", label: "heron" }]);
+  });
+
+  test("sends nothing before the tap", async () => {
+    const { sketchService } = await writeAboutHeron();
+    expect(listSuggestions()).toContain("Sketch it: heron");
+    expect(sketchService.requestSketch).not.toHaveBeenCalled();
+  });
+
+  test("sends only the word, with its language", async () => {
+    const { sketchService } = await sketchHeron();
+    expect(sketchService.requestSketch.mock.calls).toEqual([
+      [{ word: "heron", language: "en", variant: 0, signal: expect.anything() }]
+    ]);
+  });
+
+  test("is not offered offline", async () => {
+    const services = createTestServices();
+    services.network.isOnline = false;
+    await writeAboutHeron(services);
+    expect(listSuggestions()).not.toContain("Sketch it: heron");
+  });
+
+  test("explains a failure in the Word tab, with the word ready for a retry", async () => {
+    await sketchHeron(createServicesWithReply({ error: "unavailable" }));
+    expect(screen.getByText("Try again later")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Type any word")).toHaveDisplayValue("heron");
+  });
+
+  test("holds back Save until its sketch has replaced the earlier one", async () => {
+    const services = await writeAboutHeron(createDelayedServices());
+    await pressControl("rain");
+    await pressControl("Sketch it: heron");
     expect(getButton("Save")).toBeDisabled();
+    await services.sendReply();
+    expect((await saveAndRead(services)).sketches).toMatchObject([{ label: "heron" }]);
   });
 
-  test("a stroke has the chosen width", async () => {
-    const { keyValueStore } = await openTab("Draw");
-    await pressControl("Thick pencil", "radio");
-    await drawStroke(V_STROKE);
-    await pressControl("Done");
-    await pressControl("Save");
-    expect((await readStoredDiary(keyValueStore)).sketches[0].strokes[0].width).toBe(0.028);
-  });
-
-  test("editing a drawn day reopens its strokes", async () => {
-    await editDrawing(2);
-    expect(countStrokes()).toBe(2);
-  });
-
-  test("Clear removes the drawing from the entry", async () => {
-    await editDrawing(2);
-    await pressControl("Clear");
-    expect(getButton("Save")).toBeDisabled();
-  });
-
-  test("Undo brings back a cleared drawing", async () => {
-    await editDrawing(2);
-    await pressControl("Clear");
-    await pressControl("Undo");
-    expect(countStrokes()).toBe(2);
-  });
-
-  test("stroke 201 is ignored with a toast", async () => {
-    await editDrawing(200);
-    await drawStroke(V_STROKE);
-    expect(countStrokes()).toBe(200);
-    expect(screen.getByText("A drawing can have up to 200 strokes")).toBeOnTheScreen();
-  });
+  test.each([
+    ["chosen", "Drawing: cloud", () => selectLibrarySketch("cloud")],
+    ["drawn", "Drawing: your own", () => pressControl("Draw").then(() => drawStroke(V_STROKE))]
+  ])(
+    "a reply is ignored after another sketch was %s",
+    async (_name, expectedLabel, changeSketch) => {
+      const services = await sketchHeron(createDelayedServices());
+      await changeSketch();
+      await services.sendReply();
+      expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+    }
+  );
 });

@@ -2,16 +2,21 @@ import { createSketchService } from "../../services/sketchService";
 
 const UNAVAILABLE = { error: "unavailable" };
 const SKETCH = { word: "umbrella", svgPath: "M0.2 0.3 L0.5 0.1" };
+const FILLED_SKETCH = {
+  ...SKETCH,
+  fills: [{ color: "red", svgPath: "M0 0L1 0L1 1" }],
+  variantCount: 4
+};
 
 function requestSketch(fetchResponse, signal) {
   global.fetch = jest.fn(fetchResponse);
   const sketchService = createSketchService("https://sketch.example/");
-  return sketchService.requestSketch({ word: "umbrella", variant: 2, signal });
+  return sketchService.requestSketch({ word: "umbrella", language: "de", variant: 2, signal });
 }
 
 const respondWith = (status, text) => async () => new Response(text, { status });
 
-test("posts the word and the variant, and nothing else", async () => {
+test("posts the word, its language and the variant, and nothing else", async () => {
   await requestSketch(respondWith(200, JSON.stringify(SKETCH)));
   const [request] = global.fetch.mock.calls[0];
   expect(request).toMatchObject({
@@ -19,11 +24,12 @@ test("posts the word and the variant, and nothing else", async () => {
     url: "https://sketch.example/sketch",
     credentials: "omit"
   });
-  expect(await request.json()).toEqual({ word: "umbrella", variant: 2 });
+  expect(await request.json()).toEqual({ word: "umbrella", language: "de", variant: 2 });
 });
 
 test.each([
   [200, JSON.stringify(SKETCH), SKETCH],
+  [200, JSON.stringify(FILLED_SKETCH), FILLED_SKETCH],
   [404, '{"error":"not_found"}', { error: "not_found" }],
   [422, '{"error":"rejected"}', { error: "rejected" }],
   [503, '{"error":"unavailable"}', UNAVAILABLE],

@@ -1,19 +1,19 @@
 import {
-  applyStrokes,
   createBlankDraft,
   createDraftFromDay,
   hasDraftChanged,
   resumeDraft
 } from "../../utils/editor/draft";
+import { BLANK_DRAWING, editDrawing } from "../../utils/editor/drawing";
 import { createDrawnSketch, createEntry } from "../support/diaryFixtures";
 
 const sketch = createDrawnSketch("drawn");
 const entry = createEntry("2026-10-01", "Line", sketch.id);
-const blankDraft = createBlankDraft(null);
-const editDraft = createDraftFromDay({ entry, sketch });
+const blankDraft = createBlankDraft(null, "2026-10-22");
+const editDraft = createDraftFromDay({ entry, sketch }, "2026-10-22");
 
 test("editing a drawn day reopens its strokes", () => {
-  expect(editDraft.strokes).toEqual(sketch.strokes);
+  expect(editDraft.drawing.strokes).toEqual(sketch.strokes);
 });
 
 test("editing a day whose sketch is unreadable starts without a selection", () => {
@@ -32,7 +32,15 @@ test.each([
   ["new text", { text: "Other" }],
   ["another date", { date: "2026-10-02" }],
   ["another sketch", { selection: { type: "existing", sketchId: "lib:cloud" } }],
-  ["a cleared canvas", { strokes: [] }]
+  ["a mood", { mood: 3 }],
+  ["a name", { drawingName: "Biscuit" }],
+  ["a cleared canvas", { drawing: BLANK_DRAWING }],
+  [
+    "a recoloured stroke",
+    {
+      drawing: editDrawing(editDraft.drawing, { strokes: [{ ...sketch.strokes[0], color: "red" }] })
+    }
+  ]
 ])("%s changes an edited entry", (_name, changes) => {
   expect(hasDraftChanged({ ...editDraft, ...changes }, editDraft)).toBe(true);
 });
@@ -42,17 +50,4 @@ test.each([
   ["another date", { date: "2026-10-02" }]
 ])("a blank draft with only %s is unchanged", (_name, changes) => {
   expect(hasDraftChanged({ ...blankDraft, ...changes }, blankDraft)).toBe(false);
-});
-
-test("a complete drawing becomes the selection", () => {
-  expect(applyStrokes(blankDraft, sketch.strokes, false).selection).toEqual({ type: "drawn" });
-});
-
-test("clearing the selected drawing clears the selection", () => {
-  expect(applyStrokes(editDraft, [], true).selection).toBeNull();
-});
-
-test("clearing the canvas keeps a selected library sketch", () => {
-  const selection = { type: "existing", sketchId: "lib:cloud" };
-  expect(applyStrokes({ ...blankDraft, selection }, [], false).selection).toBe(selection);
 });

@@ -2,6 +2,7 @@ import * as fc from "fast-check";
 import { entrySchema } from "../../utils/diary/schemas";
 import {
   countCharacters,
+  isOverlongComposition,
   limitInput,
   normalizeEntryText,
   normalizeWord
@@ -37,6 +38,31 @@ test("an insertion that does not fit is shortened, and the text after it is kept
   const ending = "z".repeat(76);
   expect(limitInput(`ab12345${ending}`, `ab${ending}`)).toBe(`ab12${ending}`);
 });
+
+test("a replacement that does not fit is shortened, and the text after it is kept", () => {
+  const ending = "z".repeat(78);
+  expect(limitInput(`東京都${ending}`, `とう${ending}`)).toBe(`東京${ending}`);
+});
+
+test.each([
+  ["hiragana", "a", "とうきょう", true],
+  ["pinyin after Chinese", "雨", "dong jing", true],
+  ["bopomofo", "雨", "ㄉㄨㄥ", true],
+  ["Korean jamo", "비", "ㄱㆍㆍ", true],
+  ["English", "a", "tokyo", false],
+  ["converted text", "a", "東京都", false],
+  ["a long paste of hiragana", "a", "あ".repeat(31), false]
+])("%s past the limit (%s, %s) is a composition: %p", (_name, character, insertion, expected) => {
+  const text = character.repeat(78);
+  expect(isOverlongComposition(text + insertion, text, 80)).toBe(expected);
+});
+
+test.each(["\u200B", "\u2060 \uFEFF", "\u3164", "\u2800", "\u200D\uFE0F", "\u0007"])(
+  "the invisible line %j normalizes to nothing",
+  (text) => {
+    expect(normalizeEntryText(text)).toBe("");
+  }
+);
 
 test("a character with thousands of combining marks is dropped", () => {
   expect(limitInput(`ok e${"\u0301".repeat(5000)}`, "")).toBe("ok ");

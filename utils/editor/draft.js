@@ -1,47 +1,67 @@
-// A draft is the editor's content. See draftSchema in storage/diary/records.js.
-import { isCompleteDrawing } from "./strokes";
-
-const DRAWN_SELECTION = { type: "drawn" };
+// A draft is the editor's content. storage/diary/draftSchema.js describes its fields.
+import { BLANK_DRAWING, createDrawing, isBlankDrawing } from "./drawing";
 
 /** `date` null means today at the moment of saving. */
-export function createBlankDraft(date) {
-  return { date, originalDate: null, text: "", strokes: [], selection: null };
-}
-
-export function createDraftFromDay({ entry, sketch }) {
+export function createBlankDraft(date, today) {
   return {
-    date: entry.date,
-    originalDate: entry.date,
-    text: entry.text,
-    strokes: sketch?.strokes ?? [],
-    selection: sketch && { type: "existing", sketchId: sketch.id }
+    date,
+    writtenOn: today,
+    originalDate: null,
+    text: "",
+    mood: null,
+    selection: null,
+    drawing: BLANK_DRAWING,
+    drawingName: null,
+    isDrawingSelected: false
   };
 }
 
-/** A draft for "today" that returns on a later day belongs to the day on which it was written. */
-export function resumeDraft({ writtenOn, ...draft }, today) {
-  return draft.date === null && writtenOn < today ? { ...draft, date: writtenOn } : draft;
+/** Returns the selection of a stored or library sketch, or of a word sketch that has no id yet. */
+export function createSelection({ id, label, svgPath, fills }) {
+  return id
+    ? { type: "existing", sketchId: id }
+    : { type: "generated", word: label, svgPath, fills };
 }
 
-export function hasDraftChanged(draft, initialDraft) {
-  const isMoved = draft.originalDate !== null && draft.date !== initialDraft.date;
-  return (
-    isMoved ||
-    draft.text.trim() !== initialDraft.text.trim() ||
-    JSON.stringify(draft.selection) !== JSON.stringify(initialDraft.selection) ||
-    draft.strokes.length !== initialDraft.strokes.length
-  );
+export function createWordSketch({ word, svgPath, fills }) {
+  return { id: null, source: "generated", label: word, strokes: null, svgPath, fills };
 }
 
-/** Sets the canvas strokes. A complete drawing becomes the selected sketch as it is drawn. */
-export function applyStrokes(draft, strokes, isDrawingSelected) {
-  if (isCompleteDrawing(strokes)) return { ...draft, strokes, selection: DRAWN_SELECTION };
-  return { ...draft, strokes, selection: isDrawingSelected ? null : draft.selection };
+/** Compares by reference, because a selection and a drawing share their parts with their sketch. */
+export function isSameSketch(sketch, otherSketch) {
+  return ["svgPath", "strokes", "fills"].every((key) => sketch[key] === otherSketch?.[key]);
 }
 
-/** Returns the Sketch for a selection that is not stored yet, without `id` and `createdAt`. */
-export function createUnsavedSketch(selection, strokes) {
-  return selection.type === "drawn"
-    ? { source: "drawn", label: "", strokes, svgPath: null }
-    : { source: "generated", label: selection.word, strokes: null, svgPath: selection.svgPath };
+/** A sketch that the user drew opens on the canvas. */
+export function createDraftFromDay({ entry: { date, text, mood }, sketch }, today) {
+  const draft = { ...createBlankDraft(date, today), originalDate: date, text, mood };
+  if (sketch?.source === "drawn" || sketch?.strokes) {
+    return { ...draft, drawing: createDrawing(sketch), isDrawingSelected: true };
+  }
+  return { ...draft, selection: sketch && createSelection(sketch) };
+}
+
+/** A draft for "today" that returns on a later day belongs to the day of its last edit. */
+export function resumeDraft(draft, today) {
+  return draft.date === null && draft.writtenOn < today
+    ? { ...draft, date: draft.writtenOn }
+    : draft;
+}
+
+function listComparedValues({ date, originalDate, text, mood, selection, drawing, drawingName }) {
+  return [
+    originalDate && date,
+    text.trim(),
+    mood,
+    selection?.sketchId ?? selection?.svgPath,
+    // An edit removes the id, so the strokes need no comparison.
+    drawing.id,
+    isBlankDrawing(drawing),
+    drawingName ?? drawing.label
+  ];
+}
+
+export function hasDraftChanged(draft, savedDraft) {
+  const savedValues = listComparedValues(savedDraft);
+  return listComparedValues(draft).some((value, index) => value !== savedValues[index]);
 }

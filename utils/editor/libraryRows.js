@@ -1,36 +1,47 @@
-// The rows of the Library tab's list: `{ key, section }` or `{ key, sketches }`.
+// The rows of the Library tab's list: `{ key, section }` or `{ key, tiles }`. A tile is
+// `{ sketchId }`, with `label` and the `date` of its last use if it is one of the user's sketches.
 import { splitIntoBatches } from "../common/batches";
-import { searchLibrary } from "../search/searchLibrary";
-import { getLibrarySketch, libraryItems, toLibrarySketch } from "../sketch/library";
+import { searchLibrary, searchOwnSketches } from "../search/searchLibrary";
+import { libraryItems, toLibraryId } from "../sketch/library";
 
 export const TILES_PER_ROW = 4;
 
-function createTileRows(keyPrefix, sketches) {
-  return splitIntoBatches(sketches, TILES_PER_ROW).map((rowSketches, index) => ({
+const toLibraryTile = (item) => ({ sketchId: toLibraryId(item.slug) });
+
+export function findTile(sketchId, ownSketches) {
+  return ownSketches.find((ownSketch) => ownSketch.sketchId === sketchId) ?? { sketchId };
+}
+
+function createTileRows(keyPrefix, tiles) {
+  return splitIntoBatches(tiles, TILES_PER_ROW).map((rowTiles, index) => ({
     key: `${keyPrefix}-${index}`,
-    sketches: rowSketches
+    tiles: rowTiles
   }));
 }
 
-function createSection(section, sketches) {
-  return sketches.length > 0
-    ? [{ key: section, section }, ...createTileRows(section, sketches)]
-    : [];
+export function createSection(section, tiles) {
+  return [{ key: section, section }, ...createTileRows(section, tiles)];
 }
 
-export function listBrowseRows(recentSketchIds) {
+export function listRecentRows(recentEntries, ownSketches) {
+  const sketchIds = [...new Set(recentEntries.map((entry) => entry.sketchId))];
+  const tiles = sketchIds.slice(0, TILES_PER_ROW).map((id) => findTile(id, ownSketches));
+  return tiles.length > 0 ? createSection("recent", tiles) : [];
+}
+
+export function listCategoryRows() {
   const categories = [...new Set(libraryItems.map((item) => item.category))];
-  return [
-    ...createSection("recent", recentSketchIds.map(getLibrarySketch).filter(Boolean)),
-    ...categories.flatMap((category) =>
-      createSection(
-        category,
-        libraryItems.filter((item) => item.category === category).map(toLibrarySketch)
-      )
+  return categories.flatMap((category) =>
+    createSection(
+      category,
+      libraryItems.filter((item) => item.category === category).map(toLibraryTile)
     )
-  ];
+  );
 }
 
-export function listSearchRows(query) {
-  return createTileRows("result", searchLibrary(query, libraryItems).map(toLibrarySketch));
+export function listSearchRows(query, ownSketches, language) {
+  return createTileRows("result", [
+    ...searchOwnSketches(query, ownSketches),
+    ...searchLibrary(query, libraryItems, language).map(toLibraryTile)
+  ]);
 }

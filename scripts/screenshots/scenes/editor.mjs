@@ -1,4 +1,9 @@
-import { FACE_STROKES, drawStrokes } from "../../../test/browser/support/phonePage.mjs";
+import { drawFish, fillRegions } from "../../../test/browser/support/drawingSteps.mjs";
+import {
+  FACE_STROKES,
+  drawStrokes,
+  pressControl
+} from "../../../test/browser/support/phonePage.mjs";
 import {
   LINE,
   SAMPLE,
@@ -12,14 +17,59 @@ import {
   writeLine
 } from "../steps.mjs";
 
+const HERON_LINE = "Biscuit barked at a heron in the rain";
+const FAKE_SERVICE = "fake-sketch-service";
+
+const chooseOption = (name) => (page) => pressControl(page, name, "radio");
 const drawFace = (page) => drawStrokes(page, FACE_STROKES);
 const sketchWord = (word) =>
   runSteps(fill("Your line", LINE), selectTab("Word"), fill("Type any word", word), "Sketch it");
+const writeAboutHeron = fill("Your line", HERON_LINE);
+const openDrawTab = runSteps(fill("Your line", "First swim of the year"), selectTab("Draw"));
+const nameDrawing = runSteps("Done", fill("Name it, if you like", "Bubbles"));
+const chooseDog = runSteps(fill("Your line", "Walked the dog"), "dog", selectTab("Draw"));
 
 export default {
   "editor-empty": createScene("/editor", ""),
   "editor-library": createMainScene("/editor", SAMPLE, writeLine(LINE)),
   "editor-full-line": createMainScene("/editor", SAMPLE, writeLine(`${LINE}, ${LINE} again`)),
+  "editor-wide-line": createScene("/editor", "", fill("Your line", "WOW MUM ".repeat(10))),
+  "editor-mood": createScene("/editor", SAMPLE, writeAboutHeron, chooseOption("Good")),
+  "editor-keyboard": createMainScene("/editor", `${SAMPLE},keyboard`, writeAboutHeron),
+  "editor-word-tile": createScene("/editor", "", writeAboutHeron, "Sketch it: heron", "heron"),
+  "editor-own-suggestion": createScene(
+    "/editor",
+    "",
+    openDrawTab,
+    drawFish,
+    nameDrawing,
+    "Save",
+    "Add today",
+    fill("Your line", "Fed Bubbles, then coffee")
+  ),
+  "editor-all-own": createScene("/editor", SAMPLE, "Show all", (page) => page.mouse.wheel(0, 280)),
+  "editor-which-drawing": createMainScene(
+    "/editor",
+    FAKE_SERVICE,
+    writeLine(LINE),
+    sketchWord("starfish"),
+    waitForText("Use"),
+    "Save"
+  ),
+  "editor-future-date": createScene(
+    "/editor?date=2026-10-22",
+    "",
+    writeLine(LINE),
+    (page) => page.clock.setSystemTime("2026-10-21T20:14Z"),
+    "Save"
+  ),
+  "editor-undo": createScene("/day/2026-10-21", SAMPLE, "Edit", fill("Your line", LINE), "Save"),
+  "editor-search-keyboard": createMainScene(
+    "/editor",
+    "keyboard",
+    (page) => page.getByLabel("Your line").blur(),
+    fill("Search drawings", "ca")
+  ),
   "editor-search": createScene("/editor", "", fill("Search drawings", "ca")),
   "editor-no-result": createScene("/editor", "", fill("Search drawings", "seagull")),
   "editor-after-midnight": { ...createScene("/editor", ""), time: "2026-10-23T00:30" },
@@ -37,9 +87,15 @@ export default {
   "word-empty": createScene("/editor", "", selectTab("Word")),
   "word-result": createMainScene("/editor", "", sketchWord("lighthouse"), "Use"),
   "word-lettering": createScene("/editor", "", sketchWord("marguerida"), waitForText("Use")),
-  "word-loading": createScene("/editor", "fake-sketch-service", sketchWord("slow")),
-  "word-rejected": createScene("/editor", "fake-sketch-service", sketchWord("xyzzy")),
-  "word-unavailable": createScene("/editor", "fake-sketch-service", sketchWord("down")),
+  "word-repeat": createScene(
+    "/editor",
+    FAKE_SERVICE,
+    sketchWord("starfish"),
+    ...Array(4).fill("Try again")
+  ),
+  "word-loading": createScene("/editor", FAKE_SERVICE, sketchWord("slow")),
+  "word-rejected": createScene("/editor", FAKE_SERVICE, sketchWord("xyzzy")),
+  "word-unavailable": createScene("/editor", FAKE_SERVICE, sketchWord("down")),
   "word-offline": createScene(
     "/editor",
     "offline",
@@ -47,12 +103,26 @@ export default {
     fill("Type any word", "cloud")
   ),
   "draw-empty": createScene("/editor", "", selectTab("Draw")),
-  draw: createMainScene(
+  draw: createMainScene("/editor", "", chooseOption("Good"), openDrawTab, drawFish),
+  "draw-dots": createScene("/editor", "", openDrawTab, (page) =>
+    drawStrokes(page, [[[0.4, 0.4]], [[0.6, 0.4]]])
+  ),
+  "draw-not-enclosed": createScene("/editor", "", openDrawTab, drawFace, (page) =>
+    fillRegions(page, "Red pencil", [[0.1, 0.1]])
+  ),
+  "draw-eraser": createScene(
     "/editor",
     "",
-    fill("Your line", "A good day"),
-    selectTab("Draw"),
-    drawFace
+    openDrawTab,
+    drawFace,
+    chooseOption("Eraser"),
+    (page) => page.getByLabel("Drawing canvas").hover(),
+    (page) => page.mouse.down()
   ),
-  "draw-done": createScene("/editor", "", selectTab("Draw"), drawFace, "Done")
+  "draw-on-offer": createMainScene("/editor", "", chooseDog),
+  "draw-on": createScene("/editor", "", chooseDog, "Draw on it", (page) =>
+    fillRegions(page, "Violet pencil", [[0.5, 0.28]])
+  ),
+  "draw-done": createMainScene("/editor", "", openDrawTab, drawFish, "Done"),
+  "draw-name-keyboard": createMainScene("/editor", "keyboard", openDrawTab, drawFace, nameDrawing)
 };

@@ -1,0 +1,40 @@
+import { useLingui } from "@lingui/react/macro";
+import { StyleSheet, View } from "react-native";
+import { RADII, SCREEN_PADDING } from "../../constants/layout";
+import { MAX_LABEL_LENGTH } from "../../constants/limits";
+import AppText from "../common/AppText";
+import Button from "../common/Button";
+import LimitedTextField from "./LimitedTextField";
+
+/** Replaces the toolbar after Done. */
+export default function FinishedDrawingForm({ name, onChangeName, onFieldFocus, onKeepDrawing }) {
+  const { t } = useLingui();
+  return (
+    <View style={styles.form}>
+      <LimitedTextField
+        label={t`Name it, if you like`}
+        autoCapitalize="sentences"
+        value={name}
+        maxLength={MAX_LABEL_LENGTH}
+        onChangeText={onChangeName}
+        onFocus={onFieldFocus}
+      />
+      <AppText variant="caption" color="textSecondary" isCentered maxScale={1.25}>
+        {t`It is suggested when you write its name.`}
+      </AppText>
+      <Button
+        label={t`Keep drawing`}
+        icon="edit-2"
+        variant="secondary"
+        isCompact
+        onPress={onKeepDrawing}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: 6, paddingHorizontal: SCREEN_PADDING },
+  button: { marginTop: 2, borderRadius: RADII.small }
+});
