@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { AppState } from "react-native";
+import { AppState, Keyboard } from "react-native";
 import { appInfo } from "../services/appInfo";
 import { clock } from "../services/clock";
 import { createId } from "../services/createId";
@@ -11,9 +11,11 @@ import { createFakeAuthenticator } from "./standIns/authenticator";
 import { createBrowserBackupStore } from "./standIns/browserBackupStore";
 import BrowserDateTimeDialog from "./standIns/BrowserDateTimeDialog";
 import { browserBackupFiles, createBrowserImages } from "./standIns/browserFiles";
+import { createBrowserKeyboard } from "./standIns/browserKeyboard";
 import { createFakeNotifications } from "./standIns/notifications";
 import {
   cancelClicksAfterDrag,
+  growMultilineFields,
   hideFieldOutlines,
   keepKoreanWordsWhole
 } from "./standIns/phoneInput";
@@ -50,6 +52,7 @@ function createFailingLocale() {
 /** The real adapters that work in a browser, and stand-ins for the rest. */
 export function createBrowserServices(scenarios) {
   cancelClicksAfterDrag();
+  growMultilineFields();
   hideFieldOutlines();
   keepKoreanWordsWhole();
   return {
@@ -64,6 +67,7 @@ export function createBrowserServices(scenarios) {
     fontScale: { ...fontScale, get: () => getScenarioFontScale(scenarios) },
     haptics: { playSuccess: () => {}, playSelection: () => {} },
     images: createBrowserImages({ isDenied: scenarios.has("photos-denied") }),
+    keyboard: scenarios.has("keyboard") ? createBrowserKeyboard() : Keyboard,
     keyValueStore: AsyncStorage,
     locale: scenarios.has("render-error") ? createFailingLocale() : locale,
     network: scenarios.has("offline") ? offlineNetwork : createNetwork(),

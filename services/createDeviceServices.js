@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { AppState, Platform } from "react-native";
+import { AppState, Keyboard, Platform } from "react-native";
 
 import { appInfo } from "./appInfo";
 import { authenticator } from "./authenticator";
@@ -36,6 +36,7 @@ export function createDeviceServices() {
     fontScale,
     haptics,
     images,
+    keyboard: Keyboard,
     keyValueStore: AsyncStorage,
     locale,
     network: createNetwork(),

@@ -10,7 +10,7 @@ export default function PrivacyTopics() {
     },
     {
       title: t`Only one word is ever sent`,
-      text: t`When you ask for a sketch in the Word tab, that word goes to our server. It keeps neither the word nor your address.`
+      text: t`“Sketch it”, under your line or in the Word tab, sends only that word and its language, and only when you tap it. Our server keeps neither the word nor your address.`
     },
     {
       title: t`The lock keeps it private`,

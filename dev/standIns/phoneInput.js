@@ -28,3 +28,8 @@ export function hideFieldOutlines() {
 export function keepKoreanWordsWhole() {
   if (navigator.language.startsWith("ko")) addStyleSheet("body { word-break: keep-all }");
 }
+
+/** On a phone, a multiline field grows with its text. */
+export function growMultilineFields() {
+  addStyleSheet("textarea { field-sizing: content }");
+}

@@ -1,15 +1,16 @@
 import { useEffect, useState } from "react";
-import { Keyboard } from "react-native";
+import { useServices } from "../../contexts/ServicesContext";
 
 export default function useKeyboardVisible() {
-  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
+  const { keyboard } = useServices();
+  const [isVisible, setIsVisible] = useState(() => keyboard.isVisible());
 
   useEffect(() => {
     const subscriptions = [
-      Keyboard.addListener("keyboardDidShow", () => setIsVisible(true)),
-      Keyboard.addListener("keyboardDidHide", () => setIsVisible(false))
+      keyboard.addListener("keyboardDidShow", () => setIsVisible(true)),
+      keyboard.addListener("keyboardDidHide", () => setIsVisible(false))
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
+  }, [keyboard]);
   return isVisible;
 }

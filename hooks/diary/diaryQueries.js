@@ -1,6 +1,5 @@
 // The hooks for the functions in storage/diary/queries.js. refreshQueries.js keeps them current.
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
-import { useMemo } from "react";
 import { useDiaryStore } from "../../contexts/StorageContext";
 import {
   queryAllEntries,
@@ -110,15 +109,6 @@ export function useRecentEntriesQuery(limit) {
     queryKey: getRecentEntriesKey(limit),
     queryFn: () => queryRecentEntries(diary, limit)
   });
-}
-
-export function useRecentSketchIdsQuery(limit) {
-  const sketchIds = useRecentEntriesQuery(60)
-    .data?.filter((entry) => !entry.sketchSource)
-    .map((entry) => entry.sketchId);
-  return {
-    data: useMemo(() => sketchIds && [...new Set(sketchIds)].slice(0, limit), [sketchIds, limit])
-  };
 }
 
 /** Reads every month, so `enabled` should be false until the whole list is needed. */

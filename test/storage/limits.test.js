@@ -1,6 +1,7 @@
 import { queryYear } from "../../storage/diary/queries";
 import { parseBackupFile } from "../../utils/backup/backupFile";
 import { shiftDate } from "../../utils/dates/dates";
+import { createDrawing } from "../../utils/editor/drawing";
 import { createBackupText } from "../support/backupFixtures";
 import { createEntry } from "../support/diaryFixtures";
 import {
@@ -73,8 +74,13 @@ describe("Android's 2 MB limit for one value", () => {
     const { diary } = await openStorage();
     const draft = createDraft({
       text: FAMILY_EMOJI.repeat(80),
-      strokes: createLargeSketch("largest").strokes,
-      selection: { type: "generated", word: "heron", svgPath: `M0 0${"L1 1".repeat(16383)}` }
+      drawing: createDrawing(createLargeSketch("largest")),
+      selection: {
+        type: "generated",
+        word: "heron",
+        svgPath: `M0 0${"L1 1".repeat(16383)}`,
+        fills: []
+      }
     });
     await diary.writeDraft(draft);
     expect(await diary.readDraft()).toEqual(draft);
@@ -129,7 +135,7 @@ describe("a full disk", () => {
   });
 
   test("gives a save the space of the draft that it removes", async () => {
-    const draft = createDraft({ strokes: sketch.strokes });
+    const draft = createDraft({ drawing: createDrawing(sketch) });
     const { diary, keyValueStore } = await openWithFreeBytes(1.5 * sketchByteCount, draft);
     await saveDay(diary, "2026-01-02", { sketch });
     expect(keyValueStore.values.has("pencilday:journal")).toBe(false);

@@ -53,7 +53,7 @@ describe("the version 1 storage snapshot", () => {
   test("has its draft", async () => {
     expect(await (await openFixture()).diary.readDraft()).toMatchObject({
       text: "Μισή γραμμή",
-      strokes: [{ points: [[0.38, 0.38]], width: 0.028 }],
+      drawing: { strokes: [{ points: [[0.38, 0.38]], width: 0.028 }] },
       selection: { type: "generated", word: "tent" }
     });
   });

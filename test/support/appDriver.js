@@ -4,6 +4,7 @@ import { renderRouter } from "expo-router/testing-library";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { ServicesContext } from "../../contexts/ServicesContext";
+import { traceTouch } from "./canvasDriver";
 import { seedDiary } from "./diaryFixtures";
 import { createTestServices } from "./testServices";
 
@@ -89,13 +90,7 @@ export async function chooseDateTime(time) {
 
 /** Draws one stroke through `points`, given as `[x, y]` in canvas points. */
 export async function drawStroke(points) {
-  const [first, ...others] = points.map(([x, y]) => ({ x, y }));
-  const events = [
-    { ...first, state: State.BEGAN },
-    ...others.map((point) => ({ ...point, state: State.ACTIVE })),
-    { ...(others.at(-1) ?? first), state: State.END }
-  ];
-  act(() => fireGestureHandler(getByGestureTestId("canvas"), events));
+  traceTouch(points);
   await settleApp();
 }
 

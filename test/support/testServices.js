@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { createFakeAuthenticator } from "../../dev/standIns/authenticator";
 import { createFakeNotifications } from "../../dev/standIns/notifications";
 import { createFakeRecoveryFiles } from "../../dev/standIns/recoveryFiles";
@@ -69,6 +69,7 @@ export function createTestServices(overrides = {}) {
       share: jest.fn(async () => {}),
       release: jest.fn()
     },
+    keyboard: Keyboard,
     keyValueStore: createFakeKeyValueStore(),
     locale: {
       getPreferences: () => ({

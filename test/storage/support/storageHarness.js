@@ -3,8 +3,8 @@ import { createBackupManager } from "../../../storage/backup/backupManager";
 import { exportDiary } from "../../../storage/backup/diaryExport";
 import { createRecoveryCopy } from "../../../storage/backup/recoveryCopy";
 import { openDiaryStore } from "../../../storage/diary/diaryStore";
-import { draftSchema } from "../../../storage/diary/draftSchema";
 import { queryAllEntries } from "../../../storage/diary/queries";
+import { createBlankDraft } from "../../../utils/editor/draft";
 import { getLibrarySketch } from "../../../utils/sketch/library";
 import { SAVED_AT, createDrawnSketch, seedDiary } from "../../support/diaryFixtures";
 import { createFakeBackupStore } from "../../support/fakeBackupStore";
@@ -79,9 +79,7 @@ export function restartWithValue(storage, suffix, value) {
 }
 
 export function createDraft(overrides) {
-  const content = { text: "Half a line", strokes: [], selection: null };
-  const dates = { date: null, writtenOn: "2026-10-22", originalDate: null };
-  return draftSchema.parse({ ...dates, ...content, ...overrides });
+  return { ...createBlankDraft(null, "2026-10-22"), text: "Half a line", ...overrides };
 }
 
 /** The defaults are the largest drawing that the editor can produce. */
