@@ -40,6 +40,14 @@ export function pressControl(page, name, role = "button") {
   return page.getByRole(role, { name, exact: true }).first().click();
 }
 
+/** Presses the control that opens the file picker, and picks a file of `content`, text or bytes. */
+export async function chooseFile(page, controlName, content) {
+  const chooser = page.waitForEvent("filechooser");
+  await pressControl(page, controlName);
+  const file = { name: "file", mimeType: "application/octet-stream", buffer: Buffer.from(content) };
+  await (await chooser).setFiles(file);
+}
+
 export function fillField(page, name, text) {
   return page.getByRole("textbox", { name, exact: true }).fill(text);
 }
