@@ -14,7 +14,9 @@ async function prepareDiary({ keyValueStore, clock }, scenarios) {
   if (scenarios.has("sample-diary") || scenarios.has("locked")) {
     const diary = await openDiaryStore(keyValueStore);
     if (scenarios.has("sample-diary") && diary.getState().months.length === 0) {
-      const contents = { settings: DEFAULT_SETTINGS, deviceState: DEFAULT_DEVICE_STATE };
+      const isBackupInvitationDismissed = !scenarios.has("backup-invitation");
+      const deviceState = { ...DEFAULT_DEVICE_STATE, isBackupInvitationDismissed };
+      const contents = { settings: DEFAULT_SETTINGS, deviceState };
       await diary.replaceDiary({ ...createSampleDiary(today), ...contents });
     }
     if (scenarios.has("locked")) await diary.updateSettings({ lockOn: true });

@@ -57,7 +57,3 @@ export function createDateFormat({ languageTag, firstWeekday, uses24HourClock })
       Array.from({ length: DAYS_PER_WEEK }, (_, index) => formatWeekdayIndex(index))
   };
 }
-
-export function formatDayCount(dayCount) {
-  return dayCount === 1 ? "1 day" : `${dayCount} days`;
-}
