@@ -1,8 +1,10 @@
 import { GRID_SIZE, loadColoredArt } from "../../seed/colors/load-colored-art.js";
 import { DEFAULT_COLORING } from "../../seed/colors/read-colorings.js";
+import { WHITE } from "../../src/pencil/pencil-names.js";
 import { numberRegions } from "./number-regions.js";
 
 const GRID_STEP = 10;
+const WHITE_TINT = "#F3EAD8";
 // Successive multiples of the golden angle give neighboring numbers distinct hues.
 const HUE_STEP = 137.5;
 
@@ -30,7 +32,10 @@ export function writeRegionCell({ artId, coloring = DEFAULT_COLORING }, size, pa
   const regions = numberRegions(polylines, coloring.borderPathData);
   const areas =
     fills.length > 0
-      ? fills.map(({ colors, rings }) => ({ rings, color: palette.pencils[colors[0]] }))
+      ? fills.map(({ colors, rings }) => ({
+          rings,
+          color: colors[0] === WHITE ? WHITE_TINT : palette.pencils[colors[0]]
+        }))
       : regions.map(({ polygon }, index) => ({
           rings: polygon,
           color: `hsl(${Math.round(index * HUE_STEP) % 360}, 80%, 80%)`

@@ -16,13 +16,13 @@ export const MAX_PATH_BYTES = 16_000;
 
 // Lengths are fractions of the unit square.
 const DRAWING_BOX = { left: 0.1, top: 0.1, width: 0.8, height: 0.8 };
-const SAMPLE_SPACING = 0.012;
+const SAMPLE_SPACING = 0.025;
 const CLOSED_GAP = 0.002;
 const MAX_OVERSHOOT_LENGTH = 0.035;
 const MAX_OVERSHOOT_FRACTION = 0.08;
 const SIMPLIFY_TOLERANCE = 0.0012;
 // Shading hides the exact edge of a fill, so fills are sampled and simplified more coarsely.
-const FILL_SAMPLE_SPACING = 0.04;
+const FILL_SAMPLE_SPACING = 0.07;
 const FILL_TOLERANCE_FACTOR = 3;
 const MIN_RING_POINT_COUNT = 3;
 

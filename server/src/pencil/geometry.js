@@ -15,10 +15,12 @@ export function getBounds(polylines) {
   let bottom = -Infinity;
   for (const polyline of polylines) {
     for (const point of polyline) {
-      left = Math.min(left, point[0]);
-      right = Math.max(right, point[0]);
-      top = Math.min(top, point[1]);
-      bottom = Math.max(bottom, point[1]);
+      const x = point[0];
+      const y = point[1];
+      if (x < left) left = x;
+      if (x > right) right = x;
+      if (y < top) top = y;
+      if (y > bottom) bottom = y;
     }
   }
   return { left, top, width: right - left, height: bottom - top };

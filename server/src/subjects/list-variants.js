@@ -42,18 +42,18 @@ function listPartSets(targets) {
     .map(({ parts }) => parts);
 }
 
-/** Returns the styles of `parts`, each visibly different from the others, the plain one first. */
-function listStyles(parts, { isStacked, isQuiet }) {
+/** Each `index` below MIN_VARIANT_COUNT gives a visibly different style. 0 is the plain one. */
+function getStyle(parts, index, { isStacked, isQuiet }) {
   const isSideBySide = parts.length > 1 && !isStacked;
   const canMirror = isSideBySide || parts.some(({ drawing }) => drawing.isMirrorable);
   const fills = parts.flatMap(({ drawing }) => drawing.fills);
   const soloStyleCount = Math.max(canMirror ? 2 : 1, ...fills.map(({ colors }) => colors.length));
-  const companionNames = listCompanions(parts, isQuiet);
-  return Array.from({ length: MIN_VARIANT_COUNT }, (_, index) => ({
+  return {
     isMirrored: canMirror && index % 2 === 1,
     paletteIndex: index,
-    companionName: index < soloStyleCount ? undefined : companionNames[index - soloStyleCount]
-  }));
+    companionName:
+      index < soloStyleCount ? undefined : listCompanions(parts, isQuiet)[index - soloStyleCount]
+  };
 }
 
 /**
@@ -70,6 +70,6 @@ export function listVariants(targets, options) {
   return Array.from({ length: Math.max(MIN_VARIANT_COUNT, partSets.length) }, (_, index) => {
     const parts = partSets[index % partSets.length];
     const styleIndex = Math.floor(index / partSets.length);
-    return { parts, ...listStyles(parts, { ...options, isQuiet })[styleIndex] };
+    return { parts, ...getStyle(parts, styleIndex, { isStacked: options.isStacked, isQuiet }) };
   });
 }
