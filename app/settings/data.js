@@ -2,6 +2,8 @@ import { useLingui } from "@lingui/react/macro";
 import BackupSection from "../../components/Backup/BackupSection";
 import ExportCopyRow from "../../components/Backup/ExportCopyRow";
 import RestoreSection from "../../components/Backup/RestoreSection";
+import ImportRow from "../../components/Import/ImportRow";
+import SpreadsheetRow from "../../components/Import/SpreadsheetRow";
 import SettingsPage from "../../components/Settings/SettingsPage";
 import SettingsSection from "../../components/Settings/SettingsSection";
 
@@ -10,9 +12,12 @@ export default function DataScreen() {
   return (
     <SettingsPage title={t`Backup and export`}>
       <BackupSection />
-      <RestoreSection />
+      <RestoreSection>
+        <ImportRow />
+      </RestoreSection>
       <SettingsSection title={t`Take days out`}>
         <ExportCopyRow />
+        <SpreadsheetRow />
       </SettingsSection>
     </SettingsPage>
   );

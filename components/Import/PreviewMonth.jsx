@@ -1,0 +1,88 @@
+import { useLingui } from "@lingui/react/macro";
+import { useState } from "react";
+import { View } from "react-native";
+import { SCREEN_PADDING } from "../../constants/layout";
+import { useDateFormat } from "../../contexts/CalendarContext";
+import { createThemedStyles } from "../../contexts/ThemeContext";
+import useSafeFrame from "../../hooks/common/useSafeFrame";
+import DayCell from "../Calendar/DayCell";
+import MonthGrid from "../Calendar/MonthGrid";
+import AppText from "../common/AppText";
+import Card from "../common/Card";
+import EntryLine from "../common/EntryLine";
+import Stepper from "../common/Stepper";
+
+const ROW_HEIGHT = 60;
+const SKETCH_SIZE = 38;
+
+/** One of the `months` of listPreviewMonths as it will look, with its first day's line. */
+export default function PreviewMonth({ months, initialIndex }) {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const { isNarrow } = useSafeFrame();
+  const { formatMonthAndYear, formatShortDay } = useDateFormat();
+  const [index, setIndex] = useState(initialIndex);
+  const { month, days } = months[index];
+  const [{ entry: firstEntry }] = days;
+
+  const renderDay = (date) => (
+    <DayCell
+      date={date}
+      {...days.find(({ entry }) => entry.date === date)}
+      sketchSize={SKETCH_SIZE}
+    />
+  );
+
+  return (
+    <Card radius="large" style={[styles.card, { marginHorizontal: isNarrow ? 8 : SCREEN_PADDING }]}>
+      <Stepper
+        previousLabel={t`Previous month`}
+        nextLabel={t`Next month`}
+        onPrevious={index > 0 ? () => setIndex(index - 1) : null}
+        onNext={index < months.length - 1 ? () => setIndex(index + 1) : null}
+      >
+        <AppText
+          variant="heading"
+          color="textSecondary"
+          role="heading"
+          isCentered
+          isCompact
+          style={styles.title}
+        >
+          {formatMonthAndYear(month)}
+        </AppText>
+      </Stepper>
+      {/* The cells open days, which these are not yet. */}
+      <View key={month} aria-hidden testID="preview-month" style={styles.grid}>
+        <MonthGrid month={month} rowHeight={ROW_HEIGHT} renderDay={renderDay} />
+      </View>
+      <View accessible style={styles.example}>
+        <AppText variant="caption" color="textSecondary" isCompact>
+          {formatShortDay(firstEntry.date)}
+        </AppText>
+        <EntryLine
+          text={firstEntry.text}
+          variant="handwritingSmall"
+          numberOfLines={2}
+          style={styles.title}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { padding: 4 },
+  title: { flex: 1 },
+  grid: { pointerEvents: "none" },
+  example: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    marginHorizontal: 14,
+    marginTop: 6,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderTopColor: colors.border
+  }
+}));
