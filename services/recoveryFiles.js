@@ -51,7 +51,7 @@ export const recoveryFiles = {
       file.delete();
       throw error;
     }
-    file.rename(name);
+    await file.move(new File(directory, name));
   },
 
   remove: async (name) => new File(getDirectory(), name).delete()

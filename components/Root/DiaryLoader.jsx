@@ -16,7 +16,7 @@ SplashScreen.preventAutoHideAsync();
 /** Opens the diary and loads the fonts behind the splash screen, then shows the app. */
 export default function DiaryLoader() {
   const areFontsReady = useAppFonts();
-  const { openedDiary, error, migrationPercent, reopenDiary } = useOpenedDiary();
+  const { openedDiary, error, isRetry, migrationPercent, reopenDiary } = useOpenedDiary();
   const isReady = areFontsReady && Boolean(openedDiary || error || migrationPercent !== null);
 
   useEffect(() => {
@@ -24,7 +24,7 @@ export default function DiaryLoader() {
   }, [isReady]);
 
   if (!isReady) return null;
-  if (error) return <OpenErrorScreen error={error} onRetry={reopenDiary} />;
+  if (error) return <OpenErrorScreen error={error} isRetry={isRetry} reopenDiary={reopenDiary} />;
   if (!openedDiary) return <MigrationScreen percent={migrationPercent} />;
   return (
     <StorageContext value={openedDiary}>

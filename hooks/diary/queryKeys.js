@@ -8,6 +8,7 @@ export const NEARBY_DATES_KEY = [...DIARY_KEY, "nearbyDates"];
 export const NOTES_KEY = [...DIARY_KEY, "notes"];
 export const OWN_SKETCHES_KEY = [...DIARY_KEY, "ownSketches"];
 export const RECENT_ENTRIES_KEY = [...DIARY_KEY, "recentEntries"];
+export const RECOVERY_OFFER_KEY = [...DIARY_KEY, "recoveryOffer"];
 
 export const getDayKey = (date) => [...DIARY_KEY, "day", date];
 export const getMonthKey = (month) => [...DIARY_KEY, "month", month];

@@ -9,6 +9,7 @@ import {
   NOTES_KEY,
   OWN_SKETCHES_KEY,
   RECENT_ENTRIES_KEY,
+  RECOVERY_OFFER_KEY,
   getDayKey,
   getMonthKey,
   getSketchKey,
@@ -56,5 +57,10 @@ export function refreshQueries(queryClient, change) {
     queryKey: MEMORIES_KEY,
     predicate: ({ queryKey }) =>
       change.dates.some((date) => isMemoryDate(date, queryKey.at(-1).today))
+  });
+  // A change can shrink an offer, but cannot create one.
+  refreshMatchingQueries(queryClient, {
+    queryKey: RECOVERY_OFFER_KEY,
+    predicate: ({ state }) => state.data !== null
   });
 }

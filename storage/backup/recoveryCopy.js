@@ -14,6 +14,7 @@ const UNDO_FILE = "undo";
 const LOCK_OFF_FLAG = "lock-off";
 // Set from a launch that found days missing until the copy has nothing more to return.
 const LOSS_FLAG = "days-lost";
+const PREVIEW_DAY_COUNT = 4;
 
 /**
  * A copy of the diary outside AsyncStorage, whose database Android deletes after one failed open.
@@ -27,7 +28,11 @@ export function createRecoveryCopy({ diary, recoveryFiles, clock }) {
   let snapshotRevision = null;
 
   const exportNow = (options) => exportDiary(diary, clock.now().toISOString(), options);
-  const saveLockState = () => directory.setFlag(LOCK_OFF_FLAG, !diary.getState().settings.lockOn);
+  const hasCopy = async () => (await directory.getSavedDate(COPY_FILE)) !== null;
+
+  async function saveLockState() {
+    await directory.setFlag(LOCK_OFF_FLAG, !diary.getState().settings.lockOn && (await hasCopy()));
+  }
 
   /** Resolves to `{ copy, days }` if the copy can return any days, otherwise to null. */
   async function findRecovery() {
@@ -41,10 +46,16 @@ export function createRecoveryCopy({ diary, recoveryFiles, clock }) {
   }
 
   /** Replaces the copy with an export, unless that would lose days. */
-  async function replaceCopy({ chunks, dayCount }) {
-    if (diary.getState().hasLostDays || (await findRecovery())) return;
+  async function replaceCopy({ chunks, dayCount, damagedIds, revision }) {
+    const state = diary.getState();
+    const hasUnexplainedLoss =
+      revision === state.revision && dayCount < state.dayCount && damagedIds.length === 0;
+    if (hasUnexplainedLoss) await directory.setFlag(LOSS_FLAG, true);
+    if (state.hasLostDays || (await findRecovery())) return;
+
     if (dayCount === 0) await directory.removeFile(COPY_FILE);
     else await directory.replaceFile(COPY_FILE, getToday(clock), chunks);
+    await saveLockState();
   }
 
   async function isRefreshDue(today) {
@@ -65,24 +76,29 @@ export function createRecoveryCopy({ diary, recoveryFiles, clock }) {
 
     const today = getToday(clock);
     if (dayCount > 0 && !(await isRefreshDue(today))) return;
-    if (dayCount > 0) lastAttemptDate = today;
+    lastAttemptDate = dayCount > 0 ? today : null;
     await replaceCopy(await exportNow());
     copiedRevision = revision;
   }
 
   async function detectLoss() {
-    const isLossSuspected = diary.isNew || diary.getState().hasLostDays;
-    if (!isLossSuspected || !(await directory.getSavedDate(COPY_FILE))) return;
-    await directory.setFlag(LOSS_FLAG, true);
-    if (diary.isNew && !(await directory.hasFlag(LOCK_OFF_FLAG))) {
-      await diary.updateSettings({ lockOn: true });
+    const { dayCount, hasLostDays } = diary.getState();
+    if ((diary.isNew || hasLostDays) && (await hasCopy())) {
+      await directory.setFlag(LOSS_FLAG, true);
+      const wasLocked = !(await directory.hasFlag(LOCK_OFF_FLAG));
+      if (diary.isNew && wasLocked) await diary.updateSettings({ lockOn: true });
     }
+    return dayCount === 0 && directory.hasFlag(LOSS_FLAG);
   }
 
   async function findOffer() {
     const recovery = await findRecovery();
     if (!recovery) return null;
-    return { dayCount: recovery.days.length, savedOn: await directory.getSavedDate(COPY_FILE) };
+    return {
+      dayCount: recovery.days.length,
+      latestDays: recovery.days.slice(-PREVIEW_DAY_COUNT),
+      savedOn: await directory.getSavedDate(COPY_FILE)
+    };
   }
 
   async function recoverDays(options) {
@@ -116,7 +132,6 @@ export function createRecoveryCopy({ diary, recoveryFiles, clock }) {
       await diary.updateState(() => ({ deviceState: { undoPoint: null } }));
       await directory.replaceFile(UNDO_FILE, getToday(clock), snapshot.chunks);
       snapshotRevision = snapshot.revision;
-      await saveLockState();
       await replaceCopy(snapshot);
       return true;
     } catch (error) {
@@ -126,15 +141,23 @@ export function createRecoveryCopy({ diary, recoveryFiles, clock }) {
     }
   }
 
+  async function removeAllFiles() {
+    await directory.removeAll();
+    lastAttemptDate = null;
+  }
+
   return {
-    /** Runs before the first screen. After a wipe, it turns the lock on again if that was on. */
+    /**
+     * Runs before the first screen, and resolves to whether the diary is unexpectedly empty. After
+     * a wipe, it turns the lock on again if that was on.
+     */
     detectLoss: () => enqueue(detectLoss),
 
     saveLockState: () => enqueue(saveLockState),
 
     refreshIfDue: () => enqueue(refreshIfDue),
 
-    /** Resolves to `{ dayCount, savedOn }` if the copy can return lost or damaged days, or to null. */
+    /** Resolves to `{ dayCount, latestDays, savedOn }` if the copy can return any days, or to null. */
     findOffer: () => enqueue(findOffer),
 
     /** Adds the offered days to the diary and resolves to their number. Accepts `onProgress`. */
@@ -152,6 +175,6 @@ export function createRecoveryCopy({ diary, recoveryFiles, clock }) {
     /** Resolves to the last snapshot as a parsed backup file, or to null. */
     readUndoContents: () => enqueue(directory.readFile, UNDO_FILE),
 
-    remove: () => enqueue(directory.removeAll)
+    remove: () => enqueue(removeAllFiles)
   };
 }
