@@ -28,7 +28,9 @@ function RestorePrompt() {
   const { launchPrompts } = useStorage();
   const { startRestore } = useRestoreFlow(BACKUP_OVERLAYS);
   const runAction = useBackupAction();
-  const startOnce = useEffectEvent(() => launchPrompts.delete("restore") && runAction(startRestore));
+  const startOnce = useEffectEvent(
+    () => launchPrompts.delete("restore") && runAction(startRestore)
+  );
   useEffect(() => {
     startOnce();
   }, []);

@@ -40,7 +40,9 @@ export default function useOpenedDiary() {
     await queryClient.prefetchQuery(getMonthQueryOptions(diary, getMonth(getToday(clock))));
 
     // Each is removed when it has been shown, so that an unlock does not show it again.
-    const launchPrompts = new Set([isWiped && "recovery", startsRestore && "restore"].filter(Boolean));
+    const launchPrompts = new Set(
+      [isWiped && "recovery", startsRestore && "restore"].filter(Boolean)
+    );
     return { diary, backupManager, recoveryCopy, launchPrompts };
   }
 

@@ -6,7 +6,11 @@ import { exportRawStorage } from "../../storage/repair/rawExport";
 import { repairStorage } from "../../storage/repair/repairStorage";
 import useExclusiveAction from "../common/useExclusiveAction";
 
-const RAW_FILE = { name: "Pencilday-raw-data.json", mimeType: "application/json", UTI: "public.json" };
+const RAW_FILE = {
+  name: "Pencilday-raw-data.json",
+  mimeType: "application/json",
+  UTI: "public.json"
+};
 
 /** The ways forward when the diary failed to open with `error`. Each reports its own failure. */
 export default function useRepairActions(error, reopenDiary) {
@@ -18,7 +22,9 @@ export default function useRepairActions(error, reopenDiary) {
   // The lock setting cannot be read, so it is assumed to be on.
   async function verifyOwner() {
     if ((await authenticator.getCapability()) === "none") return true;
-    return (await authenticator.authenticate({ promptMessage: t`Unlock your diary` })) === "success";
+    return (
+      (await authenticator.authenticate({ promptMessage: t`Unlock your diary` })) === "success"
+    );
   }
 
   const runVerified = (action) =>

@@ -14,7 +14,8 @@ function isLaunchKey(key) {
 async function removeUnreadableLaunchKeys(keyValueStore) {
   const launchKeys = (await keyValueStore.getAllKeys()).filter(isLaunchKey);
   const unreadableKeys = [];
-  for (const key of launchKeys) await keyValueStore.getItem(key).catch(() => unreadableKeys.push(key));
+  for (const key of launchKeys)
+    await keyValueStore.getItem(key).catch(() => unreadableKeys.push(key));
   if (unreadableKeys.length === 0) return;
   // If nothing can be read, the fault is not in the values.
   if (unreadableKeys.length === launchKeys.length) throw new UnreadableValueError(launchKeys[0]);

@@ -28,7 +28,10 @@ async function expectDatesAfterRestart(storage, expectedDates) {
 test.each(DATES)("%s can be deleted", async (date) => {
   const storage = await openWithFullDisk();
   await storage.diary.deleteEntry(date);
-  await expectDatesAfterRestart(storage, DATES.filter((other) => other !== date));
+  await expectDatesAfterRestart(
+    storage,
+    DATES.filter((other) => other !== date)
+  );
 });
 
 test.each(DATES)("%s can be deleted after a save that fitted only in the journal", async (date) => {
@@ -39,7 +42,10 @@ test.each(DATES)("%s can be deleted after a save that fitted only in the journal
 
   await storage.diary.deleteEntry(date);
 
-  await expectDatesAfterRestart(storage, [...DATES.filter((other) => other !== date), "2026-02-02"]);
+  await expectDatesAfterRestart(storage, [
+    ...DATES.filter((other) => other !== date),
+    "2026-02-02"
+  ]);
 });
 
 test("the whole diary can be deleted", async () => {

@@ -15,7 +15,8 @@ async function createDamagedStorage(damageValues, pattern) {
   return storage;
 }
 
-const openWithout = async (pattern) => openStorage(await createDamagedStorage(removeValues, pattern));
+const openWithout = async (pattern) =>
+  openStorage(await createDamagedStorage(removeValues, pattern));
 
 test.each([/:root/, /:index/, /:summary/, /:device-state/, /:root|:index/])(
   "a diary without %s opens whole",
@@ -85,7 +86,10 @@ describe("two diaries without a root key", () => {
     const values = readVersion1Fixture();
     values.delete("pencilday:root");
     values.set("pencilday:0:index", encodeVersion1({ months: ["2026-05"] }));
-    values.set("pencilday:0:month:2026-05", encodeVersion1({ entries: [createEntry("2026-05-01")] }));
+    values.set(
+      "pencilday:0:month:2026-05",
+      encodeVersion1({ entries: [createEntry("2026-05-01")] })
+    );
     return createFaultyStore(values);
   }
 

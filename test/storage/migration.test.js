@@ -14,7 +14,11 @@ import {
   removeValues,
   truncateValues
 } from "./support/storedValues";
-import { createVersion1Values, encodeVersion1, readVersion1Fixture } from "./support/version1Storage";
+import {
+  createVersion1Values,
+  encodeVersion1,
+  readVersion1Fixture
+} from "./support/version1Storage";
 
 const DATES = ["2024-02-29", "2025-12-31", "2026-01-01", "2026-01-02"];
 const DRAWN_SKETCH_KEY = /:sketch:3f2b/;
@@ -90,7 +94,9 @@ describe("a migrated diary", () => {
   test("has graphite strokes, and no fill, mood or note", async () => {
     const [, drawnDay] = await readDays(await openDiaryStore(createStore()));
     expect(drawnDay).toMatchObject({ mood: null, note: null, sketch: { fills: [] } });
-    expect(new Set(drawnDay.sketch.strokes.map(({ color }) => color))).toEqual(new Set(["graphite"]));
+    expect(new Set(drawnDay.sketch.strokes.map(({ color }) => color))).toEqual(
+      new Set(["graphite"])
+    );
   });
 
   test("shows a month without reading a sketch", async () => {
@@ -125,7 +131,9 @@ describe("a migrated diary", () => {
   });
 
   test("still holds the text of a damaged month", async () => {
-    const diary = await openDiaryStore(createStore((store) => truncateValues(store, /:month:2024/)));
+    const diary = await openDiaryStore(
+      createStore((store) => truncateValues(store, /:month:2024/))
+    );
     expect((await diary.readMonths(["2024-02"])).get("2024-02").damagedValue).toContain("Leap day");
   });
 

@@ -2,7 +2,13 @@ import * as fc from "fast-check";
 import { queryDay, queryNotes, queryYear } from "../../storage/diary/queries";
 import { createEntry } from "../support/diaryFixtures";
 import { openSeededStorage, openStorage, readDays, saveDay } from "./support/storageHarness";
-import { joinValues, listKeys, recordKeys, rejectReads, removeValues } from "./support/storedValues";
+import {
+  joinValues,
+  listKeys,
+  recordKeys,
+  rejectReads,
+  removeValues
+} from "./support/storedValues";
 
 const FIRST_DATE = "2026-01-01";
 const toDate = (index) => `2026-01-${String(index + 1).padStart(2, "0")}`;

@@ -25,13 +25,20 @@ describe("thumbnails", () => {
   test("let Year open without reading a sketch", async () => {
     const { diary, keyValueStore } = await openSeededStorage(CONTENTS);
     const keys = await recordKeys(keyValueStore, "read", () => queryYear(diary, 2026));
-    expect(keys).toEqual(["month:2026-01", "month:2026-02", "thumbnails:2026-01", "thumbnails:2026-02"]);
+    expect(keys).toEqual([
+      "month:2026-01",
+      "month:2026-02",
+      "thumbnails:2026-01",
+      "thumbnails:2026-02"
+    ]);
   });
 
   test("are computed from the sketch when their record is damaged", async () => {
     const { diary, keyValueStore } = await openSeededStorage(CONTENTS);
     truncateValues(keyValueStore, /:thumbnails:/);
-    expect(await queryThumbnail(diary, CONTENTS.entries[0])).toMatchObject(createThumbnail(dogSketch));
+    expect(await queryThumbnail(diary, CONTENTS.entries[0])).toMatchObject(
+      createThumbnail(dogSketch)
+    );
   });
 });
 
@@ -58,7 +65,9 @@ test("a save cannot change the sketch of another day", async () => {
 
 test("redrawing a day reads the same keys among 1,000 drawings as among 10", async () => {
   async function recordRedraw(drawingCount) {
-    const dates = Array.from({ length: drawingCount }, (_, age) => shiftDate("2026-01-10", { days: -age }));
+    const dates = Array.from({ length: drawingCount }, (_, age) =>
+      shiftDate("2026-01-10", { days: -age })
+    );
     const { diary, keyValueStore } = await openSeededStorage({
       entries: dates.map((date) => createEntry(date, "Line", date)),
       sketches: dates.map((date) => createDrawnSketch(date))
@@ -83,7 +92,12 @@ describe("the name of a finger drawing", () => {
 
   test("changes in every entry that uses it", async () => {
     const entries = await queryAllEntries((await renameAndRestart("Crumble")).diary);
-    expect(entries.map((entry) => entry.sketchLabel)).toEqual(["Crumble", "heron", undefined, "Crumble"]);
+    expect(entries.map((entry) => entry.sketchLabel)).toEqual([
+      "Crumble",
+      "heron",
+      undefined,
+      "Crumble"
+    ]);
   });
 
   test("changes in the list of names", async () => {

@@ -1,10 +1,19 @@
 import { queryMonth } from "../../storage/diary/queries";
 import { createDrawnSketch, createEntry } from "../support/diaryFixtures";
-import { listDates, openSeededStorage, openStorage, readDays, saveDay } from "./support/storageHarness";
+import {
+  listDates,
+  openSeededStorage,
+  openStorage,
+  readDays,
+  saveDay
+} from "./support/storageHarness";
 import { joinValues, rejectReads, removeValues, truncateValues } from "./support/storedValues";
 
 const drawnSketch = createDrawnSketch("drawn");
-const MARCH_ENTRIES = [createEntry("2026-03-01"), { ...createEntry("2026-03-02"), note: "A secret" }];
+const MARCH_ENTRIES = [
+  createEntry("2026-03-01"),
+  { ...createEntry("2026-03-02"), note: "A secret" }
+];
 const DRAWN_ENTRY = createEntry("2026-04-01", "Drawn day", "drawn");
 const CONTENTS = { entries: [...MARCH_ENTRIES, DRAWN_ENTRY], sketches: [drawnSketch] };
 
@@ -88,7 +97,12 @@ describe.each([
 
   test("gets the days of a copy and keeps those written since", async () => {
     const { diary } = await putIntoDamagedDiary(MARCH_ENTRIES, { repairsDamage: true });
-    expect(await listDates(diary)).toEqual(["2026-03-01", "2026-03-02", "2026-03-20", "2026-04-01"]);
+    expect(await listDates(diary)).toEqual([
+      "2026-03-01",
+      "2026-03-02",
+      "2026-03-20",
+      "2026-04-01"
+    ]);
     expect(diary.getState().dayCount).toBe(4);
   });
 

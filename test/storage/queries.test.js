@@ -10,7 +10,8 @@ import { openSeededStorage } from "./support/storageHarness";
 import { recordKeys, truncateValues } from "./support/storedValues";
 
 const TODAY = "2026-10-22";
-const openWithDates = (dates) => openSeededStorage({ entries: dates.map((date) => createEntry(date)) });
+const openWithDates = (dates) =>
+  openSeededStorage({ entries: dates.map((date) => createEntry(date)) });
 
 test.each([
   ["another anniversary", ["2023-10-22", "2024-10-05", "2025-10-22"], true],

@@ -108,7 +108,10 @@ describe.each([
 
   beforeEach(async () => {
     const intactStorage = await openWithCopy();
-    expectedDays = [...(await readDays(intactStorage.diary)), expect.objectContaining({ text: "Since" })];
+    expectedDays = [
+      ...(await readDays(intactStorage.diary)),
+      expect.objectContaining({ text: "Since" })
+    ];
     damageStore(intactStorage.keyValueStore);
     storage = await openStorage(intactStorage);
     storage.clock.advance(DAY_MS);
@@ -127,7 +130,11 @@ describe.each([
   test("recovery leaves no loss to report", async () => {
     await storage.recoveryCopy.recoverDays();
     await readDays(storage.diary);
-    expect(storage.diary.getState()).toMatchObject({ dayCount: 4, hasLostDays: false, hasDamage: false });
+    expect(storage.diary.getState()).toMatchObject({
+      dayCount: 4,
+      hasLostDays: false,
+      hasDamage: false
+    });
   });
 
   test("a snapshot for an import does not replace the copy", async () => {
@@ -163,7 +170,9 @@ describe("recovery", () => {
   });
 
   test("after a wipe returns the reminder time", async () => {
-    const { diary, recoveryCopy } = await restartAfterWipe(await openWithCopy({ reminderTime: "07:30" }));
+    const { diary, recoveryCopy } = await restartAfterWipe(
+      await openWithCopy({ reminderTime: "07:30" })
+    );
     await recoveryCopy.recoverDays();
     expect(diary.getState().settings.reminderTime).toBe("07:30");
   });

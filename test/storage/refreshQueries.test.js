@@ -9,7 +9,10 @@ import { openSeededStorage, saveDay } from "./support/storageHarness";
 
 const TODAY = "2026-10-22";
 const CONTENTS = {
-  entries: [createEntry("2025-10-22", "Secret memory"), createEntry("2026-10-01", "Secret walk", "dog")],
+  entries: [
+    createEntry("2025-10-22", "Secret memory"),
+    createEntry("2026-10-01", "Secret walk", "dog")
+  ],
   sketches: [createDrawnSketch("dog", "Secret name")]
 };
 
@@ -59,7 +62,9 @@ async function loadQueries(diary) {
 }
 
 const readCacheText = (queryClient) =>
-  JSON.stringify(queryClient.getQueriesData({}), (_key, value) => (value instanceof Map ? [...value] : value));
+  JSON.stringify(queryClient.getQueriesData({}), (_key, value) =>
+    value instanceof Map ? [...value] : value
+  );
 
 let diary;
 
@@ -87,7 +92,9 @@ const omitSketch = ({ sketch, ...results }) => results;
 
 describe.each(CHANGES)("after %s", (_name, changeDiary) => {
   async function expectFreshResults(result) {
-    expect(omitSketch(result.current)).toEqual(omitSketch((await loadQueries(diary)).result.current));
+    expect(omitSketch(result.current)).toEqual(
+      omitSketch((await loadQueries(diary)).result.current)
+    );
   }
 
   test("every query has the result of a fresh read", async () => {
@@ -115,7 +122,9 @@ test("a save of today with a library sketch refreshes only what it changed", asy
 
   await runAndSettle(() => saveDay(diary, TODAY));
 
-  const refreshedNames = Object.keys(oldResults).filter((name) => result.current[name] !== oldResults[name]);
+  const refreshedNames = Object.keys(oldResults).filter(
+    (name) => result.current[name] !== oldResults[name]
+  );
   expect(refreshedNames).toEqual([
     "today",
     "month",

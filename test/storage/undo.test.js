@@ -1,6 +1,12 @@
 // model.test.js and faults.test.js check that an undo returns exactly the earlier days.
 import { createEntry } from "../support/diaryFixtures";
-import { createDraft, listDates, openSeededStorage, readDays, saveDay } from "./support/storageHarness";
+import {
+  createDraft,
+  listDates,
+  openSeededStorage,
+  readDays,
+  saveDay
+} from "./support/storageHarness";
 
 const DATE = "2026-01-01";
 const openDiary = async () => (await openSeededStorage({ entries: [createEntry(DATE)] })).diary;

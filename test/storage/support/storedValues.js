@@ -1,5 +1,6 @@
 // Inspects and damages the values of a fake key-value store. `pattern` is matched against each key.
-export const listKeys = ({ values }, pattern) => [...values.keys()].filter((key) => pattern.test(key));
+export const listKeys = ({ values }, pattern) =>
+  [...values.keys()].filter((key) => pattern.test(key));
 
 export const joinValues = ({ values }) => [...values.values()].join("");
 
@@ -8,7 +9,9 @@ export function removeValues(store, pattern) {
 }
 
 export function changeValues(store, pattern, changeValue) {
-  listKeys(store, pattern).forEach((key) => store.values.set(key, changeValue(store.values.get(key))));
+  listKeys(store, pattern).forEach((key) =>
+    store.values.set(key, changeValue(store.values.get(key)))
+  );
 }
 
 export function truncateValues(store, pattern) {
