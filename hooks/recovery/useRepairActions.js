@@ -5,6 +5,7 @@ import { UnreadableValueError } from "../../storage/keyValue/storageErrors";
 import { exportRawStorage } from "../../storage/repair/rawExport";
 import { repairStorage } from "../../storage/repair/repairStorage";
 import useExclusiveAction from "../common/useExclusiveAction";
+import useDeviceCheck from "../lock/useDeviceCheck";
 
 const RAW_FILE = {
   name: "Pencilday-raw-data.json",
@@ -15,20 +16,14 @@ const RAW_FILE = {
 /** The ways forward when the diary failed to open with `error`. Each reports its own failure. */
 export default function useRepairActions(error, reopenDiary) {
   const { t } = useLingui();
-  const { authenticator, backupFiles, keyValueStore } = useServices();
+  const { backupFiles, keyValueStore } = useServices();
   const { runWithProgress, showDialog } = useOverlay();
   const runAction = useExclusiveAction();
+  const checkDevice = useDeviceCheck();
 
   // The lock setting cannot be read, so it is assumed to be on.
-  async function verifyOwner() {
-    if ((await authenticator.getCapability()) === "none") return true;
-    return (
-      (await authenticator.authenticate({ promptMessage: t`Unlock your diary` })) === "success"
-    );
-  }
-
   const runVerified = (action) =>
-    runAction(async () => (await verifyOwner()) && action(), {
+    runAction(async () => (await checkDevice(t`Unlock your diary`)) && action(), {
       title: t`That didn't work`,
       message: t`No day has been removed. Check that your phone has free space, restart it and try again.`
     });

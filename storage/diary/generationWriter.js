@@ -66,6 +66,18 @@ export function createGenerationWriter(store, keys, initialMonths, advance) {
     return daysByDate;
   }
 
+  async function writeRecords(records) {
+    for (const batch of splitIntoBatches(records, BATCH_SIZE)) {
+      const changes = [];
+      for (const record of batch) {
+        changes.push(...encodeRecords([record]));
+        await advance(0);
+      }
+      await store.write(changes);
+    }
+    reader.updateCache(records);
+  }
+
   return {
     getMonths: () => months,
 
@@ -93,12 +105,7 @@ export function createGenerationWriter(store, keys, initialMonths, advance) {
           addedDays: [...daysByDate.values()],
           repairsDamage
         });
-        const records = [...plan.sharedRecords, ...plan.newRecords, ...plan.changes];
-        for (const batch of splitIntoBatches(records, BATCH_SIZE)) {
-          await store.write(encodeRecords(batch));
-          await advance(0);
-        }
-        reader.updateCache(records);
+        await writeRecords([...plan.sharedRecords, ...plan.newRecords, ...plan.changes]);
         months = plan.months;
         addedDateCount += daysByDate.size - plan.removedDays.length;
       }

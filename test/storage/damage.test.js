@@ -65,6 +65,19 @@ test.each([
   });
 });
 
+test("a deleted day leaves the damagedValue that version 1 kept of its whole month", async () => {
+  const entries = [createEntry("2026-01-01", "A private line")];
+  const damagedValue = JSON.stringify({ entries: [...entries, { date: "2026-01-02", text: "Kept" }] });
+  const value = JSON.stringify({ schemaVersion: 2, entries, damagedValue });
+  const storage = await openWithValue("month:2026-01", value);
+
+  await storage.diary.deleteEntry("2026-01-01");
+
+  expect(JSON.parse(readValue(storage, "month:2026-01")).damagedValue).toBe(
+    '{"entries":[{"date":"2026-01-02","text":"Kept"}]}'
+  );
+});
+
 test("a month that the index lists but storage lacks is reported", async () => {
   const storage = await openSeededStorage(CONTENTS);
   storage.keyValueStore.values.delete(findKey(storage.keyValueStore, "month:2026-01"));

@@ -46,18 +46,24 @@ test("a word sketch's label is stored with its entry, for search", async () => {
   expect(await diary.readEntries(["2026-01-01"])).toMatchObject([{ sketchLabel: "heron" }]);
 });
 
-test("a shared sketch stays until its last entry is deleted", async () => {
-  const entries = ["2026-01-01", "2026-02-01"].map((date) => createEntry(date, "Line", "shared"));
-  const sketches = [createDrawnSketch("shared")];
-  const storage = await openSeededStorage({ entries, sketches });
+describe("a shared sketch", () => {
+  const dates = ["2026-01-01", "2026-02-01"];
+  const sketch = createDrawnSketch("shared");
 
-  await storage.diary.deleteEntry("2026-01-01");
-  expect(await readDays((await openStorage(storage)).diary)).toMatchObject([
-    { sketch: sketches[0] }
-  ]);
+  async function deleteDays(deletedDates) {
+    const entries = dates.map((date) => createEntry(date, "Line", sketch.id));
+    const storage = await openSeededStorage({ entries, sketches: [sketch] });
+    await Promise.all(deletedDates.map(storage.diary.deleteEntry));
+    return openStorage(storage);
+  }
 
-  await storage.diary.deleteEntry("2026-02-01");
-  expect(findKey(storage.keyValueStore, "sketch:shared")).toBeUndefined();
+  test("stays when one of its entries is deleted", async () => {
+    expect(await readDays((await deleteDays([dates[0]])).diary)).toMatchObject([{ sketch }]);
+  });
+
+  test("is removed with its last entry", async () => {
+    expect(findKey((await deleteDays(dates)).keyValueStore, "sketch:shared")).toBeUndefined();
+  });
 });
 
 test("subscribers are not told of a save that failed", async () => {

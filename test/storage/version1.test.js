@@ -3,6 +3,7 @@ import { readFileSync } from "node:fs";
 import { getLibrarySketch, toLibraryId } from "../../utils/sketch/library";
 import { createFakeKeyValueStore } from "../support/fakeKeyValueStore";
 import { openStorage, readDays } from "./support/storageHarness";
+import { readVersion1Fixture } from "./support/version1Storage";
 
 const readFixture = (name) =>
   readFileSync(require.resolve(`../fixtures/version-1/${name}`), "utf8");
@@ -21,7 +22,7 @@ test("every library drawing that a version 1 diary can refer to still exists", (
 
 describe("the version 1 storage snapshot", () => {
   function openFixture() {
-    const values = new Map(Object.entries(JSON.parse(readFixture("storage.json"))));
+    const values = readVersion1Fixture();
     const keyValueStore = createFakeKeyValueStore({ values });
     return openStorage({ keyValueStore });
   }
