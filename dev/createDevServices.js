@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 import { createSketchService } from "../services/sketchService";
 import { createBrowserServices } from "./createBrowserServices";
 import { readScenarios } from "./scenarios";
+import { createDamagedServices } from "./standIns/damageScenarios";
 import { createScenarioStore } from "./standIns/scenarioStore";
 import { createFakeSketchService } from "./standIns/sketchService";
 
@@ -27,6 +28,7 @@ export function createDevServices() {
   return {
     ...services,
     keyValueStore: createScenarioStore(services, scenarios),
+    ...createDamagedServices(services, scenarios),
     sketchService: scenarios.has("fake-sketch-service")
       ? createFakeSketchService()
       : createSketchService(getSketchApiUrl())

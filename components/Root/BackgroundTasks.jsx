@@ -1,5 +1,5 @@
 import useAutomaticBackup from "../../hooks/backup/useAutomaticBackup";
-import useRecoveryCopyRefresh from "../../hooks/diary/useRecoveryCopyRefresh";
+import useRecoveryCopyRefresh from "../../hooks/recovery/useRecoveryCopyRefresh";
 import useReminderSync from "../../hooks/reminders/useReminderSync";
 
 /** Runs the work that has no screen, whether or not the diary is locked. */

@@ -6,6 +6,7 @@ import useTappedReminder from "../../hooks/reminders/useTappedReminder";
 import OverlayHost from "../common/OverlayHost";
 import LockCover from "../Lock/LockCover";
 import LockScreen from "../Lock/LockScreen";
+import RecoveryGate from "../Recovery/RecoveryGate";
 import DiaryNavigator from "./DiaryNavigator";
 
 /** While locked, the navigator is not mounted at all, so no route or dialog can show content. */
@@ -25,13 +26,13 @@ export default function LockGate() {
     <RunningActionsContext value={runningActions}>
       <View style={styles.content} aria-hidden={isCovered} collapsable={false}>
         <OverlayHost>
-          <DiaryNavigator
+<RecoveryGate><DiaryNavigator
             wasLocked={wasLocked}
             // Android delivers a tap before the app is active, when the lock may still follow.
             reminderDate={isCovered ? null : tappedReminder.date}
             onReminderOpened={tappedReminder.clear}
           />
-        </OverlayHost>
+</RecoveryGate></OverlayHost>
       </View>
       {isCovered && <LockCover />}
     </RunningActionsContext>
