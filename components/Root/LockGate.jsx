@@ -26,13 +26,15 @@ export default function LockGate() {
     <RunningActionsContext value={runningActions}>
       <View style={styles.content} aria-hidden={isCovered} collapsable={false}>
         <OverlayHost>
-<RecoveryGate><DiaryNavigator
-            wasLocked={wasLocked}
-            // Android delivers a tap before the app is active, when the lock may still follow.
-            reminderDate={isCovered ? null : tappedReminder.date}
-            onReminderOpened={tappedReminder.clear}
-          />
-</RecoveryGate></OverlayHost>
+          <RecoveryGate>
+            <DiaryNavigator
+              wasLocked={wasLocked}
+              // Android delivers a tap before the app is active, when the lock may still follow.
+              reminderDate={isCovered ? null : tappedReminder.date}
+              onReminderOpened={tappedReminder.clear}
+            />
+          </RecoveryGate>
+        </OverlayHost>
       </View>
       {isCovered && <LockCover />}
     </RunningActionsContext>

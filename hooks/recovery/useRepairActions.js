@@ -2,16 +2,10 @@ import { useLingui } from "@lingui/react/macro";
 import { useOverlay } from "../../contexts/OverlayContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { UnreadableValueError } from "../../storage/keyValue/storageErrors";
-import { exportRawStorage } from "../../storage/repair/rawExport";
+import { RAW_EXPORT_FILE, exportRawStorage } from "../../storage/repair/rawExport";
 import { repairStorage } from "../../storage/repair/repairStorage";
 import useExclusiveAction from "../common/useExclusiveAction";
 import useDeviceCheck from "../lock/useDeviceCheck";
-
-const RAW_FILE = {
-  name: "Pencilday-raw-data.json",
-  mimeType: "application/json",
-  UTI: "public.json"
-};
 
 /** The ways forward when the diary failed to open with `error`. Each reports its own failure. */
 export default function useRepairActions(error, reopenDiary) {
@@ -46,7 +40,7 @@ export default function useRepairActions(error, reopenDiary) {
     const chunks = await runWithProgress(t`Gathering the data`, (onProgress) =>
       exportRawStorage(keyValueStore, onProgress)
     );
-    await backupFiles.share(chunks, RAW_FILE);
+    await backupFiles.share(chunks, RAW_EXPORT_FILE);
   }
 
   return {

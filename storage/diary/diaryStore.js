@@ -12,7 +12,6 @@ import {
   readThumbnails
 } from "./dayReads";
 import { isDamagedMonth } from "./monthRecord";
-import { renameSketch } from "./renameSketch";
 import { acceptLostDays, readDraft, updateState, writeDraft } from "./stateOperations";
 
 function addListener(listeners, listener) {
@@ -68,7 +67,7 @@ export async function openDiaryStore(keyValueStore, migrationOptions) {
 
     /**
      * Calls `listener` after entries change, with `{ isDiaryReplaced: true }` or with the changed
-     * `dates`, the `sketchIds` that were stored or renamed, and the flags `changesDateList`,
+     * `dates`, the `sketchIds` that were newly stored, and the flags `changesDateList`,
      * `changesNotes`, `changesOwnSketches` and `changesSketchNames`.
      */
     subscribeToEntries: (listener) => addListener(entryListeners, listener),
@@ -125,8 +124,6 @@ export async function openDiaryStore(keyValueStore, migrationOptions) {
 
     /** Reverts `change`. Resolves to false, without writing, if its days have changed since. */
     undoChange: (change) => enqueue(undoChange, connection, change),
-
-    renameSketch: (sketchId, label) => enqueue(renameSketch, connection, sketchId, label),
 
     /**
      * Atomically adds or replaces the days in `{ entries, sketches }`. The options are `onProgress`,

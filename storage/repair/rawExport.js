@@ -1,3 +1,9 @@
+export const RAW_EXPORT_FILE = {
+  name: "Pencilday raw data.json",
+  mimeType: "application/json",
+  UTI: "public.json"
+};
+
 /**
  * Resolves to the chunks of a JSON object with every stored key and its value, as a string and
  * without validation. A value whose read rejects is null.

@@ -67,7 +67,9 @@ test.each([
 
 test("a deleted day leaves the damagedValue that version 1 kept of its whole month", async () => {
   const entries = [createEntry("2026-01-01", "A private line")];
-  const damagedValue = JSON.stringify({ entries: [...entries, { date: "2026-01-02", text: "Kept" }] });
+  const damagedValue = JSON.stringify({
+    entries: [...entries, { date: "2026-01-02", text: "Kept" }]
+  });
   const value = JSON.stringify({ schemaVersion: 2, entries, damagedValue });
   const storage = await openWithValue("month:2026-01", value);
 

@@ -82,7 +82,6 @@ const CHANGES = [
   ["a move", () => saveDay(diary, "2024-10-22", { originalDate: "2026-10-01" })],
   ["a delete", () => diary.deleteEntry("2025-10-22")],
   ["an undo", async () => diary.undoChange(await diary.deleteEntry("2026-10-01"))],
-  ["a rename", () => diary.renameSketch("dog", "Biscuit")],
   ["a merge", () => diary.putDays({ entries: [createEntry(TODAY)], sketches: [] })],
   ["a restore", restoreOtherDiary]
 ];
@@ -110,10 +109,11 @@ describe.each(CHANGES)("after %s", (_name, changeDiary) => {
   });
 });
 
-test("a rename refreshes the sketch", async () => {
+test("a sketch that was read while its day was deleted returns with the undo", async () => {
+  const change = await diary.deleteEntry("2026-10-01");
   const { result } = await loadQueries(diary);
-  await runAndSettle(() => diary.renameSketch("dog", "Biscuit"));
-  expect(result.current.sketch.label).toBe("Biscuit");
+  await runAndSettle(() => diary.undoChange(change));
+  expect(result.current.sketch).toEqual(CONTENTS.sketches[0]);
 });
 
 test("a save of today with a library sketch refreshes only what it changed", async () => {

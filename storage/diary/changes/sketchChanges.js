@@ -24,7 +24,7 @@ async function filterUnusedSketches(reader, sketches, removedDates) {
 }
 
 /** Resolves to the change of the list of named drawings, if any, as `[key, record]` pairs. */
-export async function planNameChanges(reader, removedSketches, addedSketches) {
+async function planNameChanges(reader, removedSketches, addedSketches) {
   const changedSketches = [...removedSketches, ...addedSketches];
   if (!changedSketches.some(isNamedDrawing)) return [];
   const changedIds = changedSketches.map((sketch) => sketch.id);
