@@ -11,30 +11,40 @@ import { countBytes } from "../../utils/text/countBytes";
 
 const MAX_ATTEMPT_COUNT = 3;
 
+const escapeCodeUnit = (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, "0")}`;
+
 // The parser takes a literal U+FFFD for a decoding error, so one that the user entered is escaped.
-const serializeValue = (value) => JSON.stringify(value).replaceAll("\ufffd", "\\ufffd");
+const toReadableJson = (value) => JSON.stringify(value).replaceAll("\ufffd", escapeCodeUnit);
+
+function toAsciiJson(value) {
+  const json = JSON.stringify(value);
+  if (countBytes(json) === json.length) return json;
+  // The result of replace() can keep two bytes for each character. A decoded string does not.
+  const bytes = new TextEncoder().encode(json.replace(/[^\0-\x7f]/g, escapeCodeUnit));
+  return new TextDecoder().decode(bytes);
+}
 
 const toExportedDay = ({ entry, sketch }) => ({
   entry: sketch ? entry : { ...entry, sketchId: REPLACEMENT_SKETCH_ID },
   sketch
 });
 
-function serializeSettings(settings) {
+function toExportedSettings(settings) {
   const { backupOn, lastBackupAt } = settings;
-  const portableSettings = pickPortableSettings(settings);
-  return serializeValue({
-    ...portableSettings,
+  return {
+    ...pickPortableSettings(settings),
     backupOn,
     lastBackupAt,
     schemaVersion: BACKUP_VERSION
-  });
+  };
 }
 
-async function serializeDiary(diary, exportedAt, { onProgress, signal }) {
+async function serializeDiary(diary, exportedAt, { isAscii, onProgress, signal }) {
+  const serializeValue = isAscii ? toAsciiJson : toReadableJson;
   const { months, settings, dayCount } = diary.getState();
   const header = `{"schemaVersion":${BACKUP_VERSION},"exportedAt":"${exportedAt}","app":"${APP_NAME}","entries":[`;
   const divider = '\n],"sketches":[';
-  const footer = `\n],"settings":${serializeSettings(settings)}}`;
+  const footer = `\n],"settings":${serializeValue(toExportedSettings(settings))}}`;
   const entryChunks = [];
   const sketchChunks = [];
   const sketchIds = new Set();
@@ -69,7 +79,8 @@ async function serializeDiary(diary, exportedAt, { onProgress, signal }) {
 /**
  * Serializes the diary one month at a time. Resolves to `{ chunks, dayCount, damagedIds, revision }`:
  * the backup file is `chunks.join("")`, and `damagedIds` names what was unreadable. Rejects with a
- * BackupFileError if the file would be too large to restore.
+ * BackupFileError if the file would be too large to restore. The options are `onProgress`, `signal`
+ * and `isAscii`, which writes every other character as a JSON escape.
  */
 export async function exportDiary(diary, exportedAt, options = {}) {
   for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount += 1) {

@@ -1,19 +1,17 @@
 import { BackupFileError } from "../../utils/backup/BackupFileError";
-import { assertBackupSize } from "../../utils/backup/backupFormat";
 import { countLostBackupDays } from "../../utils/backup/planMerge";
 import { serializePortableSettings } from "./backupSchedule";
 import { createCloudFile } from "./cloudFile";
 import { compareWithDiary } from "./diaryComparison";
 import { exportDiary } from "./diaryExport";
 
-const escapeCodeUnit = (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, "0")}`;
-
-/** One emoji would double the memory of the whole text, so it is written with JSON escapes. */
+// The file is held as one string, whose memory a single emoji would double.
 async function exportAsciiText(diary, exportedAt, options) {
-  const { chunks, ...snapshot } = await exportDiary(diary, exportedAt, options);
-  const text = chunks.map((chunk) => chunk.replace(/[^\0-\x7f]/g, escapeCodeUnit)).join("");
-  assertBackupSize(text.length);
-  return { ...snapshot, text };
+  const { chunks, ...snapshot } = await exportDiary(diary, exportedAt, {
+    ...options,
+    isAscii: true
+  });
+  return { ...snapshot, text: chunks.join("") };
 }
 
 /** Resolves to null if the cloud file holds nothing that the diary lacks, else to a result. */
