@@ -31,16 +31,26 @@ function getCoverage({ words, cueMatches, careMatches }) {
   return confidences.reduce((sum, confidence) => sum + confidence) / words.length;
 }
 
-/**
- * Reads `text` in its language and returns `{ language, words, cueMatches, careMatches, topics,
- * isPainful, isSensitive }`. Of several possible languages, the one that knows the most words wins;
- * on a tie, one in which the line is painful, and then `appLanguage`.
- */
-export function analyzeLine(text, appLanguage) {
+function selectAnalysis(text, appLanguage) {
   return detectLanguages(text, appLanguage)
     .map((language) => analyzeInLanguage(text, language))
     .sort(
       (first, second) =>
         getCoverage(second) - getCoverage(first) || second.topics.length - first.topics.length
     )[0];
+}
+
+// One keystroke analyzes the same text for suggestions and for the sketchable word.
+let lastCall = null;
+
+/**
+ * Reads `text` in its language and returns `{ language, words, cueMatches, careMatches, topics,
+ * isPainful, isSensitive }`. Of several possible languages, the one that knows the most words wins;
+ * on a tie, one in which the line is painful, and then `appLanguage`.
+ */
+export function analyzeLine(text, appLanguage) {
+  if (lastCall?.text !== text || lastCall.appLanguage !== appLanguage) {
+    lastCall = { text, appLanguage, line: selectAnalysis(text, appLanguage) };
+  }
+  return lastCall.line;
 }
