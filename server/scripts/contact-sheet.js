@@ -32,7 +32,7 @@ function selectArtIds(selector, subjects) {
   if (/(^|\/)artwork(\/|$)/.test(selector)) return listSvgFiles(selector).map(toOwnArtId);
   const artIds = subjects
     .filter(({ name, location }) => name === selector || location.startsWith(`${selector}:`))
-    .flatMap((subject) => subject.artIds);
+    .flatMap((subject) => subject.drawnArtIds);
   if (artIds.length === 0) throw new SetupError(`No subject matches "${selector}"`);
   return artIds;
 }

@@ -65,7 +65,7 @@ describe("the artwork directory", () => {
   });
 
   test("has a subject for every extra drawing", () => {
-    const artIds = new Set(readSubjects().flatMap((subject) => subject.artIds));
+    const artIds = new Set(readSubjects().flatMap((subject) => subject.drawnArtIds));
     expect(listSlugs("../artwork/extra").filter((slug) => !artIds.has(`own:${slug}`))).toEqual([]);
   });
 });
@@ -73,8 +73,19 @@ describe("the artwork directory", () => {
 describe("the subject files", () => {
   const subjects = readSubjects();
   const subjectNames = subjects.map(({ name }) => name);
-  const artIds = new Set(subjects.flatMap((subject) => subject.artIds));
+  const artIds = new Set(subjects.flatMap((subject) => subject.drawnArtIds));
   const colorings = readColorings();
+
+  test("give every subject a drawing", () => {
+    expect(subjects.filter(({ drawnArtIds }) => drawnArtIds.length === 0)).toEqual([]);
+  });
+
+  test("link an emoji in parentheses without drawing it", () => {
+    expect(subjects.find(({ name }) => name === "yoga")).toMatchObject({
+      artIds: ["own:yoga", "openmoji:1F9D8"],
+      drawnArtIds: ["own:yoga"]
+    });
+  });
 
   test("list every art id that has a coloring", () => {
     expect([...colorings.keys()].filter((artId) => !artIds.has(artId))).toEqual([]);

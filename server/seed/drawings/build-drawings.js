@@ -29,10 +29,10 @@ function buildDrawing(artId, coloring) {
 /** Builds the rows of the subjects table from the artwork, the art packages and the colorings. */
 export function buildDrawings() {
   const colorings = readColorings();
-  const subjects = readSubjects().map(({ name, artIds }) => ({
+  const subjects = readSubjects().map(({ name, drawnArtIds }) => ({
     name,
-    drawings: artIds.map((artId) => buildDrawing(artId, colorings.get(artId))),
-    isQuiet: artIds.some((artId) => colorings.get(artId)?.flags.includes("quiet"))
+    drawings: drawnArtIds.map((artId) => buildDrawing(artId, colorings.get(artId))),
+    isQuiet: drawnArtIds.some((artId) => colorings.get(artId)?.flags.includes("quiet"))
   }));
   return { subjects };
 }
