@@ -33,3 +33,34 @@ export function splitField(field, separator) {
     .map((item) => item.trim())
     .filter(Boolean);
 }
+
+/**
+ * Reads a file whose lines are a key and a comma-separated list. A key may have several lines.
+ *
+ * @param {(key: string) => boolean} isValidKey
+ * @returns {{location: string, key: string, item: string}[]}
+ */
+export function readKeyedItems(relativePath, isValidKey) {
+  return readRecords(relativePath, 2).flatMap(({ location, fields: [key, items] }) => {
+    if (!isValidKey(key)) throw new Error(`${location}: unknown key "${key}"`);
+    return splitField(items, ",").map((item) => ({ location, key, item }));
+  });
+}
+
+/** Parses alternatives of one or two subjects each: "sofa + cat | sofa". */
+export function parseTargets(field) {
+  return splitField(field, "|").map((target) => splitField(target, "+"));
+}
+
+/** Returns one message for each of `entries` ({key, location}) that repeats an earlier key. */
+export function findDuplicates(entries) {
+  const locationsByKey = new Map();
+  const messages = [];
+  for (const { key, location } of entries) {
+    const firstLocation = locationsByKey.get(key);
+    if (firstLocation)
+      messages.push(`${location}: "${key}" is already defined at ${firstLocation}`);
+    else locationsByKey.set(key, location);
+  }
+  return messages;
+}

@@ -4,8 +4,11 @@ export const lexiconDataset = {
   inputs: [
     { path: "artwork", extension: ".json" },
     { path: "data/associations" },
+    { path: "data/languages/en/identity.tsv" },
+    { path: "data/languages/en/ordinary.tsv" },
     { path: "data/parents.tsv" },
     { path: "data/subjects" },
+    { path: "seed/emoji" },
     { path: "seed/lexicon" },
     { path: "seed/library/catalog.js" },
     { path: "seed/read-tsv.js" },
@@ -15,7 +18,8 @@ export const lexiconDataset = {
     { path: "src/lexicon/function-words.js" },
     { path: "src/lexicon/match-type.js" },
     { path: "src/lexicon/spelling.js" },
-    { path: "src/lexicon/tokenize.js" }
+    { path: "src/lexicon/tokenize.js" },
+    { path: "src/lexicon/word-classes.js" }
   ],
   packageNames: [
     "an-array-of-english-words",

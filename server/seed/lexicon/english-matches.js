@@ -9,7 +9,7 @@ import { LexicographerFile } from "./wordnet.js";
 const MIN_WORDNET_TERM_LENGTH = 3;
 const MIN_COMMON_VERB_TAG_COUNT = 20;
 
-function pluralize(term) {
+export function pluralize(term) {
   if (/[^aeiou]y$/.test(term)) return `${term.slice(0, -1)}ies`;
   return /(s|x|z|ch|sh)$/.test(term) ? `${term}es` : `${term}s`;
 }

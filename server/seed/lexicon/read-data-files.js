@@ -1,10 +1,10 @@
-import { readDirectoryRecords, readRecords, splitField } from "../read-tsv.js";
+import { parseTargets, readDirectoryRecords, readRecords, splitField } from "../read-tsv.js";
 import { readSubjects } from "../subjects/read-subjects.js";
 
 function readAssociations() {
   return readDirectoryRecords("associations", 2).map(({ location, fields: [targets, words] }) => ({
     location,
-    targets: splitField(targets, "|").map((target) => splitField(target, "+")),
+    targets: parseTargets(targets),
     words: splitField(words, ",")
   }));
 }

@@ -1,18 +1,8 @@
 import { toTerm } from "../../src/lexicon/tokenize.js";
+import { findDuplicates } from "../read-tsv.js";
 
 const MAX_TARGET_SUBJECT_COUNT = 2;
 
-function findDuplicates(entries) {
-  const locationsByKey = new Map();
-  const messages = [];
-  for (const { key, location } of entries) {
-    const firstLocation = locationsByKey.get(key);
-    if (firstLocation)
-      messages.push(`${location}: "${key}" is already defined at ${firstLocation}`);
-    else locationsByKey.set(key, location);
-  }
-  return messages;
-}
 
 /** Returns one message for each reference in the data files that cannot be resolved. */
 export function findBrokenReferences({ subjects, associations, parents }, catalog, wordNet) {

@@ -11,6 +11,7 @@ export const Pointer = Object.freeze({
   HYPERNYM: "@",
   INSTANCE_HYPERNYM: "@i",
   HYPONYM: "~",
+  INSTANCE_HYPONYM: "~i",
   SIMILAR: "&",
   DERIVATION: "+",
   PERTAINYM: "\\",
@@ -22,6 +23,7 @@ const USED_POINTERS = new Set(Object.values(Pointer));
 export const LexicographerFile = Object.freeze({
   NOUN_ANIMAL: 5,
   NOUN_ARTIFACT: 6,
+  NOUN_BODY: 8,
   NOUN_FEELING: 12,
   NOUN_FOOD: 13,
   NOUN_LOCATION: 15,
@@ -29,6 +31,7 @@ export const LexicographerFile = Object.freeze({
   NOUN_PERSON: 18,
   NOUN_PHENOMENON: 19,
   NOUN_PLANT: 20,
+  NOUN_TIME: 28,
   VERB_EMOTION: 37,
   VERB_WEATHER: 43
 });
@@ -62,6 +65,7 @@ function parseSynset(line, partOfSpeech) {
     lexicographerFile: Number(fields[1]),
     isSatellite: fields[2] === "s",
     terms: lemmas.map(toTerm),
+    properTerms: lemmas.filter((lemma) => /^[A-Z]/.test(lemma)).map(toTerm),
     pointers: pointers.filter(({ symbol }) => USED_POINTERS.has(symbol)),
     definition: line.slice(glossIndex + 3).split(";")[0]
   };

@@ -6,7 +6,7 @@ import path from "node:path";
 import { fileURLToPath } from "node:url";
 
 /** Groups of tables that are built, fingerprinted and seeded independently. */
-export const DATASETS = ["drawings", "lexicon"];
+export const DATASETS = ["drawings", "lexicon", "languages", "glyphs"];
 export const SEED_DATA_DIRECTORY = fileURLToPath(new URL("../../seed-data", import.meta.url));
 
 const MAX_BATCH_ROW_COUNT = 1000;

@@ -1,4 +1,7 @@
+import { isContentWord } from "./word-classes.js";
+
 const MIN_PART_LENGTH = 3;
+const MIN_SOLE_PART_LENGTH = 5;
 
 /** Returns every way to read `word` as a closed compound, longest head first. */
 export function listCompoundSplits(word) {
@@ -7,4 +10,31 @@ export function listCompoundSplits(word) {
     splits.push({ modifier: word.slice(0, index), head: word.slice(index) });
   }
   return splits;
+}
+
+function findModifier(modifier, language) {
+  const stems = language.grammar.linkingElements
+    .filter((element) => modifier.endsWith(element))
+    .map((element) => modifier.slice(0, -element.length));
+  return [modifier, ...stems].map((stem) => language.findWord(stem)).find(Boolean);
+}
+
+/**
+ * Splits a compound of `language` into two known parts, or else returns its one long known part:
+ * a short one is often a coincidence.
+ *
+ * @returns {import("./language.js").Segment[] | undefined}
+ */
+export function splitCompound(word, language) {
+  const splits = listCompoundSplits(word).map(({ modifier, head }) => [
+    findModifier(modifier, language),
+    language.findWord(head)
+  ]);
+  const isPart = (part) => part !== undefined && isContentWord(part);
+  const isLongPart = (part) => isPart(part) && part.text.length >= MIN_SOLE_PART_LENGTH;
+  const solePart =
+    splits.map(([, head]) => head).find(isLongPart) ??
+    splits.map(([modifier]) => modifier).findLast(isLongPart);
+  const parts = splits.find((split) => split.every(isPart)) ?? (solePart && [solePart]);
+  return parts?.map((part) => ({ ...part, isDerived: true }));
 }

@@ -1,28 +1,30 @@
+import { Role } from "./word-classes.js";
+
 function createWordSet(text) {
   return new Set(text.trim().split(/\s+/));
 }
 
 /** Words that negate the next content word. Apostrophes are removed, as in every token. */
-export const NEGATIONS = createWordSet(`
+const NEGATIONS = createWordSet(`
   no not never without cant cannot couldnt didnt doesnt dont isnt wasnt wont wouldnt
 `);
 
 /** Words that separate the main subject, before them, from a secondary one. */
-export const CONNECTORS = createWordSet(`
+const CONNECTORS = createWordSet(`
   about above across after along and around at before behind beside by during for from in inside
   into near of on onto or over through to under up down with
 `);
 
 /** Connectors that put the first subject on top of the second. */
-export const STACKING_CONNECTORS = createWordSet("on onto");
+const STACKING_CONNECTORS = createWordSet("on onto");
 
 /** Words that are never drawn as part of a phrase. */
-export const STOP_WORDS = createWordSet(`
+const STOP_WORDS = createWordSet(`
   a all am an another any are as be been being bit but can could did do does doing each even every
   had has have having he her here him his i id if im is it its ive just lot lots may me might more
   most much my off our out quite really she should so some still such than that the their them then
   there these they this those too us very was we were what when where which who why will would you
-  your
+  your damn damned effing fricking fuck fucked fuckin fucking goddamn xo xoxo xx xxx xxxx
 `);
 
 /** Generic words that are drawn only when a phrase has nothing more specific. */
@@ -41,11 +43,20 @@ export const GENERIC_WORDS = createWordSet(`
 `);
 
 /** Words that only quantify what follows "of": "a roll of stickers". */
-export const MEASURE_WORDS = createWordSet(`
+const MEASURE_WORDS = createWordSet(`
   bag bar bottle bowl box bunch can cup glass jar loaf mug pack packet pile pint plate pot roll slice
   spool stack stick tin tub tube
 `);
 
 export function isFunctionWord(word) {
   return STOP_WORDS.has(word) || CONNECTORS.has(word) || NEGATIONS.has(word);
+}
+
+/** Returns the `Role` of `word` before `nextWord`, or undefined for a specific content word. */
+export function getEnglishRole(word, nextWord) {
+  if (NEGATIONS.has(word)) return Role.NEGATOR;
+  if (STACKING_CONNECTORS.has(word)) return Role.STACKING_CONNECTOR;
+  if (CONNECTORS.has(word)) return Role.CONNECTOR;
+  if (STOP_WORDS.has(word) || (MEASURE_WORDS.has(word) && nextWord === "of")) return Role.STOP;
+  return GENERIC_WORDS.has(word) ? Role.GENERIC : undefined;
 }

@@ -1,23 +1,40 @@
 import { Dependencies, Injectable } from "@nestjs/common";
+import { LRUCache } from "lru-cache";
 import { createRowLoader } from "../database/create-row-loader.js";
 import { DatabaseService } from "../database/database.service.js";
-import { spellingKeys, terms } from "../database/schema/lexicon.schema.js";
+import { languages, spellingKeys, terms } from "../database/schema/lexicon.schema.js";
+import { Language } from "./language.js";
+import { LANGUAGES } from "./languages.js";
+
+const LANGUAGE_CACHE_TTL_MS = 10 * 60 * 1000;
 
 async function findRows(loader, keys) {
   const rows = await Promise.all(keys.map((key) => loader.load(key)));
   return rows.filter(Boolean);
 }
 
-/** Reads the word tables. It has no cache, so requested words are never retained. */
+/** Reads the word tables. It caches only whole languages, so requested words are never retained. */
 @Injectable()
 @Dependencies(DatabaseService)
 export class LexiconRepository {
   #termLoader;
   #spellingKeyLoader;
+  #languageCache;
 
   constructor({ database }) {
     this.#termLoader = createRowLoader(database, terms, "term");
     this.#spellingKeyLoader = createRowLoader(database, spellingKeys, "key");
+    const languageLoader = createRowLoader(database, languages, "tag");
+    this.#languageCache = new LRUCache({
+      max: LANGUAGES.length,
+      ttl: LANGUAGE_CACHE_TTL_MS,
+      fetchMethod: async (tag) => new Language(await languageLoader.load(tag))
+    });
+  }
+
+  /** Returns the `Language` of one of `LANGUAGES`. */
+  getLanguage(tag) {
+    return this.#languageCache.fetch(tag);
   }
 
   /** Returns the rows of the known terms among `keys`, by term. */

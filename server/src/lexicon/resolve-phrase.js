@@ -1,66 +1,80 @@
-import {
-  CONNECTORS,
-  GENERIC_WORDS,
-  isFunctionWord,
-  MEASURE_WORDS,
-  NEGATIONS,
-  STACKING_CONNECTORS
-} from "./function-words.js";
+import { hasMemorialPicture, hasQuietPicture } from "./care.js";
 import { MatchType } from "./match-type.js";
+import { Category, HeadPosition, isContentWord, Role } from "./word-classes.js";
 
-/** Returns the segments that have a picture, without function, measure and negated words. */
-function listDrawableParts(segments) {
-  const parts = [];
+function isConnector({ role }) {
+  return role === Role.CONNECTOR || role === Role.STACKING_CONNECTOR;
+}
+
+/** Returns the content words with their `index`, without negated words and personal names. */
+function listAffirmedWords(segments) {
+  const words = [];
   let isNegated = false;
-  for (const [index, { text, match }] of segments.entries()) {
-    if (NEGATIONS.has(text)) isNegated = true;
-    const isMeasure = MEASURE_WORDS.has(text) && segments[index + 1]?.text === "of";
-    if (isFunctionWord(text) || isMeasure) continue;
-    if (match && !isNegated) parts.push({ index, text, targets: match.targets });
+  for (const [index, segment] of segments.entries()) {
+    const { role } = segment;
+    if (role === Role.NEGATOR) isNegated = true;
+    if (role === Role.NAME_SUFFIX) words.pop();
     // A negation extends over generic words: "no fresh bread".
-    if (!GENERIC_WORDS.has(text)) isNegated = false;
+    if (role === Role.TRAILING_NEGATOR) words.splice(words.findLastIndex((word) => !word.role));
+    if (!isContentWord(segment)) continue;
+    if (!isNegated) words.push({ ...segment, index });
+    if (!role) isNegated = false;
   }
-  return parts;
+  return words;
 }
 
 /**
- * Selects the main part and the secondary part. In English the head of a noun phrase is its last
- * word before a connector: "rainy walk", "cat on sofa".
+ * Returns the segments that may be drawn, each with its `index`. A word of death is figurative here
+ * ("dead battery"), because a care pattern would have matched a real death.
  */
-function selectParts(parts, segments) {
-  const connectorIndex = segments.findIndex(
-    ({ text }, index) => index > parts[0].index && CONNECTORS.has(text)
+export function listDrawableParts(segments) {
+  const parts = listAffirmedWords(segments).filter(
+    (word) => word.targets && !hasMemorialPicture(word)
   );
-  const modifiers = parts.filter(({ index }) => connectorIndex < 0 || index < connectorIndex);
-  const complements = parts.slice(modifiers.length);
-  const main = modifiers.pop();
-  const secondary = [...modifiers, ...complements].findLast(
-    ({ targets }) => targets[0][0] !== main.targets[0][0]
+  // A generic word alone would misrepresent a phrase such as "new Hyundai".
+  const hasSpecificWord = segments.some(({ role }) => !role);
+  return hasSpecificWord ? parts.filter(({ role }) => !role) : parts;
+}
+
+function findConnectorIndex(parts, segments) {
+  return segments.findIndex((segment, index) => index > parts[0].index && isConnector(segment));
+}
+
+/** Returns the head of the main noun phrase, preferring a literal picture to a symbol. */
+export function selectMainPart(parts, segments, headPosition) {
+  const connectorIndex =
+    headPosition === HeadPosition.LAST ? -1 : findConnectorIndex(parts, segments);
+  const nounPhrase = parts.filter(({ index }) => connectorIndex < 0 || index < connectorIndex);
+  if (headPosition !== HeadPosition.FIRST) nounPhrase.reverse();
+  return nounPhrase.find(({ isLiteral }) => isLiteral) ?? nounPhrase[0];
+}
+
+function selectSecondaryPart(parts, main) {
+  // The emblem of a country beside a person would be a stereotype: "woman from africa".
+  if (parts.some(({ category }) => category === Category.COUNTRY)) return undefined;
+  return parts.findLast(
+    ({ isLiteral, targets }) => isLiteral && targets[0][0] !== main.targets[0][0]
   );
-  const isStacked =
-    complements.includes(secondary) && STACKING_CONNECTORS.has(segments[connectorIndex].text);
-  return { main, secondary, isStacked };
 }
 
 /**
  * Resolves a phrase to one subject or to a pair. A pair's later alternatives are other pairs, then
- * the main subject alone.
+ * the main subject alone. A quiet picture is never paired.
  *
- * @param {{text: string, match?: {targets: string[][]}}[]} segments
+ * @param {import("./language.js").Segment[]} segments
  */
-export function resolvePhrase(segments) {
-  const drawableParts = listDrawableParts(segments);
-  const specificParts = drawableParts.filter(({ text }) => !GENERIC_WORDS.has(text));
-  const hasSpecificWord = segments.some(
-    ({ text }) => !isFunctionWord(text) && !GENERIC_WORDS.has(text)
-  );
-  // A generic word alone would misrepresent a phrase such as "new Hyundai".
-  const parts = hasSpecificWord ? specificParts : drawableParts;
+export function resolvePhrase(segments, headPosition) {
+  const parts = listDrawableParts(segments);
   if (parts.length === 0) return undefined;
 
-  const { main, secondary, isStacked } = selectParts(parts, segments);
+  const quietPart = parts.find(hasQuietPicture);
+  const main = quietPart ?? selectMainPart(parts, segments, headPosition);
+  const secondary = quietPart ? undefined : selectSecondaryPart(parts, main);
   if (!secondary) return { matchType: MatchType.PHRASE, targets: main.targets };
 
+  const connectorIndex = findConnectorIndex(parts, segments);
+  const isStacked =
+    segments[connectorIndex]?.role === Role.STACKING_CONNECTOR && secondary.index > connectorIndex;
   const [secondarySubject] = secondary.targets[0];
   const pairs = [...new Set(main.targets.map(([subject]) => subject))]
     .filter((subject) => subject !== secondarySubject)

@@ -1,8 +1,12 @@
 import { isFunctionWord } from "./function-words.js";
 import { MatchType } from "./match-type.js";
 import { foldAccents } from "./tokenize.js";
+import { IDENTITY_CATEGORIES } from "./word-classes.js";
 
 const MAX_INNER_TERM_TOKEN_COUNT = 4;
+// Longer words that two languages share are mostly cognates.
+const MIN_COGNATE_LENGTH = 7;
+const LATIN_PATTERN = /\p{sc=Latin}/u;
 const CURATED_MATCH_TYPES = new Set([
   MatchType.ASSOCIATION,
   MatchType.NAME,
@@ -40,9 +44,18 @@ export function isCurated(row) {
   return CURATED_MATCH_TYPES.has(row?.matchType);
 }
 
+/** Tests whether the English `row` is unlikely to be a false friend in another language's text. */
+export function isSafeLoanword(row) {
+  if (row.matchType === MatchType.EMOJI || IDENTITY_CATEGORIES.includes(row.category)) return true;
+  if (!row.targets) return false;
+  if (row.matchType === MatchType.TRANSLATION) return !LATIN_PATTERN.test(row.term);
+  const isPlainNoun = isCurated(row) && row.isCommon && row.isLiteral;
+  return isPlainNoun || row.term.length >= MIN_COGNATE_LENGTH;
+}
+
 /** Returns the row of `text`. Only a curated picture justifies joining two words. */
 export function findRow(rowsByTerm, text) {
   const [exactRow, foldedRow, closedRow] = listKeys(text).map((key) => rowsByTerm.get(key));
-  if (exactRow?.targets) return exactRow;
+  if (exactRow?.targets || exactRow?.category) return exactRow;
   return isCurated(closedRow) ? closedRow : (foldedRow ?? exactRow);
 }

@@ -1,5 +1,6 @@
 const EMOJI_MODIFIER_PATTERN = /\p{Variation_Selector}|\p{Emoji_Modifier}/gu;
-const POSSESSIVE_OR_APOSTROPHE_PATTERN = /['’]s\b|['’]/g;
+const POSSESSIVE_OR_APOSTROPHE_PATTERN = /['’]s\b|['’‘ʻʼ]/g;
+const ELISION_PATTERN = /(\p{Letter}+)['’‘ʼ]/gu;
 const TOKEN_PATTERN = new RegExp(
   [
     String.raw`\p{Regional_Indicator}{2}`,
@@ -9,12 +10,16 @@ const TOKEN_PATTERN = new RegExp(
   "gu"
 );
 
-/** Splits text into lower-case words and emoji, without punctuation, possessives or skin tones. */
-export function tokenize(text) {
+/**
+ * Splits text into lower-case words and emoji, without punctuation, possessives or skin tones.
+ * An apostrophe ends a word only after one of `elisions`: "l'eau".
+ */
+export function tokenize(text, elisions = []) {
   const normalizedText = text
     .normalize("NFKC")
     .toLowerCase()
     .replace(EMOJI_MODIFIER_PATTERN, "")
+    .replace(ELISION_PATTERN, (match, word) => (elisions.includes(word) ? `${word} ` : match))
     .replace(POSSESSIVE_OR_APOSTROPHE_PATTERN, "");
   return normalizedText.match(TOKEN_PATTERN) ?? [];
 }

@@ -1,0 +1,43 @@
+import { splitCompound } from "./compound.js";
+import { GENERIC_WORDS } from "./function-words.js";
+import { MatchType } from "./match-type.js";
+import { splitUnspaced } from "./split-unspaced.js";
+import { isSafeLoanword } from "./term-lookup.js";
+import { segmentTokens } from "./tokenize.js";
+import { Role } from "./word-classes.js";
+
+function splitWord(text, language) {
+  const { isUnspaced, linkingElements } = language.grammar;
+  if (isUnspaced) return splitUnspaced(text, language);
+  return linkingElements.length > 0 ? splitCompound(text, language) : undefined;
+}
+
+/**
+ * Reads `tokens` as `Segment`s of a language other than English. A personal name is never inflected
+ * or split, and is a word only in the requested language: "Luna".
+ */
+export function listForeignSegments(tokens, language, { isName, isRequested }) {
+  return segmentTokens(tokens, (run) => language.findWord(run)).flatMap((text) => {
+    const segment = language.findWord(text);
+    if (isName(text)) return isRequested && segment && !segment.isDerived ? segment : { text };
+    return segment ?? language.findKeyword(text) ?? splitWord(text, language) ?? { text };
+  });
+}
+
+function addEnglishRow(segment, row) {
+  const { term, targets, isLiteral, category } = row;
+  const role = segment.role ?? (GENERIC_WORDS.has(term) ? Role.GENERIC : undefined);
+  return { ...segment, role, targets, isLiteral, category };
+}
+
+/** Gives each segment the picture of its English term. An unknown word may be an English loanword. */
+export async function resolveForeignSegments(segments, repository) {
+  const getTerm = ({ isKnown, english, text }) => (isKnown ? english : text);
+  const rowsByTerm = await repository.findTerms(segments.map(getTerm).filter(Boolean));
+  return segments.map((segment) => {
+    const row = rowsByTerm.get(getTerm(segment));
+    const translation = { ...segment, matchType: MatchType.TRANSLATION, isLiteral: true };
+    const hasEnglishRow = row && (segment.isKnown || isSafeLoanword(row));
+    return hasEnglishRow ? addEnglishRow(translation, row) : translation;
+  });
+}

@@ -1,0 +1,81 @@
+import { listBaseForms } from "./inflection.js";
+import { tokenize } from "./tokenize.js";
+
+// Replaces an exempt phrase. No pattern matches it, and it keeps `^` and `$` from matching.
+const MASK = "#";
+
+/**
+ * @typedef {object} Segment A word or a listed phrase within the requested text.
+ * @property {string} text
+ * @property {boolean} [isKnown] Whether the language lists it, with or without a picture.
+ * @property {boolean} [isDerived] Whether it is an inflected form or a part of a compound.
+ * @property {string} [role] A `Role`.
+ * @property {string} [category] A `Category`.
+ * @property {string} [english] The English term whose picture it takes.
+ * @property {string[][]} [targets]
+ * @property {string} [matchType]
+ * @property {boolean} [isLiteral] Whether `targets` show the thing itself rather than a symbol.
+ */
+
+function indexEntries(groups) {
+  const entriesByTerm = new Map();
+  for (const { entry, terms } of groups) {
+    for (const term of terms) entriesByTerm.set(term, entry);
+  }
+  return entriesByTerm;
+}
+
+/** Returns a function that finds the first {key, text} among `sourcesByKey` in a text. */
+function createMatcher({ exemptSource, sourcesByKey }) {
+  const exemptPattern = new RegExp(exemptSource, "g");
+  const patterns = Object.entries(sourcesByKey).map(([key, source]) => [key, new RegExp(source)]);
+  return (text) => {
+    const maskedText = text.replace(exemptPattern, MASK);
+    for (const [key, pattern] of patterns) {
+      const match = pattern.exec(maskedText);
+      if (match) return { key, text: match[0] };
+    }
+    return { isExempt: maskedText !== text };
+  };
+}
+
+/** The vocabulary and the rules of one language, from its row in the languages table. */
+export class Language {
+  #entriesByTerm;
+  #entriesByKeyword;
+
+  constructor({ tag, grammar, words, keywords, carePatterns, rejectionPatterns }) {
+    this.tag = tag;
+    this.grammar = grammar;
+    this.#entriesByTerm = indexEntries(words);
+    this.#entriesByKeyword = indexEntries(keywords);
+    this.matchCare = createMatcher(carePatterns);
+    this.matchRejection = createMatcher(rejectionPatterns);
+  }
+
+  tokenize(text) {
+    return tokenize(text, this.grammar.elisions);
+  }
+
+  /** Returns the `Segment` of a listed word or phrase, in any inflected form, or undefined. */
+  findWord(text) {
+    const term = this.grammar.isUnspaced ? text.replaceAll(" ", "") : text;
+    const entry = this.#entriesByTerm.get(term);
+    if (entry) return { ...entry, text, isKnown: true };
+
+    // A phrase inflects its last or its first word: "pommes de terre".
+    const [firstWord, ...otherWords] = term.split(" ");
+    const firstWordForms = otherWords.length > 0 ? listBaseForms(firstWord, this.grammar) : [];
+    const baseForm = [
+      ...listBaseForms(term, this.grammar),
+      ...firstWordForms.map((form) => [form, ...otherWords].join(" "))
+    ].find((form) => this.#entriesByTerm.has(form));
+    return baseForm && { ...this.#entriesByTerm.get(baseForm), text, isKnown: true, isDerived: true };
+  }
+
+  /** Returns the `Segment` of an emoji keyword, which is too unreliable to inflect or combine. */
+  findKeyword(text) {
+    const entry = this.#entriesByKeyword.get(text);
+    return entry && { ...entry, text, isKnown: true, isDerived: true };
+  }
+}

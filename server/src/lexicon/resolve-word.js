@@ -1,0 +1,70 @@
+import { createCareMatch, markQuietMatch } from "./care.js";
+import { correctEnglishSegments } from "./english-segments.js";
+import { resolveForeignSegments } from "./foreign-segments.js";
+import { isIdentityWord, resolveIdentityPhrase } from "./identity.js";
+import { ENGLISH } from "./languages.js";
+import { MatchType } from "./match-type.js";
+import { resolvePhrase } from "./resolve-phrase.js";
+import { selectReading } from "./select-reading.js";
+import { listLookupKeys } from "./term-lookup.js";
+import { tokenize } from "./tokenize.js";
+import { Category } from "./word-classes.js";
+
+const MAX_TOKEN_COUNT = 30;
+
+function resolveSegments({ language, segments }, requestedTag, repository) {
+  if (language.tag !== ENGLISH) return resolveForeignSegments(segments, repository);
+  return requestedTag === ENGLISH ? correctEnglishSegments(segments, repository) : segments;
+}
+
+/** Lists the corrected text of an English reading, or the English term of each foreign word. */
+function listEnglishTexts(segments, tag) {
+  const terms = segments.map(({ english }) => english).filter(Boolean);
+  if (tag !== ENGLISH || terms.length === 0) return terms;
+  return [segments.map(({ english, text }) => english ?? text).join(" ")];
+}
+
+/** Returns the care topic of the text itself, or else that of its words' English meanings. */
+function findCareTopic({ language, care }, segments, english) {
+  if (care.key || care.isExempt) return care.key;
+  const topic = listEnglishTexts(segments, language.tag)
+    .map((text) => english.matchCare(text).key)
+    .find(Boolean);
+  // One word of a phrase does not show that the death is real.
+  if (topic) return topic === "death" && segments.length > 1 ? "loss" : topic;
+  return segments.some(({ category }) => category === Category.DISEASE) ? "illness" : undefined;
+}
+
+function combineSegments(segments, { headPosition }) {
+  if (segments.some(isIdentityWord)) return resolveIdentityPhrase(segments, headPosition);
+  if (segments.length > 1) return resolvePhrase(segments, headPosition);
+  const [{ matchType, targets }] = segments;
+  return targets ? { matchType, targets } : undefined;
+}
+
+/**
+ * Resolves a word or phrase to drawable subjects. A known English term costs one query.
+ *
+ * @param {string} requestedTag The language in which `word` is read first.
+ * @param {object} repository An object with the methods of `LexiconRepository`.
+ * @returns {Promise<{matchType: string, targets?: string[][], isStacked?: boolean,
+ *   isQuiet?: boolean} | undefined>} Undefined if there is no picture. A rejected word has no
+ *   `targets`. With `isQuiet`, no variant may add anything to the targets.
+ */
+export async function resolveWord(word, requestedTag, repository) {
+  const tokens = tokenize(word);
+  // Compatibility characters can expand to more tokens than the word has characters.
+  if (tokens.length === 0 || tokens.length > MAX_TOKEN_COUNT) return undefined;
+
+  const rowsByTerm = await repository.findTerms(listLookupKeys(tokens));
+  const reading = await selectReading(word, requestedTag, { rowsByTerm, repository });
+  // A painful phrase may quote a rejected word: "porn addiction".
+  if (reading.isRejected && !reading.care.key) return { matchType: MatchType.REJECTED };
+
+  const segments = await resolveSegments(reading, requestedTag, repository);
+  const topic = findCareTopic(reading, segments, await repository.getLanguage(ENGLISH));
+  if (topic) return createCareMatch(topic, segments);
+
+  const match = combineSegments(segments, reading.language.grammar);
+  return match && markQuietMatch(match);
+}

@@ -1,0 +1,80 @@
+import { listEnglishSegments } from "./english-segments.js";
+import { listForeignSegments } from "./foreign-segments.js";
+import { ENGLISH } from "./languages.js";
+import { MatchType } from "./match-type.js";
+import { findRow, isSafeLoanword } from "./term-lookup.js";
+import { foldAccents } from "./tokenize.js";
+import { Category } from "./word-classes.js";
+
+const LATIN_TAGS = [ENGLISH, "es", "pt", "fr", "de"];
+const TAGS_BY_SCRIPT = [
+  { pattern: /\p{sc=Hangul}/u, tags: ["ko"] },
+  { pattern: /[\p{sc=Hiragana}\p{sc=Katakana}]/u, tags: ["ja"] },
+  { pattern: /\p{sc=Han}/u, tags: ["zh", "ja"] }
+];
+
+/** How strongly one token shows that the text is in a language. */
+const Evidence = Object.freeze({ FULL: 1, RARE_WORD: 0.6, DERIVED_FORM: 0.25, NONE: 0 });
+
+/** Lists the languages that use the script of `word`, the requested one first. */
+function listCandidateTags(word, requestedTag) {
+  const tags = TAGS_BY_SCRIPT.find(({ pattern }) => pattern.test(word))?.tags ?? LATIN_TAGS;
+  return tags.includes(requestedTag) ? [...new Set([requestedTag, ...tags])] : tags;
+}
+
+function getEnglishEvidence(segment, isPreferred) {
+  const { isKnown, isCommon, category, matchType, role, term, text } = segment;
+  if (!isKnown || category === Category.NAME || matchType === MatchType.TRANSLATION) {
+    return Evidence.NONE;
+  }
+  if (matchType === MatchType.EMOJI) return Evidence.NONE;
+  if (isPreferred) return isCommon && term === text ? Evidence.FULL : Evidence.RARE_WORD;
+  if (isSafeLoanword(segment)) return Evidence.RARE_WORD;
+  return role ? Evidence.DERIVED_FORM : Evidence.NONE;
+}
+
+function getForeignEvidence({ isKnown, isDerived }, isPreferred) {
+  if (!isKnown) return Evidence.NONE;
+  return isDerived && !isPreferred ? Evidence.DERIVED_FORM : Evidence.FULL;
+}
+
+function readText(word, language, { rowsByTerm, isPreferred }) {
+  const tokens = language.tokenize(word);
+  const isEnglish = language.tag === ENGLISH;
+  const isName = (text) => findRow(rowsByTerm, text)?.category === Category.NAME;
+  const segments = isEnglish
+    ? listEnglishSegments(tokens, rowsByTerm)
+    : listForeignSegments(tokens, language, { isName, isRequested: isPreferred });
+  const text = isEnglish ? foldAccents(tokens.join(" ")) : tokens.join(" ");
+  const care = language.matchCare(text);
+  const rejection = language.matchRejection(text);
+
+  const countUnits = (part) => part?.split(language.grammar.isUnspaced ? "" : " ").length ?? 0;
+  const getEvidence = isEnglish ? getEnglishEvidence : getForeignEvidence;
+  const rejectionEvidence = isEnglish || isPreferred ? Evidence.FULL : Evidence.DERIVED_FORM;
+  const evidence = Math.max(
+    segments.reduce((sum, part) => sum + getEvidence(part, isPreferred) * countUnits(part.text), 0),
+    countUnits(care.text),
+    countUnits(rejection.text) * rejectionEvidence
+  );
+  const score = evidence / countUnits(text);
+  return { language, segments, care, isRejected: Boolean(rejection.key), score };
+}
+
+/**
+ * Reads `word` in the language that explains the most of it. The requested language wins a tie, so
+ * a false friend never wins.
+ *
+ * @param {Map} context.rowsByTerm The English rows of the tokens of `word`.
+ * @returns {Promise<{language: object, segments: object[], care: object, isRejected: boolean}>}
+ */
+export async function selectReading(word, requestedTag, { rowsByTerm, repository }) {
+  let bestReading;
+  for (const tag of listCandidateTags(word, requestedTag)) {
+    const language = await repository.getLanguage(tag);
+    const reading = readText(word, language, { rowsByTerm, isPreferred: !bestReading });
+    if (!bestReading || reading.score > bestReading.score) bestReading = reading;
+    if (bestReading.score >= Evidence.FULL) break;
+  }
+  return bestReading;
+}

@@ -1,0 +1,86 @@
+const MAX_TEXT_LENGTH = 40;
+const MAX_WORD_LENGTH = 12;
+const WORD_COST = 1;
+const DERIVED_WORD_COST = 1.1;
+const UNKNOWN_CHARACTER_COST = 2;
+const SCRIPT_PATTERNS = [
+  /\p{sc=Han}/u,
+  /\p{sc=Hangul}/u,
+  /\p{sc=Hiragana}/u,
+  /[\p{sc=Katakana}ー]/u,
+  /\p{sc=Latin}/u
+];
+const PHONETIC_WORD_PATTERN = /^[\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Latin}ー]+$/u;
+const DIGIT_PATTERN = /\d$/;
+
+function getScript(character) {
+  return SCRIPT_PATTERNS.find((pattern) => pattern.test(character));
+}
+
+function getCost({ isKnown, isDerived }) {
+  if (!isKnown) return UNKNOWN_CHARACTER_COST;
+  return isDerived ? DERIVED_WORD_COST : WORD_COST;
+}
+
+/** Returns the partition of `characters` into words and unknown characters with the lowest cost. */
+function findBestPartition(characters, language) {
+  const bestPartitions = [{ cost: 0, segments: [] }];
+  for (let end = 1; end <= characters.length; end += 1) {
+    for (let start = Math.max(0, end - MAX_WORD_LENGTH); start < end; start += 1) {
+      const text = characters.slice(start, end).join("");
+      const segment = language.findWord(text) ?? { text };
+      if (!segment.isKnown && end - start > 1) continue;
+      const cost = bestPartitions[start].cost + getCost(segment);
+      if (cost < (bestPartitions[end]?.cost ?? Infinity)) {
+        bestPartitions[end] = { cost, segments: [...bestPartitions[start].segments, segment] };
+      }
+    }
+  }
+  return bestPartitions.at(-1).segments;
+}
+
+function isSameScriptRun(first, second) {
+  return getScript([...first.text].at(-1)) === getScript([...second.text][0]);
+}
+
+/**
+ * Tests whether a short word is probably a fragment of an unlisted word or name, because the word
+ * beside it in the same script has no picture or is one character too: 山田, ジャパン.
+ */
+function isFragment(segment, previous, next) {
+  const isOneCharacter = segment.text.length === 1;
+  if (segment.role || !(isOneCharacter || PHONETIC_WORD_PATTERN.test(segment.text))) return false;
+  const isCounter = isOneCharacter && DIGIT_PATTERN.test(previous?.text);
+  const isDoubtful = ({ text, role, english, targets, category }) =>
+    !role && (!(english || targets || category) || (isOneCharacter && text.length === 1));
+  return (
+    isCounter ||
+    (previous && isSameScriptRun(previous, segment) && isDoubtful(previous)) ||
+    (next && isSameScriptRun(segment, next) && isDoubtful(next))
+  );
+}
+
+function joinUnknownRuns(segments) {
+  const joinedSegments = [];
+  for (const segment of segments) {
+    const previous = joinedSegments.at(-1);
+    const isContinuation =
+      previous && !previous.isKnown && !segment.isKnown && isSameScriptRun(previous, segment);
+    if (isContinuation) previous.text += segment.text;
+    else joinedSegments.push({ ...segment });
+  }
+  return joinedSegments;
+}
+
+/** Splits text that has no spaces between its words into `Segment`s of `language`. */
+export function splitUnspaced(text, language) {
+  if (text.length > MAX_TEXT_LENGTH) return [{ text }];
+  const segments = findBestPartition([...text], language);
+  return joinUnknownRuns(
+    segments.map((segment, index) =>
+      isFragment(segment, segments[index - 1], segments[index + 1])
+        ? { text: segment.text }
+        : segment
+    )
+  );
+}

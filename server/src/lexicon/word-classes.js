@@ -1,0 +1,36 @@
+/** The grammatical function of a word in a phrase. The values are the keys of grammar.tsv. */
+export const Role = Object.freeze({
+  STOP: "stop words",
+  CONNECTOR: "connectors",
+  STACKING_CONNECTOR: "stacking connectors",
+  NEGATOR: "negators",
+  TRAILING_NEGATOR: "trailing negators",
+  NAME_SUFFIX: "name suffixes",
+  GENERIC: "generic words"
+});
+
+/** A class of words with its own resolution rule. The first three are the keys of identity.tsv. */
+export const Category = Object.freeze({
+  /** A nationality or language, which may also describe a thing: "thai". */
+  ORIGIN: "origin",
+  /** An ethnicity, religion, disability, gender or orientation: "jewish". */
+  GROUP: "group",
+  /** A noun for a member of a group: "refugee". */
+  MEMBER: "member",
+  COUNTRY: "country",
+  DISEASE: "disease",
+  NAME: "name"
+});
+
+export const IDENTITY_CATEGORIES = [Category.ORIGIN, Category.GROUP, Category.MEMBER];
+
+/** The position of the main noun in a phrase. */
+export const HeadPosition = Object.freeze({
+  FIRST: "first",
+  BEFORE_CONNECTOR: "before connector",
+  LAST: "last"
+});
+
+export function isContentWord({ role }) {
+  return role === undefined || role === Role.GENERIC;
+}
