@@ -1,22 +1,24 @@
-import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
+import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { parseArgs } from "node:util";
 import { runMain } from "../dist/cli/run-main.js";
 import { SetupError } from "../dist/cli/setup-error.js";
 import { useApplicationContext } from "../dist/cli/use-application-context.js";
 import { DatabaseSetupService } from "../dist/database/database-setup.service.js";
+import { ENGLISH, LANGUAGES } from "../dist/lexicon/languages.js";
 import { MatchType } from "../dist/lexicon/match-type.js";
 import { SketchModule } from "../dist/sketch/sketch.module.js";
 import { sketchRequestSchema } from "../dist/sketch/sketch.schemas.js";
 import { SketchService } from "../dist/sketch/sketch.service.js";
+import { readWordFile } from "./lib/read-word-file.js";
 import { paginateCells, renderContactSheet } from "./lib/render-contact-sheet.js";
 
-const USAGE = "Usage: evaluate [--variant N] [--size POINTS] WORD_FILE OUTPUT_DIRECTORY";
+const USAGE = "Usage: evaluate [--language TAG] [--variant N] [--size POINTS] WORD_FILE OUTPUT_DIRECTORY";
 
 function parseOptions() {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { variant: { type: "string", default: "0" }, size: { type: "string", default: "150" } }
+    options: { language: { type: "string", default: ENGLISH }, variant: { type: "string", default: "0" }, size: { type: "string", default: "150" } }
   });
   const [wordFile, outputDirectory] = positionals;
   const variant = Number(values.variant);
@@ -24,15 +26,19 @@ function parseOptions() {
   if (positionals.length !== 2 || !(Number.isInteger(variant) && variant >= 0 && size > 0)) {
     throw new SetupError(USAGE);
   }
-  return { wordFile, outputDirectory, variant, size };
+  const { language } = values;
+  if (!LANGUAGES.includes(language)) {
+    throw new SetupError(`--language must be one of ${LANGUAGES.join(", ")}`);
+  }
+  return { wordFile, outputDirectory, language, variant, size };
 }
 
-async function sketchWords(words, variant, sketchService) {
+async function sketchWords(words, { language, variant }, sketchService) {
   const results = [];
   for (const word of words) {
     const request = sketchRequestSchema.safeParse({ word });
     const sketch = request.success
-      ? await sketchService.createSketch(request.data.word, variant)
+      ? await sketchService.createSketch(request.data.word, variant, language)
       : { matchType: MatchType.REJECTED, subjects: [] };
     results.push({ word, ...sketch });
   }
@@ -68,13 +74,10 @@ function printSummary(results) {
 
 await runMain(async () => {
   const options = parseOptions();
-  const words = readFileSync(options.wordFile, "utf8")
-    .split("\n")
-    .map((line) => line.trim())
-    .filter(Boolean);
+  const words = readWordFile(options.wordFile);
   const results = await useApplicationContext(SketchModule, async (context) => {
     await context.get(DatabaseSetupService).setUpDatabase();
-    return sketchWords(words, options.variant, context.get(SketchService));
+    return sketchWords(words, options, context.get(SketchService));
   });
   writeResults(results, options);
   printSummary(results);

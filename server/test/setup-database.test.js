@@ -50,7 +50,7 @@ describe("setUpDatabase", () => {
 
   test("seeds once when instances start together", async () => {
     const seededDatasets = await Promise.all([seedDatabase(), seedDatabase(), seedDatabase()]);
-    expect(seededDatasets.flat()).toEqual(["drawings", "lexicon"]);
+    expect(seededDatasets.flat()).toEqual(["drawings", "lexicon", "languages", "glyphs"]);
   });
 
   test("asks for a build when the seed data is missing", async () => {

@@ -6,6 +6,7 @@ export const languagesDataset = {
     { path: "seed/emoji" },
     { path: "seed/languages" },
     { path: "seed/read-tsv.js" },
+    { path: "seed/subjects" },
     { path: "src/database/schema/lexicon.schema.js" },
     { path: "src/lexicon/care.js" },
     { path: "src/lexicon/languages.js" },

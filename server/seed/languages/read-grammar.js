@@ -5,8 +5,8 @@ import { readKeyedItems } from "../read-tsv.js";
 const ROLES = Object.values(Role);
 const KEYS = [
   ...ROLES,
-  ...["head", "spaces", "elisions", "spellings", "linking elements"],
-  ...["outer endings", "inner endings"]
+  ...["head", "spaces", "elisions", "spellings", "linking elements", "surnames"],
+  ...["outer endings", "inner endings", "stem changes"]
 ];
 // A consonant letter on its own in a rule is the final consonant of the preceding syllable.
 const FINAL_JAMO = { ㄴ: "\u11ab", ㄷ: "\u11ae", ㄹ: "\u11af", ㅁ: "\u11b7", ㅂ: "\u11b8", ㅅ: "\u11ba", ㅆ: "\u11bb" };
@@ -50,6 +50,8 @@ export function readGrammar(tag) {
       elisions: getItems("elisions"),
       spellings: getItems("spellings").map((item) => item.split(">")),
       linkingElements: getItems("linking elements"),
+      surnames: getItems("surnames"),
+      stemChanges: getItems("stem changes").map((item) => item.split(">")),
       outerEndings: getRecords("outer endings").flatMap(parseEndingRules),
       innerEndings: getRecords("inner endings").flatMap(parseEndingRules)
     }

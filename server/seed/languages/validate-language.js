@@ -1,38 +1,32 @@
+import { ENGLISH } from "../../src/lexicon/languages.js";
 import { findDuplicates } from "../read-tsv.js";
-import { readGrammar } from "./read-grammar.js";
+import { readSubjects } from "../subjects/read-subjects.js";
 import { readIdentityWords, readWords, toVocabularyTerm } from "./read-words.js";
 
 /**
  * Returns one message for each duplicate word and each meaning without a picture in language `tag`.
  *
- * @param {Set<string>} context.subjectNames
- * @param {(term: string) => Promise<boolean>} context.hasPicture Tests an English term.
+ * @param {object} repository An object with the methods of `LexiconRepository`.
  */
-export async function findLanguageErrors(tag, { subjectNames, hasPicture }) {
-  const { grammar } = readGrammar(tag);
-  const records = [...readIdentityWords(tag), ...readWords(tag)];
+export async function findLanguageErrors(tag, repository) {
+  const { grammar } = await repository.getLanguage(tag);
+  const records = [...readIdentityWords(tag), ...(tag === ENGLISH ? [] : readWords(tag))];
   const messages = findDuplicates(
     records.map(({ location, word }) => ({ location, key: toVocabularyTerm(word, grammar) }))
   );
-  const entriesByLocation = new Map(records.map(({ location, entry }) => [location, entry]));
-  await Promise.all(
-    [...entriesByLocation].map(async ([location, { english, targets = [] }]) => {
-      for (const name of targets.flat().filter((subject) => !subjectNames.has(subject))) {
-        messages.push(`${location}: unknown subject "${name}"`);
-      }
-      if (english !== undefined && !(await hasPicture(english))) {
-        messages.push(`${location}: the English term "${english}" has no picture`);
-      }
-    })
-  );
-  return messages;
-}
 
-/** Returns a `hasPicture` for `findLanguageErrors` that reads `repository`. */
-export function createPictureTest(repository) {
-  return async (term) => {
-    const english = await repository.getLanguage("en");
-    const rowsByTerm = await repository.findTerms([term]);
-    return Boolean(rowsByTerm.get(term)?.targets ?? english.matchCare(term).key);
-  };
+  const subjectNames = new Set(readSubjects().map(({ name }) => name));
+  const { matchCare } = await repository.getLanguage(ENGLISH);
+  const rowsByTerm = await repository.findTerms(records.flatMap(({ entry }) => entry.english ?? []));
+  const hasPicture = (term) => rowsByTerm.get(term)?.targets ?? matchCare(term).key;
+  const entriesByLocation = new Map(records.map(({ location, entry }) => [location, entry]));
+  for (const [location, { english, targets = [] }] of entriesByLocation) {
+    for (const name of targets.flat().filter((subject) => !subjectNames.has(subject))) {
+      messages.push(`${location}: unknown subject "${name}"`);
+    }
+    if (english !== undefined && !hasPicture(english)) {
+      messages.push(`${location}: the English term "${english}" has no picture`);
+    }
+  }
+  return messages;
 }

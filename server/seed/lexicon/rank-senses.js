@@ -38,6 +38,10 @@ function rankSenses(term, wordNet) {
     .sort((first, second) => second.weight - first.weight);
 }
 
+function sumWeights(senses) {
+  return senses.reduce((sum, { weight }) => sum + weight, 0);
+}
+
 function isOffensive(synset, wordNet) {
   return wordNet
     .getRelated(synset, [Pointer.USAGE])
@@ -60,12 +64,17 @@ export function getFrequentSynsets(term, wordNet) {
 /** Returns {synset, share} if one sense of `term` outweighs all its others, else undefined. */
 export function getDominantSense(term, wordNet) {
   const senses = rankSenses(term, wordNet);
-  const totalWeight = senses.reduce((sum, { weight }) => sum + weight, 0);
-  const share = senses[0]?.weight / totalWeight;
+  const share = senses[0]?.weight / sumWeights(senses);
   return share >= MIN_DOMINANT_SHARE ? { synset: senses[0].synset, share } : undefined;
 }
 
 /** Counts the occurrences of `term` in WordNet's tagged corpus. */
 export function countTags(term, wordNet) {
   return (wordNet.sensesByTerm.get(term) ?? []).reduce((sum, { tagCount }) => sum + tagCount, 0);
+}
+
+/** Returns the share of the uses of `term` whose synset satisfies `isMatch`, or NaN if it has none. */
+export function getSenseShare(term, isMatch, wordNet) {
+  const senses = rankSenses(term, wordNet);
+  return sumWeights(senses.filter(({ synset }) => isMatch(synset))) / sumWeights(senses);
 }

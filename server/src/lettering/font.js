@@ -10,6 +10,7 @@ import {
 
 // Lengths are in font units: 1,000 to the em, with the baseline at 0 and y pointing down.
 const MARK_GAP = 70;
+const COMBINING_MARK_TRANSFORM = "translate(-200 -500)";
 const MAX_DOT_LENGTH = 250;
 const MIN_SMOOTH_COSINE = 0.2;
 const MAX_CORNER_CUT = 40;
@@ -34,15 +35,13 @@ const MARKS_BELOW = new Map([
   ["\u0323", "M-8 110L8 90"],
   ["\u0326", "M10 70L-30 170"],
   ["\u0327", "M0 10L-15 70Q90 130 -50 170"],
-  ["\u0328", "M90 10Q-40 170 110 150"]
+  ["\u0328", "M90 10Q-40 170 110 150"],
+  ["\u0331", "M-90 100H90"]
 ]);
 
 // Latin letters that have no canonical decomposition and no glyph.
 const STROKED_LETTERS = new Map(
-  Object.entries({ ł: "l", Ł: "L", đ: "d", Đ: "D", ð: "d", ħ: "h", Ħ: "H" })
-);
-const SUBSTITUTES = new Map(
-  Object.entries({ æ: "ae", Æ: "Ae", œ: "oe", Œ: "Oe", þ: "th", Þ: "Th", "’": "'", "‘": "'" })
+  Object.entries({ ł: "l", Ł: "L", đ: "d", Đ: "D", ð: "d", ħ: "h", Ħ: "H", Ð: "D", ŧ: "t", Ŧ: "T", ɨ: "i", ʉ: "u" })
 );
 
 /** Rounds the vertices of a glyph's polygonal curves (Chaikin), keeping sharp corners. */
@@ -74,6 +73,7 @@ function addMark(glyph, pathData, getOrigin) {
   return { ...glyph, polylines: [...glyph.polylines, ...mark] };
 }
 
+/** Returns `glyph` with `mark`, or unchanged if the mark has no drawing. */
 function addDiacritic(glyph, mark) {
   if (MARKS_ABOVE.has(mark)) {
     return addMark(glyph, MARKS_ABOVE.get(mark), ({ left, top, width }) => [
@@ -84,7 +84,12 @@ function addDiacritic(glyph, mark) {
   if (MARKS_BELOW.has(mark)) {
     return addMark(glyph, MARKS_BELOW.get(mark), ({ left, width }) => [left + width * 0.4, 0]);
   }
-  return undefined;
+  return glyph;
+}
+
+/** Returns a mark that has no precomposed form, placed over the preceding letter: Yoruba "ọ̀". */
+function createCombiningGlyph(mark) {
+  return { polylines: flattenPath(MARKS_ABOVE.get(mark), COMBINING_MARK_TRANSFORM), width: 0 };
 }
 
 /** A single-stroke font of hersheytext, extended to the Latin letters with diacritics. */
@@ -116,30 +121,12 @@ export class Font {
     }
   }
 
-  #findGlyph(character) {
+  /** Returns the {polylines, width} of `character` on a baseline, or undefined. */
+  findGlyph(character) {
     const [base, ...marks] = character.normalize("NFD");
+    if (MARKS_ABOVE.has(base)) return createCombiningGlyph(base);
     const isDotless = base === "i" && MARKS_ABOVE.has(marks[0]);
-    let glyph = this.#glyphs.get(isDotless ? "ı" : base);
-    for (const mark of marks) {
-      if (!glyph) return undefined;
-      glyph = addDiacritic(glyph, mark);
-    }
-    return glyph;
-  }
-
-  /** Returns the {polylines, width} of `word` on a baseline, or undefined if a glyph is missing. */
-  layOutWord(word) {
-    const characters = [...word].flatMap((character) => [
-      ...(SUBSTITUTES.get(character) ?? character)
-    ]);
-    const polylines = [];
-    let width = 0;
-    for (const character of characters) {
-      const glyph = this.#findGlyph(character);
-      if (!glyph) return undefined;
-      polylines.push(...transformPolylines(glyph.polylines, { offsetX: width }));
-      width += glyph.width;
-    }
-    return { polylines, width };
+    const glyph = this.#glyphs.get(isDotless ? "ı" : base);
+    return glyph && marks.reduce(addDiacritic, glyph);
   }
 }

@@ -25,7 +25,11 @@ const ORNAMENT_PATHS = [
   }
 ];
 
+export const ORNAMENT_COUNT = ORNAMENT_PATHS.length;
+
 const ORNAMENT_PATH_WIDTH = 100;
+// An ornament above a taller block would shrink its letters.
+const MAX_HEIGHT_RATIO_FOR_ABOVE = 0.6;
 
 // Lengths are in font units.
 const MIN_ORNAMENT_WIDTH = 1500;
@@ -36,7 +40,7 @@ const ORNAMENTS = ORNAMENT_PATHS.map(({ above, below }) => ({
   below: flattenPath(below)
 }));
 
-/** Returns `polylines` with an ornament above and below. `ornamentIndex` wraps around. */
+/** Returns `polylines` with an ornament around them. `ornamentIndex` wraps around. */
 export function addOrnament(polylines, ornamentIndex) {
   const { above, below } = ORNAMENTS[ornamentIndex % ORNAMENTS.length];
   const { left, top, width, height } = getBounds(polylines);
@@ -45,9 +49,10 @@ export function addOrnament(polylines, ornamentIndex) {
     scale: ornamentWidth / ORNAMENT_PATH_WIDTH,
     offsetX: left + (width - ornamentWidth) / 2
   };
+  const hasSpaceAbove = height / ornamentWidth <= MAX_HEIGHT_RATIO_FOR_ABOVE;
   return [
     ...polylines,
     ...transformPolylines(below, { ...transform, offsetY: top + height + ORNAMENT_GAP }),
-    ...transformPolylines(above, { ...transform, offsetY: top - ORNAMENT_GAP })
+    ...transformPolylines(hasSpaceAbove ? above : [], { ...transform, offsetY: top - ORNAMENT_GAP })
   ];
 }

@@ -18,13 +18,17 @@ function applyRules(word, rules) {
  * particle) may follow an inner one (a diminutive or a verb ending). The rules are in NFD, so that
  * they can replace a part of a Hangul syllable.
  */
-export function listBaseForms(word, { outerEndings, innerEndings }) {
+export function listBaseForms(word, { outerEndings, innerEndings, stemChanges }) {
   const decomposedWord = word.normalize("NFD");
   const outerForms = applyRules(decomposedWord, outerEndings);
   const innerForms = [decomposedWord, ...outerForms].flatMap((form) =>
     applyRules(form, innerEndings)
   );
-  return [...outerForms, ...innerForms]
-    .map((form) => form.normalize("NFC"))
-    .filter((form) => !SHORT_LATIN_PATTERN.test(form));
+  const forms = [...outerForms, ...innerForms].map((form) => form.normalize("NFC"));
+  const changedForms = stemChanges.flatMap(([letters, baseLetters]) =>
+    [word, ...forms]
+      .filter((form) => form.includes(letters))
+      .map((form) => form.replace(letters, baseLetters))
+  );
+  return [...forms, ...changedForms].filter((form) => !SHORT_LATIN_PATTERN.test(form));
 }

@@ -9,6 +9,8 @@ export const MatchType = Object.freeze({
   COMPOUND: "compound",
   EMOJI: "emoji",
   TRANSLATION: "translation",
+  CARE: "care",
+  IDENTITY: "identity",
   PHRASE: "phrase",
   SPELLING: "spelling",
   LETTERING: "lettering",

@@ -1,5 +1,6 @@
 const MAX_TEXT_LENGTH = 40;
 const MAX_WORD_LENGTH = 12;
+const MAX_FULL_NAME_LENGTH = 3;
 const WORD_COST = 1;
 const DERIVED_WORD_COST = 1.1;
 const UNKNOWN_CHARACTER_COST = 2;
@@ -11,6 +12,8 @@ const SCRIPT_PATTERNS = [
   /\p{sc=Latin}/u
 ];
 const PHONETIC_WORD_PATTERN = /^[\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Latin}ー]+$/u;
+// Korean separates its words, so two syllables without a space are one word or a name.
+const HANGUL_PAIR_PATTERN = /^\p{sc=Hangul}{2}$/u;
 const DIGIT_PATTERN = /\d$/;
 
 function getScript(character) {
@@ -72,9 +75,18 @@ function joinUnknownRuns(segments) {
   return joinedSegments;
 }
 
+/** Returns the listed word after a character that may be a surname or a modifier: 黄玫瑰. */
+function findWordAfterSurname(text, language) {
+  const word = language.findWord(text.slice(1));
+  return word?.text.length > 1 && !word.isDerived ? word : undefined;
+}
+
 /** Splits text that has no spaces between its words into `Segment`s of `language`. */
 export function splitUnspaced(text, language) {
-  if (text.length > MAX_TEXT_LENGTH) return [{ text }];
+  if (text.length > MAX_TEXT_LENGTH || HANGUL_PAIR_PATTERN.test(text)) return [{ text }];
+  if (text.length <= MAX_FULL_NAME_LENGTH && language.grammar.surnames.includes(text[0])) {
+    return [findWordAfterSurname(text, language) ?? { text }];
+  }
   const segments = findBestPartition([...text], language);
   return joinUnknownRuns(
     segments.map((segment, index) =>

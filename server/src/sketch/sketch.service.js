@@ -5,9 +5,6 @@ import { MatchType } from "../lexicon/match-type.js";
 import { PencilService } from "../pencil/pencil.service.js";
 import { SubjectsService } from "../subjects/subjects.service.js";
 
-// Two fonts with three ornaments each.
-const LETTERING_VARIANT_COUNT = 6;
-
 @Injectable()
 @Dependencies(LexiconService, SubjectsService, LetteringService, PencilService)
 export class SketchService {
@@ -24,21 +21,23 @@ export class SketchService {
   }
 
   /**
-   * Sketches `word`. The result is the same for the same arguments and seeded data.
+   * Sketches `word`, read in `language` first.
+   * The result is the same for the same arguments and seeded data.
    *
    * @returns {Promise<{matchType: string, subjects: string[]}>} It also has `svgPath`, `fills` and
    *   `variantCount`, unless `matchType` is "rejected" or "not_found".
    */
-  async createSketch(word, variant) {
-    const match = await this.#lexiconService.resolveWord(word);
+  async createSketch(word, variant, language) {
+    const match = await this.#lexiconService.resolveWord(word, language);
     if (match?.matchType === MatchType.REJECTED)
       return { matchType: MatchType.REJECTED, subjects: [] };
 
-    const { subjects, picture, variantCount } = match
+    const result = match
       ? await this.#subjectsService.createPicture(match, variant)
-      : this.#createLettering(word, variant);
-    if (!picture) return { matchType: MatchType.NOT_FOUND, subjects: [] };
+      : await this.#letteringService.createLettering(word, variant, language);
+    if (!result) return { matchType: MatchType.NOT_FOUND, subjects: [] };
 
+    const { subjects = [], picture, variantCount } = result;
     const sketch = this.#pencilService.drawSketch(picture, `${word}#${variant}`);
     return {
       matchType: match?.matchType ?? MatchType.LETTERING,
@@ -46,11 +45,5 @@ export class SketchService {
       ...sketch,
       variantCount
     };
-  }
-
-  #createLettering(word, variant) {
-    const polylines = this.#letteringService.createLettering(word, variant);
-    const picture = polylines && { polylines, fills: [] };
-    return { subjects: [], picture, variantCount: LETTERING_VARIANT_COUNT };
   }
 }

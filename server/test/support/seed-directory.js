@@ -21,5 +21,8 @@ export async function createSeedDirectory({ subjectNames = ["cat"], terms = ["ki
   await writeSeedFile(getSeedFilePath(directory, "lexicon"), `terms ${terms}`, {
     terms: terms.map((term) => ({ term, isSplittable: false }))
   });
+  for (const dataset of ["languages", "glyphs"]) {
+    await writeSeedFile(getSeedFilePath(directory, dataset), "empty", { [dataset]: [] });
+  }
   return directory;
 }

@@ -1,0 +1,32 @@
+// Writes locales/<tag>/sketchableWords.json, from which the app offers "Sketch it: heron".
+import { mkdirSync, writeFileSync } from "node:fs";
+import { buildSeedData } from "../seed/build-seed-data.js";
+import { lexiconDataset } from "../seed/lexicon/dataset.js";
+import { buildSketchableWords } from "../seed/sketchable/sketchable-words.js";
+import { SeedRepository } from "./lib/seed-repository.js";
+
+const MAX_FILE_BYTES = 45_000;
+
+/** Joins the words that share a first character, so that a new word changes only one line. */
+function formatWords(words) {
+  const wordsByInitial = new Map();
+  for (const word of words) {
+    const group = wordsByInitial.get(word[0]) ?? [];
+    wordsByInitial.set(word[0], [...group, word.replaceAll(" ", "_")]);
+  }
+  const lines = [...wordsByInitial.values()].map((group) => group.join(" "));
+  return `${JSON.stringify(lines, null, 2)}\n`;
+}
+
+await buildSeedData([lexiconDataset]);
+for (const [tag, words] of Object.entries(await buildSketchableWords(new SeedRepository()))) {
+  const text = formatWords(words);
+  const byteCount = Buffer.byteLength(text);
+  if (byteCount > MAX_FILE_BYTES) {
+    throw new Error(`The ${tag} words take ${byteCount} bytes, more than ${MAX_FILE_BYTES}`);
+  }
+  const directory = new URL(`../../locales/${tag}/`, import.meta.url);
+  mkdirSync(directory, { recursive: true });
+  writeFileSync(new URL("sketchableWords.json", directory), text);
+  console.log(`Wrote ${words.length} words (${byteCount} bytes) to locales/${tag}`);
+}
