@@ -13,12 +13,17 @@ import { SketchService } from "../dist/sketch/sketch.service.js";
 import { readWordFile } from "./lib/read-word-file.js";
 import { paginateCells, renderContactSheet } from "./lib/render-contact-sheet.js";
 
-const USAGE = "Usage: evaluate [--language TAG] [--variant N] [--size POINTS] WORD_FILE OUTPUT_DIRECTORY";
+const USAGE =
+  "Usage: evaluate [--language TAG] [--variant N] [--size POINTS] WORD_FILE OUTPUT_DIRECTORY";
 
 function parseOptions() {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { language: { type: "string", default: ENGLISH }, variant: { type: "string", default: "0" }, size: { type: "string", default: "150" } }
+    options: {
+      language: { type: "string", default: ENGLISH },
+      variant: { type: "string", default: "0" },
+      size: { type: "string", default: "150" }
+    }
   });
   const [wordFile, outputDirectory] = positionals;
   const variant = Number(values.variant);

@@ -56,6 +56,10 @@ describe("POST /sketch", () => {
     await app.postSketch({ word }).expect(404, { error: "not_found" });
   });
 
+  test("reads the word in the requested language", async () => {
+    await app.postSketch({ word: "retard", language: "fr" }).expect(200);
+  });
+
   test("answers 422 for a rejected word", async () => {
     await app.postSketch({ word: "porn" }).expect(422, { error: "rejected" });
   });
@@ -72,6 +76,7 @@ describe("POST /sketch", () => {
     ["a blank word", { word: "   " }],
     ["31 letters", { word: "a".repeat(31) }],
     ["a numeric word", { word: 7 }],
+    ["an unknown language", { word: "cat", language: "xx" }],
     ["a fractional variant", { word: "cat", variant: 1.5 }],
     ["a negative variant", { word: "cat", variant: -1 }],
     ["a variant in a string", { word: "cat", variant: "1" }],

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { afterAll, beforeAll, expect, test } from "vitest";
+import { LANGUAGES } from "../src/lexicon/languages.js";
 import { startApp } from "./support/start-app.js";
 import { expectValidSketch } from "./support/svg-path.js";
 
@@ -7,7 +8,9 @@ const PARAMETERS = { seed: 20270110, numRuns: 300 };
 const ERROR_BY_STATUS = { 400: "rejected", 404: "not_found", 413: "rejected", 422: "rejected" };
 
 const vocabulary = fc.constantFrom(
-  ..."cat sofa on in with not the rainy walk beach sun cofee Zoë 🎉 👩‍👩‍👧 🇵🇹 猫 's - ﷽ ㍿".split(" "),
+  ..."cat sofa on in with not the rainy walk beach sun cofee Zoë 🎉 👩‍👩‍👧 🇵🇹 猫 の さん ない 김치 를 l' 's - ﷽ ㍿".split(
+    " "
+  ),
   ...["constructor", "__proto__", "null", "{a,b}", "\\", '"', "\u0000", "\ud83d", "\u0301"]
 );
 const words = fc.oneof(
@@ -35,8 +38,11 @@ async function expectResultOrRefusal(bodyText) {
   }
 }
 
-test("any word and variant give a valid sketch or a refusal", async () => {
-  const bodies = fc.record({ word: words, variant: fc.maxSafeNat() }, { requiredKeys: ["word"] });
+test("any word, variant and language give a valid sketch or a refusal", async () => {
+  const bodies = fc.record(
+    { word: words, variant: fc.maxSafeNat(), language: fc.constantFrom(...LANGUAGES) },
+    { requiredKeys: ["word"] }
+  );
   await fc.assert(
     fc.asyncProperty(
       bodies.map((body) => JSON.stringify(body)),

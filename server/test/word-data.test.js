@@ -2,8 +2,10 @@ import { describe, expect, test } from "vitest";
 import { readCatalog } from "../seed/library/catalog.js";
 import { readDataFiles } from "../seed/lexicon/read-data-files.js";
 import { findBrokenReferences, findDuplicateAssociations } from "../seed/lexicon/validate-data.js";
-import { isRejected } from "../src/lexicon/is-rejected.js";
-import { tokenize } from "../src/lexicon/tokenize.js";
+import { toTerm } from "../src/lexicon/tokenize.js";
+import { useLexicon } from "./support/use-lexicon.js";
+
+const { repository } = await useLexicon();
 
 // Broken references in the real data fail the seed, and with it the whole test run.
 describe("the data files", () => {
@@ -14,13 +16,14 @@ describe("the data files", () => {
     expect(findDuplicateAssociations(data)).toEqual([]);
   });
 
-  test("give no picture to a rejected word", () => {
+  test("give no picture to a rejected word", async () => {
+    const { rejectionMatcher } = await repository.getLanguage("en");
     const words = [
       ...subjectNames,
       ...data.associations.flatMap((association) => association.words),
       ...readCatalog().flatMap(({ tags }) => tags)
     ];
-    expect(words.filter((word) => isRejected(tokenize(word)))).toEqual([]);
+    expect(words.filter((word) => rejectionMatcher.findMatch(toTerm(word)).key)).toEqual([]);
   });
 });
 

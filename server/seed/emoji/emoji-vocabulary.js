@@ -1,6 +1,7 @@
 import { createRequire } from "node:module";
 import { foldAccents, toTerm } from "../../src/lexicon/tokenize.js";
 import { readKeyedItems } from "../read-tsv.js";
+import { listLanguageNames } from "./language-names.js";
 
 const require = createRequire(import.meta.url);
 
@@ -14,8 +15,6 @@ const AMBIGUOUS_LABEL_PATTERN = /\d|^[a-z]{0,2}$/i;
 const AMBIGUOUS_TAG_PATTERN = /\d|^[a-z]{0,3}$|^.$/;
 // The keywords of weapons, drugs, death, globes and places of worship include painful and identity words.
 const SENSITIVE_EMOJI_PATTERN = /[🔪🗡⚔🔫💣🪓🪒🪢💊💉🩸🚬💀☠⚰⚱🪦🌍🌎🌏⛪🕌🕍🛕🕋📿🦯🦽🦼🦮]/u;
-const LANGUAGE_CODES = `af am ar bg bn ca cs cy da de el en es et eu fa fi fr ga gd he hi hr hu hy id is
-  it ja ka km ko ku lt lv mn ms ne nl no pl pt ro ru sk so sq sr sv th tr uk vi zh`.split(/\s+/);
 const DEMONYM_STEM_LENGTH = 5;
 
 /** Returns the emoji of a locale. Entries without a group are components, not emoji. */
@@ -74,8 +73,7 @@ function translateTag(hexcodes) {
 
 /** Returns a test for words that start like a country or a language of `locale`: "mexicana". */
 function createDemonymTest(locale, countryNames) {
-  const displayNames = new Intl.DisplayNames(locale, { type: "language" });
-  const stems = [...countryNames, ...LANGUAGE_CODES.map((code) => displayNames.of(code))].map(
+  const stems = [...countryNames, ...listLanguageNames(locale)].map(
     (name) =>
       foldAccents(toTerm(name))
         .replace(/(?<=...)[aeo]$/, "")
@@ -87,7 +85,7 @@ function createDemonymTest(locale, countryNames) {
 
 /**
  * Returns the emoji labels and keywords of `locale` as {word, english}, where `english` is an
- * English term or the emoji itself. The label of a flag gives the name of its country.
+ * English term or the emoji itself. `countries` are from the labels of the flags.
  */
 export function readEmojiVocabulary(locale) {
   const emojiList = readEmoji(locale);
@@ -101,10 +99,13 @@ export function readEmojiVocabulary(locale) {
     .filter(({ labelParts }) => labelParts.length === 1)
     .map(({ term, labelParts }) => ({ word: labelParts[0], english: term }))
     .filter(({ word }) => !AMBIGUOUS_LABEL_PATTERN.test(word));
-  const isDemonym = createDemonymTest(locale, countries.map(({ word }) => word));
+  const isDemonym = createDemonymTest(
+    locale,
+    countries.map(({ word }) => word)
+  );
   const keywords = [...indexByTag(emojiList)]
     .filter(([tag]) => !AMBIGUOUS_TAG_PATTERN.test(tag) && !isDemonym(tag))
     .map(([tag, hexcodes]) => ({ word: tag, english: translateTag(hexcodes) }))
     .filter(({ english }) => english);
-  return { labels: [...labels, ...countries], keywords };
+  return { labels, countries, keywords };
 }

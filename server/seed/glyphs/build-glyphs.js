@@ -30,7 +30,10 @@ function toStrokes(polylines, sourceSize) {
   const scale = GLYPH_SIZE / sourceSize;
   return polylines.map((polyline) => {
     const points = polyline.map(([x, y]) => ({ x: x * scale, y: y * scale }));
-    return simplify(points, SIMPLIFY_TOLERANCE).flatMap(({ x, y }) => [Math.round(x), Math.round(y)]);
+    return simplify(points, SIMPLIFY_TOLERANCE).flatMap(({ x, y }) => [
+      Math.round(x),
+      Math.round(y)
+    ]);
   });
 }
 

@@ -1,5 +1,7 @@
 import { ENGLISH, LANGUAGES } from "../../src/lexicon/languages.js";
+import { Category } from "../../src/lexicon/word-classes.js";
 import { readEmojiVocabulary } from "../emoji/emoji-vocabulary.js";
+import { listLanguageNames } from "../emoji/language-names.js";
 import { buildCarePatterns, buildRejectionPatterns } from "./build-patterns.js";
 import { readGrammar } from "./read-grammar.js";
 import { readIdentityWords, readWords, toVocabularyTerm } from "./read-words.js";
@@ -41,11 +43,13 @@ function groupByEntry(entriesByTerm) {
 }
 
 function buildVocabulary(tag, { grammar, functionWords }) {
-  const { labels, keywords } = readEmojiVocabulary(tag);
+  const { labels, countries, keywords } = readEmojiVocabulary(tag);
   const entriesByTerm = addRecords(new Map(), listCuratedRecords(tag, functionWords), grammar);
+  const toOriginRecord = (word) => ({ word, entry: { category: Category.ORIGIN } });
+  addRecords(entriesByTerm, listLanguageNames(tag).map(toOriginRecord), grammar);
   const toRecord = ({ word, english }) => ({ word, entry: { english } });
   return {
-    words: groupByEntry(addRecords(entriesByTerm, labels.map(toRecord), grammar)),
+    words: groupByEntry(addRecords(entriesByTerm, [...labels, ...countries].map(toRecord), grammar)),
     keywords: groupByEntry(addRecords(new Map(), keywords.map(toRecord), grammar))
   };
 }
@@ -54,7 +58,9 @@ function buildVocabulary(tag, { grammar, functionWords }) {
 export function buildLanguage(tag) {
   const { grammar, functionWords } = readGrammar(tag);
   const vocabulary =
-    tag === ENGLISH ? { words: [], keywords: [] } : buildVocabulary(tag, { grammar, functionWords });
+    tag === ENGLISH
+      ? { words: [], keywords: [] }
+      : buildVocabulary(tag, { grammar, functionWords });
   return {
     tag,
     grammar,

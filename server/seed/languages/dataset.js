@@ -11,6 +11,7 @@ export const languagesDataset = {
     { path: "src/lexicon/care.js" },
     { path: "src/lexicon/languages.js" },
     { path: "src/lexicon/match-type.js" },
+    { path: "src/lexicon/pattern-matcher.js" },
     { path: "src/lexicon/tokenize.js" },
     { path: "src/lexicon/word-classes.js" }
   ],

@@ -9,7 +9,15 @@ const KEYS = [
   ...["outer endings", "inner endings", "stem changes"]
 ];
 // A consonant letter on its own in a rule is the final consonant of the preceding syllable.
-const FINAL_JAMO = { ㄴ: "\u11ab", ㄷ: "\u11ae", ㄹ: "\u11af", ㅁ: "\u11b7", ㅂ: "\u11b8", ㅅ: "\u11ba", ㅆ: "\u11bb" };
+const FINAL_JAMO = {
+  ㄴ: "\u11ab",
+  ㄷ: "\u11ae",
+  ㄹ: "\u11af",
+  ㅁ: "\u11b7",
+  ㅂ: "\u11b8",
+  ㅅ: "\u11ba",
+  ㅆ: "\u11bb"
+};
 
 /** Splits "ge*t" into its prefix and suffix, decomposed. Text without "*" is a suffix. */
 function parseAffixes(text) {

@@ -16,9 +16,11 @@ export async function findLanguageErrors(tag, repository) {
   );
 
   const subjectNames = new Set(readSubjects().map(({ name }) => name));
-  const { matchCare } = await repository.getLanguage(ENGLISH);
-  const rowsByTerm = await repository.findTerms(records.flatMap(({ entry }) => entry.english ?? []));
-  const hasPicture = (term) => rowsByTerm.get(term)?.targets ?? matchCare(term).key;
+  const { careMatcher } = await repository.getLanguage(ENGLISH);
+  const rowsByTerm = await repository.findTerms(
+    records.flatMap(({ entry }) => entry.english ?? [])
+  );
+  const hasPicture = (term) => rowsByTerm.get(term)?.targets ?? careMatcher.findMatch(term).key;
   const entriesByLocation = new Map(records.map(({ location, entry }) => [location, entry]));
   for (const [location, { english, targets = [] }] of entriesByLocation) {
     for (const name of targets.flat().filter((subject) => !subjectNames.has(subject))) {

@@ -90,7 +90,12 @@ export function buildLexicon() {
   });
 
   return {
-    terms: buildTermRows(new Map([...englishMatches, ...emojiMatches]), { wordNet, wordLists, curatedMatches, identityCategories }),
+    terms: buildTermRows(new Map([...englishMatches, ...emojiMatches]), {
+      wordNet,
+      wordLists,
+      curatedMatches,
+      identityCategories
+    }),
     spellingKeys: buildSpellingRows(englishMatches, curatedMatches, wordLists)
   };
 }

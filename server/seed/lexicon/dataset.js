@@ -5,6 +5,7 @@ export const lexiconDataset = {
     { path: "artwork", extension: ".json" },
     { path: "data/associations" },
     { path: "data/languages/en/identity.tsv" },
+    { path: "data/languages/en/names.tsv" },
     { path: "data/languages/en/ordinary.tsv" },
     { path: "data/parents.tsv" },
     { path: "data/subjects" },

@@ -35,7 +35,12 @@ function findEmojiTargets(emoji, englishMatches, subjectsByArtId) {
 }
 
 /** Returns {matchType, targets} by term for emoji and for their names in `LOCALES`. */
-export function buildEmojiMatches({ englishMatches, subjectsByArtId, isEnglishWord, isRareEnglishWord }) {
+export function buildEmojiMatches({
+  englishMatches,
+  subjectsByArtId,
+  isEnglishWord,
+  isRareEnglishWord
+}) {
   const matches = new Map();
   for (const emoji of readEmoji("en")) {
     const targets = findEmojiTargets(emoji, englishMatches, subjectsByArtId);
@@ -46,9 +51,14 @@ export function buildEmojiMatches({ englishMatches, subjectsByArtId, isEnglishWo
   const vocabularies = LOCALES.map(readEmojiVocabulary);
   const translations = [
     ...vocabularies.flatMap(({ labels }) => labels),
-    ...vocabularies.flatMap(({ keywords }) => keywords).filter(({ word }) => !isRareEnglishWord(word))
+    ...vocabularies
+      .flatMap(({ keywords }) => keywords)
+      .filter(({ word }) => !isRareEnglishWord(word))
   ].map(({ word, english }) => ({ term: toTerm(word), english }));
-  const unaccented = translations.map(({ term, english }) => ({ term: foldAccents(term), english }));
+  const unaccented = translations.map(({ term, english }) => ({
+    term: foldAccents(term),
+    english
+  }));
   for (const { term, english } of [...translations, ...unaccented]) {
     const targets = (matches.get(english) ?? englishMatches.get(english))?.targets;
     if (!targets || matches.has(term) || isEnglishWord(term)) continue;

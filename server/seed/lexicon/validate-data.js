@@ -3,7 +3,6 @@ import { findDuplicates } from "../read-tsv.js";
 
 const MAX_TARGET_SUBJECT_COUNT = 2;
 
-
 /** Returns one message for each reference in the data files that cannot be resolved. */
 export function findBrokenReferences({ subjects, associations, parents }, catalog, wordNet) {
   const subjectNames = new Set(subjects.map(({ name }) => name));

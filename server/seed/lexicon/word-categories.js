@@ -6,13 +6,26 @@ import { getFrequentSynsets, isInstance } from "./rank-senses.js";
 import { LexicographerFile, Pointer } from "./wordnet.js";
 
 // The capitalized lemmas under these senses name peoples and languages, or religions and ethnicities.
-const ORIGIN_SENSES = ["inhabitant.n.01", "native.n.01", "natural_language.n.01", "nation.n.02", "african.n.01", "slav.n.01"];
+const ORIGIN_SENSES = [
+  "inhabitant.n.01",
+  "native.n.01",
+  "natural_language.n.01",
+  "nation.n.02",
+  "african.n.01",
+  "slav.n.01"
+];
 const GROUP_SENSES = [
   ...["religious_person.n.01", "religion.n.01", "religion.n.02", "person_of_color.n.01"],
   ...["amerindian.n.01", "jew.n.01", "white.n.01", "race.n.03", "ethnic_group.n.01"]
 ];
 const COUNTRY_SENSES = ["country.n.02", "continent.n.01"];
-const DISEASE_SENSES = ["disease.n.01", "tumor.n.01", "mental_illness.n.01", "cardiovascular_disease.n.01", "nervous_disorder.n.01"];
+const DISEASE_SENSES = [
+  "disease.n.01",
+  "tumor.n.01", "inflammation.n.01", "pathology.n.02",
+  "mental_illness.n.01",
+  "cardiovascular_disease.n.01",
+  "nervous_disorder.n.01"
+];
 const NON_HUMAN_DISEASE_SENSES = ["plant_disease.n.01", "animal_disease.n.01"];
 
 function collectDescendants(senseNames, wordNet) {
@@ -39,8 +52,9 @@ export function findWordNetIdentityTerms(wordNet) {
     // An adjective counts as the noun that it pertains to.
     const nouns = synsets.flatMap((synset) => wordNet.getRelated(synset, [Pointer.PERTAINYM]));
     const hasSenseIn = (set) => [...synsets, ...nouns].some((synset) => set.has(synset));
-    if (hasSenseIn(groupSynsets)) categories.set(term, Category.GROUP);
-    else if (hasSenseIn(originSynsets) || nouns.some(isPlace)) categories.set(term, Category.ORIGIN);
+    if (nouns.some(isPlace)) categories.set(term, Category.ORIGIN);
+    else if (hasSenseIn(groupSynsets)) categories.set(term, Category.GROUP);
+    else if (hasSenseIn(originSynsets)) categories.set(term, Category.ORIGIN);
   }
   return categories;
 }

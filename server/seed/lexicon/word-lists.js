@@ -1,5 +1,6 @@
 import { createRequire } from "node:module";
 import { toTerm } from "../../src/lexicon/tokenize.js";
+import { readKeyedItems } from "../read-tsv.js";
 
 const require = createRequire(import.meta.url);
 
@@ -26,6 +27,7 @@ export function readWordLists() {
     .filter(({ count }) => count >= MIN_RELIABLE_SUBTITLE_COUNT)
     .map(({ word }) => toTerm(word));
   const names = new Set(Object.keys(require("humannames")).map(toTerm));
+  const listedNames = readKeyedItems("languages/en/names.tsv", (key) => key === "name");
 
   return {
     getFrequency: (term) => frequencies.get(term) ?? 0,
@@ -35,6 +37,9 @@ export function readWordLists() {
     /** True for a name that the corpus mostly capitalizes: "smith", but not "baker". */
     isUsuallyName: (term) => names.has(term) && frequencies.has(term) && !lowerCaseWords.has(term),
     /** Common given names that are rarely ordinary words: "john", but not "hope". */
-    givenNames: new Set(readGivenNames().filter((name) => !lowerCaseWords.has(name)))
+    givenNames: new Set([
+      ...readGivenNames().filter((name) => !lowerCaseWords.has(name)),
+      ...listedNames.map(({ item }) => item)
+    ])
   };
 }

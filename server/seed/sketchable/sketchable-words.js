@@ -30,7 +30,8 @@ function listEnglishThings({ subjects, associations }) {
   const wordNet = new WordNet();
   const { givenNames } = readWordLists();
   const overrides = readKeyedItems("sketchable.tsv", (key) => ["include", "exclude"].includes(key));
-  const listOverrides = (key) => overrides.filter((entry) => entry.key === key).map(({ item }) => item);
+  const listOverrides = (key) =>
+    overrides.filter((entry) => entry.key === key).map(({ item }) => item);
 
   const names = subjects
     .map(({ name }) => name)
@@ -41,7 +42,9 @@ function listEnglishThings({ subjects, associations }) {
   const synonyms = associations.flatMap(({ targets, words }) => {
     const isDrawnSense = (synset) =>
       isThing(synset) && synsetsByName.get(targets[0][0]).includes(synset);
-    return words.filter((word) => getSenseShare(toTerm(word), isDrawnSense, wordNet) >= MIN_SYNONYM_SHARE);
+    return words.filter(
+      (word) => getSenseShare(toTerm(word), isDrawnSense, wordNet) >= MIN_SYNONYM_SHARE
+    );
   });
 
   const excludedWords = new Set([...listOverrides("exclude"), ...givenNames, ...GENERIC_WORDS]);
@@ -52,7 +55,9 @@ function listEnglishThings({ subjects, associations }) {
 /** Lists the exact translations of `thingTerms` that are not also function words. */
 function listTranslations(language, thingTerms) {
   return readWords(language.tag)
-    .filter(({ entry, isExact }) => isExact && thingTerms.has(entry.english ?? entry.targets?.[0][0]))
+    .filter(
+      ({ entry, isExact }) => isExact && thingTerms.has(entry.english ?? entry.targets?.[0][0])
+    )
     .map(({ word }) => word)
     .filter((word) => !language.findWord(toVocabularyTerm(word, language.grammar)).role);
 }
@@ -72,10 +77,14 @@ export async function buildSketchableWords(repository) {
   const wordsByTag = {};
   for (const tag of LANGUAGES) {
     const candidates =
-      tag === ENGLISH ? englishThings : listTranslations(await repository.getLanguage(tag), thingTerms);
+      tag === ENGLISH
+        ? englishThings
+        : listTranslations(await repository.getLanguage(tag), thingTerms);
     wordsByTag[tag] = [];
     for (const word of [...new Set(candidates)].sort()) {
-      const match = AMBIGUOUS_WORD_PATTERN.test(word) ? undefined : await resolveWord(word, tag, repository);
+      const match = AMBIGUOUS_WORD_PATTERN.test(word)
+        ? undefined
+        : await resolveWord(word, tag, repository);
       if (match?.targets && isNewPicture(match)) wordsByTag[tag].push(word);
     }
   }

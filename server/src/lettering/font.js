@@ -41,7 +41,20 @@ const MARKS_BELOW = new Map([
 
 // Latin letters that have no canonical decomposition and no glyph.
 const STROKED_LETTERS = new Map(
-  Object.entries({ ł: "l", Ł: "L", đ: "d", Đ: "D", ð: "d", ħ: "h", Ħ: "H", Ð: "D", ŧ: "t", Ŧ: "T", ɨ: "i", ʉ: "u" })
+  Object.entries({
+    ł: "l",
+    Ł: "L",
+    đ: "d",
+    Đ: "D",
+    ð: "d",
+    ħ: "h",
+    Ħ: "H",
+    Ð: "D",
+    ŧ: "t",
+    Ŧ: "T",
+    ɨ: "i",
+    ʉ: "u"
+  })
 );
 
 /** Rounds the vertices of a glyph's polygonal curves (Chaikin), keeping sharp corners. */

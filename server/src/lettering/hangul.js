@@ -44,21 +44,44 @@ function indexJamo(firstCodePoint, spellings) {
 
 const LETTERS_BY_JAMO = new Map([
   ...indexJamo(0x1100, "ㄱ ㄱㄱ ㄴ ㄷ ㄷㄷ ㄹ ㅁ ㅂ ㅂㅂ ㅅ ㅅㅅ ㅇ ㅈ ㅈㅈ ㅊ ㅋ ㅌ ㅍ ㅎ"),
-  ...indexJamo(0x1161, "ㅏ ㅐ ㅑ ㅒ ㅓ ㅔ ㅕ ㅖ ㅗ ㅗㅏ ㅗㅐ ㅗㅣ ㅛ ㅜ ㅜㅓ ㅜㅔ ㅜㅣ ㅠ ㅡ ㅡㅣ ㅣ"),
+  ...indexJamo(
+    0x1161,
+    "ㅏ ㅐ ㅑ ㅒ ㅓ ㅔ ㅕ ㅖ ㅗ ㅗㅏ ㅗㅐ ㅗㅣ ㅛ ㅜ ㅜㅓ ㅜㅔ ㅜㅣ ㅠ ㅡ ㅡㅣ ㅣ"
+  ),
   ...indexJamo(0x11a8, "ㄱ ㄱㄱ ㄱㅅ ㄴ ㄴㅈ ㄴㅎ ㄷ ㄹ ㄹㄱ ㄹㅁ ㄹㅂ ㄹㅅ ㄹㅌ ㄹㅍ ㄹㅎ"),
   ...indexJamo(0x11b7, "ㅁ ㅂ ㅂㅅ ㅅ ㅅㅅ ㅇ ㅈ ㅊ ㅋ ㅌ ㅍ ㅎ")
 ]);
 
 // The [left, top, width, height] of the initial consonant and of each vowel, in a square of 1,000.
 const OPEN_SYLLABLE_BOXES = {
-  vertical: [[90, 230, 450, 510], [620, 70, 300, 870]],
-  horizontal: [[250, 130, 500, 380], [90, 550, 820, 340]],
-  mixed: [[150, 140, 380, 340], [70, 530, 560, 320], [660, 70, 280, 870]]
+  vertical: [
+    [90, 230, 450, 510],
+    [620, 70, 300, 870]
+  ],
+  horizontal: [
+    [250, 130, 500, 380],
+    [90, 550, 820, 340]
+  ],
+  mixed: [
+    [150, 140, 380, 340],
+    [70, 530, 560, 320],
+    [660, 70, 280, 870]
+  ]
 };
 const CLOSED_SYLLABLE_BOXES = {
-  vertical: [[110, 120, 420, 370], [620, 50, 300, 520]],
-  horizontal: [[280, 60, 440, 280], [90, 370, 820, 220]],
-  mixed: [[170, 70, 350, 260], [70, 360, 560, 220], [660, 50, 280, 550]]
+  vertical: [
+    [110, 120, 420, 370],
+    [620, 50, 300, 520]
+  ],
+  horizontal: [
+    [280, 60, 440, 280],
+    [90, 370, 820, 220]
+  ],
+  mixed: [
+    [170, 70, 350, 260],
+    [70, 360, 560, 220],
+    [660, 50, 280, 550]
+  ]
 };
 const FINAL_BOX = [270, 660, 500, 300];
 const DOUBLE_FINAL_BOX = [170, 660, 680, 300];
@@ -70,7 +93,10 @@ function drawLetters(letters, [left, top, width, height], paths = LETTER_PATHS) 
   const letterWidth = (width - PAIR_GAP * (letters.length - 1)) / letters.length;
   const scale = `scale(${letterWidth / LETTER_SIZE} ${height / LETTER_SIZE})`;
   return letters.flatMap((letter, index) =>
-    flattenPath(paths[letter], `translate(${left + index * (letterWidth + PAIR_GAP)} ${top}) ${scale}`)
+    flattenPath(
+      paths[letter],
+      `translate(${left + index * (letterWidth + PAIR_GAP)} ${top}) ${scale}`
+    )
   );
 }
 

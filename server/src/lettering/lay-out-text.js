@@ -17,10 +17,12 @@ const MAX_UNBROKEN_SQUARE_WORD_LENGTH = 3;
 // White space, or the position after a hyphen between two letters.
 const BREAK_PATTERN = /\s+|(?<=\p{Letter}-)(?=\p{Letter})/u;
 // A line does not start with a small kana or a mark, nor within a short Latin word.
-const SQUARE_UNIT_PATTERN = /(?:[\p{sc=Latin}\d]{1,8}|.)[ーゃゅょっャュョッァィゥェォ々\p{Punctuation}]{0,2}/gu;
+const SQUARE_UNIT_PATTERN =
+  /(?:[\p{sc=Latin}\d]{1,8}|.)[ーゃゅょっャュョッァィゥェォ々\p{Punctuation}]{0,2}/gu;
 
 function countColumns(text) {
-  const getWidth = (character) => (hasSquareCharacter(character) ? SQUARE_CHARACTER_COLUMN_COUNT : 1);
+  const getWidth = (character) =>
+    hasSquareCharacter(character) ? SQUARE_CHARACTER_COLUMN_COUNT : 1;
   return [...text].reduce((sum, character) => sum + getWidth(character), 0);
 }
 
@@ -50,7 +52,9 @@ function breakLines(text) {
   const maxColumnCount = Math.sqrt(countColumns(text) * COLUMNS_PER_LINE_COUNT);
   const lines = [];
   for (const word of text.split(BREAK_PATTERN)) {
-    const [firstPart, ...otherParts] = hasSquareCharacter(word) ? breakSquareWord(word) : hyphenate(word);
+    const [firstPart, ...otherParts] = hasSquareCharacter(word)
+      ? breakSquareWord(word)
+      : hyphenate(word);
     const line = lines.at(-1);
     const isJoinable =
       line && !line.endsWith(HYPHEN) && countColumns(`${line} ${firstPart}`) <= maxColumnCount;

@@ -59,7 +59,10 @@ export class LetteringService {
     if (!ALPHANUMERIC_PATTERN.test(text) || text.length > MAX_CHARACTER_COUNT) return undefined;
 
     const style = this.#styles[variant % this.#styles.length];
-    const findPair = async (character) => [character, await this.#findGlyph(character, style, language)];
+    const findPair = async (character) => [
+      character,
+      await this.#findGlyph(character, style, language)
+    ];
     const glyphs = new Map(await Promise.all([...new Set(text + HYPHEN)].map(findPair)));
     const isMissing = (character) => !glyphs.get(character);
     if (ALPHANUMERIC_PATTERN.test([...text].filter(isMissing).join(""))) return undefined;

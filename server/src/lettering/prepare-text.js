@@ -5,7 +5,23 @@ const SQUARE_CHARACTER_PATTERN = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc
 
 // Latin letters that have no glyph and no decomposition, with their usual substitutes.
 const SUBSTITUTES = new Map(
-  Object.entries({ æ: "ae", œ: "oe", þ: "th", ŋ: "ng", ə: "ä", ɛ: "ẹ", ɔ: "ọ", ɓ: "ḅ", ɗ: "ḍ", ɖ: "ḍ", ƙ: "ḳ", ƴ: "y", ƒ: "f", ʒ: "ž", ɣ: "gh" })
+  Object.entries({
+    æ: "ae",
+    œ: "oe",
+    þ: "th",
+    ŋ: "ng",
+    ə: "ä",
+    ɛ: "ẹ",
+    ɔ: "ọ",
+    ɓ: "ḅ",
+    ɗ: "ḍ",
+    ɖ: "ḍ",
+    ƙ: "ḳ",
+    ƴ: "y",
+    ƒ: "f",
+    ʒ: "ž",
+    ɣ: "gh"
+  })
 );
 
 /** Tests whether `text` has Hangul, kana, kanji or hanzi, each of which fills a square. */

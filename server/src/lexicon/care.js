@@ -11,6 +11,10 @@ const AILMENT_SUBJECTS = [
   ...["arm sling", "backache", "broken bone", "headache", "injured", "joint pain", "leg cast"],
   ...["nauseous", "stomachache", "virus"]
 ];
+const RESTRICTED_SUBJECTS = new Set([
+  ...MEMORIAL_SUBJECTS,
+  ...["bomb", "bullet", "dagger", "pistol", "razor blade", "skull and crossbones"]
+]);
 const QUIET_SUBJECTS = new Set([
   ...MEMORIAL_SUBJECTS,
   ...ILLNESS_SUBJECTS,
@@ -34,14 +38,18 @@ export const CARE_TOPICS = Object.freeze({
   addiction: { subjects: ["seedling", "kindness", "sunrise"], ownSubjects: ["therapy"] },
   illness: {
     subjects: ["kindness", "mending heart"],
-    ownSubjects: [...ILLNESS_SUBJECTS, ...SORROW_SUBJECTS]
+    ownSubjects: [...ILLNESS_SUBJECTS, ...AILMENT_SUBJECTS, ...SORROW_SUBJECTS]
   },
   heartbreak: { subjects: ["broken heart", "mending heart", "kindness"], ownSubjects: [] },
-  hardship: { subjects: ["kindness", "seedling"], ownSubjects: [...SORROW_SUBJECTS, "empty wallet"] }
+  hardship: {
+    subjects: ["kindness", "seedling"],
+    ownSubjects: [...SORROW_SUBJECTS, "empty wallet"]
+  }
 });
 
-export function hasMemorialPicture({ targets }) {
-  return MEMORIAL_SUBJECTS.includes(targets[0][0]);
+/** Tests for a picture of death or a weapon, which one word of a phrase is too little reason for. */
+export function hasRestrictedPicture({ targets }) {
+  return RESTRICTED_SUBJECTS.has(targets[0][0]);
 }
 
 export function hasQuietPicture({ targets }) {

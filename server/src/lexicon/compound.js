@@ -23,7 +23,7 @@ function findModifier(modifier, language) {
  * Splits a compound of `language` into two known parts, or else returns its one long known part:
  * a short one is often a coincidence.
  *
- * @returns {import("./language.js").Segment[] | undefined}
+ * @returns {object[] | undefined} The `Segment` of each part.
  */
 export function splitCompound(word, language) {
   const splits = listCompoundSplits(word).map(({ modifier, head }) => [

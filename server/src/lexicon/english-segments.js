@@ -5,7 +5,7 @@ import { resolvePhrase } from "./resolve-phrase.js";
 import { CorrectionCost, getSpellingKeys, selectCorrection } from "./spelling.js";
 import { findRow, isCurated } from "./term-lookup.js";
 import { segmentTokens } from "./tokenize.js";
-import { HeadPosition } from "./word-classes.js";
+import { Category, HeadPosition } from "./word-classes.js";
 
 const MIN_UNVERIFIED_COMPOUND_LENGTH = 7;
 
@@ -47,6 +47,10 @@ async function resolveUnknownWord(word, repository) {
   }
   const rowsByTerm = await repository.findTerms([correction.term]);
   const row = rowsByTerm.get(correction.term);
+  // The name of a country with another ending is a nationality in some language: "irlandese".
+  if (row.category === Category.COUNTRY && word.length > row.term.length && word.at(-1) !== row.term.at(-1)) {
+    return undefined;
+  }
   return { ...row, matchType: MatchType.SPELLING, english: correction.term };
 }
 

@@ -4,7 +4,7 @@ import { MatchType } from "./match-type.js";
 import { splitUnspaced } from "./split-unspaced.js";
 import { isSafeLoanword } from "./term-lookup.js";
 import { segmentTokens } from "./tokenize.js";
-import { Role } from "./word-classes.js";
+import { Category, Role } from "./word-classes.js";
 
 function splitWord(text, language) {
   const { isUnspaced, linkingElements } = language.grammar;
@@ -30,14 +30,25 @@ function addEnglishRow(segment, row) {
   return { ...segment, role, targets, isLiteral, category };
 }
 
+/** Tests whether an unlisted word is only built on the name of a country: "Japanerin", タイ系. */
+function isDemonym({ category, isDerived }, nextSegment, { isUnspaced }) {
+  if (category !== Category.COUNTRY) return false;
+  return isUnspaced ? nextSegment && !nextSegment.isKnown : isDerived;
+}
+
 /** Gives each segment the picture of its English term. An unknown word may be an English loanword. */
-export async function resolveForeignSegments(segments, repository) {
+export async function resolveForeignSegments(segments, { grammar }, repository) {
   const getTerm = ({ isKnown, english, text }) => (isKnown ? english : text);
   const rowsByTerm = await repository.findTerms(segments.map(getTerm).filter(Boolean));
-  return segments.map((segment) => {
+  const translations = segments.map((segment) => {
     const row = rowsByTerm.get(getTerm(segment));
     const translation = { ...segment, matchType: MatchType.TRANSLATION, isLiteral: true };
     const hasEnglishRow = row && (segment.isKnown || isSafeLoanword(row));
     return hasEnglishRow ? addEnglishRow(translation, row) : translation;
   });
+  return translations.map((segment, index) =>
+    isDemonym(segment, translations[index + 1], grammar)
+      ? { text: segment.text, category: Category.ORIGIN }
+      : segment
+  );
 }

@@ -11,6 +11,9 @@ export const PEOPLE_SUBJECTS = new Set([
   ...["teenager", "toddler", "twins", "woman"]
 ]);
 
+const LANGUAGE_STUDY_PATTERN =
+  /^(class(es)?|course|learn\w*|lessons?|practi[cs]\w+|speak\w*|stud(y|ying|ied))$/;
+
 export function isIdentityWord({ category }) {
   return IDENTITY_CATEGORIES.includes(category);
 }
@@ -27,10 +30,11 @@ function findTargets(segments, headPosition) {
   if (hasCategory(Category.MEMBER)) return [["person"]];
   if (hasCategory(Category.GROUP)) return undefined;
 
-  const literalParts = parts.filter(({ isLiteral }) => isLiteral);
-  return literalParts.length > 0
-    ? selectMainPart(literalParts, segments, headPosition).targets
-    : undefined;
+  const isAboutLanguage = segments.some(({ english, text }) =>
+    LANGUAGE_STUDY_PATTERN.test(english ?? text)
+  );
+  if (isAboutLanguage) return [["language"]];
+  return parts.length > 0 ? selectMainPart(parts, segments, headPosition).targets : undefined;
 }
 
 /**

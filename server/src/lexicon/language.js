@@ -1,8 +1,6 @@
 import { listBaseForms } from "./inflection.js";
+import { PatternMatcher } from "./pattern-matcher.js";
 import { tokenize } from "./tokenize.js";
-
-// Replaces an exempt phrase. No pattern matches it, and it keeps `^` and `$` from matching.
-const MASK = "#";
 
 /**
  * @typedef {object} Segment A word or a listed phrase within the requested text.
@@ -25,20 +23,6 @@ function indexEntries(groups) {
   return entriesByTerm;
 }
 
-/** Returns a function that finds the first {key, text} among `sourcesByKey` in a text. */
-function createMatcher({ exemptSource, sourcesByKey }) {
-  const exemptPattern = new RegExp(exemptSource, "g");
-  const patterns = Object.entries(sourcesByKey).map(([key, source]) => [key, new RegExp(source)]);
-  return (text) => {
-    const maskedText = text.replace(exemptPattern, MASK);
-    for (const [key, pattern] of patterns) {
-      const match = pattern.exec(maskedText);
-      if (match) return { key, text: match[0] };
-    }
-    return { isExempt: maskedText !== text };
-  };
-}
-
 /** The vocabulary and the rules of one language, from its row in the languages table. */
 export class Language {
   #entriesByTerm;
@@ -49,8 +33,8 @@ export class Language {
     this.grammar = grammar;
     this.#entriesByTerm = indexEntries(words);
     this.#entriesByKeyword = indexEntries(keywords);
-    this.matchCare = createMatcher(carePatterns);
-    this.matchRejection = createMatcher(rejectionPatterns);
+    this.careMatcher = new PatternMatcher(carePatterns, "harmless");
+    this.rejectionMatcher = new PatternMatcher(rejectionPatterns, "allowed");
   }
 
   tokenize(text) {
@@ -70,7 +54,9 @@ export class Language {
       ...listBaseForms(term, this.grammar),
       ...firstWordForms.map((form) => [form, ...otherWords].join(" "))
     ].find((form) => this.#entriesByTerm.has(form));
-    return baseForm && { ...this.#entriesByTerm.get(baseForm), text, isKnown: true, isDerived: true };
+    return (
+      baseForm && { ...this.#entriesByTerm.get(baseForm), text, isKnown: true, isDerived: true }
+    );
   }
 
   /** Returns the `Segment` of an emoji keyword, which is too unreliable to inflect or combine. */

@@ -1,4 +1,4 @@
-import { hasMemorialPicture, hasQuietPicture } from "./care.js";
+import { hasRestrictedPicture, hasQuietPicture } from "./care.js";
 import { MatchType } from "./match-type.js";
 import { Category, HeadPosition, isContentWord, Role } from "./word-classes.js";
 
@@ -29,7 +29,7 @@ function listAffirmedWords(segments) {
  */
 export function listDrawableParts(segments) {
   const parts = listAffirmedWords(segments).filter(
-    (word) => word.targets && !hasMemorialPicture(word)
+    (word) => word.targets && !hasRestrictedPicture(word)
   );
   // A generic word alone would misrepresent a phrase such as "new Hyundai".
   const hasSpecificWord = segments.some(({ role }) => !role);

@@ -1,5 +1,6 @@
 import { createCareMatch, markQuietMatch } from "./care.js";
 import { correctEnglishSegments } from "./english-segments.js";
+import { findCareTopic } from "./find-care-topic.js";
 import { resolveForeignSegments } from "./foreign-segments.js";
 import { isIdentityWord, resolveIdentityPhrase } from "./identity.js";
 import { ENGLISH } from "./languages.js";
@@ -8,31 +9,12 @@ import { resolvePhrase } from "./resolve-phrase.js";
 import { selectReading } from "./select-reading.js";
 import { listLookupKeys } from "./term-lookup.js";
 import { tokenize } from "./tokenize.js";
-import { Category } from "./word-classes.js";
 
 const MAX_TOKEN_COUNT = 30;
 
 function resolveSegments({ language, segments }, requestedTag, repository) {
-  if (language.tag !== ENGLISH) return resolveForeignSegments(segments, repository);
+  if (language.tag !== ENGLISH) return resolveForeignSegments(segments, language, repository);
   return requestedTag === ENGLISH ? correctEnglishSegments(segments, repository) : segments;
-}
-
-/** Lists the corrected text of an English reading, or the English term of each foreign word. */
-function listEnglishTexts(segments, tag) {
-  const terms = segments.map(({ english }) => english).filter(Boolean);
-  if (tag !== ENGLISH || terms.length === 0) return terms;
-  return [segments.map(({ english, text }) => english ?? text).join(" ")];
-}
-
-/** Returns the care topic of the text itself, or else that of its words' English meanings. */
-function findCareTopic({ language, care }, segments, english) {
-  if (care.key || care.isExempt) return care.key;
-  const topic = listEnglishTexts(segments, language.tag)
-    .map((text) => english.matchCare(text).key)
-    .find(Boolean);
-  // One word of a phrase does not show that the death is real.
-  if (topic) return topic === "death" && segments.length > 1 ? "loss" : topic;
-  return segments.some(({ category }) => category === Category.DISEASE) ? "illness" : undefined;
 }
 
 function combineSegments(segments, { headPosition }) {

@@ -1,5 +1,6 @@
 import { listEnglishSegments } from "./english-segments.js";
 import { listForeignSegments } from "./foreign-segments.js";
+import { isIdentityWord } from "./identity.js";
 import { ENGLISH } from "./languages.js";
 import { MatchType } from "./match-type.js";
 import { findRow, isSafeLoanword } from "./term-lookup.js";
@@ -28,7 +29,8 @@ function getEnglishEvidence(segment, isPreferred) {
     return Evidence.NONE;
   }
   if (matchType === MatchType.EMOJI) return Evidence.NONE;
-  if (isPreferred) return isCommon && term === text ? Evidence.FULL : Evidence.RARE_WORD;
+  const isUnrivaled = (isCommon && term === text) || text.includes(" ") || isIdentityWord(segment);
+  if (isPreferred) return isUnrivaled ? Evidence.FULL : Evidence.RARE_WORD;
   if (isSafeLoanword(segment)) return Evidence.RARE_WORD;
   return role ? Evidence.DERIVED_FORM : Evidence.NONE;
 }
@@ -46,8 +48,8 @@ function readText(word, language, { rowsByTerm, isPreferred }) {
     ? listEnglishSegments(tokens, rowsByTerm)
     : listForeignSegments(tokens, language, { isName, isRequested: isPreferred });
   const text = isEnglish ? foldAccents(tokens.join(" ")) : tokens.join(" ");
-  const care = language.matchCare(text);
-  const rejection = language.matchRejection(text);
+  const care = language.careMatcher.findMatch(text);
+  const rejection = language.rejectionMatcher.findMatch(text);
 
   const countUnits = (part) => part?.split(language.grammar.isUnspaced ? "" : " ").length ?? 0;
   const getEvidence = isEnglish ? getEnglishEvidence : getForeignEvidence;

@@ -24,6 +24,9 @@ export const Category = Object.freeze({
 
 export const IDENTITY_CATEGORIES = [Category.ORIGIN, Category.GROUP, Category.MEMBER];
 
+/** Stands for a personal name in the text that the care patterns read, where `@name` matches it. */
+export const NAME_PLACEHOLDER = "§";
+
 /** The position of the main noun in a phrase. */
 export const HeadPosition = Object.freeze({
   FIRST: "first",
