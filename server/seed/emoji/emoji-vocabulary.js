@@ -73,11 +73,10 @@ function translateTag(hexcodes) {
 
 /** Returns a test for words that start like a country or a language of `locale`: "mexicana". */
 function createDemonymTest(locale, countryNames) {
-  const stems = [...countryNames, ...listLanguageNames(locale)].map(
-    (name) =>
-      foldAccents(toTerm(name))
-        .replace(/(?<=...)[aeo]$/, "")
-        .slice(0, DEMONYM_STEM_LENGTH)
+  const stems = [...countryNames, ...listLanguageNames(locale)].map((name) =>
+    foldAccents(toTerm(name))
+      .replace(/(?<=...)[aeo]$/, "")
+      .slice(0, DEMONYM_STEM_LENGTH)
   );
   const pattern = new RegExp(`^(?:${stems.join("|")})`);
   return (term) => pattern.test(foldAccents(term));

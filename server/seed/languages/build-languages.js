@@ -49,7 +49,9 @@ function buildVocabulary(tag, { grammar, functionWords }) {
   addRecords(entriesByTerm, listLanguageNames(tag).map(toOriginRecord), grammar);
   const toRecord = ({ word, english }) => ({ word, entry: { english } });
   return {
-    words: groupByEntry(addRecords(entriesByTerm, [...labels, ...countries].map(toRecord), grammar)),
+    words: groupByEntry(
+      addRecords(entriesByTerm, [...labels, ...countries].map(toRecord), grammar)
+    ),
     keywords: groupByEntry(addRecords(new Map(), keywords.map(toRecord), grammar))
   };
 }

@@ -21,7 +21,9 @@ const GROUP_SENSES = [
 const COUNTRY_SENSES = ["country.n.02", "continent.n.01"];
 const DISEASE_SENSES = [
   "disease.n.01",
-  "tumor.n.01", "inflammation.n.01", "pathology.n.02",
+  "tumor.n.01",
+  "inflammation.n.01",
+  "pathology.n.02",
   "mental_illness.n.01",
   "cardiovascular_disease.n.01",
   "nervous_disorder.n.01"

@@ -48,7 +48,11 @@ async function resolveUnknownWord(word, repository) {
   const rowsByTerm = await repository.findTerms([correction.term]);
   const row = rowsByTerm.get(correction.term);
   // The name of a country with another ending is a nationality in some language: "irlandese".
-  if (row.category === Category.COUNTRY && word.length > row.term.length && word.at(-1) !== row.term.at(-1)) {
+  if (
+    row.category === Category.COUNTRY &&
+    word.length > row.term.length &&
+    word.at(-1) !== row.term.at(-1)
+  ) {
     return undefined;
   }
   return { ...row, matchType: MatchType.SPELLING, english: correction.term };
