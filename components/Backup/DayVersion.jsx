@@ -2,6 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import { View } from "react-native";
 import { RADII } from "../../constants/layout";
 import { MAX_COMPACT_FONT_SCALE } from "../../constants/typography";
+import { useDateFormat } from "../../contexts/CalendarContext";
 import { createThemedStyles, useColors } from "../../contexts/ThemeContext";
 import useInstantFormat from "../../hooks/backup/useInstantFormat";
 import useEntryDescription from "../../hooks/diary/useEntryDescription";
@@ -22,7 +23,8 @@ export default function DayVersion({ day: { entry, sketch }, label, isSelected, 
   const colors = useColors();
   const describeEntry = useEntryDescription();
   const { date, time } = useInstantFormat()(entry.updatedAt);
-  const editTime = t`Edited ${date}, ${time}`;
+  const isEditedThatDay = date === useDateFormat().formatShortDate(entry.date);
+  const editTime = isEditedThatDay ? t`Saved at ${time}` : t`Saved ${date}\nat ${time}`;
   const description = describeEntry({ ...entry, sketchLabel: sketch?.label });
 
   return (
@@ -57,12 +59,7 @@ export default function DayVersion({ day: { entry, sketch }, label, isSelected, 
           </AppText>
         )}
       </View>
-      <AppText
-        variant="dayNumber"
-        color="textSecondary"
-        isCentered
-        maxScale={MAX_COMPACT_FONT_SCALE}
-      >
+      <AppText variant="caption" color="textSecondary" isCentered maxScale={MAX_COMPACT_FONT_SCALE}>
         {editTime}
       </AppText>
     </Touchable>

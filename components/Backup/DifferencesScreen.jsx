@@ -39,7 +39,7 @@ export default function DifferencesScreen({ plan: { differences }, source, onClo
   const header = (
     <View style={styles.header}>
       <AppText color="textSecondary" isCentered>
-        {t`${plural(dateCount, { one: "# date has two versions. Every other day is kept.", other: "# dates have two versions. Every other day is kept." })}`}
+        {t`${plural(dateCount, { one: "# date has two versions.\nEvery other day is kept.", other: "# dates have two versions.\nEvery other day is kept." })}`}
       </AppText>
       {dateCount > 1 && (
         <SegmentedControl

@@ -5,23 +5,21 @@ import { useOverlay } from "../../contexts/OverlayContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useStorage } from "../../contexts/StorageContext";
 import { deleteAllData, finishPendingBackup } from "../../storage/backup/deleteAll";
+import useDeviceCheck from "../lock/useDeviceCheck";
 import useCancellableProgress from "./useCancellableProgress";
 
 /** Returns `deleteAll()`: the device check, the waiting backup, then the deletion. */
 export default function useDeleteAllFlow() {
   const { t } = useLingui();
-  const { authenticator, backupFiles } = useServices();
+  const { backupFiles } = useServices();
   const { showDialog, showToast, runWithProgress } = useOverlay();
   const storage = useStorage();
   const runCancellable = useCancellableProgress();
+  const checkDevice = useDeviceCheck();
 
   // Deleting turns the lock off, and Restore would then open the diary to anyone.
-  async function checkIdentity() {
-    if (!storage.diary.getState().settings.lockOn) return true;
-    if ((await authenticator.getCapability()) === "none") return true;
-    const result = await authenticator.authenticate({ promptMessage: t`Delete all data` });
-    return result === "success";
-  }
+  const checkIdentity = () =>
+    !storage.diary.getState().settings.lockOn || checkDevice(t`Delete all data`);
 
   function confirmLoss(lostDayCount) {
     const { dayCount } = storage.diary.getState();

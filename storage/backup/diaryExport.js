@@ -1,6 +1,7 @@
 import {
   APP_NAME,
   REPLACEMENT_SKETCH_ID,
+  SKETCHES_LINE,
   assertBackupSize,
   pickPortableSettings
 } from "../../utils/backup/backupFormat";
@@ -43,7 +44,7 @@ async function serializeDiary(diary, exportedAt, { isAscii, onProgress, signal }
   const serializeValue = isAscii ? toAsciiJson : toReadableJson;
   const { months, settings, dayCount } = diary.getState();
   const header = `{"schemaVersion":${BACKUP_VERSION},"exportedAt":"${exportedAt}","app":"${APP_NAME}","entries":[`;
-  const divider = '\n],"sketches":[';
+  const divider = `\n${SKETCHES_LINE}`;
   const footer = `\n],"settings":${serializeValue(toExportedSettings(settings))}}`;
   const entryChunks = [];
   const sketchChunks = [];

@@ -1,4 +1,5 @@
 import { deleteAllData } from "../../storage/backup/deleteAll";
+import { getBackupNotice } from "../../utils/backup/backupNotice";
 import { createFaultyStore, waitForOutcome } from "../storage/support/faultInjection";
 import {
   exportText,
@@ -6,9 +7,10 @@ import {
   openStorage,
   saveDay
 } from "../storage/support/storageHarness";
-import { createBackupText } from "../support/backupFixtures";
+import { createBackupText, createEntries } from "../support/backupFixtures";
 import { SAVED_AT, createEntry } from "../support/diaryFixtures";
 import { createFakeBackupStore } from "../support/fakeBackupStore";
+import { createFakeKeyValueStore } from "../support/fakeKeyValueStore";
 import {
   CONTENTS,
   FOREIGN_TEXT,
@@ -142,4 +144,33 @@ test("a kill at any storage step of a backup keeps ownership", async () => {
     await restartedStorage.diary.deleteEntry(FIRST_ENTRY.date);
     expect(await runBackup(restartedStorage)).toBe("uploaded");
   }
+});
+
+describe("a new phone whose system backup is a day older than the cloud file, 200 days later", () => {
+  let newPhone;
+
+  beforeAll(async () => {
+    const entries = createEntries("2025-01-01", 301);
+    const oldPhone = await openBackedUpStorage({ ...CONTENTS, entries: entries.slice(0, 100) });
+    const keyValueStore = createFakeKeyValueStore({
+      values: new Map(oldPhone.keyValueStore.values)
+    });
+    await saveDay(oldPhone.diary, entries[100].date);
+    await runBackup(oldPhone);
+
+    const { backupStore, clock } = oldPhone;
+    newPhone = await openStorage({ keyValueStore, backupStore, clock });
+    await newPhone.diary.putDays({ entries: entries.slice(101), sketches: [] });
+    await newPhone.backupManager.backUpIfDue();
+  });
+
+  test("has a conflict to show on Month", () => {
+    expect(getBackupNotice(newPhone.diary.getState(), newPhone.clock.now())).toBe("conflict");
+  });
+
+  test("backs up 301 days after Keep both", async () => {
+    await mergeFile(newPhone);
+    await runBackup(newPhone);
+    expect(listCloudDates(newPhone)).toHaveLength(301);
+  });
 });

@@ -9,6 +9,7 @@ import {
   restartWithValue,
   saveDay
 } from "../storage/support/storageHarness";
+import { rejectReads, removeValues } from "../storage/support/storedValues";
 import { createEntries } from "../support/backupFixtures";
 import {
   CONTENTS,
@@ -45,17 +46,13 @@ test("damage is detected even if the month was cached while it was intact", asyn
 
 test("a sketch whose read rejects is damage, not a cloud failure", async () => {
   const storage = await openBackedUpStorage();
-  storage.keyValueStore.interceptStep = ({ key }) => {
-    if (key?.endsWith("sketch:drawn")) throw new Error("Row too big to fit into CursorWindow");
-  };
+  rejectReads(storage.keyValueStore, /sketch:drawn$/);
   expect(await runBackup(storage)).toBe("damaged");
 });
 
 test("a diary without its index and 11 months is not uploaded", async () => {
   const storage = await openBackedUpStorage(YEAR_CONTENTS);
-  const { values } = storage.keyValueStore;
-  const lostKeys = [...values.keys()].filter((key) => /:index$|:month:2025-(?!12)/.test(key));
-  lostKeys.forEach((key) => values.delete(key));
+  removeValues(storage.keyValueStore, /:index$|:month:2025-(?!12)/);
   const restartedStorage = await openStorage(storage);
   await saveDay(restartedStorage.diary, "2026-01-01");
 

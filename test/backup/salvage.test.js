@@ -1,4 +1,5 @@
 import { parseBackupFile } from "../../utils/backup/backupFile";
+import { exportText, openSeededStorage } from "../storage/support/storageHarness";
 import { createBackupText, createEntries } from "../support/backupFixtures";
 import { createEntry, createGeneratedSketch } from "../support/diaryFixtures";
 
@@ -100,4 +101,35 @@ test("a file saved as Latin-1 names the days whose letters were lost", async () 
   const text = createBackupText({ entries: [GOOD_ENTRY, ENTRY], sketches: [SKETCH] });
   const { omissions } = await parseBackupFile(Buffer.from(text, "latin1").toString("utf8"));
   expect(omissions).toEqual([{ code: "garbled_text", date: DATE }]);
+});
+
+describe("a file that the app wrote", () => {
+  async function parseEditedExport(searchText, replacement) {
+    const { diary } = await openSeededStorage({ entries: [GOOD_ENTRY, ENTRY], sketches: [SKETCH] });
+    return parseBackupFile((await exportText(diary)).replaceAll(searchText, replacement));
+  }
+
+  test("loses only the entry that has a syntax error", async () => {
+    expect(await parseEditedExport('"Café"', "Café")).toMatchObject({
+      entries: [GOOD_ENTRY],
+      omissions: [{ code: "invalid_entry" }]
+    });
+  });
+
+  test("loses only the drawing that has a syntax error", async () => {
+    const { omissions } = await parseEditedExport('"seagull"', "\0\0");
+    expect(omissions).toEqual([{ code: "missing_sketch", date: DATE }]);
+  });
+
+  test.each([
+    ["an entry on several lines", ',"text"', ',\n"text"'],
+    ["two entries on one line", "},\n", "},"],
+    ["an entry on its first line", '"entries":[\n', '"entries":['],
+    ["CRLF", "\n", "\r\n"]
+  ])("is whole with %s", async (_name, searchText, replacement) => {
+    expect(await parseEditedExport(searchText, replacement)).toMatchObject({
+      entries: [GOOD_ENTRY, ENTRY],
+      omissions: []
+    });
+  });
 });

@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { parseJson } from "../common/parseJson";
 import { timestampSchema } from "../diary/schemas";
 import { BackupFileError } from "./BackupFileError";
 import { APP_NAME, assertBackupSize, hasBackupPrefix, hasBackupSuffix } from "./backupFormat";
+import { parseBackupJson } from "./backupJson";
 import { BACKUP_VERSION, migrateBackupFile } from "./backupMigrations";
 
 // The first sketchId of a backup comes after this many characters.
@@ -46,14 +46,14 @@ function diagnoseText(text) {
 }
 
 /**
- * Returns the top level of a backup file, migrated to BACKUP_VERSION. Its entries, sketches and
- * settings are not validated yet. Throws a BackupFileError that names the cause.
+ * Resolves to the top level of a backup file, migrated to BACKUP_VERSION. Its entries, sketches and
+ * settings are not validated yet. Rejects with a BackupFileError that names the cause.
  */
-export function parseEnvelope(text) {
+export async function parseEnvelope(text, options) {
   assertBackupSize(text.length);
   // trim() also removes a byte order mark.
   const json = text.trim();
-  const value = parseJson(json);
+  const value = await parseBackupJson(json, options);
   if (value === null) throw diagnoseText(json);
   if (!isPencildayFile(value)) throw new BackupFileError("not_a_backup", "it has other fields");
 

@@ -1,12 +1,10 @@
-import { throwIfAborted } from "../common/abort";
-import { splitIntoBatches, yieldToEventLoop } from "../common/batches";
+import { mapInBatches } from "../common/mapInBatches";
+import { scaleProgress } from "../common/scaleProgress";
 import { readText } from "../files/readableFile";
 import { parseEnvelope } from "./backupEnvelope";
 import { assertBackupSize } from "./backupFormat";
 import { hasSameFields, isEditedLater, isSameSketch } from "./dayComparison";
 import { salvageEntry, salvageSettings, salvageSketch } from "./salvage";
-
-const BATCH_SIZE = 200;
 
 /** Maps each id to its first result of salvageSketch, incomplete if another drawing has the id. */
 function indexSketchResults(results) {
@@ -22,7 +20,7 @@ function indexSketchResults(results) {
 function listUnusedSketchOmissions({ entries, sketches }, results) {
   const usedIds = new Set(entries.map((value) => value?.sketchId));
   return sketches
-    .filter((value, index) => !results[index] && !usedIds.has(value?.id))
+    .filter((value, index) => !results[index] && value?.id && !usedIds.has(value.id))
     .map(() => ({ code: "unused_sketch", date: null }));
 }
 
@@ -49,30 +47,26 @@ function removeDuplicates(entries) {
  * BackupFileError if `text` is not a backup that this release can open.
  */
 export async function parseBackupFile(text, { onProgress, signal } = {}) {
-  const envelope = parseEnvelope(text);
-  const itemCount = envelope.sketches.length + envelope.entries.length;
-  let completedCount = 0;
+  const getStepOptions = (start, end) => ({
+    onProgress: scaleProgress(onProgress, start, end),
+    signal
+  });
 
-  async function mapInBatches(values, mapValue) {
-    const results = [];
-    for (const batch of splitIntoBatches(values, BATCH_SIZE)) {
-      if (itemCount > BATCH_SIZE) await yieldToEventLoop();
-      throwIfAborted(signal);
-      results.push(...batch.map(mapValue));
-      completedCount += batch.length;
-      onProgress?.(completedCount / itemCount);
-    }
-    return results;
-  }
-
-  const sketchResults = await mapInBatches(envelope.sketches, salvageSketch);
+  const envelope = await parseEnvelope(text, getStepOptions(0, 0.25));
+  const sketchResults = await mapInBatches(
+    envelope.sketches,
+    salvageSketch,
+    getStepOptions(0.25, 0.75)
+  );
   const context = {
     sketchResultsById: indexSketchResults(sketchResults),
     // Decoding as UTF-8 turns the letters of any other encoding into a literal U+FFFD.
     hasDecodingErrors: text.includes("\ufffd")
   };
-  const entryResults = await mapInBatches(envelope.entries, (value) =>
-    salvageEntry(value, context)
+  const entryResults = await mapInBatches(
+    envelope.entries,
+    (value) => salvageEntry(value, context),
+    getStepOptions(0.75, 1)
   );
   const { entries, omissions: duplicateOmissions } = removeDuplicates(
     entryResults.flatMap(({ entry }) => entry ?? [])

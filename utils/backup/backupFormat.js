@@ -11,6 +11,9 @@ export const REPLACEMENT_SKETCH_ID = toLibraryId("writing");
 /** The settings that a restore applies. The others belong to the phone. */
 export const PORTABLE_SETTING_NAMES = ["reminderOn", "reminderTime", "sketchStyle", "language"];
 
+/** The line between a file's last entry and its first sketch. */
+export const SKETCHES_LINE = '],"sketches":[';
+
 const FILE_PREFIX = '{"schemaVersion":';
 // Neither pattern can match inside a JSON string, where a quote is escaped.
 const EXPORTED_AT_PATTERN = /"exportedAt"\s*:\s*"([^"]+)"/;

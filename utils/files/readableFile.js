@@ -21,15 +21,18 @@ export async function readText(file, { isStrict = false, onProgress, signal } = 
   const decoder = new TextDecoder("utf-8", { fatal: isStrict });
   const parts = [];
   for (let offset = 0; offset < file.size; offset += RANGE_BYTE_COUNT) {
-    if (offset > 0) await yieldToEventLoop();
     throwIfAborted(signal);
     onProgress?.(offset / file.size);
     parts.push(decoder.decode(await file.readBytes(offset, RANGE_BYTE_COUNT), { stream: true }));
+    if (file.size > RANGE_BYTE_COUNT) await yieldToEventLoop();
   }
   return [...parts, decoder.decode()].join("");
 }
 
-/** Resolves to whether the content of `file` is exactly `asciiText`. */
+/**
+ * Resolves to whether the content of `file` is exactly `asciiText`. It does not yield, because a
+ * backup also runs in the background, where timers stop.
+ */
 export async function matchesText(file, asciiText) {
   if (file.size !== asciiText.length) return false;
   for (let offset = 0; offset < file.size; offset += RANGE_BYTE_COUNT) {
