@@ -2,6 +2,7 @@
 // gives, or exits with 1 and the cause. See docs/import.md.
 import path from "node:path";
 import { readAndClose } from "../utils/files/readableFile";
+import { countSkippedItems } from "../utils/import/omissions";
 import { prepareImport } from "../utils/import/prepareImport";
 import { createDefaultEnvironment } from "./import/defaultEnvironment";
 import { openNodeFile } from "./import/openNodeFile";
@@ -30,7 +31,7 @@ async function inspectFile(filePath) {
       mood,
       sketchId
     })),
-    skippedCount: omissions.unreadable + omissions.future + omissions.blank + omissions.file
+    skippedCount: countSkippedItems(omissions)
   };
 }
 

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { APP_NAMES } from "../../constants/importFormats";
 import { SCREEN_PADDING } from "../../constants/layout";
 import { useDateFormat } from "../../contexts/CalendarContext";
+import { countSkippedItems } from "../../utils/import/omissions";
 import AppText from "../common/AppText";
 import OverlayScreen from "../common/OverlayScreen";
 import OmissionSummary from "./OmissionSummary";
@@ -23,6 +24,7 @@ export default function ImportPreview({
   const dayCount = dates.length;
   const newCount = plan.incomingOnlyDays.length;
   const conflictCount = plan.differences.length;
+  const skippedCount = countSkippedItems(omissions);
   const storedCount = dayCount - newCount - conflictCount;
 
   function describeEffect() {
@@ -54,6 +56,11 @@ export default function ImportPreview({
           <AppText color="textSecondary" isCentered>
             {dayCount > 1 ? t`${firstDate} to ${lastDate}` : firstDate}
           </AppText>
+          {skippedCount > 0 && (
+            <AppText variant="caption" color="primary" isCentered>
+              {t`${plural(skippedCount, { one: "# item is left out: see below", other: "# items are left out: see below" })}`}
+            </AppText>
+          )}
         </View>
         <PreviewMonth {...preview} />
         <View style={styles.section}>

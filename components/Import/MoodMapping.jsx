@@ -22,7 +22,7 @@ export default function MoodMapping({ labels, onClose }) {
       title={t`Your own moods`}
       caption={
         openCount > 0
-          ? t`${plural(openCount, { one: "# has no face. Its days still come in.", other: "# have no face. Their days still come in." })}`
+          ? t`${plural(openCount, { one: "# mood has no face. Its days are still imported.", other: "# moods have no face. Their days are still imported." })}`
           : t`Every mood has a face.`
       }
       action={{ label: t`Continue`, onPress: () => onClose(answers) }}

@@ -22,7 +22,7 @@ export default function OmissionSummary({ omissions }) {
 
   const describeOmission = (kind, count) =>
     ({
-      unreadable: t`${plural(count, { one: "# entry without a readable date", other: "# entries without a readable date" })}`,
+      unreadable: t`${plural(count, { one: "# entry that is damaged or has no readable date", other: "# entries that are damaged or have no readable date" })}`,
       file: t`${plural(count, { one: "# file in the archive that is damaged or of another kind", other: "# files in the archive that are damaged or of another kind" })}`,
       drawing: t`${plural(count, { one: "# extra or damaged drawing", other: "# extra or damaged drawings" })}`,
       future: t`${plural(count, { one: "# entry dated in the future", other: "# entries dated in the future" })}`,

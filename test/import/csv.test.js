@@ -26,6 +26,11 @@ test.each([
     ";Date;Text;;\n0;2025-02-03;Soup, then bed;;\n1;2025-02-24;Snow;;"
   ],
   ["unknown column names", "Päivä;Teksti\n2025-02-03;Soup, then bed\n2025-02-24;Snow"],
+  ["a column of weekdays", "Date;Day;Text\n2025-02-03;Monday;Soup, then bed\n2025-02-24;Mon;Snow"],
+  [
+    "its text under an unknown name",
+    "Date;What happened;Notes\n2025-02-03;Soup, then bed;\n2025-02-24;Snow;"
+  ],
   ["no header", "2025-02-03,Soup, then bed\n2025-02-24,Snow"],
   ["a repeated header", "Date;Text\n2025-02-03;Soup, then bed\nDate;Text\n2025-02-24;Snow"],
   ["the date in three columns", "Day;Month;Year;Text\n3;2;2025;Soup, then bed\n24;Feb;2025;Snow"]

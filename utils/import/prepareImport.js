@@ -6,12 +6,12 @@ import { listPossibleOrders, resolveDate } from "./dateOrder";
 import { groupDays } from "./groupDays";
 import { ImportError } from "./ImportError";
 import { listUnknownLabels, toMoodKey } from "./moodLabels";
+import { countBackupOmissions, countOmissions } from "./omissions";
 import { readSource } from "./readSource";
 import { createScheduler } from "./scheduler";
 
 const READING_SHARE = 0.85;
 
-const sumValues = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0);
 const isMostlyStored = ({ days }) => days.filter((day) => day.storedEntry).length > days.length / 2;
 
 /** Resolves to the file's Source, and its days in each order of day and month that is possible. */
@@ -65,20 +65,6 @@ async function mapMoodLabels(days, { askMoods }) {
   return answers && new Map(answers.map(({ key, mood }) => [key, mood]));
 }
 
-function countOmissions({ records, omittedFileCount = 0 }, { days, skippedRecords }) {
-  const countExtraDrawings = (day) => day.records.filter(({ drawing }) => drawing).slice(1).length;
-  return {
-    unreadable: skippedRecords.unreadable.length,
-    future: skippedRecords.future.length,
-    blank: skippedRecords.blank.length,
-    media: sumValues(records, (record) => record.omittedMediaCount),
-    drawing:
-      sumValues(records, (record) => record.omittedDrawingCount) +
-      sumValues(days, countExtraDrawings),
-    file: omittedFileCount
-  };
-}
-
 function assertHasDays(dates, { unreadable, future }) {
   if (dates.length > 0) return;
   if (future > 0)
@@ -88,18 +74,10 @@ function assertHasDays(dates, { unreadable, future }) {
   throw new ImportError("no_days", "the file has no entry with words, a mood or a drawing");
 }
 
-function prepareBackup({ format, backup, omittedFileCount = 0 }, { today }) {
+function prepareBackup(source, { today }) {
+  const { format, backup } = source;
   const entries = backup.entries.filter(({ date }) => date <= today).sort(compareByDate);
-  const countCodes = (...codes) =>
-    backup.omissions.filter(({ code }) => codes.includes(code)).length;
-  const omissions = {
-    unreadable: countCodes("invalid_entry", "duplicate_date"),
-    future: backup.entries.length - entries.length,
-    blank: 0,
-    media: 0,
-    drawing: countCodes("missing_sketch"),
-    file: omittedFileCount
-  };
+  const omissions = countBackupOmissions(source, entries);
   const dates = entries.map(({ date }) => date);
   assertHasDays(dates, omissions);
   return {

@@ -6,6 +6,8 @@ import { findColumnRole } from "./columnNames";
 import { readRows } from "./readRows";
 
 const DELIMITERS = [",", ";", "\t", "|"];
+// Every row is padded to the header's length. Further cells join the last column.
+const MAX_COLUMN_COUNT = 200;
 export const SAMPLE_ROW_COUNT = 50;
 export const DATE_ROLES = ["date", "timestamp", "day"];
 
@@ -54,6 +56,12 @@ function fitRow(row, columnCount, delimiter) {
   );
 }
 
+/** Returns an empty name for each cell of the shortest dated row. */
+function createBlankHeader(rows) {
+  const datedRows = rows.slice(0, SAMPLE_ROW_COUNT).filter(isDatedRow);
+  return (findBest(datedRows, (row) => -row.length) ?? []).map(() => "");
+}
+
 /** Resolves to `{ header, rows }`, all of one length. Without a header, every name is "". */
 export async function readTable(fileText, scheduler) {
   // Files that were joined have a byte order mark and a header in the middle.
@@ -61,12 +69,8 @@ export async function readTable(fileText, scheduler) {
   const { delimiter, headerIndex } = await detectLayout(text, scheduler.getRange(0, 0));
   const allRows = await readRows(text, delimiter, scheduler.getRange(0, 0.7));
   const bodyRows = allRows.slice(headerIndex + 1);
-
-  const getBlankHeader = () =>
-    findBest(bodyRows.slice(0, SAMPLE_ROW_COUNT).filter(isDatedRow), (row) => -row.length)?.map(
-      () => ""
-    );
-  const header = allRows[headerIndex]?.map((name) => name.trim()) ?? getBlankHeader() ?? [];
+  const names = allRows[headerIndex] ?? createBlankHeader(bodyRows);
+  const header = names.slice(0, MAX_COLUMN_COUNT).map((name) => name.trim());
   const rows = await scheduler
     .getRange(0.7, 1)
     .mapItems(bodyRows, (row) => fitRow(row, header.length, delimiter));

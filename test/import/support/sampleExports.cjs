@@ -1,4 +1,5 @@
-// Other apps' exports of the sample lines, for screenshots and benchmarks. Loads in plain Node.
+// Other apps' exports of the sample lines, for screenshots and benchmarks.
+// CommonJS, so that both Jest and plain Node load it.
 const DAY_MS = 24 * 60 * 60 * 1000;
 const MOOD_LABELS = "good good rad meh good bad good rad meh good awful".split(" ");
 const ACTIVITIES = ["work", "friends", "", "reading | walk", "", "family | cooking", "gym"];
@@ -20,7 +21,7 @@ function writeSentences(lines, startIndex, count) {
 }
 
 /** As in real diaries, a seventh of the days have two entries and a third have no text. */
-export function createDaylioExport(lines, { lastDate, dayCount, moodLabels = MOOD_LABELS }) {
+function createDaylioExport(lines, { lastDate, dayCount, moodLabels = MOOD_LABELS }) {
   const rows = listDates(lastDate, dayCount).flatMap((date, index) => {
     const createRow = (time, sentenceCount) =>
       `${date},,,${time},${cycleItems(moodLabels, index)},"${cycleItems(ACTIVITIES, index + Math.floor(index / 5))}","","${writeSentences(lines, index, sentenceCount).replaceAll('"', '""')}"`;
@@ -33,7 +34,7 @@ export function createDaylioExport(lines, { lastDate, dayCount, moodLabels = MOO
 }
 
 /** Each entry has a photo, a heading and about 60 words. */
-export function createDayOneExport(lines, { lastDate, dayCount }) {
+function createDayOneExport(lines, { lastDate, dayCount }) {
   const entries = listDates(lastDate, dayCount).map((date, index) => ({
     uuid: `entry-${index}`,
     creationDate: `${date}T19:30:00Z`,
@@ -43,3 +44,5 @@ export function createDayOneExport(lines, { lastDate, dayCount }) {
   }));
   return JSON.stringify({ metadata: { version: "1.0" }, entries }, null, 2);
 }
+
+module.exports = { createDayOneExport, createDaylioExport };
