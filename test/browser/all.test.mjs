@@ -2,4 +2,5 @@
 import "./suites/backup.mjs";
 import "./suites/calendar.mjs";
 import "./suites/editor.mjs";
+import "./suites/import.mjs";
 import "./suites/touch.mjs";
