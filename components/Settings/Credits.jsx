@@ -10,7 +10,7 @@ export default function Credits() {
     },
     {
       title: t`Words and lettering`,
-      text: t`WordNet by Princeton University (WordNet licence), Emojibase (MIT) with Unicode CLDR data, SUBTLEX-US word frequencies (ISC), and the List of Dirty, Naughty, Obscene, and Otherwise Bad Words (CC BY 4.0, with changes). Lettering uses EMS Allure and EMS Elfin by Sheldon B. Michaels (SIL Open Font License).`
+      text: t`WordNet by Princeton University (WordNet licence), Emojibase (MIT) with Unicode CLDR data, SUBTLEX-US word frequencies (ISC), and the List of Dirty, Naughty, Obscene, and Otherwise Bad Words (CC BY 4.0, with changes). Lettering uses EMS Allure and EMS Elfin by Sheldon B. Michaels (SIL Open Font License), KanjiVG by Ulrich Apel (CC BY-SA 3.0, kanjivg.tagaini.net) and Hanzi Writer data from Make Me a Hanzi (Arphic Public License). Lettering adapted from KanjiVG is also under CC BY-SA 3.0.`
     },
     {
       title: t`Type and icons`,

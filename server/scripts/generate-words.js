@@ -1,11 +1,14 @@
 // Writes locales/<tag>/sketchableWords.json, from which the app offers "Sketch it: heron".
 import { mkdirSync, writeFileSync } from "node:fs";
+import { format, resolveConfig } from "prettier";
 import { buildSeedData } from "../seed/build-seed-data.js";
 import { lexiconDataset } from "../seed/lexicon/dataset.js";
 import { buildSketchableWords } from "../seed/sketchable/sketchable-words.js";
 import { SeedRepository } from "./lib/seed-repository.js";
 
-const MAX_FILE_BYTES = 45_000;
+const MAX_FILE_BYTES = 40_000;
+
+const prettierOptions = await resolveConfig(import.meta.url);
 
 /** Joins the words that share a first character, so that a new word changes only one line. */
 function formatWords(words) {
@@ -15,12 +18,12 @@ function formatWords(words) {
     wordsByInitial.set(word[0], [...group, word.replaceAll(" ", "_")]);
   }
   const lines = [...wordsByInitial.values()].map((group) => group.join(" "));
-  return `${JSON.stringify(lines, null, 2)}\n`;
+  return format(JSON.stringify(lines), { ...prettierOptions, parser: "json" });
 }
 
 await buildSeedData([lexiconDataset]);
 for (const [tag, words] of Object.entries(await buildSketchableWords(new SeedRepository()))) {
-  const text = formatWords(words);
+  const text = await formatWords(words);
   const byteCount = Buffer.byteLength(text);
   if (byteCount > MAX_FILE_BYTES) {
     throw new Error(`The ${tag} words take ${byteCount} bytes, more than ${MAX_FILE_BYTES}`);

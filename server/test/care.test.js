@@ -73,6 +73,10 @@ test("draws an illness alone", async () => {
   expect(await getSubjects("flu on my birthday")).toEqual(["ill"]);
 });
 
+test("letters a phrase that may be painful", async () => {
+  expect(await resolveWord("found him on the floor")).toBeUndefined();
+});
+
 test("draws no weapon for one word of a phrase", async () => {
   expect(await getAllSubjects("gun in the drawer")).not.toContain("pistol");
 });

@@ -1,5 +1,5 @@
 import { createRequire } from "node:module";
-import { CARE_TOPICS } from "../../src/lexicon/care.js";
+import { CARE_TOPICS, UNCLEAR_TOPIC } from "../../src/lexicon/care.js";
 import { ENGLISH } from "../../src/lexicon/languages.js";
 import { toTerm } from "../../src/lexicon/tokenize.js";
 import { readKeyedItems } from "../read-tsv.js";
@@ -25,7 +25,7 @@ function compileRecords(records, keys, compiler) {
 
 /** Compiles the care.tsv of language `tag`. docs/word-data.md describes the pattern syntax. */
 export function buildCarePatterns(tag, grammar) {
-  const keys = ["harmless", ...Object.keys(CARE_TOPICS)];
+  const keys = ["harmless", ...Object.keys(CARE_TOPICS), UNCLEAR_TOPIC];
   const records = readPatternFile(tag, "care.tsv", keys);
   const compiler = new PatternCompiler(records, grammar, { areAccentsOptional: true });
   return compileRecords(records, keys, compiler);

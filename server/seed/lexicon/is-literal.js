@@ -1,8 +1,9 @@
 import lemmatizer from "wink-lemmatizer";
-import { getFrequentSynsets, isConcrete } from "./rank-senses.js";
+import { getSenseShare, isConcrete } from "./rank-senses.js";
 import { LexicographerFile } from "./wordnet.js";
 
 const STEM_LENGTH = 4;
+const MIN_DEPICTABLE_SHARE = 0.35;
 const DEPICTABLE_FILES = new Set([
   LexicographerFile.NOUN_BODY,
   LexicographerFile.NOUN_FEELING,
@@ -29,6 +30,7 @@ export function isLiteral(term, targets, wordNet) {
     wordNet.sensesByTerm.has(form)
   );
   if (!lemma || wordNet.sensesByTerm.get(lemma).length <= MAX_UNAMBIGUOUS_SENSE_COUNT) return true;
-  const [synset] = getFrequentSynsets(lemma, wordNet);
-  return Boolean(synset) && (isConcrete(synset) || DEPICTABLE_FILES.has(synset.lexicographerFile));
+  const isDepictable = (synset) =>
+    isConcrete(synset) || DEPICTABLE_FILES.has(synset.lexicographerFile);
+  return getSenseShare(lemma, isDepictable, wordNet) >= MIN_DEPICTABLE_SHARE;
 }

@@ -47,6 +47,9 @@ export const CARE_TOPICS = Object.freeze({
   }
 });
 
+/** The key of care.tsv for a phrase that may be painful. It gets a quiet word's picture or none. */
+export const UNCLEAR_TOPIC = "unclear";
+
 /** Tests for a picture of death or a weapon, which one word of a phrase is too little reason for. */
 export function hasRestrictedPicture({ targets }) {
   return RESTRICTED_SUBJECTS.has(targets[0][0]);

@@ -1,5 +1,10 @@
+import { UNCLEAR_TOPIC } from "./care.js";
 import { ENGLISH } from "./languages.js";
 import { Category, NAME_PLACEHOLDER } from "./word-classes.js";
+
+function isDefiniteTopic(topic) {
+  return topic !== undefined && topic !== UNCLEAR_TOPIC;
+}
 
 /** Matches the patterns that have `@name`, taking any word without a picture for a name. */
 function findTopicOfName(segments, language) {
@@ -17,14 +22,22 @@ function listEnglishTexts(segments, tag) {
   return [segments.map(({ english, text }) => english ?? text).join(" ")];
 }
 
-/** Returns the care topic of the text itself, or else that of its words' English meanings. */
-export function findCareTopic({ language, care }, segments, english) {
-  if (care.key || care.isExempt) return care.key;
+function findTopicOfMeaning(segments, language, english) {
   const topic = listEnglishTexts(segments, language.tag)
     .map((text) => english.careMatcher.findMatch(text).key)
-    .find(Boolean);
+    .find(isDefiniteTopic);
   // One word of a phrase does not show that the death is real.
   if (topic) return topic === "death" && segments.length > 1 ? "loss" : topic;
-  if (segments.some(({ category }) => category === Category.DISEASE)) return "illness";
-  return findTopicOfName(segments, language);
+  return segments.some(({ category }) => category === Category.DISEASE) ? "illness" : undefined;
+}
+
+/** Returns the care topic of the text itself, of its words' English meanings or of a name in it. */
+export function findCareTopic({ language, care }, segments, english) {
+  if (isDefiniteTopic(care.key) || care.isExempt) return care.key;
+  const topics = [
+    findTopicOfMeaning(segments, language, english),
+    findTopicOfName(segments, language),
+    care.key
+  ];
+  return topics.find(isDefiniteTopic) ?? topics.find(Boolean);
 }

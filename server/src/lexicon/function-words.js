@@ -34,7 +34,7 @@ export const GENERIC_WORDS = createWordSet(`
   eating evening favorite favourite feel feeling felt few finally finished first fixed found four
   fresh friday full fun get getting go going good got gray great green grey group half high holder
   homemade hot hour huge iced kit large last late lesson life little local long lost lovely made
-  make maker making many match meet met missed monday morning new next nice night old one outside
+  make maker making many match meet met missed monday morning myself new next nice night old one outside
   pad pair perfect piece pink planning play played playing practice pretty purple put quick quiet
   rack red saturday saw second see service session set short show slice slow small sorted special
   stand started stuff sunday sweet take taking thing things three thursday time tiny today

@@ -1,4 +1,4 @@
-import { createCareMatch, markQuietMatch } from "./care.js";
+import { createCareMatch, hasQuietPicture, markQuietMatch, UNCLEAR_TOPIC } from "./care.js";
 import { correctEnglishSegments } from "./english-segments.js";
 import { findCareTopic } from "./find-care-topic.js";
 import { resolveForeignSegments } from "./foreign-segments.js";
@@ -45,8 +45,11 @@ export async function resolveWord(word, requestedTag, repository) {
 
   const segments = await resolveSegments(reading, requestedTag, repository);
   const topic = findCareTopic(reading, segments, await repository.getLanguage(ENGLISH));
-  if (topic) return createCareMatch(topic, segments);
+  if (topic && topic !== UNCLEAR_TOPIC) return createCareMatch(topic, segments);
 
   const match = combineSegments(segments, reading.language.grammar);
-  return match && markQuietMatch(match);
+  // A listed term is understood, whatever its words suggest.
+  const isUnclear = topic === UNCLEAR_TOPIC && segments.length > 1;
+  if (!match || (isUnclear && !hasQuietPicture(match))) return undefined;
+  return markQuietMatch(match);
 }
