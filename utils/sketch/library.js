@@ -8,7 +8,7 @@ export const toLibraryId = (slug) => LIBRARY_ID_PREFIX + slug;
 export const isLibraryId = (sketchId) => sketchId.startsWith(LIBRARY_ID_PREFIX);
 
 const sketchesById = new Map(
-  libraryItems.map(({ slug, name, svgPath, fills = [] }) => {
+  libraryItems.map(({ slug, name, svgPath, fills }) => {
     const id = toLibraryId(slug);
     return [id, { id, source: "library", label: name, strokes: null, svgPath, fills }];
   })

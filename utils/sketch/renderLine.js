@@ -41,7 +41,7 @@ function createStrokePath(d, stroke, strokeWidth, strokeOpacity, transform) {
 }
 
 const getLineColor = (line, palette) =>
-  line.isInner ? palette.paper : palette.pencils[line.color ?? "graphite"];
+  line.isInner ? palette.paper : palette.pencils[line.color];
 
 export function renderPlainLine(line, size, palette) {
   const color = getLineColor(line, palette);

@@ -58,7 +58,7 @@ export function getSketchParts(sketch, size) {
   if (isUserSketch && !isLarge) return getThumbnail(sketch);
   const getOutline = isLarge ? getLargeOutline : toOutline;
   const outlines = sketch.svgPath ? [getOutline(sketch.svgPath)] : [];
-  return { lines: outlines.concat(sketch.strokes ?? []), fills: sketch.fills ?? [] };
+  return { lines: outlines.concat(sketch.strokes ?? []), fills: sketch.fills };
 }
 
 export function createTiltMatrix(sketch, date) {

@@ -3,7 +3,15 @@
 // one line crosses the rings, so each pair of values is a span inside the fill (even-odd rule).
 import { VIEW_SIZE, toRadians } from "./viewBox.js";
 
-const compareNumbers = (first, second) => first - second;
+/** Inserts `value` into the ascending `values`. A row is too short for Array.sort to pay off. */
+function insertSorted(values, value) {
+  let index = values.length;
+  while (index > 0 && values[index - 1] > value) {
+    values[index] = values[index - 1];
+    index -= 1;
+  }
+  values[index] = value;
+}
 
 /**
  * Scans `rings` with lines that rise at `degrees` (0 to 90) and are `gap` apart. `rows[index]` is
@@ -13,6 +21,7 @@ export function scanRings(rings, degrees, gap) {
   const cosine = Math.cos(toRadians(degrees));
   const sine = Math.sin(toRadians(degrees));
   const rows = new Array(Math.ceil((VIEW_SIZE * Math.SQRT2) / gap));
+  let rowCount = 0;
   for (const ring of rings) {
     const lastPoint = ring[ring.length - 1];
     let startU = lastPoint[0] * cosine - lastPoint[1] * sine;
@@ -24,17 +33,18 @@ export function scanRings(rings, degrees, gap) {
       const maxRow = startRow < endRow ? endRow : startRow;
       const slope = (endU - startU) / (endRow - startRow);
       for (let row = Math.ceil(startRow < endRow ? startRow : endRow); row < maxRow; row += 1) {
-        (rows[row] ??= []).push(startU + (row - startRow) * slope);
+        const u = startU + (row - startRow) * slope;
+        if (rows[row]) {
+          insertSorted(rows[row], u);
+        } else {
+          rows[row] = [u];
+          rowCount += 1;
+        }
       }
       startU = endU;
       startRow = endRow;
     }
   }
-  let rowCount = 0;
-  rows.forEach((row) => {
-    row.sort(compareNumbers);
-    rowCount += 1;
-  });
   const formatPoint = (u, v) => `${(u * cosine + v * sine) | 0} ${(v * cosine - u * sine) | 0}`;
   return { rows, rowCount, gap, formatPoint };
 }

@@ -105,14 +105,14 @@ export function createThumbnail(sketch) {
     color: GRAPHITE
   }));
   const strokes = [...outlineStrokes, ...(sketch.strokes ?? [])];
-  const rings = (sketch.fills ?? []).flatMap(({ color, svgPath }, fillIndex) =>
+  const rings = sketch.fills.flatMap(({ color, svgPath }, fillIndex) =>
     parseSvgPath(svgPath).map((points) => ({ fillIndex, color, points }))
   );
   const fitPoint = createFitTransform(
     [...strokes, ...rings].map((shape) => shape.points),
     isLettering ? LETTERING_EXTENT : TARGET_EXTENT
   );
-  const fitShape = (shape) => ({ color: GRAPHITE, ...shape, points: shape.points.map(fitPoint) });
+  const fitShape = (shape) => ({ ...shape, points: shape.points.map(fitPoint) });
   return { lines: toLines(strokes.map(fitShape)), fills: toFills(rings.map(fitShape)) };
 }
 

@@ -3,7 +3,6 @@ import { LIGHT_PENCILS } from "../../../constants/pencils";
 import { getBounds } from "../../../utils/sketch/geometry";
 import { getPalette } from "../../../utils/sketch/palette";
 import { renderSketch } from "../../../utils/sketch/renderSketch";
-import { VIEW_SIZE } from "../../../utils/sketch/viewBox";
 import {
   DETAIL_SIZE,
   MONTH_CELL_SIZE,
