@@ -6,8 +6,8 @@ import OmissionList from "./OmissionList";
 export default function ComparisonDialog({ plan, omissions, ...props }) {
   return (
     <ChoiceDialog {...props}>
-      <DiaryComparison plan={plan} />
       <OmissionList omissions={omissions} />
+      <DiaryComparison plan={plan} />
     </ChoiceDialog>
   );
 }

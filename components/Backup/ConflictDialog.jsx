@@ -13,7 +13,7 @@ export default function ConflictDialog(props) {
   return (
     <ComparisonDialog
       title={plan.isLocalDamaged ? t`Repair from the backup?` : t`A backup is already there`}
-      message={t`Keeping both gives you ${plural(mergedCount, { one: "# day", other: "# days" })}. Replacing loses ${plural(lostCount, { one: "# day", other: "# days" })} from the backup.`}
+      message={t`Replacing loses ${plural(lostCount, { one: "# day", other: "# days" })} from the backup. Keeping both gives you ${plural(mergedCount, { one: "# day", other: "# days" })}.`}
       actions={[
         { label: t`Keep both`, value: "merge" },
         { label: t`Replace the backup`, value: "replace", isRisky: true }

@@ -44,7 +44,10 @@ export default function DifferencesScreen({ plan: { differences }, source, onClo
       {dateCount > 1 && (
         <SegmentedControl
           segments={[
-            { value: "local", label: labels.local },
+            {
+              value: "local",
+              label: t({ message: "Phone", comment: "Keeps this phone's version of every date" })
+            },
             { value: "later", label: t`Later edit` },
             { value: "incoming", label: labels.incoming }
           ]}

@@ -34,8 +34,14 @@ export default function useRestoreFlow(overlays) {
 
   /** Resolves to whether the user restored or merged `backupFile`. */
   async function offerRestore(backupFile, plan) {
+    const affectsCloudFile = storage.diary.getState().settings.backupOn && !backupFile.cloudFileId;
     const choice = await showOverlay((onClose) =>
-      overlays.renderRestoreDialog({ plan, omissions: backupFile.omissions, onClose })
+      overlays.renderRestoreDialog({
+        plan,
+        omissions: backupFile.omissions,
+        affectsCloudFile,
+        onClose
+      })
     );
     if (choice === "merge") return mergeDays(plan, { source: "backup", backupFile });
     return choice === "replace" && replaceDiary(backupFile, plan);

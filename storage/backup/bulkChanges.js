@@ -88,6 +88,15 @@ export function mergeIntoDiary(storage, { plan, sides, backupFile }, options) {
   });
 }
 
+/**
+ * Undoing an import deletes its days, also from a cloud file that the diary already owned. Undoing
+ * a restore does not, because the cloud file may be the only other copy of them.
+ */
+function listOwnedTimesAfterUndo({ undoPoint, ownedBackupTimes }) {
+  const keepsOwnership = undoPoint.source === "import" && undoPoint.ownedBackupTimes.length > 0;
+  return keepsOwnership ? ownedBackupTimes : undoPoint.ownedBackupTimes;
+}
+
 /** Returns the diary to its state before the last restore or merge. Resolves to false if it cannot. */
 export function undoBulkChange({ diary, backupManager, recoveryCopy }, options) {
   return backupManager.runExclusive(async () => {
@@ -102,8 +111,7 @@ export function undoBulkChange({ diary, backupManager, recoveryCopy }, options) 
       deviceState: {
         ...deviceState,
         ...CHANGED_DIARY_STATE,
-        // The cloud file may now hold days that this diary is about to lack.
-        ownedBackupTimes: deviceState.undoPoint.ownedBackupTimes,
+        ownedBackupTimes: listOwnedTimesAfterUndo(deviceState),
         undoPoint: null
       }
     };

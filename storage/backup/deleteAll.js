@@ -4,13 +4,14 @@ import { DEFAULT_DEVICE_STATE } from "../diary/deviceState";
 import { queryAllEntries } from "../diary/queries";
 import { hasChangesToBackUp } from "./backupSchedule";
 
-// After these the cloud file is not the one that this phone wrote.
-const REPLACED_FILE_STATUSES = ["conflict", "unreadable_file", "newer_version"];
+// After these the cloud file is still the one that this phone wrote, and the diary is readable.
+const UNCHANGED_FILE_STATUSES = ["unavailable", "too_large"];
 
 async function countDaysWithoutBackup(diary, { status, plan }) {
+  if (status === "uploaded" || status === "empty") return 0;
   if (plan) return countUniqueDays(plan).local;
   const { dayCount, deviceState } = diary.getState();
-  if (!deviceState.backedUpUntil || REPLACED_FILE_STATUSES.includes(status)) return dayCount;
+  if (!deviceState.backedUpUntil || !UNCHANGED_FILE_STATUSES.includes(status)) return dayCount;
 
   const backupTimestamp = Date.parse(deviceState.backedUpUntil);
   const entries = await queryAllEntries(diary);
@@ -23,12 +24,11 @@ async function countDaysWithoutBackup(diary, { status, plan }) {
  */
 export async function finishPendingBackup({ diary, backupManager }, options) {
   const state = diary.getState();
-  const isPending = state.settings.backupOn && hasChangesToBackUp(state);
-  const result = isPending ? await backupManager.backUpNow(options) : { status: "uploaded" };
-  return {
-    isCancelled: result.status === "cancelled",
-    lostDayCount: result.status === "uploaded" ? 0 : await countDaysWithoutBackup(diary, result)
-  };
+  if (!state.settings.backupOn || !hasChangesToBackUp(state))
+    return { isCancelled: false, lostDayCount: 0 };
+  const result = await backupManager.backUpNow(options);
+  const lostDayCount = await countDaysWithoutBackup(diary, result);
+  return { isCancelled: result.status === "cancelled", lostDayCount };
 }
 
 /** Erases the diary, its settings and its recovery copy. Resolves to `{ isOldDiaryRemoved }`. */

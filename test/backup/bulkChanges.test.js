@@ -1,4 +1,4 @@
-import { restoreBackup, undoBulkChange } from "../../storage/backup/bulkChanges";
+import { mergeIntoDiary, restoreBackup, undoBulkChange } from "../../storage/backup/bulkChanges";
 import { createFaultyStore, waitForOutcome } from "../storage/support/faultInjection";
 import {
   listDates,
@@ -15,6 +15,7 @@ import {
   compareFile,
   listCloudDates,
   mergeFile,
+  openBackedUpStorage,
   restoreFile,
   runBackup
 } from "./support/backupScenarios";
@@ -129,4 +130,16 @@ describe.each([
     await undoBulkChange(storage);
     expect(await runBackup(storage)).toBe("conflict");
   });
+});
+
+test("undoing an import that was already backed up is no conflict", async () => {
+  const storage = await openBackedUpStorage();
+  const { plan } = await compareFile(storage, FOREIGN_TEXT);
+  await mergeIntoDiary(storage, { plan, sides: new Map() });
+  await runBackup(storage);
+
+  await undoBulkChange(storage);
+  await runBackup(storage);
+
+  expect(listCloudDates(storage)).toEqual(LOCAL_DATES);
 });

@@ -40,7 +40,7 @@ test("a tap selects the other version of a date", async () => {
 
 test("one tap selects the phone's version of every date", async () => {
   const services = await openDifferences();
-  await pressControl("This phone", /^(tab|button)$/);
+  await pressControl("Phone", /^(tab|button)$/);
   expect(await keepSelected(services)).toEqual(["Phone 1", "Phone 2", "File 3"]);
 });
 

@@ -50,8 +50,14 @@ describe("the confirmation", () => {
 
   test("says how many days each choice leaves or loses", async () => {
     await pickFile(fileText);
-    const message = "Keeping both gives you 3 days. Replacing loses 1 day from this phone.";
+    const message = "Replacing loses 1 day from this phone. Keeping both gives you 3 days.";
     expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  test("says that the automatic backup would lose those days too", async () => {
+    const diary = { entries: localEntries, settings: { backupOn: true } };
+    await pickBackupFile(await launchApp({ diary, url: "/settings/data" }), fileText);
+    expect(screen.getByText(/1 day from this phone and its automatic backup/)).toBeOnTheScreen();
   });
 
   test("names what is left out of a damaged file, and why", async () => {
