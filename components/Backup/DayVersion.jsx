@@ -17,7 +17,14 @@ const SKETCH_SIZE = 76;
 const MOOD_SIZE = 26;
 
 /** One of the two versions of a date, as a radio button. `label` says where it is from. */
-export default function DayVersion({ day: { entry, sketch }, label, isSelected, onPress, style }) {
+export default function DayVersion({
+  day: { entry, sketch },
+  label,
+  showsEditTime,
+  isSelected,
+  onPress,
+  style
+}) {
   const { t } = useLingui();
   const styles = useStyles();
   const colors = useColors();
@@ -31,7 +38,7 @@ export default function DayVersion({ day: { entry, sketch }, label, isSelected, 
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={[label, description, editTime].join(", ")}
+      aria-label={[label, description, showsEditTime && editTime].filter(Boolean).join(", ")}
       onPress={onPress}
       style={[styles.card, isSelected && styles.selectedCard, style]}
     >
@@ -59,9 +66,16 @@ export default function DayVersion({ day: { entry, sketch }, label, isSelected, 
           </AppText>
         )}
       </View>
-      <AppText variant="caption" color="textSecondary" isCentered maxScale={MAX_COMPACT_FONT_SCALE}>
-        {editTime}
-      </AppText>
+      {showsEditTime && (
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          isCentered
+          maxScale={MAX_COMPACT_FONT_SCALE}
+        >
+          {editTime}
+        </AppText>
+      )}
     </Touchable>
   );
 }

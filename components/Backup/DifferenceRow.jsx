@@ -10,7 +10,7 @@ const SIDES = ["local", "incoming"];
 const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.5;
 
 /** A date and its two versions. `labels` names each side. */
-function DifferenceRow({ difference, labels, selectedSide, onSelect }) {
+function DifferenceRow({ difference, labels, showsEditTime, selectedSide, onSelect }) {
   const title = useDateFormat().formatFullDate(difference.date);
   const isSideBySide = useContext(FontScaleContext) <= MAX_SIDE_BY_SIDE_FONT_SCALE;
 
@@ -25,6 +25,7 @@ function DifferenceRow({ difference, labels, selectedSide, onSelect }) {
             key={side}
             day={difference[side]}
             label={labels[side]}
+            showsEditTime={showsEditTime}
             isSelected={side === selectedSide}
             onPress={() => onSelect(difference.date, side)}
             style={isSideBySide && styles.column}

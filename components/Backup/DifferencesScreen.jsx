@@ -17,6 +17,8 @@ import DifferenceRow from "./DifferenceRow";
 export default function DifferencesScreen({ plan: { differences }, source, onClose }) {
   const { t, i18n } = useLingui();
   const isImport = source === "import";
+  // An imported day's updatedAt is only the time of the import.
+  const hasEditTimes = !isImport;
   const { sides, preset, selectPreset, selectSide } = useSideSelection(
     differences,
     isImport ? "local" : "later"
@@ -48,7 +50,7 @@ export default function DifferencesScreen({ plan: { differences }, source, onClo
               value: "local",
               label: t({ message: "Phone", comment: "Keeps this phone's version of every date" })
             },
-            { value: "later", label: t`Later edit` },
+            ...(hasEditTimes ? [{ value: "later", label: t`Later edit` }] : []),
             { value: "incoming", label: labels.incoming }
           ]}
           selectedValue={preset}
@@ -72,6 +74,7 @@ export default function DifferencesScreen({ plan: { differences }, source, onClo
           <DifferenceRow
             difference={item}
             labels={labels}
+            showsEditTime={hasEditTimes}
             selectedSide={sides.get(item.date)}
             onSelect={selectSide}
           />

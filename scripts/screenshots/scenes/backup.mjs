@@ -1,3 +1,4 @@
+import { chooseFile } from "../../../test/browser/support/phonePage.mjs";
 import {
   SAMPLE,
   createMainScene,
@@ -22,12 +23,7 @@ const DAMAGED_FILE = JSON.stringify({
   settings: { reminderOn: false, reminderTime: "9:00" }
 });
 
-const pickFile = (text) => async (page) => {
-  const chooser = page.waitForEvent("filechooser");
-  await runSteps("Restore", "From a file")(page);
-  const file = { name: "backup.json", mimeType: "application/json", buffer: Buffer.from(text) };
-  await (await chooser).setFiles(file);
-};
+const pickFile = (text) => runSteps("Restore", (page) => chooseFile(page, "From a file", text));
 const setTime = (time) => (page) => page.clock.setSystemTime(time);
 
 const openCloudBackup = runSteps("Restore", "From iCloud Drive");
@@ -50,7 +46,13 @@ export default {
   "backup-conflict": createMainScene(PAGE, TWO_PHONES, "Back up now", waitForText("Keep both")),
   "backup-overwrite": createScene(PAGE, TWO_PHONES, "Back up now", "Replace the backup"),
   "backup-unreadable": createScene(PAGE, `${SAMPLE},cloud-truncated`, "Back up now"),
-  "backup-repair": createScene(PAGE, SAMPLE, enableBackup, reopen(PAGE, "damaged-month"), "Back up now"),
+  "backup-repair": createScene(
+    PAGE,
+    SAMPLE,
+    enableBackup,
+    reopen(PAGE, "damaged-month"),
+    "Back up now"
+  ),
   "export-damaged": createScene(PAGE, `${SAMPLE},damaged-month`, /^Export a copy/),
 
   "month-backup-invitation": createMainScene("/", `${SAMPLE},backup-invitation`),
@@ -71,7 +73,12 @@ export default {
   "restore-differences": createMainScene(PAGE, TWO_PHONES, openCloudBackup, "Keep both"),
   "restore-done": createScene(PAGE, TWO_PHONES, keepBoth),
   "restore-undo": createScene(PAGE, TWO_PHONES, keepBoth, /^Undo the restore/),
-  "restore-salvaged": createMainScene(PAGE, SAMPLE, pickFile(DAMAGED_FILE), waitForText("Keep both")),
+  "restore-salvaged": createMainScene(
+    PAGE,
+    SAMPLE,
+    pickFile(DAMAGED_FILE),
+    waitForText("Keep both")
+  ),
   "restore-newer": createScene(PAGE, "", pickFile('{"schemaVersion":99,"app":"Pencilday"}')),
   "restore-truncated": createScene(PAGE, "", pickFile('{"schemaVersion":1,"entr')),
 

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { fillField, pressControl } from "../support/phonePage.mjs";
+import { chooseFile, fillField, pressControl } from "../support/phonePage.mjs";
 import { downloadFile, openApp } from "../support/session.mjs";
 
 test("an exported file restores the diary after Delete all", async (context) => {
@@ -15,9 +15,7 @@ test("an exported file restores the diary after Delete all", async (context) => 
   await pressControl(page, /^Backup and export/);
 
   await pressControl(page, "Restore");
-  const chooser = page.waitForEvent("filechooser");
-  await pressControl(page, "From a file");
-  await (await chooser).setFiles({ name: "backup.txt", mimeType: "text/plain", buffer: backup });
+  await chooseFile(page, "From a file", backup);
   await pressControl(page, "Restore my diary");
 
   const restored = JSON.parse(await downloadFile(page, /^Export a copy/));
