@@ -34,6 +34,7 @@ test("similar days take turns among the drawings that fit", async () => {
 
 test.each([
   ["words", { mood: "rad", activities: "party", note: "Grandad died on my birthday" }],
+  ["last words", { note: `Birthday cake. ${"And so on. ".repeat(40)}Then Grandad died.` }],
   ["mood", { mood: "awful", activities: "party", note: "Birthday cake and champagne" }]
 ])("a day that is painful by its %s never gets a festive drawing", async (_, row) => {
   const sketchIds = await importSketchIds(...Array(10).fill(row));

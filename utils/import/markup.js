@@ -12,6 +12,8 @@ const TAG = String.raw`/?(?:${[...BLOCK_TAGS, ...INLINE_TAGS].join("|")})(?:\s+[
 const LITERAL_CHARACTER = new RegExp(String.raw`<(?!${TAG})|&(?!#?\w+;)`, "gi");
 
 const MARKDOWN_ESCAPE = /\\([!-/:-@[-`{-~])/g;
+// Most Day One entries have no other markup than a heading and photos, and marked is slow.
+const WORDLESS_PREFIX = /^#{1,6} |^!\[\]\(dayone-moment:[\w/-]*\)/;
 const MARKDOWN_SYNTAX = /^\s*[#>+-]|(?:^|[^\\])[*_`[<&]/;
 // marked needs more than linear time for some lines, so a longer line keeps its markup.
 const MAX_MARKDOWN_LINE_LENGTH = 5000;
@@ -62,7 +64,8 @@ export function convertHtmlToText(html) {
   return lines.join("\n").trim();
 }
 
-function convertMarkdownLine(line) {
+function convertMarkdownLine(markdownLine) {
+  const line = markdownLine.replace(WORDLESS_PREFIX, "");
   return line.length <= MAX_MARKDOWN_LINE_LENGTH && MARKDOWN_SYNTAX.test(line)
     ? convertHtmlToText(markdownParser.parse(line.trim()))
     : line.replace(MARKDOWN_ESCAPE, "$1");

@@ -50,7 +50,8 @@ export const CARE_LIST_NAMES = [
 const FESTIVE_SLUGS = new Set(
   splitList(`
     smile laugh excited party balloons cake champagne fireworks trophy exam lucky-clover wine beer
-    cocktail dancing dice gift sunglasses ferris-wheel pumpkin
+    cocktail dancing dice gift sunglasses ferris-wheel pumpkin cupcake lantern wedding easter-egg
+    christmas-tree
   `)
 );
 
@@ -60,6 +61,8 @@ const HAZARD_SLUGS = new Set(
     "car bus train plane boat bicycle skateboard skiing swimming medicine bandage haircut tools baby"
   )
 );
+
+export const isFestiveOrHazardSlug = (slug) => FESTIVE_SLUGS.has(slug) || HAZARD_SLUGS.has(slug);
 
 /** The only drawings that a word for a people, religion, disability or identity may suggest. */
 export const IDENTITY_SLUGS = new Set(
@@ -98,7 +101,7 @@ export function isOwnSketchAllowed({ source }, nameSlugs, { topics }) {
   return (
     source === "drawn" &&
     topics.every(({ name }) => name === "death" || name === "illness") &&
-    !nameSlugs.some((slug) => FESTIVE_SLUGS.has(slug) || HAZARD_SLUGS.has(slug))
+    !nameSlugs.some(isFestiveOrHazardSlug)
   );
 }
 
