@@ -16,7 +16,7 @@ export function createTemporaryDirectory() {
 export async function createSeedDirectory({ subjectNames = ["cat"], terms = ["kitten"] } = {}) {
   const directory = createTemporaryDirectory();
   await writeSeedFile(getSeedFilePath(directory, "drawings"), `subjects ${subjectNames}`, {
-    subjects: subjectNames.map((name) => ({ name, drawings: [] }))
+    subjects: subjectNames.map((name) => ({ name, drawings: [], isQuiet: false }))
   });
   await writeSeedFile(getSeedFilePath(directory, "lexicon"), `terms ${terms}`, {
     terms: terms.map((term) => ({ term, isSplittable: false }))
