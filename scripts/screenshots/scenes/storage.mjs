@@ -1,5 +1,7 @@
 import { createMainScene, createScene, waitForText } from "../steps.mjs";
 
+// A scene starts when a button appears, so a screen without one is reached by a reload.
+const addScenario = (scenario) => (page) => page.goto(`${page.url()},${scenario}`);
 const waitForOffer = waitForText("Your days were kept safe");
 
 export default {
@@ -7,8 +9,18 @@ export default {
   "storage-error-again": createMainScene("/", "read-failure", "Try again"),
   "storage-repair": createMainScene("/", "damaged-root", waitForText("Your diary needs mending")),
   "storage-repair-failed": createScene("/", "read-failure", "Try again", "Recover my diary"),
-  "storage-newer-version": createScene("/", "newer-version", waitForText("Update Pencilday")),
-  migration: createMainScene("/", "slow-migration", waitForText("Sharpening the pencils")),
+  "storage-newer-version": createScene(
+    "/",
+    "",
+    addScenario("newer-version"),
+    waitForText("Update Pencilday")
+  ),
+  migration: createMainScene(
+    "/",
+    "",
+    addScenario("slow-migration"),
+    waitForText("Sharpening the pencils")
+  ),
   "migration-disk-full": createMainScene("/", "migration-disk-full", waitForText("out of space")),
   "recovery-offer": createMainScene("/", "wiped-storage", waitForOffer),
   "recovery-done": createScene(
