@@ -27,7 +27,7 @@ export default function OpenErrorScreen({ error, isRetry, reopenDiary }) {
     return (
       <Screen>
         <MessageView
-          slug="phone"
+          slug="smartphone"
           title={t`Update Pencilday`}
           message={t`Your diary was saved by a newer version of the app. Every day is safe, and will be here once you've updated.`}
         />
