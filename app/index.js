@@ -1,33 +1,28 @@
-import { ScrollView } from "react-native";
+import { StyleSheet } from "react-native";
+import BackupCard from "../components/Backup/BackupCard";
+import ExistingDiaryLinks from "../components/Calendar/ExistingDiaryLinks";
 import FirstDayPrompt from "../components/Calendar/FirstDayPrompt";
 import MonthActions from "../components/Calendar/MonthActions";
 import MonthPage from "../components/Calendar/MonthPage";
 import MonthTitle from "../components/Calendar/MonthTitle";
-import OnThisDay from "../components/Calendar/OnThisDay";
 import TodayBar from "../components/Calendar/TodayBar";
 import Pager from "../components/common/Pager";
 import Screen from "../components/common/Screen";
-import { useToday } from "../contexts/CalendarContext";
-import { useStoredState } from "../contexts/StorageContext";
+import RecoveryCard from "../components/Recovery/RecoveryCard";
+import { SCREEN_PADDING } from "../constants/layout";
 import { useVisibleMonth } from "../contexts/VisibleMonthContext";
-import useSafeFrame from "../hooks/common/useSafeFrame";
+import useIsDiaryEmpty from "../hooks/calendar/useIsDiaryEmpty";
 import useMonthRange from "../hooks/diary/useMonthRange";
-import { getMonth, getYear, shiftMonth } from "../utils/dates/dates";
+import { getYear, shiftMonth } from "../utils/dates/dates";
 
-// TodayBar, MonthTitle and MonthActions.
-const BARS_HEIGHT = 182;
-// On a small phone, room for the first-day prompt or the top of the "On this day" card.
-const BELOW_GRID_HEIGHT = 32;
+const renderMonthPage = (month) => <MonthPage month={month} />;
 
 export default function MonthScreen() {
-  const today = useToday();
-  const frame = useSafeFrame();
   const { month, showMonth } = useVisibleMonth();
   const { firstMonth, lastMonth } = useMonthRange();
-  const isDiaryEmpty = useStoredState((state) => state.months.length === 0);
+  const isDiaryEmpty = useIsDiaryEmpty();
   const previousMonth = month > firstMonth ? shiftMonth(month, -1) : null;
   const nextMonth = month < lastMonth ? shiftMonth(month, 1) : null;
-  const pageHeight = frame.height - BARS_HEIGHT - BELOW_GRID_HEIGHT;
 
   return (
     <Screen>
@@ -38,19 +33,22 @@ export default function MonthScreen() {
         nextMonth={nextMonth}
         onChange={showMonth}
       />
-      <ScrollView alwaysBounceVertical={false}>
-        <Pager
-          current={month}
-          previous={previousMonth}
-          next={nextMonth}
-          onChange={showMonth}
-          renderPage={(key) => <MonthPage month={key} width={frame.width} height={pageHeight} />}
-          testID="month-pager"
-        />
-        {month === getMonth(today) && <OnThisDay />}
-      </ScrollView>
+      <Pager
+        current={month}
+        previous={previousMonth}
+        next={nextMonth}
+        onChange={showMonth}
+        renderPage={renderMonthPage}
+        testID="month-pager"
+      />
+      <RecoveryCard style={styles.statusCard} fallback={<BackupCard style={styles.statusCard} />} />
       {isDiaryEmpty && <FirstDayPrompt />}
       <MonthActions month={month} onChange={showMonth} />
+      {isDiaryEmpty && <ExistingDiaryLinks />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  statusCard: { marginHorizontal: SCREEN_PADDING, marginVertical: 4 }
+});

@@ -5,14 +5,11 @@ import { useDateFormat } from "../../contexts/CalendarContext";
 import { createThemedStyles, useColors } from "../../contexts/ThemeContext";
 import { openDay, openEditor } from "../../hooks/common/navigation";
 import useEntryDescription from "../../hooks/diary/useEntryDescription";
-import { getDayNumber } from "../../utils/dates/dates";
-import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
 import AnimatedSketch from "../Sketch/AnimatedSketch";
 import PencilSketch from "../Sketch/PencilSketch";
-
-export const DAY_NUMBER_HEIGHT = 12;
+import DayNumber from "./DayNumber";
 
 function DayCell({ date, entry, sketch, isToday, isFuture, showsPlaceholder, sketchSize }) {
   const { t } = useLingui();
@@ -28,7 +25,7 @@ function DayCell({ date, entry, sketch, isToday, isFuture, showsPlaceholder, ske
   const isDisabled = isFuture && !entry;
   const day = formatFullDate(date);
   const dateLabel = isToday ? t`Today, ${day}` : day;
-  const numberColor = isToday ? "primary" : isDisabled ? "textDisabled" : "textSecondary";
+  const numberColor = isToday ? "primary" : isDisabled ? "textDisabled" : "text";
 
   function handlePress() {
     if (entry) openDay(date);
@@ -44,7 +41,7 @@ function DayCell({ date, entry, sketch, isToday, isFuture, showsPlaceholder, ske
       style={[styles.cell, isToday && styles.today, isToday && !entry && styles.emptyToday]}
     >
       {entry ? (
-        <Sketch key={entry.sketchId} sketch={sketch} size={sketchSize} testID={`sketch-${date}`} />
+        <Sketch key={entry.sketchId} sketch={sketch} size={sketchSize} date={date} testID={`sketch-${date}`} />
       ) : (
         <View style={[styles.blank, { height: sketchSize }]}>
           {isToday && <Icon name="plus" size={20} color={colors.primary} />}
@@ -53,9 +50,7 @@ function DayCell({ date, entry, sketch, isToday, isFuture, showsPlaceholder, ske
           )}
         </View>
       )}
-      <AppText variant="dayNumber" color={numberColor} isCompact style={styles.number}>
-        {getDayNumber(date)}
-      </AppText>
+      <DayNumber date={date} mood={entry?.mood} color={numberColor} />
     </Touchable>
   );
 }
@@ -66,7 +61,6 @@ const useStyles = createThemedStyles((colors) => ({
   cell: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: 14 },
   today: { borderWidth: 1.5, borderColor: colors.highlight },
   emptyToday: { backgroundColor: colors.primaryContainer },
-  number: { marginTop: -2 },
   blank: { alignItems: "center", justifyContent: "center" },
   placeholder: {
     width: 26,

@@ -1,48 +1,51 @@
-import { useLingui } from "@lingui/react/macro";
-import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { memo, useRef } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 import { SCREEN_PADDING, TOUCH_TARGET_SIZE } from "../../constants/layout";
 import { useDateFormat, useToday } from "../../contexts/CalendarContext";
-import { useStoredState } from "../../contexts/StorageContext";
+import useIsDiaryEmpty from "../../hooks/calendar/useIsDiaryEmpty";
+import useSafeFrame from "../../hooks/common/useSafeFrame";
 import { useMonthQuery } from "../../hooks/diary/diaryQueries";
-import { DAYS_PER_WEEK, MAX_WEEK_COUNT, listWeeks } from "../../utils/dates/dates";
+import { DAYS_PER_WEEK, getMonth, listWeeks } from "../../utils/dates/dates";
 import Card from "../common/Card";
-import Notice from "../common/Notice";
 import ReadErrorView from "../common/ReadErrorView";
-import DayCell, { DAY_NUMBER_HEIGHT } from "./DayCell";
-import MonthGrid, { WEEKDAY_ROW_HEIGHT } from "./MonthGrid";
+import DamageNotice from "./DamageNotice";
+import DayCell from "./DayCell";
+import { DAY_NUMBER_HEIGHT } from "./DayNumber";
+import MonthGrid from "./MonthGrid";
+import OnThisDay from "./OnThisDay";
 
 const CARD_PADDING = 4;
-const CARD_VERTICAL_SPACE = 32;
 // The remaining gap shows that a number belongs to the sketch above it, not the one below.
-const SKETCH_FILL_RATIO = 0.88;
-// Every month has the same height, so nothing below the grid moves when the month changes.
-const MAX_GRID_ASPECT_RATIO = 0.94;
-const MIN_GRID_HEIGHT = MAX_WEEK_COUNT * TOUCH_TARGET_SIZE;
+const SKETCH_FILL_RATIO = 0.9;
+// `heightRatio` is the grid's share of the screen. An empty grid leaves room for the prompt.
+const FILLED_GRID = { heightRatio: 0.5, minRowHeight: 50 };
+const EMPTY_GRID = { heightRatio: 0.41, minRowHeight: TOUCH_TARGET_SIZE };
 
-function computeLayout(width, height, weekCount) {
+function computeLayout({ width, height }, { heightRatio, minRowHeight }, weekCount) {
   // A narrow screen gives up its margins so that each column stays a full touch target.
   const spareWidth = width - DAYS_PER_WEEK * TOUCH_TARGET_SIZE - 2 * CARD_PADDING;
   const margin = Math.max(0, Math.min(SCREEN_PADDING, spareWidth / 2));
   const columnWidth = (width - 2 * (margin + CARD_PADDING)) / DAYS_PER_WEEK;
-  const fittingHeight = height - WEEKDAY_ROW_HEIGHT - CARD_VERTICAL_SPACE;
-  const rowHeight =
-    Math.max(MIN_GRID_HEIGHT, Math.min(width * MAX_GRID_ASPECT_RATIO, fittingHeight)) / weekCount;
+  const rowHeight = Math.max(minRowHeight, (height * heightRatio) / weekCount);
   const sketchSize = Math.floor(
     Math.min(columnWidth - 2, (rowHeight - DAY_NUMBER_HEIGHT) * SKETCH_FILL_RATIO)
   );
   return { margin, rowHeight, sketchSize };
 }
 
-/** The card of one month, fitted into `width` by `height`. */
-function MonthPage({ month, width, height }) {
-  const { t } = useLingui();
+/** The card of one month. The current month has "On this day" below it. */
+function MonthPage({ month }) {
   const today = useToday();
   const { firstWeekday } = useDateFormat();
-  const isDiaryEmpty = useStoredState((state) => state.months.length === 0);
+  const frame = useSafeFrame();
+  const isDiaryEmpty = useIsDiaryEmpty();
+  const scrollViewRef = useRef(null);
   const { data, error, refetch } = useMonthQuery(month);
-  const weekCount = listWeeks(month, firstWeekday).length;
-  const { margin, rowHeight, sketchSize } = computeLayout(width, height, weekCount);
+  const { margin, rowHeight, sketchSize } = computeLayout(
+    frame,
+    isDiaryEmpty ? EMPTY_GRID : FILLED_GRID,
+    listWeeks(month, firstWeekday).length
+  );
 
   const renderDay = (date) =>
     data && (
@@ -56,27 +59,27 @@ function MonthPage({ month, width, height }) {
       />
     );
 
+  if (error) return <ReadErrorView onRetry={refetch} />;
   return (
-    <View style={[styles.page, { paddingHorizontal: margin }]}>
+    <ScrollView
+      ref={scrollViewRef}
+      alwaysBounceVertical={false}
+      contentContainerStyle={[styles.content, { paddingHorizontal: margin }]}
+    >
+      {data?.isDamaged && <DamageNotice scope="month" />}
       <Card radius="large" style={styles.card}>
-        {error ? (
-          <ReadErrorView onRetry={refetch} />
-        ) : (
-          <MonthGrid month={month} rowHeight={rowHeight} renderDay={renderDay} />
-        )}
+        <MonthGrid month={month} rowHeight={rowHeight} renderDay={renderDay} />
       </Card>
-      {data?.isDamaged && (
-        <Notice
-          message={t`Part of this month couldn't be read. It is kept on your phone as it is, and a backup may bring it back.`}
-        />
+      {month === getMonth(today) && (
+        <OnThisDay onExpanded={({ y }) => scrollViewRef.current.scrollTo({ y })} />
       )}
-    </View>
+    </ScrollView>
   );
 }
 
 export default memo(MonthPage);
 
 const styles = StyleSheet.create({
-  page: { gap: 12, paddingTop: 4, paddingBottom: 12 },
+  content: { gap: 12, paddingTop: 4, paddingBottom: 8 },
   card: { paddingHorizontal: CARD_PADDING, paddingVertical: 8 }
 });

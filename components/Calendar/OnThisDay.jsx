@@ -1,18 +1,22 @@
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { SCREEN_PADDING } from "../../constants/layout";
+import { View } from "react-native";
 import { useToday } from "../../contexts/CalendarContext";
+import { createThemedStyles } from "../../contexts/ThemeContext";
 import { useMemoriesQuery } from "../../hooks/diary/diaryQueries";
 import AppText from "../common/AppText";
-import Button from "../common/Button";
 import EntryRow from "../common/EntryRow";
+import Icon from "../common/Icon";
+import Touchable from "../common/Touchable";
 
-export default function OnThisDay() {
+/** Calls `onExpanded` with the list's layout once it shows the earlier years. */
+export default function OnThisDay({ onExpanded }) {
   const { t } = useLingui();
+  const styles = useStyles();
   const today = useToday();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [expandedDate, setExpandedDate] = useState(null);
+  const isExpanded = expandedDate === today;
   const { data } = useMemoriesQuery(today, isExpanded ? Infinity : 1);
   if (!data?.memories.length) return null;
 
@@ -24,29 +28,43 @@ export default function OnThisDay() {
       : t`${plural(yearCount, { one: "One year ago today", other: "# years ago today" })}`;
   }
 
+  function handleLayout({ nativeEvent }) {
+    if (isExpanded) onExpanded(nativeEvent.layout);
+  }
+
+  const expandButton = (
+    <Touchable onPress={() => setExpandedDate(today)} style={styles.expandButton}>
+      <AppText variant="caption" color="textSecondary" isCentered maxScale={1}>
+        {t`Earlier years`}
+      </AppText>
+      <Icon name="chevron-down" size={16} />
+    </Touchable>
+  );
+
   return (
-    <View style={styles.list}>
+    <View style={styles.list} onLayout={handleLayout} testID="on-this-day">
       {data.memories.map(({ entry, sketch, occasion }) => (
-        <EntryRow key={entry.date} entry={entry} sketch={sketch} caption={getCaption(occasion)} />
-      ))}
-      {data.hasMore && (
-        <Button
-          label={t`Earlier years`}
-          icon="chevron-down"
-          variant="plain"
-          isCompact
-          onPress={() => setIsExpanded(true)}
+        <EntryRow
+          key={entry.date}
+          entry={entry}
+          sketch={sketch}
+          caption={getCaption(occasion)}
+          numberOfLines={isExpanded ? undefined : 2}
+          accessory={data.hasMore && expandButton}
         />
-      )}
-      {isExpanded && !data.hasMore && data.memories.length === 1 && (
-        <AppText variant="caption" color="textSecondary" isCentered>
-          {t`Nothing earlier on this date.`}
-        </AppText>
-      )}
+      ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  list: { gap: 10, paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 }
-});
+const useStyles = createThemedStyles((colors) => ({
+  list: { gap: 10 },
+  expandButton: {
+    width: 72,
+    alignItems: "center",
+    justifyContent: "center",
+    marginVertical: 12,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.border
+  }
+}));

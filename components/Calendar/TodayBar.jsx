@@ -2,6 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { useDateFormat, useToday } from "../../contexts/CalendarContext";
+import useIsDiaryEmpty from "../../hooks/calendar/useIsDiaryEmpty";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
 import AppText from "../common/AppText";
 import IconButton from "../common/IconButton";
@@ -13,6 +14,7 @@ export default function TodayBar({ year }) {
   const today = useToday();
   const { formatDay, formatShortDay, formatWeekday } = useDateFormat();
   const { isNarrow } = useSafeFrame();
+  const isDiaryEmpty = useIsDiaryEmpty();
 
   return (
     <View style={styles.bar}>
@@ -25,7 +27,7 @@ export default function TodayBar({ year }) {
           {formatWeekday(today)}
         </AppText>
       </View>
-      <IconButton icon="search" label={t`Search`} onPress={() => router.navigate("/search")} />
+      {!isDiaryEmpty && <IconButton icon="search" label={t`Search`} onPress={() => router.navigate("/search")} />}
       <IconButton
         icon="grid"
         label={t`Year view`}

@@ -1,19 +1,17 @@
 import { useLingui } from "@lingui/react/macro";
 import { router, useIsFocused } from "expo-router";
-import { StyleSheet } from "react-native";
 import { useToday } from "../../contexts/CalendarContext";
-import { openEditor, openPicture } from "../../hooks/common/navigation";
+import { openEditor } from "../../hooks/common/navigation";
 import { useNearbyDatesQuery } from "../../hooks/diary/diaryQueries";
 import { getMonth } from "../../utils/dates/dates";
-import IconButton from "../common/IconButton";
 import MessageView from "../common/MessageView";
 import Pager from "../common/Pager";
 import ReadErrorView from "../common/ReadErrorView";
 import Screen from "../common/Screen";
 import TopBar from "../common/TopBar";
 import DayActions from "./DayActions";
+import DayFooter from "./DayFooter";
 import DayPage from "./DayPage";
-import NeighbourLinks from "./NeighbourLinks";
 
 const showDate = (date) => router.setParams({ date });
 const renderDayPage = (date) => <DayPage date={date} />;
@@ -33,7 +31,7 @@ export default function DayDetail({ date }) {
       <TopBar
         action={
           hasEntry && (
-            <IconButton icon="share" label={t`Share this day`} onPress={() => openPicture(date)} />
+            <DayActions date={date} />
           )
         }
       />
@@ -55,22 +53,16 @@ export default function DayDetail({ date }) {
             next={nextDate}
             onChange={showDate}
             renderPage={renderDayPage}
-            style={styles.pager}
             testID="day-pager"
           />
-          <NeighbourLinks
+          <DayFooter
             date={date}
             previousDate={previousDate}
             nextDate={nextDate}
             onChange={showDate}
           />
-          <DayActions date={date} />
         </>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  pager: { flex: 1 }
-});

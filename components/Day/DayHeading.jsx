@@ -1,17 +1,16 @@
 import { View } from "react-native";
 import { useDateFormat } from "../../contexts/CalendarContext";
-import { getYear } from "../../utils/dates/dates";
 import AppText from "../common/AppText";
 
 export default function DayHeading({ date }) {
-  const { formatDay, formatWeekday } = useDateFormat();
+  const { formatLongDate, formatWeekday } = useDateFormat();
   return (
     <View accessible role="heading">
       <AppText variant="handwritingLarge" color="textSecondary" isCentered isCompact>
-        {formatDay(date)}
+        {formatWeekday(date)}
       </AppText>
       <AppText variant="caption" color="textSecondary" isCentered>
-        {formatWeekday(date)}, {getYear(date)}
+        {formatLongDate(date)}
       </AppText>
     </View>
   );

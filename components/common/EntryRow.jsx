@@ -8,33 +8,57 @@ import EntryLine from "./EntryLine";
 import Touchable from "./Touchable";
 
 const SKETCH_SIZE = 60;
+// Larger handwriting would break inside words beside the sketch.
+const MAX_LINE_SCALE = 1.4;
 
-/** A card that opens the entry's day. `sketch` is undefined while it loads. */
-export default function EntryRow({ entry, sketch, caption, captionSuffix, children }) {
+/**
+ * A card that opens the entry's day. `sketch` is undefined while it loads. `children` replace the
+ * line's text, `footer` goes below the line, and `accessory` is a control at the card's end.
+ */
+export default function EntryRow({
+  entry,
+  sketch,
+  caption,
+  captionSuffix,
+  numberOfLines,
+  footer,
+  accessory,
+  accessibilityHint,
+  children
+}) {
   const describeEntry = useEntryDescription();
   return (
-    <Touchable
-      aria-label={`${caption}, ${describeEntry(entry)}`}
-      onPress={() => openDay(entry.date)}
-    >
-      <Card style={styles.card}>
+    <Card style={styles.card}>
+      <Touchable
+        aria-label={`${caption}, ${describeEntry(entry)}`}
+        accessibilityHint={accessibilityHint}
+        onPress={() => openDay(entry.date)}
+        style={styles.button}
+      >
         <View style={styles.sketch}>
-          {sketch !== undefined && <PencilSketch sketch={sketch} size={SKETCH_SIZE} />}
+          {sketch !== undefined && (
+            <PencilSketch sketch={sketch} size={SKETCH_SIZE} date={entry.date} />
+          )}
         </View>
         <View style={styles.texts}>
           <AppText variant="caption" color="textSecondary" style={styles.caption}>
             {caption}
             {captionSuffix}
           </AppText>
-          <EntryLine text={entry.text}>{children}</EntryLine>
+          <EntryLine text={entry.text} numberOfLines={numberOfLines} maxScale={MAX_LINE_SCALE}>
+            {children}
+          </EntryLine>
+          {footer}
         </View>
-      </Card>
-    </Touchable>
+      </Touchable>
+      {accessory}
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", gap: 10, padding: 12 },
+  card: { flexDirection: "row" },
+  button: { flex: 1, flexDirection: "row", alignItems: "center", gap: 10, padding: 12 },
   sketch: { width: SKETCH_SIZE, height: SKETCH_SIZE },
   texts: { flex: 1 },
   caption: { paddingHorizontal: 3 }

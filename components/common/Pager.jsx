@@ -34,7 +34,7 @@ function Page({ isCurrent, position, offset, children }) {
  * Full-width pages that follow the finger, with both neighbours mounted. Pages are identified by
  * keys that sort in page order; `previous` and `next` are null at the ends.
  */
-export default function Pager({ current, previous, next, onChange, renderPage, style, testID }) {
+export default function Pager({ current, previous, next, onChange, renderPage, testID }) {
   const { width } = useWindowDimensions();
   // Pages keep their position in one long row, so no frame shows a page being recentered.
   const [pagePosition, setPagePosition] = useState({ key: current, index: 0 });
@@ -73,7 +73,7 @@ export default function Pager({ current, previous, next, onChange, renderPage, s
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <View style={[styles.viewport, style]} collapsable={false}>
+      <View style={styles.viewport} collapsable={false}>
         {pageKeys.map(
           (key, slotIndex) =>
             key && (
@@ -93,7 +93,7 @@ export default function Pager({ current, previous, next, onChange, renderPage, s
 }
 
 const styles = StyleSheet.create({
-  viewport: { overflow: "hidden" },
-  currentPage: { flexGrow: 1 },
+  viewport: { flex: 1, overflow: "hidden" },
+  currentPage: { flex: 1 },
   neighbourPage: { position: "absolute", inset: 0 }
 });

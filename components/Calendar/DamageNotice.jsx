@@ -1,0 +1,14 @@
+import { useLingui } from "@lingui/react/macro";
+import Notice from "../common/Notice";
+
+/** Says that the shown `scope`, "day", "month", "year" or "diary", has unreadable parts. */
+export default function DamageNotice({ scope, style }) {
+  const { t } = useLingui();
+  const messages = {
+    day: t`Part of this day couldn't be read. It is kept on your phone as it is, and a backup may bring it back.`,
+    month: t`Part of this month couldn't be read. It is kept on your phone as it is, and a backup may bring it back.`,
+    year: t`Part of this year couldn't be read. It is kept on your phone as it is, and a backup may bring it back.`,
+    diary: t`Part of your diary couldn't be read. It is kept on your phone as it is, and a backup may bring it back.`
+  };
+  return <Notice message={messages[scope]} style={style} />;
+}
