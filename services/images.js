@@ -20,7 +20,9 @@ async function requestSavePermission() {
 export const images = {
   /** Returns the file URI of a PNG of a mounted view with `collapsable={false}` and a background. */
   async capture(viewRef) {
-    const location = await captureRef(viewRef, { format: "png", result: "tmpfile" });
+    // Without useRenderInContext, iOS reports success with a blank image for a large view.
+    const options = { format: "png", result: "tmpfile", useRenderInContext: true };
+    const location = await captureRef(viewRef, options);
     // iOS returns a path, Android a URI.
     return location.startsWith(FILE_SCHEME) ? location : FILE_SCHEME + location;
   },

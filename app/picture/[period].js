@@ -1,26 +1,25 @@
+import { useLingui } from "@lingui/react/macro";
 import { useLocalSearchParams } from "expo-router";
+import LoadingView from "../../components/common/LoadingView";
 import NotFoundScreen from "../../components/common/NotFoundScreen";
-import { DayPicture, MonthPicture, YearPicture } from "../../components/Picture/PeriodPicture";
-import PicturePreview from "../../components/Picture/PicturePreview";
-import { useDayQuery, useMonthQuery, useYearQuery } from "../../hooks/diary/diaryQueries";
-import { getPeriodType } from "../../utils/dates/periods";
-
-function DayPreview({ period }) {
-  return <PicturePreview period={period} query={useDayQuery(period)} Picture={DayPicture} />;
-}
-
-function MonthPreview({ period }) {
-  return <PicturePreview period={period} query={useMonthQuery(period)} Picture={MonthPicture} />;
-}
-
-function YearPreview({ period }) {
-  return <PicturePreview period={period} query={useYearQuery(period)} Picture={YearPicture} />;
-}
-
-const PREVIEWS = { day: DayPreview, month: MonthPreview, year: YearPreview };
+import ReadErrorView from "../../components/common/ReadErrorView";
+import Screen from "../../components/common/Screen";
+import TopBar from "../../components/common/TopBar";
+import PictureExport from "../../components/Picture/PictureExport";
+import usePictureQuery from "../../hooks/picture/usePictureQuery";
 
 export default function PictureScreen() {
-  const { period } = useLocalSearchParams();
-  const Preview = PREVIEWS[getPeriodType(period)];
-  return Preview ? <Preview key={period} period={period} /> : <NotFoundScreen />;
+  const { t } = useLingui();
+  const { period, mode } = useLocalSearchParams();
+  const { data: content, error, refetch } = usePictureQuery(period);
+  if (content === null) return <NotFoundScreen />;
+
+  return (
+    <Screen>
+      <TopBar title={t`Your picture`} isModal />
+      {error && <ReadErrorView onRetry={refetch} />}
+      {!error && !content && <LoadingView />}
+      {content && <PictureExport period={period} mode={mode} content={content} />}
+    </Screen>
+  );
 }

@@ -1,18 +1,20 @@
 import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDateFormat } from "../../contexts/CalendarContext";
+import { useZoom } from "../../contexts/ZoomContext";
 import { listWeeks } from "../../utils/dates/dates";
 import AppText from "../common/AppText";
 
-export const WEEKDAY_ROW_HEIGHT = 32;
+const WEEKDAY_ROW_HEIGHT = 32;
 
 /** Weekday names above the weeks of `month`. `renderDay(date)` returns a cell with flex 1. */
 export default function MonthGrid({ month, rowHeight, renderDay }) {
   const { firstWeekday, listWeekdayNames } = useDateFormat();
+  const zoom = useZoom();
 
   return (
     <>
-      <View style={styles.weekdayRow} aria-hidden>
+      <View style={[styles.weekdayRow, { height: WEEKDAY_ROW_HEIGHT * zoom }]} aria-hidden>
         {listWeekdayNames().map((name) => (
           <AppText
             key={name}
@@ -27,7 +29,7 @@ export default function MonthGrid({ month, rowHeight, renderDay }) {
         ))}
       </View>
       {listWeeks(month, firstWeekday).map((week, row) => (
-        <View key={row} style={[styles.week, { height: rowHeight }]}>
+        <View key={row} style={[styles.week, { height: rowHeight * zoom }]}>
           {week.map((date, column) => (
             <Fragment key={column}>
               {date ? renderDay(date) : <View style={styles.spacer} />}
@@ -40,7 +42,7 @@ export default function MonthGrid({ month, rowHeight, renderDay }) {
 }
 
 const styles = StyleSheet.create({
-  weekdayRow: { height: WEEKDAY_ROW_HEIGHT, flexDirection: "row", alignItems: "center" },
+  weekdayRow: { flexDirection: "row", alignItems: "center" },
   weekday: { flex: 1, paddingHorizontal: 0 },
   week: { flexDirection: "row" },
   spacer: { flex: 1 }

@@ -1,7 +1,11 @@
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { StyleSheet, View } from "react-native";
+import { TEXT_STYLES } from "../../constants/typography";
 import { useDateFormat, useToday } from "../../contexts/CalendarContext";
+import { useZoom } from "../../contexts/ZoomContext";
+import { describeMoodCount } from "../../hooks/diary/moodNames";
+import { countMoods } from "../../utils/calendar/countMoods";
 import { DAYS_PER_WEEK, MAX_WEEK_COUNT, getMonth, listMonthsOfYear } from "../../utils/dates/dates";
 import AppText from "../common/AppText";
 import Touchable from "../common/Touchable";
@@ -9,41 +13,45 @@ import MiniMonth from "./MiniMonth";
 
 const COLUMN_COUNT = 3;
 const ROW_COUNT = 4;
-const COLUMN_GAP = 10;
-// The month name and the gap below the last week.
-const MONTH_TITLE_SPACE = 27;
+// The rest of the width is two gutters, each wider than a day.
+const MONTH_WIDTH_RATIO = 0.3;
+const MONTH_NAME_HEIGHT = TEXT_STYLES.handwritingSmall.lineHeight;
 
 /**
- * Twelve months fitted into `width` by `height`. With `onMonthPress`, the months up to `lastMonth`
- * are buttons and the current one is highlighted.
+ * Twelve months fitted into `width` by `height`. `mode` is "drawings" or "feelings". With
+ * `onMonthPress`, the months up to `lastMonth` are buttons and the current one is highlighted.
  */
-export default function YearGrid({ year, daysByDate, width, height, lastMonth, onMonthPress }) {
-  const { t } = useLingui();
+export default function YearGrid({ year, daysByDate, mode, width, height, lastMonth, onMonthPress }) {
+  const { t, i18n } = useLingui();
   const today = useToday();
+  const zoom = useZoom();
   const { formatMonthName } = useDateFormat();
-  const monthWidth = Math.floor((width - COLUMN_GAP * (COLUMN_COUNT - 1)) / COLUMN_COUNT);
+  const monthWidth = Math.floor(width * MONTH_WIDTH_RATIO);
   const monthHeight = Math.floor(height / ROW_COUNT);
-  const entryMonths = [...daysByDate.keys()].map(getMonth);
   const Container = onMonthPress ? Touchable : View;
 
   function getButtonProps(month) {
-    const dayCount = entryMonths.filter((entryMonth) => entryMonth === month).length;
+    const days = [...daysByDate.values()].filter(({ entry }) => entry.date.startsWith(month));
+    const dayCount = days.length;
+    const descriptions =
+      mode === "feelings"
+        ? countMoods(days)
+            .filter((moodCount) => moodCount.dayCount > 0)
+            .map((moodCount) => describeMoodCount(moodCount, i18n))
+        : [t`${plural(dayCount, { one: "# day drawn", other: "# days drawn" })}`];
     return {
-      "aria-label": [
-        formatMonthName(month),
-        t`${plural(dayCount, { one: "# day drawn", other: "# days drawn" })}`
-      ].join(", "),
+      "aria-label": [formatMonthName(month), ...descriptions].join(", "),
       disabled: month > lastMonth,
       onPress: () => onMonthPress(month)
     };
   }
 
   return (
-    <View style={[styles.grid, { width }]}>
+    <View style={styles.grid}>
       {listMonthsOfYear(year).map((month) => (
         <Container
           key={month}
-          style={{ width: monthWidth, height: monthHeight }}
+          style={{ width: monthWidth * zoom, height: monthHeight * zoom }}
           {...(onMonthPress && getButtonProps(month))}
         >
           <AppText
@@ -57,9 +65,10 @@ export default function YearGrid({ year, daysByDate, width, height, lastMonth, o
           <MiniMonth
             month={month}
             daysByDate={daysByDate}
+            mode={mode}
             today={today}
             columnWidth={monthWidth / DAYS_PER_WEEK}
-            rowHeight={(monthHeight - MONTH_TITLE_SPACE) / MAX_WEEK_COUNT}
+            rowHeight={(monthHeight - MONTH_NAME_HEIGHT) / MAX_WEEK_COUNT}
           />
         </Container>
       ))}

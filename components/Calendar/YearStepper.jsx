@@ -16,8 +16,7 @@ export default function YearStepper({ year, onChange }) {
       onNext={year < getYear(lastMonth) ? () => onChange(year + 1) : null}
     >
       <AppText
-        variant="title"
-        color="textSecondary"
+        variant="handwritingTitle"
         role="heading"
         isCentered
         isCompact
@@ -30,5 +29,5 @@ export default function YearStepper({ year, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  year: { minWidth: 76 }
+  year: { minWidth: 84 }
 });

@@ -1,74 +1,85 @@
-import { plural } from "@lingui/core/macro";
-import { useLingui } from "@lingui/react/macro";
 import { StyleSheet, View } from "react-native";
-import { useDateFormat } from "../../contexts/CalendarContext";
-import { getDayNumber, getYear } from "../../utils/dates/dates";
+import { useDateFormat, useToday } from "../../contexts/CalendarContext";
+import { useZoom } from "../../contexts/ZoomContext";
+import { getPeriodType } from "../../utils/dates/periods";
+import DayNumber from "../Calendar/DayNumber";
 import MonthGrid from "../Calendar/MonthGrid";
 import YearGrid from "../Calendar/YearGrid";
+import YearSummary from "../Calendar/YearSummary";
 import AppText from "../common/AppText";
 import EntryLine from "../common/EntryLine";
+import DayHeading from "../Day/DayHeading";
+import MoodFace from "../Sketch/MoodFace";
 import PencilSketch from "../Sketch/PencilSketch";
-import PictureFrame, { PICTURE_CONTENT_WIDTH } from "./PictureFrame";
+import { PICTURE_CONTENT_WIDTH } from "./PictureFrame";
 
-const YEAR_GRID_HEIGHT = 500;
-const MONTH_SKETCH_SIZE = 44;
+const YEAR_GRID_HEIGHT = 460;
+const MONTH_ROW_HEIGHT = 70;
 
-export function YearPicture({ period, data: { daysByDate }, ...frameProps }) {
-  const { t } = useLingui();
-  const dayCount = daysByDate.size;
+function PictureTitle({ children }) {
   return (
-    <PictureFrame
-      title={period}
-      subtitle={t`${plural(dayCount, { one: "# day drawn", other: "# days drawn" })}`}
-      {...frameProps}
-    >
-      <YearGrid
-        year={period}
-        daysByDate={daysByDate}
-        width={PICTURE_CONTENT_WIDTH}
-        height={YEAR_GRID_HEIGHT}
-      />
-    </PictureFrame>
+    <AppText variant="handwritingLarge" color="textSecondary" isCentered>
+      {children}
+    </AppText>
   );
 }
 
-export function MonthPicture({ period, data: { daysByDate }, ...frameProps }) {
-  const { formatMonthName } = useDateFormat();
+function YearPicture({ period, daysByDate, mode }) {
+  const sharedProps = { daysByDate, mode, width: PICTURE_CONTENT_WIDTH };
+  return (
+    <View>
+      <PictureTitle>{period}</PictureTitle>
+      <YearGrid year={period} height={YEAR_GRID_HEIGHT} {...sharedProps} />
+      <YearSummary {...sharedProps} />
+    </View>
+  );
+}
+
+function MonthPicture({ period, daysByDate }) {
+  const { formatMonthAndYear } = useDateFormat();
+  const today = useToday();
 
   function renderDay(date) {
-    const sketch = daysByDate.get(date)?.sketch;
+    const day = daysByDate.get(date);
     return (
       <View style={styles.monthCell}>
-        {sketch && <PencilSketch sketch={sketch} size={MONTH_SKETCH_SIZE} />}
-        <AppText variant="dayNumber" color="textSecondary">
-          {getDayNumber(date)}
-        </AppText>
+        {day?.sketch && <PencilSketch sketch={day.sketch} size={45} date={date} />}
+        <DayNumber date={date} mood={day?.entry.mood} color={date > today ? "textDisabled" : "text"} />
       </View>
     );
   }
 
   return (
-    <PictureFrame title={formatMonthName(period)} subtitle={getYear(period)} {...frameProps}>
-      <MonthGrid month={period} rowHeight={68} renderDay={renderDay} />
-    </PictureFrame>
+    <View>
+      <PictureTitle>{formatMonthAndYear(period)}</PictureTitle>
+      <MonthGrid month={period} rowHeight={MONTH_ROW_HEIGHT} renderDay={renderDay} />
+    </View>
   );
 }
 
-export function DayPicture({ period, data: { entry, sketch }, ...frameProps }) {
-  const { formatDay, formatWeekday } = useDateFormat();
-  const subtitle = `${formatWeekday(period)}, ${getYear(period)}`;
+function DayPicture({ period, daysByDate }) {
+  const zoom = useZoom();
+  const { entry, sketch } = daysByDate.get(period);
   return (
-    <PictureFrame title={formatDay(period)} subtitle={subtitle} {...frameProps}>
-      <View style={styles.day}>
-        <PencilSketch sketch={sketch} size={260} />
-        <EntryLine text={entry.text} variant="handwritingTitle" style={styles.line} />
-      </View>
-    </PictureFrame>
+    <View style={[styles.day, { gap: 8 * zoom, padding: 12 * zoom }]}>
+      <DayHeading date={period} />
+      <PencilSketch sketch={sketch} size={260} date={period} />
+      <EntryLine text={entry.text} variant="handwritingTitle" style={styles.line} />
+      {entry.mood && <MoodFace mood={entry.mood} size={32} />}
+    </View>
   );
+}
+
+const PICTURES_BY_PERIOD_TYPE = { day: DayPicture, month: MonthPicture, year: YearPicture };
+
+/** The content of a PictureFrame for `period`. `mode` applies to a year. */
+export default function PeriodPicture({ period, daysByDate, mode }) {
+  const Picture = PICTURES_BY_PERIOD_TYPE[getPeriodType(period)];
+  return <Picture period={period} daysByDate={daysByDate} mode={mode} />;
 }
 
 const styles = StyleSheet.create({
   monthCell: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
-  day: { alignItems: "center", paddingHorizontal: 12, paddingBottom: 12 },
+  day: { alignItems: "center" },
   line: { alignSelf: "stretch", textAlign: "center" }
 });

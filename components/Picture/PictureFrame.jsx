@@ -1,52 +1,49 @@
+import { useLingui } from "@lingui/react/macro";
 import { StyleSheet, View } from "react-native";
 import { LIGHT_COLORS } from "../../constants/colors";
 import { FontScaleContext } from "../../contexts/FontScaleContext";
 import { ThemeContext } from "../../contexts/ThemeContext";
+import { ZoomContext } from "../../contexts/ZoomContext";
 import AppText from "../common/AppText";
 import AppMark from "../Sketch/AppMark";
 
+const PADDING = 16;
+const CREDIT_FONT_SCALE = 0.5;
 export const PICTURE_WIDTH = 360;
-export const PICTURE_CONTENT_WIDTH = 328;
+export const PICTURE_CONTENT_WIDTH = PICTURE_WIDTH - 2 * PADDING;
 
-/** The view that is captured: always light paper, with a title and the mark, at one text size. */
-export default function PictureFrame({ ref, title, subtitle, onLayout, children }) {
+/** Light paper with the mark, `zoom` times PICTURE_WIDTH wide, whatever the theme and text size. */
+export default function PictureFrame({ zoom = 1, hasWordSketch, children, ...viewProps }) {
+  const { t } = useLingui();
+  const sizeStyle = { width: PICTURE_WIDTH * zoom, padding: PADDING * zoom, gap: 8 * zoom };
+
   return (
     <ThemeContext value={LIGHT_COLORS}>
       <FontScaleContext value={1}>
-        <View
-          ref={ref}
-          collapsable={false}
-          onLayout={onLayout}
-          style={styles.paper}
-          testID="picture"
-        >
-          <AppText variant="handwritingLarge" color="textSecondary">
-            {title}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
-          </AppText>
-          <View style={styles.content}>{children}</View>
-          <View style={styles.signature}>
-            <AppMark size={30} />
-            <AppText variant="handwritingSmall" color="textSecondary">
-              Pencilday
-            </AppText>
+        <ZoomContext value={zoom}>
+          <View collapsable={false} style={[styles.paper, sizeStyle]} {...viewProps}>
+            {children}
+            <View>
+              <View style={styles.signature}>
+                <AppMark size={28} />
+                <AppText variant="handwritingSmall" color="textSecondary">
+                  Pencilday
+                </AppText>
+              </View>
+              {hasWordSketch && (
+                <AppText variant="caption" color="textSecondary" isCentered maxScale={CREDIT_FONT_SCALE}>
+                  {t`Word sketches use art adapted from OpenMoji (openmoji.org), CC BY-SA 4.0`}
+                </AppText>
+              )}
+            </View>
           </View>
-        </View>
+        </ZoomContext>
       </FontScaleContext>
     </ThemeContext>
   );
 }
 
 const styles = StyleSheet.create({
-  paper: {
-    width: PICTURE_WIDTH,
-    alignItems: "center",
-    paddingTop: 20,
-    paddingBottom: 16,
-    backgroundColor: LIGHT_COLORS.background
-  },
-  content: { width: PICTURE_CONTENT_WIDTH, marginVertical: 12 },
-  signature: { flexDirection: "row", alignItems: "center", gap: 2 }
+  paper: { backgroundColor: LIGHT_COLORS.background },
+  signature: { flexDirection: "row", alignItems: "center", justifyContent: "center" }
 });

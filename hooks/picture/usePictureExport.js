@@ -1,7 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import { useOverlay } from "../../contexts/OverlayContext";
 import { useServices } from "../../contexts/ServicesContext";
-import { goBack } from "../common/navigation";
+import useCloseScreen from "../common/useCloseScreen";
 import useExclusiveAction from "../common/useExclusiveAction";
 
 /** Exports the view in `pictureRef` as a PNG. */
@@ -9,6 +9,7 @@ export default function usePictureExport(pictureRef) {
   const { t } = useLingui();
   const { images, haptics, systemSettings } = useServices();
   const { showDialog, showToast } = useOverlay();
+  const closeScreen = useCloseScreen();
   const runAction = useExclusiveAction();
 
   function exportPicture(deliverImage) {
@@ -32,7 +33,7 @@ export default function usePictureExport(pictureRef) {
     if ((await images.saveToPhotos(uri)) === "saved") {
       haptics.playSuccess();
       showToast(t`Saved to your photos`);
-      goBack();
+      closeScreen();
       return;
     }
     const choice = await showDialog({
