@@ -5,11 +5,11 @@ import IconButton from "../components/common/IconButton";
 import LoadingView from "../components/common/LoadingView";
 import ReadErrorView from "../components/common/ReadErrorView";
 import Screen from "../components/common/Screen";
-import TextField from "../components/common/TextField";
+import LimitedTextField from "../components/Editor/LimitedTextField";
 import SearchResults from "../components/Search/SearchResults";
+import { MAX_TEXT_LENGTH } from "../constants/limits";
 import { goBack } from "../hooks/common/navigation";
 import { useAllEntriesQuery } from "../hooks/diary/diaryQueries";
-import { limitInput } from "../utils/text/entryText";
 
 export default function SearchScreen() {
   const { t } = useLingui();
@@ -22,11 +22,12 @@ export default function SearchScreen() {
     <Screen avoidsKeyboard scrollsToBottomEdge>
       <View style={styles.bar}>
         <IconButton icon="arrow-left" label={t`Back`} onPress={goBack} />
-        <TextField
+        <LimitedTextField
           label={t`Search your diary`}
           isSearch
           value={query}
-          onChangeText={(input) => setQuery(limitInput(input, query))}
+          maxLength={MAX_TEXT_LENGTH}
+          onChangeText={setQuery}
           style={styles.field}
         />
       </View>

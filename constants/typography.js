@@ -17,6 +17,7 @@ export const TEXT_STYLES = {
   handwritingTitle: createHandwritingStyle(30),
   handwriting: createHandwritingStyle(25),
   handwritingSmall: createHandwritingStyle(20),
+  handwritingNumber: { ...createHandwritingStyle(16), lineHeight: 18 },
   title: { fontFamily: FONTS.semiBold, fontSize: 21, lineHeight: 28 },
   heading: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 23 },
   button: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 22 },

@@ -1,5 +1,6 @@
 import { createContext, useContext, useSyncExternalStore } from "react";
 import { useServices } from "./ServicesContext";
+import { useZoom } from "./ZoomContext";
 
 export const FontScaleContext = createContext(1);
 
@@ -14,8 +15,14 @@ export function FontScaleProvider({ children }) {
  * with `allowFontScaling={false}`. maxFontSizeMultiplier does not limit lineHeight on Android.
  */
 export function useScaledTextStyle(textStyle, maxScale) {
-  const scale = Math.min(useContext(FontScaleContext), maxScale);
+  const zoom = useZoom();
+  const scale = Math.min(useContext(FontScaleContext), maxScale) * zoom;
   if (scale === 1) return textStyle;
-  const { fontSize, lineHeight } = textStyle;
-  return { ...textStyle, fontSize: fontSize * scale, lineHeight: lineHeight && lineHeight * scale };
+  const { fontSize, lineHeight, paddingHorizontal } = textStyle;
+  return {
+    ...textStyle,
+    fontSize: fontSize * scale,
+    lineHeight: lineHeight && lineHeight * scale,
+    paddingHorizontal: paddingHorizontal && paddingHorizontal * zoom
+  };
 }

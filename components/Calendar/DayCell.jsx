@@ -41,7 +41,13 @@ function DayCell({ date, entry, sketch, isToday, isFuture, showsPlaceholder, ske
       style={[styles.cell, isToday && styles.today, isToday && !entry && styles.emptyToday]}
     >
       {entry ? (
-        <Sketch key={entry.sketchId} sketch={sketch} size={sketchSize} date={date} testID={`sketch-${date}`} />
+        <Sketch
+          key={entry.sketchId}
+          sketch={sketch}
+          size={sketchSize}
+          date={date}
+          testID={`sketch-${date}`}
+        />
       ) : (
         <View style={[styles.blank, { height: sketchSize }]}>
           {isToday && <Icon name="plus" size={20} color={colors.primary} />}

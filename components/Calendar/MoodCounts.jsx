@@ -2,7 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import { StyleSheet, View } from "react-native";
 import { MOODS } from "../../constants/pencils";
 import { useZoom } from "../../contexts/ZoomContext";
-import { describeMoodCount } from "../../hooks/diary/moodNames";
+import { describeMoodCount } from "../../hooks/calendar/moodDescriptions";
 import usePalette from "../../hooks/sketch/usePalette";
 import { countMoods } from "../../utils/calendar/countMoods";
 import { getMoodFace } from "../../utils/sketch/moods";

@@ -27,7 +27,9 @@ export default function TodayBar({ year }) {
           {formatWeekday(today)}
         </AppText>
       </View>
-      {!isDiaryEmpty && <IconButton icon="search" label={t`Search`} onPress={() => router.navigate("/search")} />}
+      {!isDiaryEmpty && (
+        <IconButton icon="search" label={t`Search`} onPress={() => router.navigate("/search")} />
+      )}
       <IconButton
         icon="grid"
         label={t`Year view`}

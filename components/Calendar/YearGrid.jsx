@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { TEXT_STYLES } from "../../constants/typography";
 import { useDateFormat, useToday } from "../../contexts/CalendarContext";
 import { useZoom } from "../../contexts/ZoomContext";
-import { describeMoodCount } from "../../hooks/diary/moodNames";
+import { describeMoodCount } from "../../hooks/calendar/moodDescriptions";
 import { countMoods } from "../../utils/calendar/countMoods";
 import { DAYS_PER_WEEK, MAX_WEEK_COUNT, getMonth, listMonthsOfYear } from "../../utils/dates/dates";
 import AppText from "../common/AppText";
@@ -21,7 +21,15 @@ const MONTH_NAME_HEIGHT = TEXT_STYLES.handwritingSmall.lineHeight;
  * Twelve months fitted into `width` by `height`. `mode` is "drawings" or "feelings". With
  * `onMonthPress`, the months up to `lastMonth` are buttons and the current one is highlighted.
  */
-export default function YearGrid({ year, daysByDate, mode, width, height, lastMonth, onMonthPress }) {
+export default function YearGrid({
+  year,
+  daysByDate,
+  mode,
+  width,
+  height,
+  lastMonth,
+  onMonthPress
+}) {
   const { t, i18n } = useLingui();
   const today = useToday();
   const zoom = useZoom();

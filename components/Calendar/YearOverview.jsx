@@ -24,7 +24,11 @@ export default function YearOverview({ year }) {
   const mode = hasMoods ? selectedMode : "drawings";
   // A short screen has room for one row of controls.
   const sharesControlRow = isCompact && hasMoods;
-  const saveProps = { icon: "download", label: t`Save image`, onPress: () => openPicture(year, { mode }) };
+  const saveProps = {
+    icon: "download",
+    label: t`Save image`,
+    onPress: () => openPicture(year, { mode })
+  };
 
   function openMonth(month) {
     showMonth(month);
@@ -48,7 +52,13 @@ export default function YearOverview({ year }) {
     <View style={styles.overview}>
       {hasMoods && !sharesControlRow && modeControl}
       {data?.isDamaged && <DamageNotice scope="year" style={styles.notice} />}
-      <YearPage key={year} year={year} daysByDate={data?.daysByDate} mode={mode} onMonthPress={openMonth} />
+      <YearPage
+        key={year}
+        year={year}
+        daysByDate={data?.daysByDate}
+        mode={mode}
+        onMonthPress={openMonth}
+      />
       {sharesControlRow && (
         <View style={styles.controlRow}>
           {modeControl}

@@ -15,13 +15,7 @@ export default function YearStepper({ year, onChange }) {
       onPrevious={year > getYear(firstMonth) ? () => onChange(year - 1) : null}
       onNext={year < getYear(lastMonth) ? () => onChange(year + 1) : null}
     >
-      <AppText
-        variant="handwritingTitle"
-        role="heading"
-        isCentered
-        isCompact
-        style={styles.year}
-      >
+      <AppText variant="handwritingTitle" role="heading" isCentered isCompact style={styles.year}>
         {year}
       </AppText>
     </Stepper>

@@ -28,13 +28,7 @@ export default function DayDetail({ date }) {
 
   return (
     <Screen>
-      <TopBar
-        action={
-          hasEntry && (
-            <DayActions date={date} />
-          )
-        }
-      />
+      <TopBar action={hasEntry && <DayActions date={date} />} />
       {error && <ReadErrorView onRetry={refetch} />}
       {dates && !hasEntry && isFocused && (
         <MessageView

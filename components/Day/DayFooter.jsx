@@ -25,7 +25,12 @@ export default function DayFooter({ date, previousDate, nextDate, onChange }) {
         style={[styles.link, style]}
       >
         <Icon name={icon} size={18} />
-        <AppText variant="label" color="textSecondary" maxScale={MAX_COMPACT_FONT_SCALE} style={styles.linkText}>
+        <AppText
+          variant="label"
+          color="textSecondary"
+          maxScale={MAX_COMPACT_FONT_SCALE}
+          style={styles.linkText}
+        >
           {formatDate(targetDate)}
         </AppText>
       </Touchable>
@@ -50,7 +55,13 @@ export default function DayFooter({ date, previousDate, nextDate, onChange }) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 6, padding: 12 },
   editButton: { minWidth: "32%" },
-  link: { flex: 1, minHeight: TOUCH_TARGET_SIZE, flexDirection: "row", alignItems: "center", gap: 2 },
+  link: {
+    flex: 1,
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 2
+  },
   linkText: { flexShrink: 1 },
   nextLink: { flexDirection: "row-reverse" }
 });

@@ -44,7 +44,11 @@ function MonthPicture({ period, daysByDate }) {
     return (
       <View style={styles.monthCell}>
         {day?.sketch && <PencilSketch sketch={day.sketch} size={45} date={date} />}
-        <DayNumber date={date} mood={day?.entry.mood} color={date > today ? "textDisabled" : "text"} />
+        <DayNumber
+          date={date}
+          mood={day?.entry.mood}
+          color={date > today ? "textDisabled" : "text"}
+        />
       </View>
     );
   }

@@ -33,7 +33,12 @@ export default function PictureExport({ period, mode, content }) {
         </PictureFrame>
       </PicturePreview>
       <View aria-hidden style={styles.offscreen}>
-        <PictureFrame ref={exportViewRef} zoom={exportZoom} hasWordSketch={hasWordSketch} testID="exported-picture">
+        <PictureFrame
+          ref={exportViewRef}
+          zoom={exportZoom}
+          hasWordSketch={hasWordSketch}
+          testID="exported-picture"
+        >
           {picture}
         </PictureFrame>
       </View>

@@ -31,7 +31,12 @@ export default function PictureFrame({ zoom = 1, hasWordSketch, children, ...vie
                 </AppText>
               </View>
               {hasWordSketch && (
-                <AppText variant="caption" color="textSecondary" isCentered maxScale={CREDIT_FONT_SCALE}>
+                <AppText
+                  variant="caption"
+                  color="textSecondary"
+                  isCentered
+                  maxScale={CREDIT_FONT_SCALE}
+                >
                   {t`Word sketches use art adapted from OpenMoji (openmoji.org), CC BY-SA 4.0`}
                 </AppText>
               )}

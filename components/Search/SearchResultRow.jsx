@@ -2,22 +2,33 @@ import { memo } from "react";
 import { Text } from "react-native";
 import { useDateFormat } from "../../contexts/CalendarContext";
 import { createThemedStyles } from "../../contexts/ThemeContext";
-import { useSketchQuery } from "../../hooks/diary/diaryQueries";
-import { splitByMatches } from "../../utils/search/searchEntries";
-import { getSketchName } from "../../utils/sketch/library";
+import { useThumbnailQuery } from "../../hooks/diary/diaryQueries";
+import useLanguage from "../../hooks/language/useLanguage";
+import { findMatchingTag } from "../../utils/search/searchEntries";
+import { containsTerm, normalizeText } from "../../utils/search/searchText";
+import { getSketchName } from "../../utils/search/sketchTerms";
+import { splitByMatches } from "../../utils/search/splitByMatches";
+import AppText from "../common/AppText";
 import EntryRow from "../common/EntryRow";
 
-/** Reads its own sketch, so that only the rows near the screen read one. */
-function SearchResultRow({ entry, terms }) {
+/**
+ * Shows the sketch's name, its tag or the note's passage where the line does not explain the match.
+ * Reads its own thumbnail, so that only the rows near the screen read one.
+ */
+function SearchResultRow({ entry, terms, searchIndex, noteMatch }) {
   const styles = useStyles();
   const { formatWeekday, formatShortDay } = useDateFormat();
-  const { data: sketch, error } = useSketchQuery(entry.sketchId);
-  const lineSegments = splitByMatches(entry.text, terms);
-  const nameSegments = splitByMatches(getSketchName(entry), terms);
-  const hasMatch = (segments) => segments.some((segment) => segment.isMatch);
+  const { data: sketch, error } = useThumbnailQuery(entry);
+  const sketchName = getSketchName(entry, useLanguage());
+  const otherTerms = terms.filter((term) => !containsTerm(normalizeText(entry.text), term));
+  const keyword = otherTerms.some((term) => containsTerm(normalizeText(sketchName), term))
+    ? sketchName
+    : findMatchingTag(searchIndex, entry.sketchId, otherTerms);
+  const showsPassage = otherTerms.some((term) => noteMatch?.termTexts.includes(term.text));
+  const passage = showsPassage ? noteMatch.passage : undefined;
 
-  const renderSegments = (segments) =>
-    segments.map(({ text, isMatch }, index) =>
+  const highlightMatches = (fullText) =>
+    splitByMatches(fullText, terms).map(({ text, isMatch }, index) =>
       isMatch ? (
         <Text key={index} style={styles.match}>
           {text}
@@ -32,11 +43,17 @@ function SearchResultRow({ entry, terms }) {
       entry={entry}
       sketch={error ? null : sketch}
       caption={`${formatWeekday(entry.date)}, ${formatShortDay(entry.date)}`}
-      captionSuffix={
-        hasMatch(nameSegments) && !hasMatch(lineSegments) && [" · ", renderSegments(nameSegments)]
+      captionSuffix={keyword && [" · ", highlightMatches(keyword)]}
+      accessibilityHint={passage}
+      footer={
+        passage && (
+          <AppText variant="caption" color="textSecondary" numberOfLines={3} style={styles.passage}>
+            {highlightMatches(passage)}
+          </AppText>
+        )
       }
     >
-      {renderSegments(lineSegments)}
+      {highlightMatches(entry.text)}
     </EntryRow>
   );
 }
@@ -44,5 +61,6 @@ function SearchResultRow({ entry, terms }) {
 export default memo(SearchResultRow);
 
 const useStyles = createThemedStyles((colors) => ({
-  match: { color: colors.primary, backgroundColor: colors.primaryContainer }
+  match: { color: colors.primary, backgroundColor: colors.primaryContainer },
+  passage: { marginTop: 2, paddingHorizontal: 3 }
 }));

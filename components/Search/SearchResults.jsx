@@ -1,76 +1,74 @@
+import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
-import { memo, useCallback, useMemo } from "react";
-import { FlatList, StyleSheet } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
 import { SCREEN_PADDING } from "../../constants/layout";
-import { useDateFormat } from "../../contexts/CalendarContext";
 import { openEditor } from "../../hooks/common/navigation";
-import {
-  createSearchIndex,
-  listQueryTerms,
-  listResultRows
-} from "../../utils/search/searchEntries";
+import { useDamagedMonthsQuery } from "../../hooks/diary/diaryQueries";
+import useSearch from "../../hooks/search/useSearch";
+import DamageNotice from "../Calendar/DamageNotice";
 import AppText from "../common/AppText";
 import MessageView from "../common/MessageView";
-import SearchResultRow from "./SearchResultRow";
+import SearchResultList from "./SearchResultList";
 
 function SearchResults({ entries, query }) {
   const { t } = useLingui();
-  const { bottom } = useSafeAreaInsets();
-  const { formatMonthAndYear } = useDateFormat();
-  const searchIndex = useMemo(() => createSearchIndex(entries), [entries]);
-  const terms = useMemo(() => listQueryTerms(query), [query]);
-  const rows = useMemo(() => listResultRows(searchIndex, terms), [searchIndex, terms]);
+  const search = useSearch(entries, query);
+  const { data: damagedMonths = [] } = useDamagedMonthsQuery();
+  const isDamaged = damagedMonths.length > 0 || search.hasNoteError;
+  const dayCount = search.records.length;
+  const searchText = query.trim();
 
-  const renderRow = useCallback(
-    ({ item: { entry, month } }) =>
-      entry ? (
-        <SearchResultRow entry={entry} terms={terms} />
-      ) : (
-        <AppText variant="handwriting" color="textSecondary" role="heading" style={styles.heading}>
-          {formatMonthAndYear(month)}
+  function renderContent() {
+    if (entries.length === 0) {
+      return (
+        <MessageView
+          slug="book"
+          title={t`No days yet`}
+          message={t`Every day you record will be listed here.`}
+          actionLabel={t`Add your first day`}
+          onAction={() => openEditor()}
+        />
+      );
+    }
+    if (dayCount === 0 && !search.isSearchingNotes) {
+      return (
+        <MessageView
+          slug="snail"
+          title={t`Nothing found`}
+          message={t`No day matches “${searchText}”. Try a shorter word, a drawing or a month.`}
+        />
+      );
+    }
+    return (
+      <>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          aria-live="polite"
+          isCompact
+          style={styles.count}
+        >
+          {search.isSearchingNotes
+            ? t`Looking through your notes…`
+            : t`${plural(dayCount, { one: "# day", other: "# days" })}`}
         </AppText>
-      ),
-    [terms, formatMonthAndYear]
-  );
+        <SearchResultList search={search} />
+      </>
+    );
+  }
 
-  if (entries.length === 0) {
-    return (
-      <MessageView
-        slug="book"
-        title={t`No days yet`}
-        message={t`Every day you record will be listed here.`}
-        actionLabel={t`Add your first day`}
-        onAction={() => openEditor()}
-      />
-    );
-  }
-  if (rows.length === 0) {
-    const searchText = query.trim();
-    return (
-      <MessageView
-        slug="snail"
-        title={t`Nothing found`}
-        message={t`No line or drawing matches “${searchText}”. Try a shorter word.`}
-      />
-    );
-  }
   return (
-    <FlatList
-      data={rows}
-      renderItem={renderRow}
-      initialNumToRender={9}
-      windowSize={3}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={[styles.list, { paddingBottom: bottom + SCREEN_PADDING }]}
-    />
+    <>
+      {isDamaged && <DamageNotice scope="diary" style={styles.notice} />}
+      {renderContent()}
+    </>
   );
 }
 
 export default memo(SearchResults);
 
 const styles = StyleSheet.create({
-  list: { gap: 10, paddingHorizontal: SCREEN_PADDING },
-  heading: { marginTop: 8, marginLeft: 6 }
+  notice: { marginHorizontal: SCREEN_PADDING, marginVertical: 4 },
+  count: { paddingHorizontal: SCREEN_PADDING + 8, paddingTop: 4 }
 });

@@ -11,9 +11,9 @@ export function openDay(date) {
   router.navigate(`/day/${date}`);
 }
 
-/** `period` is a year, a month or a date. */
-export function openPicture(period) {
-  router.navigate(`/picture/${period}`);
+/** `period` is a year, a month or a date. For a year, `params` has the `mode` of its page. */
+export function openPicture(period, params = {}) {
+  router.navigate({ pathname: `/picture/${period}`, params });
 }
 
 /** `params` is empty for today, or has `date`, `edit` or `resume`. See loadEditorSessions. */

@@ -1,67 +1,97 @@
-import { splitGraphemes } from "unicode-segmenter/grapheme";
-import { getMonth } from "../dates/dates";
-import { getSketchName } from "../sketch/library";
-import { foldText } from "../text/foldText";
+import { memoizeByKey } from "../common/memoizeByKey";
+import { getMonth, getYear } from "../dates/dates";
+import { containsTerm, listWords, normalizeText } from "./searchText";
+import { getSketchName, listSketchTags } from "./sketchTerms";
 
-export function listQueryTerms(query) {
-  return foldText(query).split(/\s+/).filter(Boolean);
+const YEAR_WITH_UNIT = /\d{4}[年년]/g;
+
+// A keyword, unlike a line, matches only a query that has all of its words in full.
+const createKeyword = (text) => ({ text, words: listWords(text) });
+
+function listMonthKeywords(month, dateFormat) {
+  const title = dateFormat.formatMonthAndYear(month);
+  return [
+    title,
+    dateFormat.formatMonthName(month),
+    `${dateFormat.formatShortMonthName(month)} ${getYear(month)}`,
+    String(getYear(month)),
+    ...(title.match(YEAR_WITH_UNIT) ?? [])
+  ].map(createKeyword);
 }
 
-/** Prepares `entries`, given oldest first, for searching. The index is newest first. */
-export function createSearchIndex(entries) {
-  return entries
-    .map((entry) => ({
-      key: entry.date,
-      month: getMonth(entry.date),
-      entry,
-      searchText: foldText(`${entry.text}\n${getSketchName(entry)}`)
-    }))
-    .reverse();
+/** Prepares `entries`, given oldest first, for searching. The records are newest first. */
+export function createSearchIndex(entries, { language, dateFormat }) {
+  const records = entries.map((entry) => ({
+    key: entry.date,
+    month: getMonth(entry.date),
+    entry,
+    searchText: normalizeText(`${entry.text} | ${getSketchName(entry, language)}`)
+  }));
+  return {
+    records: records.reverse(),
+    getTags: memoizeByKey((sketchId) => listSketchTags(sketchId, language).map(createKeyword)),
+    getMonthKeywords: memoizeByKey((month) => listMonthKeywords(month, dateFormat))
+  };
 }
 
-const filterByTerm = (records, term) =>
-  records.filter((record) => record.searchText.includes(term));
+const listFormTexts = (term) => term.forms.map((form) => form.text);
 
-/** Returns the records whose line or sketch name has every term, each month after a heading row. */
-export function listResultRows(searchIndex, terms) {
+/** Returns the keyword that has one of `termWords` and no word outside `queryWords`, or null. */
+function findKeyword(keywords, termWords, queryWords) {
+  const isMatch = ({ words }) =>
+    words.every((word) => queryWords.includes(word)) &&
+    words.some((word) => termWords.includes(word));
+  return keywords.find(isMatch) ?? null;
+}
+
+function filterByTerm(records, term, { searchIndex, terms, noteMatches }) {
+  const typedWords = terms.map(({ text }) => text);
+  const queryForms = terms.flatMap(listFormTexts);
+  const termForms = listFormTexts(term);
+  const findTag = memoizeByKey((sketchId) =>
+    findKeyword(searchIndex.getTags(sketchId), termForms, queryForms)
+  );
+  const findMonthKeyword = memoizeByKey((month) =>
+    findKeyword(searchIndex.getMonthKeywords(month), [term.text], typedWords)
+  );
+  return records.filter(
+    ({ entry, month, searchText }) =>
+      containsTerm(searchText, term) ||
+      findTag(entry.sketchId) ||
+      findMonthKeyword(month) ||
+      noteMatches?.get(entry.date)?.termTexts.includes(term.text)
+  );
+}
+
+/**
+ * Returns the records that have every term in their line, sketch name, tags, month or note.
+ * `noteMatches` maps a date to its result of matchNote.
+ */
+export function searchEntries(searchIndex, terms, noteMatches) {
+  return terms.reduce(
+    (records, term) => filterByTerm(records, term, { searchIndex, terms, noteMatches }),
+    searchIndex.records
+  );
+}
+
+/** Returns the tag of `sketchId` that `terms` match, or undefined. */
+export function findMatchingTag(searchIndex, sketchId, terms) {
+  const queryForms = terms.flatMap(listFormTexts);
+  return findKeyword(searchIndex.getTags(sketchId), queryForms, queryForms)?.text;
+}
+
+/** Returns `{ rows, headingIndexes }`: `records` with a `{ key, month }` row before each month. */
+export function insertMonthHeadings(records) {
   const rows = [];
+  const headingIndexes = [];
   let currentMonth = null;
-  for (const record of terms.reduce(filterByTerm, searchIndex)) {
+  for (const record of records) {
     if (record.month !== currentMonth) {
       currentMonth = record.month;
+      headingIndexes.push(rows.length);
       rows.push({ key: currentMonth, month: currentMonth });
     }
     rows.push(record);
   }
-  return rows;
-}
-
-/** Splits `text` into `{ text, isMatch }` segments, marking each occurrence of a folded term. */
-export function splitByMatches(text, terms) {
-  if (terms.length === 0) return [{ text, isMatch: false }];
-
-  // Folding changes lengths ("ß" becomes "ss"), so each grapheme records its folded range.
-  let foldedText = "";
-  const graphemes = [...splitGraphemes(text)].map((grapheme) => {
-    const start = foldedText.length;
-    foldedText += foldText(grapheme);
-    return { grapheme, start, end: foldedText.length };
-  });
-
-  const matchRanges = [];
-  for (const term of terms) {
-    let index = foldedText.indexOf(term);
-    while (index >= 0) {
-      matchRanges.push({ start: index, end: index + term.length });
-      index = foldedText.indexOf(term, index + term.length);
-    }
-  }
-
-  const segments = [];
-  for (const { grapheme, start, end } of graphemes) {
-    const isMatch = matchRanges.some((range) => range.start < end && start < range.end);
-    if (segments.at(-1)?.isMatch === isMatch) segments.at(-1).text += grapheme;
-    else segments.push({ text: grapheme, isMatch });
-  }
-  return segments;
+  return { rows, headingIndexes };
 }
