@@ -5,6 +5,11 @@ import { createEntry, readStoredDiary } from "../support/diaryFixtures";
 const entries = ["2024-02-10", "2026-10-05", "2026-10-20"].map((date) => createEntry(date));
 const launchOnDay = (date) => launchApp({ diary: { entries }, url: `/day/${date}` });
 
+function launchWithFields(fields) {
+  const entry = { ...createEntry("2026-10-05"), ...fields };
+  return launchApp({ diary: { entries: [entry] }, url: "/day/2026-10-05" });
+}
+
 test("the previous entry is found across empty months", async () => {
   await launchOnDay("2026-10-05");
   await pressControl("Previous entry, Feb 10, 2024");
@@ -50,4 +55,33 @@ test("a line in a script that Caveat lacks uses the system font", async () => {
     url: "/day/2026-10-05"
   });
   expect(screen.getByText("비 오는 날")).not.toHaveStyle({ fontFamily: "Caveat_600SemiBold" });
+});
+
+test("Undo after a delete brings the day back", async () => {
+  const { keyValueStore } = await launchOnDay("2026-10-05");
+  await pressControl("Delete");
+  await pressControl("Delete day");
+  await pressControl("Undo");
+  expect((await readStoredDiary(keyValueStore)).entries).toEqual(entries);
+});
+
+test("a mood is a face with a name for screen readers", async () => {
+  await launchWithFields({ mood: 2 });
+  expect(screen.getByLabelText("Mood: Low")).toContainElement(screen.getByTestId("mood-face-2"));
+});
+
+test("a note is shown in paragraphs", async () => {
+  await launchWithFields({ note: "Up early.\n\nThen the long way home." });
+  expect(screen.getByText("Then the long way home.")).toBeOnTheScreen();
+});
+
+test("a note of 200,000 characters mounts only its start", async () => {
+  await launchWithFields({ note: "and so on ".repeat(20000).trim() });
+  expect(screen.getAllByText(/and so on/).length).toBeLessThan(10);
+});
+
+test("the delete dialog mentions a note", async () => {
+  await launchWithFields({ note: "Up early." });
+  await pressControl("Delete");
+  expect(screen.getByText("Its line, drawing and note will be removed.")).toBeOnTheScreen();
 });

@@ -1,10 +1,17 @@
-import { screen } from "@testing-library/react-native";
-import { TODAY, launchApp, pressControl, pressDay, swipePager } from "../support/appDriver";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
+import { TODAY, launchApp, pressControl, pressDay, swipePager, typeText } from "../support/appDriver";
 import { createEntry } from "../support/diaryFixtures";
 import { createTestServices } from "../support/testServices";
 
 const launchWithDates = (...dates) =>
   launchApp({ diary: { entries: dates.map((date) => createEntry(date)) } });
+
+const launchWithMood = (mood) =>
+  launchApp({ diary: { entries: [{ ...createEntry("2026-10-05"), mood }] } });
+
+const listPathData = (testId) =>
+  screen.getByTestId(testId).findAllByType("RNSVGPath").map((path) => path.props.d);
 
 function launchInRegion(preferences) {
   return launchApp({
@@ -31,6 +38,21 @@ describe("calendar", () => {
     );
   });
 
+  test("a mood is a dab in the day's cell", async () => {
+    await launchWithMood(4);
+    expect(screen.getByTestId("day-2026-10-05")).toContainElement(screen.getByTestId("mood-dab-4"));
+  });
+
+  test("a day cell reads its mood", async () => {
+    await launchWithMood(4);
+    expect(screen.getByTestId("day-2026-10-05")).toHaveAccessibleName(/, Mood: Good$/);
+  });
+
+  test("one drawing differs between two dates", async () => {
+    await launchWithDates("2026-10-05", "2026-10-06");
+    expect(listPathData("sketch-2026-10-05")).not.toEqual(listPathData("sketch-2026-10-06"));
+  });
+
   test("the week starts on the device's first weekday", async () => {
     await launchInRegion({ languageTag: "en-GB", firstWeekday: 1, uses24HourClock: true });
     const [firstName] = screen.getAllByText(/^(Sun|Mon)$/, { includeHiddenElements: true });
@@ -40,6 +62,18 @@ describe("calendar", () => {
   test("dates follow the device's region", async () => {
     await launchInRegion({ languageTag: "en-GB", firstWeekday: 1, uses24HourClock: true });
     expect(screen.getByText("22 October")).toBeOnTheScreen();
+  });
+});
+
+describe("the empty Month", () => {
+  test.each(["Restore", "Import a diary"])("offers %s", async (name) => {
+    await launchApp();
+    expect(screen.getByRole("button", { name })).toBeOnTheScreen();
+  });
+
+  test("has no Search", async () => {
+    await launchApp();
+    expect(screen.queryByRole("button", { name: "Search" })).toBeNull();
   });
 });
 
@@ -71,6 +105,16 @@ describe("changing the month", () => {
     expect(screen.getByTestId("day-2025-03-01")).toBeOnTheScreen();
   });
 
+  test("Delete all returns to the current month", async () => {
+    await launchWithDates("2026-09-05");
+    await pressControl("Previous month");
+    await pressControl("Settings");
+    await pressControl("Delete all data");
+    await typeText("Type DELETE to confirm", "DELETE");
+    await pressControl("Delete everything");
+    expect(screen.getByText("October 2026")).toBeOnTheScreen();
+  });
+
   test("one tap returns to today", async () => {
     await launchApp();
     await pressControl("Previous month");
@@ -90,6 +134,28 @@ describe("On this day", () => {
     await launchWithDates("2023-10-22", "2025-10-22");
     await pressControl("Earlier years");
     expect(screen.getAllByText(/ago today$/)).toHaveLength(2);
+  });
+
+  test("scrolls the earlier years into view", async () => {
+    await launchWithDates("2023-10-22", "2025-10-22");
+    await pressControl("Earlier years");
+    fireEvent(screen.getByTestId("on-this-day"), "layout", { nativeEvent: { layout: { y: 440 } } });
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 440 });
+  });
+
+  test("has no Earlier years if those years have only other dates", async () => {
+    await launchWithDates("2023-10-05", "2025-10-22");
+    expect(screen.queryByText("Earlier years")).toBeNull();
+  });
+
+  test("editing a memory leaves Month on its month", async () => {
+    await launchWithDates("2025-10-22");
+    await pressControl(/^One year ago today/);
+    await pressControl("Edit");
+    await typeText("Your line", "As I remember it");
+    await pressControl("Save");
+    await pressControl("Back");
+    expect(screen.getByText("October 2026")).toBeOnTheScreen();
   });
 
   test.each([

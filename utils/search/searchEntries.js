@@ -3,7 +3,7 @@ import { getMonth, getYear } from "../dates/dates";
 import { containsTerm, listWords, normalizeText } from "./searchText";
 import { getSketchName, listSketchTags } from "./sketchTerms";
 
-const YEAR_WITH_UNIT = /\d{4}[年년]/g;
+const NUMBER_WITH_UNIT = /\d+[年月년월]/g;
 
 // A keyword, unlike a line, matches only a query that has all of its words in full.
 const createKeyword = (text) => ({ text, words: listWords(text) });
@@ -15,7 +15,7 @@ function listMonthKeywords(month, dateFormat) {
     dateFormat.formatMonthName(month),
     `${dateFormat.formatShortMonthName(month)} ${getYear(month)}`,
     String(getYear(month)),
-    ...(title.match(YEAR_WITH_UNIT) ?? [])
+    ...(title.match(NUMBER_WITH_UNIT) ?? [])
   ].map(createKeyword);
 }
 
