@@ -1,42 +1,77 @@
 import { shiftDate, toInstant } from "../utils/dates/dates";
-import { toLibraryId } from "../utils/sketch/library";
+import { hashText } from "../utils/sketch/random";
+// Rows of [sketchId, text, mood, season]. A row without a season suits the whole year.
 import sampleLines from "./sampleLines.json";
+import sampleNotes from "./sampleNotes.json";
+import sampleSketches from "./sampleSketches.json";
 
 const DAY_COUNT = 800;
-// Coprime with the number of lines, so that consecutive months differ.
-const LINE_STEP = 37;
+const SEASONS = ["winter", "spring", "summer", "autumn"];
 
-const isSkippedDay = (age) => age % 11 === 4 || age % 17 === 9;
+// The screenshot scenes open these days, given by their age in days.
+const SKETCH_IDS_BY_AGE = {
+  1: "lib:umbrella",
+  2: "lib:croissant",
+  3: "sample-robin",
+  5: "lib:mountain",
+  6: "sample-biscuit"
+};
 
-function createSpiralSketch(createdAt) {
-  const points = Array.from({ length: 90 }, (_, index) => {
-    const radius = 0.03 + index * 0.0038;
-    const position = [Math.cos(index * 0.21), Math.sin(index * 0.21)];
-    return position.map((value) => Number((0.5 + radius * value).toFixed(3)));
-  });
-  const strokes = [{ points, width: 0.015 }];
-  return { id: "sample-spiral", source: "drawn", label: "", strokes, svgPath: null, createdAt };
+const HOLIDAY_LINES = {
+  "01-01": ["lib:fireworks", "Saw the new year in from the bridge", 5],
+  "05-14": ["lib:balloons", "My birthday, and everyone remembered", 5],
+  "10-22": ["lib:cake", "Mum blew out every candle", 5],
+  "10-31": ["lib:pumpkin", "Eleven small ghosts at the door", 4],
+  "12-25": ["lib:christmas-tree", "Paper hats and too many potatoes", 5]
+};
+
+const isSkippedDay = (age) => age === 4 || (age > 6 && age % 365 !== 0 && hashText(`skip ${age}`) % 14 === 0);
+const getSeason = (date) => SEASONS[Math.floor((Number(date.slice(5, 7)) % 12) / 3)];
+
+/** Two slow waves and a little noise, so that moods come in runs. */
+function getMood(age) {
+  const noise = (hashText(`mood ${age}`) % 100) / 100 - 0.5;
+  const level = 3.6 + 0.7 * Math.sin(age / 17 + 0.4) + 0.65 * Math.sin(age / 3.7) + 1.7 * noise;
+  return Math.min(5, Math.max(1, Math.round(level)));
+}
+
+/** Returns one of the three suitable rows whose sketches have gone unused the longest. */
+function chooseLine(date, age, lastAgesBySketchId) {
+  if (age in SKETCH_IDS_BY_AGE) {
+    return sampleLines.find(([sketchId]) => sketchId === SKETCH_IDS_BY_AGE[age]);
+  }
+  const dayMood = getMood(age);
+  const daySeason = getSeason(date);
+  const getLastAge = ([sketchId]) => lastAgesBySketchId.get(sketchId) ?? DAY_COUNT + hashText(sketchId);
+  const candidates = sampleLines
+    .filter(([, , mood, season = daySeason]) => mood === dayMood && season === daySeason)
+    .sort((first, second) => getLastAge(second) - getLastAge(first));
+  return HOLIDAY_LINES[date.slice(5)] ?? candidates[hashText(date) % 3];
 }
 
 /** Returns `{ entries, sketches }` for about two years up to the day before `today`. */
 export function createSampleDiary(today) {
   const entries = [];
+  const lastAgesBySketchId = new Map();
   for (let age = DAY_COUNT; age >= 1; age -= 1) {
     if (isSkippedDay(age)) continue;
-    const [slug, text] = sampleLines[(age * LINE_STEP) % sampleLines.length];
     const date = shiftDate(today, { days: -age });
+    const [sketchId, text, mood] = chooseLine(date, age, lastAgesBySketchId);
     const savedAt = toInstant(date, "21:10").toISOString();
+    lastAgesBySketchId.set(sketchId, age);
     entries.push({
       date,
       text,
-      sketchId: toLibraryId(slug),
+      sketchId,
+      mood: age % 19 === 10 ? null : mood,
+      note: sampleNotes[text] ?? null,
       createdAt: savedAt,
       updatedAt: savedAt
     });
   }
 
-  const drawnEntry = entries.at(-5);
-  const spiral = createSpiralSketch(drawnEntry.createdAt);
-  Object.assign(drawnEntry, { text: "Going round in circles all day", sketchId: spiral.id });
-  return { entries, sketches: [spiral] };
+  const sketches = sampleSketches
+    .filter((sketch) => lastAgesBySketchId.has(sketch.id))
+    .map((sketch) => ({ ...sketch, createdAt: entries[0].createdAt }));
+  return { entries, sketches };
 }
