@@ -1,9 +1,15 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { pressControl } from "../support/phonePage.mjs";
+import { PHONES, pressControl } from "../support/phonePage.mjs";
 import { downloadFile, openApp } from "../support/session.mjs";
 
 const PNG_SIGNATURE = "89504e470d0a1a0a";
+const PNG_WIDTH_OFFSET = 16;
+
+async function exportPicture(context, path, phone) {
+  const { page } = await openApp(context, path, phone);
+  return downloadFile(page, "Share");
+}
 
 test("Save image produces a PNG of the year", async (context) => {
   const { page } = await openApp(context, "/year/2026?scenarios=sample-diary");
@@ -14,14 +20,43 @@ test("Save image produces a PNG of the year", async (context) => {
   assert.equal(image.subarray(0, 8).toString("hex"), PNG_SIGNATURE);
 });
 
-test("dragging the grid changes the month without opening a day", async (context) => {
-  const { page } = await openApp(context, "/?scenarios=sample-diary");
-  await page.getByTestId("day-2026-10-12").hover();
+test("an exported picture is 2,160 px wide", async (context) => {
+  const image = await exportPicture(context, "/picture/2026-10-21?scenarios=sample-diary");
 
-  await page.mouse.down();
-  await page.mouse.move(360, 380, { steps: 12 });
-  await page.mouse.up();
-
-  await page.getByRole("button", { name: /^September 2026/ }).waitFor();
-  assert.equal(new URL(page.url()).pathname, "/");
+  assert.equal(image.readUInt32BE(PNG_WIDTH_OFFSET), 2160);
 });
+
+for (const period of ["2025", "2026-09", "2026-10-19"]) {
+  test(`the picture of ${period} has the same pixels on any phone and text size`, async (context) => {
+    const path = `/picture/${period}?scenarios=sample-diary`;
+
+    const [largePhoneImage, smallPhoneImage] = await Promise.all([
+      exportPicture(context, path, PHONES.large),
+      exportPicture(context, `${path},font-scale-2`, PHONES.small)
+    ]);
+
+    assert.ok(largePhoneImage.equals(smallPhoneImage));
+  });
+}
+
+async function dragRight(page, control) {
+  await control.hover({ position: { x: 20, y: 20 } });
+  const { y } = await control.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(360, y + 20, { steps: 12 });
+  await page.mouse.up();
+}
+
+for (const [area, name] of [
+  ["the grid", /^Monday, October 12/],
+  ["below the grid", /^One year ago today/]
+]) {
+  test(`dragging ${area} changes the month without opening a day`, async (context) => {
+    const { page } = await openApp(context, "/?scenarios=sample-diary");
+
+    await dragRight(page, page.getByRole("button", { name }));
+
+    await page.getByRole("button", { name: /^September 2026/ }).waitFor();
+    assert.equal(new URL(page.url()).pathname, "/");
+  });
+}
