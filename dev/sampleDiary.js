@@ -25,7 +25,8 @@ const HOLIDAY_LINES = {
   "12-25": ["lib:christmas-tree", "Paper hats and too many potatoes", 5]
 };
 
-const isSkippedDay = (age) => age === 4 || (age > 6 && age % 365 !== 0 && hashText(`skip ${age}`) % 14 === 0);
+const isSkippedDay = (age) =>
+  age === 4 || (age > 6 && age % 365 !== 0 && hashText(`skip ${age}`) % 14 === 0);
 const getSeason = (date) => SEASONS[Math.floor((Number(date.slice(5, 7)) % 12) / 3)];
 
 /** Two slow waves and a little noise, so that moods come in runs. */
@@ -42,7 +43,8 @@ function chooseLine(date, age, lastAgesBySketchId) {
   }
   const dayMood = getMood(age);
   const daySeason = getSeason(date);
-  const getLastAge = ([sketchId]) => lastAgesBySketchId.get(sketchId) ?? DAY_COUNT + hashText(sketchId);
+  const getLastAge = ([sketchId]) =>
+    lastAgesBySketchId.get(sketchId) ?? DAY_COUNT + hashText(sketchId);
   const candidates = sampleLines
     .filter(([, , mood, season = daySeason]) => mood === dayMood && season === daySeason)
     .sort((first, second) => getLastAge(second) - getLastAge(first));

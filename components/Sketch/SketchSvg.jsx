@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import Svg, { Path } from "react-native-svg";
+import { useZoom } from "../../contexts/ZoomContext";
 import { ROOT_PROPS } from "../../utils/sketch/renderSketch";
 
 const elementsByPath = new WeakMap();
@@ -13,9 +14,17 @@ function getPathElement(path, index) {
 }
 
 /** Draws the renderer's paths in one Svg root. The other props are those of Svg. */
-export default function SketchSvg({ fillPaths, linePaths, ...svgProps }) {
+export default function SketchSvg({ fillPaths, linePaths, width, height, ...svgProps }) {
+  const zoom = useZoom();
   return (
-    <Svg {...ROOT_PROPS} {...svgProps} style={styles.svg}>
+    <Svg
+      {...ROOT_PROPS}
+      width={width * zoom}
+      height={height * zoom}
+      viewBox={`0 0 ${width} ${height}`}
+      {...svgProps}
+      style={styles.svg}
+    >
       {fillPaths?.map(getPathElement)}
       {linePaths.map(getPathElement)}
     </Svg>

@@ -14,10 +14,13 @@ async function launchWithDamage(url, keyPattern) {
   await launchApp({ services, url });
 }
 
-test.each(["/year/2026", "/search", "/picture/2026", "/picture/2026-03"])("%s reports a damaged month", async (url) => {
-  await launchWithDamage(url, /:month:2026-03/);
-  expect(screen.getByText(NOTICE)).toBeOnTheScreen();
-});
+test.each(["/year/2026", "/search", "/picture/2026", "/picture/2026-03"])(
+  "%s reports a damaged month",
+  async (url) => {
+    await launchWithDamage(url, /:month:2026-03/);
+    expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+  }
+);
 
 test("the picture of an intact month reports nothing", async () => {
   await launchWithDamage("/picture/2026-04", /:month:2026-03/);

@@ -1,6 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { ScrollView } from "react-native";
-import { TODAY, launchApp, pressControl, pressDay, swipePager, typeText } from "../support/appDriver";
+import {
+  TODAY,
+  launchApp,
+  pressControl,
+  pressDay,
+  swipePager,
+  typeText
+} from "../support/appDriver";
 import { createEntry } from "../support/diaryFixtures";
 import { createTestServices } from "../support/testServices";
 
@@ -11,7 +18,10 @@ const launchWithMood = (mood) =>
   launchApp({ diary: { entries: [{ ...createEntry("2026-10-05"), mood }] } });
 
 const listPathData = (testId) =>
-  screen.getByTestId(testId).findAllByType("RNSVGPath").map((path) => path.props.d);
+  screen
+    .getByTestId(testId)
+    .findAllByType("RNSVGPath")
+    .map((path) => path.props.d);
 
 function launchInRegion(preferences) {
   return launchApp({

@@ -74,7 +74,9 @@ test("Save to Photos closes the picture", async () => {
 
 test("Close during Save to Photos goes back once", async () => {
   const { images } = await launchAt("/year/2026");
-  images.saveToPhotos.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 1000, "saved")));
+  images.saveToPhotos.mockImplementation(
+    () => new Promise((resolve) => setTimeout(resolve, 1000, "saved"))
+  );
   await pressControl("Save image");
   await pressControl("Save to Photos");
   await pressControl("Close");

@@ -62,7 +62,13 @@ describe("Feelings", () => {
 
   test("counts each mood", () => {
     const labels = screen.getAllByLabelText(/^\w+: /).map((count) => count.props["aria-label"]);
-    expect(labels).toEqual(["Awful: 0 days", "Low: 0 days", "Okay: 0 days", "Good: 0 days", "Great: 2 days"]);
+    expect(labels).toEqual([
+      "Awful: 0 days",
+      "Low: 0 days",
+      "Okay: 0 days",
+      "Good: 0 days",
+      "Great: 2 days"
+    ]);
   });
 
   test("tells a screen reader the moods of a month", () => {

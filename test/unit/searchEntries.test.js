@@ -1,13 +1,19 @@
 import { createDateFormat } from "../../utils/dates/dateFormat";
 import { matchNote } from "../../utils/search/matchNote";
 import { listQueryTerms } from "../../utils/search/queryTerms";
-import { createSearchIndex, insertMonthHeadings, searchEntries } from "../../utils/search/searchEntries";
+import {
+  createSearchIndex,
+  insertMonthHeadings,
+  searchEntries
+} from "../../utils/search/searchEntries";
 import { createEntry } from "../support/diaryFixtures";
 
 function listRecords(entries, query, language = "en") {
   const dateFormat = createDateFormat({ languageTag: language, firstWeekday: 0 });
   const terms = listQueryTerms(query, language);
-  const noteMatches = new Map(entries.map(({ date, note }) => [date, matchNote(note ?? "", terms)]));
+  const noteMatches = new Map(
+    entries.map(({ date, note }) => [date, matchNote(note ?? "", terms)])
+  );
   return searchEntries(createSearchIndex(entries, { language, dateFormat }), terms, noteMatches);
 }
 
@@ -19,7 +25,13 @@ function isMatch(query, fields, language) {
 test("an empty query lists every entry, newest first, under month headings", () => {
   const entries = ["2026-01-05", "2026-01-20", "2026-03-01"].map((date) => createEntry(date));
   const { rows } = insertMonthHeadings(listRecords(entries, "  "));
-  expect(rows.map((row) => row.key)).toEqual(["2026-03", "2026-03-01", "2026-01", "2026-01-20", "2026-01-05"]);
+  expect(rows.map((row) => row.key)).toEqual([
+    "2026-03",
+    "2026-03-01",
+    "2026-01",
+    "2026-01-20",
+    "2026-01-05"
+  ]);
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import { containsTerm, findTerm, normalizeText } from "./searchText";
+import { containsTerm, findTerm, foldCharacters, splitElisions } from "./searchText";
 
 const BLOCK_LENGTH = 256;
 const LENGTH_BEFORE_MATCH = 24;
@@ -7,12 +7,12 @@ const LENGTH_FROM_MATCH = 90;
 const CUT_START = /^(\S{0,12}\s|[\udc00-\udfff])?/;
 const CUT_END = /(\s\S{0,12}|[\ud800-\udbff])?$/;
 
-/** Converts an index in the normalized `note` to one in `note`, to within a few characters. */
+/** Converts an index in the folded `note` to one in `note`, to within a few characters. */
 function toSourceIndex(note, normalizedIndex) {
   let remainingLength = normalizedIndex;
   for (let start = 0; start < note.length; start += BLOCK_LENGTH) {
     const block = note.slice(start, start + BLOCK_LENGTH);
-    const normalizedLength = normalizeText(block).length;
+    const normalizedLength = foldCharacters(block).length;
     if (remainingLength < normalizedLength) {
       return start + Math.round((remainingLength * block.length) / normalizedLength);
     }
@@ -32,10 +32,11 @@ function extractPassage(note, matchIndex) {
 
 /** Returns `{ termTexts, passage }` for those of `terms` that occur in `note`, or null if none does. */
 export function matchNote(note, terms) {
-  const normalizedNote = normalizeText(note);
+  const splitNote = splitElisions(note);
+  const normalizedNote = foldCharacters(splitNote);
   const matchingTerms = terms.filter((term) => containsTerm(normalizedNote, term));
   if (matchingTerms.length === 0) return null;
-  const matchIndex = toSourceIndex(note, findTerm(normalizedNote, matchingTerms[0]));
+  const matchIndex = toSourceIndex(splitNote, findTerm(normalizedNote, matchingTerms[0]));
   return {
     termTexts: matchingTerms.map((term) => term.text),
     passage: extractPassage(note, matchIndex)

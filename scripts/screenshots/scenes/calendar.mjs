@@ -42,7 +42,12 @@ export default {
   "day-emoji": createLineScene("Soaked 🌧️ but happy 👨‍👩‍👧‍👦"),
   search: createMainScene("/search", SAMPLE),
   "search-match": createScene("/search", SAMPLE, fill("Search your diary", "cafe")),
-  "search-note": createMainScene("/search", SAMPLE, fill("Search your diary", "biscuit"), waitForText("flask")),
+  "search-note": createMainScene(
+    "/search",
+    SAMPLE,
+    fill("Search your diary", "biscuit"),
+    waitForText("flask")
+  ),
   "search-damaged": createMainScene("/search", `${SAMPLE},damaged-month`),
   "search-no-result": createScene("/search", SAMPLE, fill("Search your diary", "volcano")),
   "search-empty": createScene("/search", ""),

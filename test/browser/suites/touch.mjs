@@ -73,7 +73,10 @@ for (const { path, name, expectedControl } of DOUBLE_TAP_CASES) {
   test(`a double tap on ${name} is one action`, async (context) => {
     const { page } = await openApp(context, `${path}?scenarios=sample-diary`);
 
-    const hasReachableControl = await doubleTap(page, page.getByRole("button", { name, exact: true }));
+    const hasReachableControl = await doubleTap(
+      page,
+      page.getByRole("button", { name, exact: true })
+    );
 
     assert.equal(hasReachableControl, false);
     await page.getByRole("button", { name: expectedControl, exact: true }).waitFor();
