@@ -11,9 +11,8 @@ import AppText from "../common/AppText";
 import Touchable from "../common/Touchable";
 import MiniMonth from "./MiniMonth";
 
-const COLUMN_COUNT = 3;
 const ROW_COUNT = 4;
-// The rest of the width is two gutters, each wider than a day.
+// Three months in a row leave two gutters, each wider than a day.
 const MONTH_WIDTH_RATIO = 0.3;
 const MONTH_NAME_HEIGHT = TEXT_STYLES.handwritingSmall.lineHeight;
 

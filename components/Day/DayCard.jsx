@@ -1,7 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import { StyleSheet, View } from "react-native";
-import useSafeFrame from "../../hooks/common/useSafeFrame";
 import { describeMood } from "../../hooks/calendar/moodDescriptions";
+import useSafeFrame from "../../hooks/common/useSafeFrame";
 import { getSketchName } from "../../utils/search/sketchTerms";
 import DamageNotice from "../Calendar/DamageNotice";
 import Card from "../common/Card";
