@@ -22,8 +22,3 @@ export function getLibrarySketch(sketchId) {
 export function toLibrarySketch(libraryItem) {
   return getLibrarySketch(toLibraryId(libraryItem.slug));
 }
-
-/** Returns the name of a stored entry's sketch without reading the sketch. "" if it has none. */
-export function getSketchName(entry) {
-  return getLibrarySketch(entry.sketchId)?.label ?? entry.sketchLabel ?? "";
-}
