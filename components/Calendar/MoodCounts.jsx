@@ -6,12 +6,21 @@ import { describeMoodCount } from "../../hooks/calendar/moodDescriptions";
 import usePalette from "../../hooks/sketch/usePalette";
 import { countMoods } from "../../utils/calendar/countMoods";
 import { getMoodFace } from "../../utils/sketch/moods";
-import { renderGrid } from "../../utils/sketch/renderGrid";
+import { renderSketch } from "../../utils/sketch/renderSketch";
+import { VIEW_SIZE, transformPath } from "../../utils/sketch/viewBox";
 import AppText from "../common/AppText";
 import SketchSvg from "../Sketch/SketchSvg";
 
-const FACE_SIZE = 23;
+const FACE_SIZE = 25;
 const FACE_GAP = 3;
+
+/** Returns the paths of the face of `mood` in points, starting at `left`. */
+function renderFace(mood, left, palette) {
+  const { fillPaths, linePaths } = renderSketch(getMoodFace(mood), FACE_SIZE, palette);
+  const scale = FACE_SIZE / VIEW_SIZE;
+  const matrix = [scale, 0, 0, scale, left, 0];
+  return [...fillPaths, ...linePaths].map((path) => transformPath(path, matrix));
+}
 
 /** Each mood's face beside its number of `days`. The faces share one Svg root. */
 export default function MoodCounts({ days, width }) {
@@ -19,15 +28,13 @@ export default function MoodCounts({ days, width }) {
   const zoom = useZoom();
   const palette = usePalette();
   const columnWidth = width / MOODS.length;
-  const faceCells = MOODS.map((mood, index) => ({
-    sketch: getMoodFace(mood),
-    left: (index + 0.5) * columnWidth - FACE_SIZE - FACE_GAP,
-    top: 0
-  }));
+  const facePaths = MOODS.flatMap((mood, index) =>
+    renderFace(mood, (index + 0.5) * columnWidth - FACE_SIZE - FACE_GAP, palette)
+  );
 
   return (
     <View>
-      <SketchSvg {...renderGrid(faceCells, FACE_SIZE, palette)} width={width} height={FACE_SIZE} />
+      <SketchSvg linePaths={facePaths} width={width} height={FACE_SIZE} />
       <View style={styles.counts}>
         {countMoods(days).map((moodCount) => (
           <View

@@ -1,5 +1,6 @@
 // Many small sketches in one Svg root. Each Path is a native view, so parts of the same colour share
 // a path across sketches.
+import { WHITE } from "../../constants/pencils.js";
 import { memoizeByReference } from "../common/memoizeByReference.js";
 import { listVisibleFills } from "./palette.js";
 import { renderPlainLine } from "./renderLine.js";
@@ -8,6 +9,8 @@ import { parseSvgPath } from "./svgPath.js";
 
 // A shared path has this many integer units to the side of a sketch.
 const UNIT_COUNT = 100;
+// White is painted only on dark paper, where it would hide the light lines of a face.
+const WHITE_OPACITY = 0.4;
 
 /** Returns a part's path in relative commands, which follow a move to the sketch's corner. */
 const getRelativeData = memoizeByReference((part) => {
@@ -68,6 +71,7 @@ export function renderGrid(cells, size, palette) {
     fillPaths: fillLayers.map(({ color, pathData }) => ({
       d: pathData,
       fill: palette.tones[color].flat,
+      fillOpacity: color === WHITE ? WHITE_OPACITY : 1,
       transform
     })),
     linePaths: [...sharedLinePaths, ...mainLinePaths]

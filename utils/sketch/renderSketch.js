@@ -9,7 +9,7 @@ import { createRandom, hashText } from "./random.js";
 import { renderFlatFill, renderHatchedFill, renderShadedFill } from "./renderFill.js";
 import { renderDoubleLine, renderPlainLine, renderPressureLine } from "./renderLine.js";
 import { createThumbnail } from "./thumbnail.js";
-import { createMatrix, multiplyMatrices, toRadians } from "./viewBox.js";
+import { createMatrix, toRadians, transformPath } from "./viewBox.js";
 
 const MIN_MEDIUM_SIZE = 24;
 export const MIN_LARGE_SIZE = 96;
@@ -88,9 +88,6 @@ export function renderSketch(sketch, size, palette, { date, isPrint = false } = 
   if (!date) return { fillPaths, linePaths };
 
   const tilt = createTiltMatrix(sketch, date);
-  const tiltPath = (path) => ({
-    ...path,
-    transform: path.transform ? multiplyMatrices(tilt, path.transform) : tilt
-  });
+  const tiltPath = (path) => transformPath(path, tilt);
   return { fillPaths: fillPaths.map(tiltPath), linePaths: linePaths.map(tiltPath) };
 }

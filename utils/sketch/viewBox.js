@@ -31,3 +31,8 @@ export function multiplyMatrices(outer, inner) {
     outer[1] * inner[4] + outer[3] * inner[5] + outer[5]
   ];
 }
+
+/** Returns the props of `path` with `matrix` applied after its own transform. */
+export function transformPath(path, matrix) {
+  return { ...path, transform: path.transform ? multiplyMatrices(matrix, path.transform) : matrix };
+}
