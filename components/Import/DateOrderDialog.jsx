@@ -26,7 +26,7 @@ export default function DateOrderDialog({ question: { dateText, text, choices },
       onDismiss={dismiss}
     >
       <View accessible style={styles.example}>
-        <AppText variant="title" isCentered>
+        <AppText variant="title" isCentered isCompact>
           {dateText}
         </AppText>
         {text !== "" && (

@@ -33,7 +33,7 @@ export default function ImportPreview({
     }
     return storedCount > 0
       ? t`${plural(storedCount, { one: "# day is in your diary already.", other: "# days are in your diary already." })}`
-      : t`You can change any drawing afterwards.`;
+      : null;
   }
 
   const label =

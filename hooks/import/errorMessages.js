@@ -10,7 +10,7 @@ const REFUSALS = {
     msg`It holds more than 100 MB of text. Export a few years at a time, and import each part.`
   ],
   unknown_format: [
-    msg`This isn't a diary Pencilday knows`,
+    msg`Can't find a diary in this file`,
     msg`Choose an export from Daylio, Day One, Journey, Pixy, Pixels or Joodle, or a spreadsheet saved as CSV.`
   ],
   pdf: [
