@@ -6,6 +6,7 @@ import sampleNotes from "./sampleNotes.json";
 import sampleSketches from "./sampleSketches.json";
 
 const DAY_COUNT = 800;
+const CANDIDATE_COUNT = 7;
 const SEASONS = ["winter", "spring", "summer", "autumn"];
 
 // The screenshot scenes open these days, given by their age in days.
@@ -32,36 +33,35 @@ const getSeason = (date) => SEASONS[Math.floor((Number(date.slice(5, 7)) % 12) /
 /** Two slow waves and a little noise, so that moods come in runs. */
 function getMood(age) {
   const noise = (hashText(`mood ${age}`) % 100) / 100 - 0.5;
-  const level = 3.6 + 0.7 * Math.sin(age / 17 + 0.4) + 0.65 * Math.sin(age / 3.7) + 1.7 * noise;
-  return Math.min(5, Math.max(1, Math.round(level)));
+  const level = 3.65 + 0.85 * Math.sin(age / 17 + 0.4) + 0.65 * Math.sin(age / 3.7) + 1.7 * noise;
+  return level < 2.15 ? 1 : Math.min(5, Math.round(level));
 }
 
-/** Returns one of the three suitable rows whose sketches have gone unused the longest. */
+/** Returns one of the suitable rows whose sketches have gone unused the longest. */
 function chooseLine(date, age, lastAgesBySketchId) {
   if (age in SKETCH_IDS_BY_AGE) {
     return sampleLines.find(([sketchId]) => sketchId === SKETCH_IDS_BY_AGE[age]);
   }
   const dayMood = getMood(age);
   const daySeason = getSeason(date);
-  const getLastAge = ([sketchId]) =>
-    lastAgesBySketchId.get(sketchId) ?? DAY_COUNT + hashText(sketchId);
+  const getLastAge = ([sketchId]) => lastAgesBySketchId.get(sketchId) ?? -hashText(sketchId);
   const candidates = sampleLines
     .filter(([, , mood, season = daySeason]) => mood === dayMood && season === daySeason)
-    .sort((first, second) => getLastAge(second) - getLastAge(first));
-  return HOLIDAY_LINES[date.slice(5)] ?? candidates[hashText(date) % 3];
+    .sort((first, second) => getLastAge(first) - getLastAge(second));
+  return HOLIDAY_LINES[date.slice(5)] ?? candidates[hashText(date) % CANDIDATE_COUNT];
 }
 
 /** Returns `{ entries, sketches }` for about two years up to the day before `today`. */
 export function createSampleDiary(today) {
   const entries = [];
   const lastAgesBySketchId = new Map();
-  for (let age = DAY_COUNT; age >= 1; age -= 1) {
+  for (let age = 1; age <= DAY_COUNT; age += 1) {
     if (isSkippedDay(age)) continue;
     const date = shiftDate(today, { days: -age });
     const [sketchId, text, mood] = chooseLine(date, age, lastAgesBySketchId);
     const savedAt = toInstant(date, "21:10").toISOString();
     lastAgesBySketchId.set(sketchId, age);
-    entries.push({
+    entries.unshift({
       date,
       text,
       sketchId,

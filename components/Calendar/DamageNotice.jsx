@@ -1,4 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
+import { MAX_COMPACT_FONT_SCALE } from "../../constants/typography";
 import Notice from "../common/Notice";
 
 /** Says that the shown `scope`, "day", "month", "year" or "diary", has unreadable parts. */
@@ -10,5 +11,5 @@ export default function DamageNotice({ scope, style }) {
     year: t`Part of this year couldn't be read. It is kept on your phone as it is, and a backup may bring it back.`,
     diary: t`Part of your diary couldn't be read. It is kept on your phone as it is, and a backup may bring it back.`
   };
-  return <Notice message={messages[scope]} style={style} />;
+  return <Notice message={messages[scope]} maxScale={MAX_COMPACT_FONT_SCALE} style={style} />;
 }

@@ -25,7 +25,7 @@ function DayCell({ date, entry, sketch, isToday, isFuture, showsPlaceholder, ske
   const isDisabled = isFuture && !entry;
   const day = formatFullDate(date);
   const dateLabel = isToday ? t`Today, ${day}` : day;
-  const numberColor = isToday ? "primary" : isDisabled ? "textDisabled" : "text";
+  const numberColor = isToday ? "primary" : isDisabled ? "textDisabled" : "textSecondary";
 
   function handlePress() {
     if (entry) openDay(date);

@@ -7,7 +7,7 @@ const DAB_WIDTH = 30;
 export const DAY_NUMBER_HEIGHT = 16;
 
 /** The day of the month, on a dab of colour if the day has a `mood`. */
-export default function DayNumber({ date, mood, color = "text" }) {
+export default function DayNumber({ date, mood, color }) {
   const number = (
     <AppText variant="handwritingNumber" color={mood ? "text" : color} isCompact>
       {getDayNumber(date)}

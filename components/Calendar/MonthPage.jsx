@@ -64,10 +64,10 @@ function MonthPage({ month }) {
     <ScrollView
       ref={scrollViewRef}
       alwaysBounceVertical={false}
-      contentContainerStyle={[styles.content, { paddingHorizontal: margin }]}
+      contentContainerStyle={styles.content}
     >
-      {data?.isDamaged && <DamageNotice scope="month" />}
-      <Card radius="large" style={styles.card}>
+      {data?.isDamaged && <DamageNotice scope="month" style={styles.notice} />}
+      <Card radius="large" style={[styles.card, { marginHorizontal: margin }]}>
         <MonthGrid month={month} rowHeight={rowHeight} renderDay={renderDay} />
       </Card>
       {month === getMonth(today) && (
@@ -81,5 +81,6 @@ export default memo(MonthPage);
 
 const styles = StyleSheet.create({
   content: { gap: 12, paddingTop: 4, paddingBottom: 8 },
+  notice: { marginHorizontal: SCREEN_PADDING },
   card: { paddingHorizontal: CARD_PADDING, paddingVertical: 8 }
 });

@@ -43,7 +43,7 @@ export default function MoodCounts({ days, width }) {
             aria-label={describeMoodCount(moodCount, i18n)}
             style={{ width: columnWidth * zoom, paddingLeft: (columnWidth / 2) * zoom }}
           >
-            <AppText variant="caption" color="textSecondary" isCompact>
+            <AppText variant="caption" color="textSecondary" isCompact maxScale={1}>
               {moodCount.dayCount}
             </AppText>
           </View>

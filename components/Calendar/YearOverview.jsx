@@ -1,7 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useVisibleMonth } from "../../contexts/VisibleMonthContext";
 import { openPicture } from "../../hooks/common/navigation";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
@@ -49,7 +49,7 @@ export default function YearOverview({ year }) {
 
   if (error) return <ReadErrorView onRetry={refetch} />;
   return (
-    <View style={styles.overview}>
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.overview}>
       {hasMoods && !sharesControlRow && modeControl}
       {data?.isDamaged && <DamageNotice scope="year" style={styles.notice} />}
       <YearPage
@@ -68,12 +68,12 @@ export default function YearOverview({ year }) {
       {days.length > 0 && !sharesControlRow && (
         <Button {...saveProps} variant="secondary" isCompact style={styles.saveButton} />
       )}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  overview: { flex: 1, gap: 10, paddingBottom: 8 },
+  overview: { flexGrow: 1, gap: 10, paddingTop: 2, paddingBottom: 8 },
   modeControl: { width: 240, alignSelf: "center" },
   notice: { marginHorizontal: 8 },
   controlRow: { flexDirection: "row", justifyContent: "center", gap: 8 },

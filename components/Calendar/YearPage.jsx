@@ -39,6 +39,7 @@ export default function YearPage({ year, daysByDate: loadedDaysByDate, mode, onM
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, marginHorizontal: 8, paddingHorizontal: 10, paddingTop: 10, paddingBottom: 6 },
-  content: { flex: 1, overflow: "hidden" }
+  // Below minHeight, as with a notice on a small phone, the screen scrolls.
+  card: { flex: 1, minHeight: 400, marginHorizontal: 8 },
+  content: { position: "absolute", inset: 10, overflow: "hidden" }
 });

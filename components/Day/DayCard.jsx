@@ -36,6 +36,7 @@ export default function DayCard({ day: { entry, sketch, isDamaged } }) {
         text={entry.text}
         variant={frame.isCompact ? "handwriting" : "handwritingTitle"}
         selectable
+        textBreakStrategy="balanced"
         style={styles.line}
       />
       {entry.mood && (
@@ -56,6 +57,6 @@ export default function DayCard({ day: { entry, sketch, isDamaged } }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 12, padding: 16 },
-  line: { alignSelf: "stretch", textAlign: "center" },
+  line: { alignSelf: "stretch", marginHorizontal: "5%", textAlign: "center" },
   notice: { alignSelf: "stretch" }
 });

@@ -47,7 +47,7 @@ function MonthPicture({ period, daysByDate }) {
         <DayNumber
           date={date}
           mood={day?.entry.mood}
-          color={date > today ? "textDisabled" : "text"}
+          color={date > today ? "textDisabled" : "textSecondary"}
         />
       </View>
     );

@@ -54,6 +54,7 @@ export default function SearchResultList({ search: { records, terms, searchIndex
       windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      style={styles.list}
       contentContainerStyle={{ paddingBottom: bottom + SCREEN_PADDING }}
       testID="search-results"
     />
@@ -61,6 +62,7 @@ export default function SearchResultList({ search: { records, terms, searchIndex
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  list: { flex: 1 },
   row: { paddingHorizontal: SCREEN_PADDING, paddingTop: 2, paddingBottom: 8 },
   heading: {
     paddingHorizontal: SCREEN_PADDING + 8,

@@ -4,13 +4,19 @@ import { createThemedStyles, useColors } from "../../contexts/ThemeContext";
 import AppText from "./AppText";
 import Icon from "./Icon";
 
-export default function Notice({ icon = "alert-circle", message, variant = "caption", style }) {
+export default function Notice({
+  icon = "alert-circle",
+  message,
+  variant = "caption",
+  maxScale,
+  style
+}) {
   const colors = useColors();
   const styles = useStyles();
   return (
     <View accessible role="alert" style={[styles.notice, style]}>
       <Icon name={icon} size={18} color={colors.primary} />
-      <AppText variant={variant} style={styles.message}>
+      <AppText variant={variant} maxScale={maxScale} style={styles.message}>
         {message}
       </AppText>
     </View>

@@ -1,4 +1,6 @@
 import { screen } from "@testing-library/react-native";
+import YearPage from "../../components/Calendar/YearPage";
+import { listSvgRoots } from "../performance/support/nativeViews";
 import { launchApp, pressControl } from "../support/appDriver";
 import { createEntry } from "../support/diaryFixtures";
 
@@ -58,6 +60,10 @@ describe("Feelings", () => {
   test("replaces the drawings with dabs", () => {
     expect(screen.getByTestId("mood-dabs-5")).toBeOnTheScreen();
     expect(screen.queryByTestId(/^thumbnail-/)).toBeNull();
+  });
+
+  test("has 13 Svg roots", () => {
+    expect(listSvgRoots(screen.UNSAFE_getByType(YearPage))).toHaveLength(13);
   });
 
   test("counts each mood", () => {
