@@ -1,12 +1,9 @@
 import { useLingui } from "@lingui/react/macro";
 import { Keyboard, Platform, StyleSheet, View } from "react-native";
 import { SCREEN_PADDING } from "../../constants/layout";
-import { MAX_STROKE_COUNT } from "../../constants/limits";
-import { useOverlay } from "../../contexts/OverlayContext";
 import useLayoutSize from "../../hooks/common/useLayoutSize";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
 import { isBlankDrawing } from "../../utils/editor/drawing";
-import { applyTool } from "../../utils/editor/tools";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import DrawingCanvas from "./DrawingCanvas";
@@ -21,23 +18,15 @@ const CANVAS_MARGIN = SCREEN_PADDING + (Platform.OS === "android" ? 16 : 0);
 
 export default function DrawTab({ editor, picker, onFieldFocus, onConfirm }) {
   const { t } = useLingui();
-  const { showToast } = useOverlay();
   const { width } = useSafeFrame();
   const [area, handleLayout] = useLayoutSize({ width: width - 2 * CANVAS_MARGIN, height: width });
   const canvasSize = Math.floor(Math.max(MIN_CANVAS_SIZE, Math.min(area.width, area.height)));
   const { draft, sketch, drawnSketch } = editor;
   const isBlank = isBlankDrawing(draft.drawing);
-  const errorMessages = {
-    stroke_limit: t`A drawing can have up to ${MAX_STROKE_COUNT} strokes`,
-    fill_limit: t`This drawing has no room for more colour`,
-    not_enclosed: t`Tap inside a closed shape to colour it`
-  };
 
   function applyGesture(points) {
     Keyboard.dismiss();
-    const { drawing, errorCode } = applyTool(draft.drawing, points, picker.tool);
-    if (errorCode) showToast(errorMessages[errorCode]);
-    if (drawing !== draft.drawing) picker.changeSketch({ type: "draw", drawing });
+    picker.changeSketch({ type: "gesture", points, tool: picker.tool });
   }
 
   function finishDrawing() {
@@ -50,17 +39,16 @@ export default function DrawTab({ editor, picker, onFieldFocus, onConfirm }) {
       <View style={styles.canvasArea} onLayout={handleLayout}>
         <Card radius="large" style={styles.card}>
           {isBlank && (
-            <AppText variant="handwriting" color="textSecondary" isCompact style={styles.hint}>
+            <AppText
+              variant="handwriting"
+              color="textSecondary"
+              isCentered
+              maxScale={1.25}
+              style={styles.hint}
+            >
               {t`A few strokes are enough`}
             </AppText>
           )}
-          <DrawingCanvas
-            drawing={draft.drawing}
-            tool={picker.tool}
-            size={canvasSize}
-            isEnabled={!picker.isDrawingFinished}
-            onGesture={applyGesture}
-          />
           {!isBlank && !drawnSketch && (
             <AppText
               variant="caption"
@@ -72,6 +60,13 @@ export default function DrawTab({ editor, picker, onFieldFocus, onConfirm }) {
               {t`Add a line to make it a drawing`}
             </AppText>
           )}
+          <DrawingCanvas
+            drawing={draft.drawing}
+            tool={picker.tool}
+            size={canvasSize}
+            isEnabled={!picker.isDrawingFinished}
+            onGesture={applyGesture}
+          />
           {sketch && sketch !== drawnSketch && (
             <DrawOnButton
               sketch={sketch}
@@ -106,7 +101,7 @@ const styles = StyleSheet.create({
     alignItems: "center"
   },
   card: { alignItems: "center", justifyContent: "center" },
-  hint: { position: "absolute", maxWidth: "90%", pointerEvents: "none" },
+  hint: { position: "absolute", maxWidth: "90%" },
   topHint: { top: 12 },
   drawOnButton: { position: "absolute", bottom: 12 }
 });

@@ -3,54 +3,71 @@ import { View } from "react-native";
 import { SCREEN_PADDING, TOUCH_TARGET_SIZE } from "../../constants/layout";
 import { createThemedStyles } from "../../contexts/ThemeContext";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
-import { BLANK_DRAWING, isBlankDrawing } from "../../utils/editor/drawing";
+import { isBlankDrawing } from "../../utils/editor/drawing";
 import Button from "../common/Button";
 import IconButton from "../common/IconButton";
 import ModePicker from "./ModePicker";
 import PencilPicker from "./PencilPicker";
 import StrokeWidthPicker from "./StrokeWidthPicker";
 
+// On a lower screen, a third row of tools would shrink the canvas.
+const MIN_THREE_ROW_HEIGHT = 760;
+
+function HistoryButtons({ editor, onAction }) {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const buttons = [
+    { type: "undo", icon: "corner-up-left", label: t`Undo`, disabled: !editor.canUndo },
+    { type: "redo", icon: "corner-up-right", label: t`Redo`, disabled: !editor.canRedo },
+    {
+      type: "clear",
+      icon: "trash-2",
+      label: t`Clear`,
+      disabled: isBlankDrawing(editor.draft.drawing)
+    }
+  ];
+  return (
+    <View style={styles.group}>
+      {buttons.map(({ type, ...button }) => (
+        <IconButton key={type} onPress={() => onAction({ type })} {...button} />
+      ))}
+    </View>
+  );
+}
+
 export default function DrawingToolbar({ editor, picker, onDone }) {
   const { t } = useLingui();
   const styles = useStyles();
-  const { isNarrow } = useSafeFrame();
-  const { tool, changeTool, changeSketch } = picker;
+  const { height, isNarrow } = useSafeFrame();
+  const hasThreeRows = height >= MIN_THREE_ROW_HEIGHT;
+  const hasDoneIcon = isNarrow && !hasThreeRows;
+  const toolProps = { tool: picker.tool, onChange: picker.changeTool };
   const doneProps = { label: t`Done`, disabled: !editor.drawnSketch, onPress: onDone };
 
   return (
-    <View>
+    <View style={styles.toolbar}>
       <View style={styles.pencilRow}>
-        <PencilPicker tool={tool} onChange={changeTool} />
-        <View style={styles.widths}>
-          <StrokeWidthPicker tool={tool} onChange={changeTool} />
-        </View>
+        <PencilPicker {...toolProps} />
+        {!hasThreeRows && <StrokeWidthPicker {...toolProps} isCollapsible style={styles.widths} />}
       </View>
-      <View style={[styles.actionRow, isNarrow && styles.narrowActionRow]}>
-        <ModePicker tool={tool} onChange={changeTool} />
-        <View style={styles.history}>
-          <IconButton
-            icon="corner-up-left"
-            label={t`Undo`}
-            disabled={!editor.canUndo}
-            onPress={() => changeSketch({ type: "undo" })}
-          />
-          <IconButton
-            icon="corner-up-right"
-            label={t`Redo`}
-            disabled={!editor.canRedo}
-            onPress={() => changeSketch({ type: "redo" })}
-          />
-          <IconButton
-            icon="trash-2"
-            label={t`Clear`}
-            disabled={isBlankDrawing(editor.draft.drawing)}
-            onPress={() => changeSketch({ type: "draw", drawing: BLANK_DRAWING })}
-          />
+      {hasThreeRows && (
+        <View style={styles.row}>
+          <ModePicker {...toolProps} />
+          <StrokeWidthPicker {...toolProps} />
         </View>
-        {isNarrow ? (
+      )}
+      <View style={[styles.row, hasDoneIcon && styles.narrowRow]}>
+        {!hasThreeRows && <ModePicker {...toolProps} />}
+        <HistoryButtons editor={editor} onAction={picker.changeSketch} />
+        {hasDoneIcon ? (
           <IconButton icon="check" style={styles.doneIcon} {...doneProps} />
         ) : (
-          <Button variant="secondary" isCompact style={styles.doneButton} {...doneProps} />
+          <Button
+            variant="secondary"
+            isCompact
+            style={hasThreeRows ? styles.wideDoneButton : styles.doneButton}
+            {...doneProps}
+          />
         )}
       </View>
     </View>
@@ -58,22 +75,19 @@ export default function DrawingToolbar({ editor, picker, onDone }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  toolbar: { gap: 4 },
   pencilRow: {
     flexDirection: "row",
-    marginHorizontal: SCREEN_PADDING,
+    paddingLeft: 8,
     borderBottomWidth: 1,
     borderColor: colors.border
   },
-  widths: { paddingLeft: 4, borderLeftWidth: 1, borderColor: colors.border },
-  actionRow: {
-    flexDirection: "row",
-    justifyContent: "space-between",
-    paddingHorizontal: SCREEN_PADDING,
-    paddingTop: 8
-  },
+  widths: { paddingLeft: 4, paddingRight: 10, borderLeftWidth: 1, borderColor: colors.border },
+  row: { flexDirection: "row", justifyContent: "space-between", paddingHorizontal: SCREEN_PADDING },
   // Seven controls of 44 pt fit a screen of 320 pt.
-  narrowActionRow: { paddingLeft: 2, paddingRight: 10, paddingTop: 4 },
-  history: { flexDirection: "row" },
+  narrowRow: { paddingLeft: 4, paddingRight: 8 },
+  group: { flexDirection: "row" },
   doneIcon: { borderRadius: TOUCH_TARGET_SIZE / 2, backgroundColor: colors.primaryContainer },
-  doneButton: { flexShrink: 1, minWidth: 78, paddingHorizontal: 6 }
+  doneButton: { flexShrink: 1, minWidth: 78, paddingHorizontal: 6 },
+  wideDoneButton: { minWidth: 3 * TOUCH_TARGET_SIZE }
 }));

@@ -51,8 +51,8 @@ export default function LineCard({
   const characterCount = countCharacters(limitedInputProps.value);
 
   return (
-    <Card>
-      <View style={[styles.lineRow, styles[layout]]}>
+    <Card style={styles[layout]}>
+      <View style={[styles.lineRow, layout === "singleRow" && styles.centeredRow]}>
         <ChosenSketch sketch={sketch} size={sketchSize} />
         <TextInput
           ref={inputRef}
@@ -92,9 +92,10 @@ export default function LineCard({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  lineRow: { flexDirection: "row", gap: 10, paddingLeft: 12, paddingRight: 14, paddingTop: 6 },
-  regular: { paddingTop: 12 },
-  singleRow: { alignItems: "center", paddingTop: 4, paddingBottom: 4 },
+  lineRow: { flexDirection: "row", gap: 10, paddingLeft: 12, paddingRight: 14, paddingTop: 4 },
+  regular: { paddingTop: 6, paddingBottom: 3 },
+  singleRow: { paddingBottom: 4 },
+  centeredRow: { alignItems: "center" },
   input: { flex: 1, minWidth: 0, paddingVertical: 0, textAlignVertical: "top", color: colors.text },
   moodRow: {
     flexDirection: "row",

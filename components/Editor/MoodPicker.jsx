@@ -28,7 +28,9 @@ export default function MoodPicker({ mood, onChange, style }) {
           isSelected={option === mood}
           onPress={() => toggleMood(option)}
         >
-          <MoodFace mood={option} size={FACE_SIZE} isMuted={mood !== null && option !== mood} />
+          <View style={mood !== null && option !== mood && styles.otherFace}>
+            <MoodFace mood={option} size={FACE_SIZE} />
+          </View>
         </RoundOption>
       ))}
     </View>
@@ -36,5 +38,6 @@ export default function MoodPicker({ mood, onChange, style }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row" }
+  row: { flexDirection: "row" },
+  otherFace: { opacity: 0.5 }
 });

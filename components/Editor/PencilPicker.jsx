@@ -30,7 +30,7 @@ function getOptionWidth(rowWidth) {
   return rowWidth / (Math.floor(rowWidth / TOUCH_TARGET_SIZE - 0.5) + 0.5);
 }
 
-/** The colour of the pencil and of the fill tool. Choosing one puts the eraser down. */
+/** The colour of the pencil and of the fill tool. Choosing one deselects the eraser. */
 export default function PencilPicker({ tool, onChange }) {
   const { t } = useLingui();
   const { pencils } = usePalette();

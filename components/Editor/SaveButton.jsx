@@ -10,9 +10,10 @@ export default function SaveButton({ editor, picker }) {
   const { t } = useLingui();
   const { showOverlay } = useOverlay();
   const { draft, sketch, saveDraft } = editor;
-  const { unusedSketch, wordSketch } = picker;
+  const { tab, unusedSketch, wordSketch } = picker;
   // While a word is being sketched, Save would store the sketch that it is about to replace.
-  const canSave = sketch !== null && normalizeEntryText(draft.text) !== "" && !wordSketch.isLoading;
+  const isSketching = tab === "word" ? wordSketch.isLoading : wordSketch.isLoadingFromLine;
+  const canSave = sketch !== null && normalizeEntryText(draft.text) !== "" && !isSketching;
 
   function chooseSketch() {
     if (!unusedSketch) return sketch;

@@ -39,6 +39,7 @@ export default function Tile({
         textStyle={CAPTION_STYLE}
         color={isSelected ? "primary" : captionColor}
         isCompact
+        maxScale={1.15}
         style={styles.caption}
       >
         {caption}

@@ -36,7 +36,7 @@ export default function WordPreview({ word, sketch, isLoading, isRepeat, sketchS
           <EntryLine text={word} maxScale={1.5} style={styles.word} />
           {isRepeat && (
             <AppText variant="caption" color="textSecondary" isCentered>
-              {t`You have seen every picture of this word, so they now repeat.`}
+              {t`No more new pictures, so they now repeat.`}
             </AppText>
           )}
           <IconButton

@@ -11,6 +11,7 @@ import { createEditorState, reduceEditorState } from "../../utils/editor/editorS
 import { getLibrarySketch } from "../../utils/sketch/library";
 import useAppStateChange from "../common/useAppStateChange";
 import { getSketchKey } from "../diary/queryKeys";
+import useToolErrorToast from "./useToolErrorToast";
 
 /** Returns the Sketch of `selection`, or null while a stored one is being read or is unreadable. */
 function useSelectedSketch(selection) {
@@ -40,6 +41,7 @@ export default function useEditorState({ savedDraft, openedDraft }) {
   const dispatch = useCallback((action) => dispatchAction({ ...action, today }), [today]);
   const { draft } = state;
   const hasChanges = hasDraftChanged(draft, savedDraft);
+  useToolErrorToast(state.toolError);
 
   // "inactive" alone, as under Control Centre, does not interrupt the editing.
   const wasInBackgroundRef = useRef(false);

@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo } from "react";
 import { listOwnSketches } from "../../utils/diary/ownSketches";
-import { findTile } from "../../utils/editor/libraryRows";
+import { listTiles } from "../../utils/editor/libraryRows";
 import { findSketchableWord } from "../../utils/suggestion/findSketchableWord";
 import { suggestSketchIds } from "../../utils/suggestion/suggestSketchIds";
 import { useNamedSketchesQuery } from "../diary/diaryQueries";
@@ -42,7 +42,7 @@ export default function useSuggestions(text, editedDate) {
   return useMemo(() => {
     if (deferredText === null) return { tiles: [], sketchableWord: null };
     return {
-      tiles: suggestSketchIds(deferredText, context).map((id) => findTile(id, context.ownSketches)),
+      tiles: listTiles(suggestSketchIds(deferredText, context), context.ownSketches),
       sketchableWord: findSketchableWord(deferredText, context)
     };
   }, [deferredText, context]);

@@ -28,6 +28,7 @@ export default function useWordSketch() {
     mutate,
     reset: cancelRequest,
     isPending,
+    variables,
     error
   } = useMutation({
     mutationFn: (request) => requestWordSketch(sketchService, request),
@@ -50,7 +51,7 @@ export default function useWordSketch() {
     mutate({ word, language, variant }, { onSuccess: setResult });
   }
 
-  /** Enters `request.word` in the field and requests its first variant. */
+  /** Enters `request.word`, a word of the line, in the field and requests its first variant. */
   function requestWord(request, { onSketch, onError }) {
     function handleResult(newResult) {
       setResult(newResult);
@@ -58,7 +59,7 @@ export default function useWordSketch() {
     }
     setField({ input: request.word, language: request.language });
     setResult(null);
-    mutate({ ...request, variant: 0 }, { onSuccess: handleResult, onError });
+    mutate({ ...request, variant: 0, isFromLine: true }, { onSuccess: handleResult, onError });
   }
 
   return {
@@ -67,6 +68,7 @@ export default function useWordSketch() {
     preview: result?.sketch ?? librarySketch,
     isRepeat: Boolean(result?.isRepeat),
     isLoading: isPending,
+    isLoadingFromLine: isPending && Boolean(variables.isFromLine),
     errorCode: error?.code,
     changeInput,
     requestNextVariant,

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { getLibrarySketch } from "../../utils/sketch/library";
 import {
   TODAY,
@@ -8,7 +8,7 @@ import {
   pressControl,
   selectLibrarySketch
 } from "../support/appDriver";
-import { beginTouch, cancelTouch, moveTouch } from "../support/canvasDriver";
+import { beginTouch, cancelTouch, moveTouch, traceTouch } from "../support/canvasDriver";
 import { createDrawnSketch, createGeneratedSketch } from "../support/diaryFixtures";
 import { V_STROKE, editToday, getButton, openTab, saveAndRead } from "../support/editorDriver";
 
@@ -51,6 +51,12 @@ describe("the pencil", () => {
     await drawStroke(V_STROKE);
     expect(countStrokes()).toBe(200);
     expect(screen.getByText("A drawing can have up to 200 strokes")).toBeOnTheScreen();
+  });
+
+  test("two strokes that end before the next render are both kept", async () => {
+    await openTab("Draw");
+    act(() => [V_STROKE, CIRCLE_STROKE].forEach(traceTouch));
+    expect(countStrokes()).toBe(2);
   });
 
   test("a touch that the system cancels draws nothing", async () => {

@@ -1,5 +1,7 @@
+import { msg } from "@lingui/core/macro";
 import { screen } from "@testing-library/react-native";
 import { FAKE_SVG_PATH } from "../../dev/standIns/sketchService";
+import { createI18n } from "../../locales/i18n";
 import { getLibrarySketch } from "../../utils/sketch/library";
 import {
   advanceTime,
@@ -55,6 +57,14 @@ describe("Library", () => {
     await openTab("Library", { diary: { entries: [createEntry("2026-10-01")] } });
     const titles = screen.getAllByRole("heading").map((heading) => heading.props.children);
     expect(titles.slice(0, 3)).toEqual(["For your line", "Recent", "Feelings"]);
+  });
+
+  test("Recent skips a drawing that the library does not have", async () => {
+    await openTab("Library", {
+      diary: { entries: [createEntry("2026-10-01", "Line", "lib:unknown")] }
+    });
+    expect(screen.getByText("Feelings")).toBeOnTheScreen();
+    expect(screen.queryByText("Recent")).toBeNull();
   });
 
   test("a tile has a caption", async () => {
@@ -153,6 +163,15 @@ describe("Word", () => {
     expect(getSketchPaths("word-sketch")).toEqual([FAKE_SVG_PATH]);
   });
 
+  test("a slow request does not hold back Save on another tab", async () => {
+    await editToday();
+    await pressControl("Word");
+    await typeText("Type any word", "slow");
+    await pressControl("Sketch it");
+    await pressControl("Library");
+    expect(getButton("Save")).toBeEnabled();
+  });
+
   test("a preview stays after a visit to another tab", async () => {
     await sketchWord("seagull");
     await pressControl("Library");
@@ -188,6 +207,29 @@ describe("Word", () => {
       expect(screen.queryByText(/they now repeat/) !== null).toBe(isRepeat);
     }
   );
+});
+
+describe("in Spanish", () => {
+  const translate = (message) => createI18n("es").t(message);
+  const launchInSpanish = () =>
+    launchApp({ url: "/editor", diary: { settings: { language: "es" } } });
+
+  test("a suggestion has a Spanish caption", async () => {
+    await launchInSpanish();
+    await typeText(translate(msg`Your line`), "Mi perro");
+    expect(listSuggestions()[0]).toBe("perro");
+  });
+
+  test("a typed word is sent as Spanish", async () => {
+    const { sketchService } = await launchInSpanish();
+    await pressControl(translate(msg`Word`));
+    await typeText(translate(msg`Type any word`), "garza");
+    await pressControl(translate(msg`Sketch it`));
+    expect(sketchService.requestSketch.mock.calls[0][0]).toMatchObject({
+      word: "garza",
+      language: "es"
+    });
+  });
 });
 
 describe("Save with a preview that is not in use", () => {

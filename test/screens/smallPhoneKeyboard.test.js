@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Dimensions, Keyboard } from "react-native";
-import { launchApp, pressControl, typeText } from "../support/appDriver";
+import { drawStroke, launchApp, pressControl, typeText } from "../support/appDriver";
+import { V_STROKE, openTab, saveAndRead } from "../support/editorDriver";
 
 beforeAll(() => {
   Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 1 } });
@@ -20,4 +21,12 @@ test("while a word is typed, the line makes room and Save stays", async () => {
   fireEvent(screen.getByLabelText("Type any word"), "focus");
   expect(screen.queryByLabelText("Your line")).toBeNull();
   expect(screen.getByRole("button", { name: "Save" })).toBeOnTheScreen();
+});
+
+test("the pencil widths open from one button", async () => {
+  const services = await openTab("Draw");
+  await pressControl("Pencil width");
+  await pressControl("Thin pencil", "radio");
+  await drawStroke(V_STROKE);
+  expect((await saveAndRead(services)).sketches[0].strokes[0].width).toBe(0.008);
 });

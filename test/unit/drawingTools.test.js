@@ -141,6 +141,18 @@ describe("eraser", () => {
   });
 });
 
+test("Clipper is loaded by the first fill and not by the pencil", () => {
+  jest.resetModules();
+  const loadClipper = jest.fn(() => jest.requireActual("clipper2-ts"));
+  jest.doMock("clipper2-ts", loadClipper);
+  const tools = require("../../utils/editor/tools");
+
+  tools.applyTool(BLANK_DRAWING, [CENTER], DEFAULT_TOOL);
+  expect(loadClipper).not.toHaveBeenCalled();
+  tools.applyTool(BLANK_DRAWING, [CENTER], { mode: "fill" });
+  expect(loadClipper).toHaveBeenCalled();
+});
+
 test("any gestures give a drawing that can be stored", () => {
   const coordinate = fc.integer({ min: -200, max: 1200 }).map((value) => value / 1000);
   const gesture = fc.record({

@@ -1,14 +1,13 @@
 import * as fc from "fast-check";
 import { createBlankDraft } from "../../utils/editor/draft";
-import { BLANK_DRAWING, createDrawing } from "../../utils/editor/drawing";
 import { createEditorState, reduceEditorState } from "../../utils/editor/editorState";
+import { DEFAULT_TOOL } from "../../utils/editor/tools";
 import { getLibrarySketch } from "../../utils/sketch/library";
-import { createDrawnSketch } from "../support/diaryFixtures";
 
 const TODAY = "2026-10-22";
 const BLANK_STATE = createEditorState(createBlankDraft(null, TODAY));
-const DRAW = { type: "draw", drawing: createDrawing(createDrawnSketch(null)) };
-const CLEAR = { type: "draw", drawing: BLANK_DRAWING };
+const DRAW = { type: "gesture", points: [[0.5, 0.5]], tool: DEFAULT_TOOL };
+const CLEAR = { type: "clear" };
 const DRAW_ON = { type: "drawOn", sketch: getLibrarySketch("lib:cloud") };
 const SELECT = { type: "select", sketch: getLibrarySketch("lib:sun") };
 const UNDO = { type: "undo" };

@@ -1,6 +1,8 @@
 // The editor's state is `{ draft, undoStack, redoStack }`. The stacks hold canvas snapshots.
+// A refused gesture adds `toolError`, a new `{ code }` each time.
 import { createSelection, resumeDraft } from "./draft";
-import { createDrawing, editDrawing } from "./drawing";
+import { BLANK_DRAWING, createDrawing, editDrawing } from "./drawing";
+import { applyTool } from "./tools";
 
 /** A drawing that is reopened can be undone stroke by stroke, like a new one. */
 export function createEditorState(draft) {
@@ -22,6 +24,13 @@ function changeDrawing({ draft, undoStack }, drawing) {
     undoStack: [...undoStack, createSnapshot(draft)],
     redoStack: []
   };
+}
+
+// In the reducer, because a second gesture can end before the first one has rendered.
+function applyGesture(state, { points, tool }) {
+  const { drawing, errorCode } = applyTool(state.draft.drawing, points, tool);
+  if (errorCode) return { ...state, toolError: { code: errorCode } };
+  return drawing === state.draft.drawing ? state : changeDrawing(state, drawing);
 }
 
 function undoDrawing({ draft, undoStack, redoStack }) {
@@ -49,8 +58,10 @@ function applyEdit(state, action) {
         selection: createSelection(action.sketch),
         isDrawingSelected: false
       });
-    case "draw":
-      return changeDrawing(state, action.drawing);
+    case "gesture":
+      return applyGesture(state, action);
+    case "clear":
+      return changeDrawing(state, BLANK_DRAWING);
     case "drawOn":
       return changeDraft(changeDrawing(state, createDrawing(action.sketch)), { drawingName: null });
     case "undo":

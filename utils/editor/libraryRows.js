@@ -2,14 +2,19 @@
 // `{ sketchId }`, with `label` and the `date` of its last use if it is one of the user's sketches.
 import { splitIntoBatches } from "../common/batches";
 import { searchLibrary, searchOwnSketches } from "../search/searchLibrary";
-import { libraryItems, toLibraryId } from "../sketch/library";
+import { getLibrarySketch, libraryItems, toLibraryId } from "../sketch/library";
 
 export const TILES_PER_ROW = 4;
 
 const toLibraryTile = (item) => ({ sketchId: toLibraryId(item.slug) });
 
-export function findTile(sketchId, ownSketches) {
-  return ownSketches.find((ownSketch) => ownSketch.sketchId === sketchId) ?? { sketchId };
+/** Omits an id that is neither in the library nor in `ownSketches`. */
+export function listTiles(sketchIds, ownSketches) {
+  return sketchIds.flatMap((sketchId) =>
+    getLibrarySketch(sketchId)
+      ? [{ sketchId }]
+      : ownSketches.filter((sketch) => sketch.sketchId === sketchId)
+  );
 }
 
 function createTileRows(keyPrefix, tiles) {
@@ -25,7 +30,7 @@ export function createSection(section, tiles) {
 
 export function listRecentRows(recentEntries, ownSketches) {
   const sketchIds = [...new Set(recentEntries.map((entry) => entry.sketchId))];
-  const tiles = sketchIds.slice(0, TILES_PER_ROW).map((id) => findTile(id, ownSketches));
+  const tiles = listTiles(sketchIds, ownSketches).slice(0, TILES_PER_ROW);
   return tiles.length > 0 ? createSection("recent", tiles) : [];
 }
 

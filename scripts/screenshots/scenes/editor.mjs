@@ -24,7 +24,7 @@ const chooseOption = (name) => (page) => pressControl(page, name, "radio");
 const drawFace = (page) => drawStrokes(page, FACE_STROKES);
 const sketchWord = (word) =>
   runSteps(fill("Your line", LINE), selectTab("Word"), fill("Type any word", word), "Sketch it");
-const writeAboutHeron = fill("Your line", HERON_LINE);
+const writeAboutHeron = runSteps(fill("Your line", HERON_LINE), waitForText("Sketch it"));
 const openDrawTab = runSteps(fill("Your line", "First swim of the year"), selectTab("Draw"));
 const nameDrawing = runSteps("Done", fill("Name it, if you like", "Bubbles"));
 const chooseDog = runSteps(fill("Your line", "Walked the dog"), "dog", selectTab("Draw"));
@@ -104,6 +104,13 @@ export default {
   ),
   "draw-empty": createScene("/editor", "", selectTab("Draw")),
   draw: createMainScene("/editor", "", chooseOption("Good"), openDrawTab, drawFish),
+  "draw-widths": createScene(
+    "/editor",
+    "",
+    (page) => page.setViewportSize({ width: 375, height: 667 }),
+    openDrawTab,
+    "Pencil width"
+  ),
   "draw-dots": createScene("/editor", "", openDrawTab, (page) =>
     drawStrokes(page, [[[0.4, 0.4]], [[0.6, 0.4]]])
   ),
