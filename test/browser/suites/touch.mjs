@@ -4,7 +4,6 @@ import { PHONES } from "../support/phonePage.mjs";
 import { openApp } from "../support/session.mjs";
 
 const MIN_TARGET_SIZE = 44;
-const DOUBLE_TAP_GAP_MS = 120;
 
 const LOADED_TEXT_BY_PATH = {
   "/": "One year ago today",
