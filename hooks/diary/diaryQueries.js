@@ -5,13 +5,11 @@ import {
   queryAllEntries,
   queryDamagedMonths,
   queryDay,
-  queryFullMonth,
   queryMemories,
   queryMonth,
   queryNearbyDates,
   queryOwnSketches,
   queryRecentEntries,
-  querySketch,
   queryThumbnail,
   queryYear
 } from "../../storage/diary/queries";
@@ -21,12 +19,10 @@ import {
   NAMED_SKETCHES_KEY,
   OWN_SKETCHES_KEY,
   getDayKey,
-  getFullMonthKey,
   getMemoriesKey,
   getMonthKey,
   getNearbyDatesKey,
   getRecentEntriesKey,
-  getSketchKey,
   getThumbnailKey,
   getYearKey
 } from "./queryKeys";
@@ -39,14 +35,6 @@ export function useMonthQuery(month) {
   return useQuery(getMonthQueryOptions(useDiaryStore(), month));
 }
 
-export function useFullMonthQuery(month) {
-  const diary = useDiaryStore();
-  return useQuery({
-    queryKey: getFullMonthKey(month),
-    queryFn: () => queryFullMonth(diary, month)
-  });
-}
-
 export function useDayQuery(date) {
   const diary = useDiaryStore();
   return useQuery({ queryKey: getDayKey(date), queryFn: () => queryDay(diary, date) });
@@ -55,14 +43,6 @@ export function useDayQuery(date) {
 export function useYearQuery(year) {
   const diary = useDiaryStore();
   return useQuery({ queryKey: getYearKey(year), queryFn: () => queryYear(diary, year) });
-}
-
-export function useSketchQuery(sketchId) {
-  const diary = useDiaryStore();
-  return useQuery({
-    queryKey: getSketchKey(sketchId),
-    queryFn: () => querySketch(diary, sketchId)
-  });
 }
 
 export function useThumbnailQuery({ sketchId, date }) {

@@ -12,7 +12,6 @@ export const RECOVERY_OFFER_KEY = [...DIARY_KEY, "recoveryOffer"];
 
 export const getDayKey = (date) => [...DIARY_KEY, "day", date];
 export const getMonthKey = (month) => [...DIARY_KEY, "month", month];
-export const getFullMonthKey = (month) => [...getMonthKey(month), "full"];
 export const getYearKey = (year) => [...DIARY_KEY, "year", Number(year)];
 export const getSketchKey = (sketchId) => [...DIARY_KEY, "sketch", sketchId];
 export const getThumbnailKey = (sketchId) => [...getSketchKey(sketchId), "thumbnail"];

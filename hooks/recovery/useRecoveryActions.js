@@ -28,7 +28,7 @@ export default function useRecoveryActions() {
     const isConfirmed = await showDialog({
       title:
         dayCount > 0
-          ? t`${plural(dayCount, { one: "Let # day go?", other: "Let # days go?" })}`
+          ? t`${plural(dayCount, { one: "Lose # day for good?", other: "Lose # days for good?" })}`
           : t`Carry on without the missing days?`,
       message: t`The recovery copy will be replaced by the diary as it is now.`,
       actions: [{ label: t`Carry on without them`, value: true, isRisky: true }]

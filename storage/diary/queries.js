@@ -16,27 +16,18 @@ async function attachThumbnails(diary, entries) {
   return entries.map((entry) => ({ entry, sketch: thumbnails.get(entry.sketchId) }));
 }
 
-function toPeriodResult(monthRecords, days) {
-  return {
-    daysByDate: new Map(days.map((day) => [day.entry.date, day])),
-    isDamaged: days.some((day) => !day.sketch) || [...monthRecords.values()].some(isDamagedMonth)
-  };
-}
-
 /** Resolves to `{ daysByDate, isDamaged }` for `months`. */
 async function queryDays(diary, months) {
   const records = await diary.readMonths(months);
-  return toPeriodResult(records, await attachThumbnails(diary, listEntries(records)));
+  const days = await attachThumbnails(diary, listEntries(records));
+  return {
+    daysByDate: new Map(days.map((day) => [day.entry.date, day])),
+    isDamaged: days.some((day) => !day.sketch) || [...records.values()].some(isDamagedMonth)
+  };
 }
 
 export const queryMonth = (diary, month) => queryDays(diary, [month]);
 export const queryYear = (diary, year) => queryDays(diary, listMonthsOfYear(year));
-
-/** Like queryMonth, with full days. */
-export async function queryFullMonth(diary, month) {
-  const records = await diary.readMonths([month]);
-  return toPeriodResult(records, await diary.readFullDays(listEntries(records)));
-}
 
 /** Resolves to the full day on `date` with `isDamaged`, or to null. */
 export async function queryDay(diary, date) {

@@ -1,7 +1,7 @@
 import {
   queryDamagedMonths,
-  queryFullMonth,
   queryMemories,
+  queryMonth,
   queryRecentEntries,
   queryYear
 } from "../../storage/diary/queries";
@@ -40,7 +40,7 @@ describe("recent entries", () => {
 
 test.each([
   ["Year", (diary) => queryYear(diary, 2026), { isDamaged: true }],
-  ["a picture", (diary) => queryFullMonth(diary, "2026-03"), { isDamaged: true }],
+  ["Month and its picture", (diary) => queryMonth(diary, "2026-03"), { isDamaged: true }],
   ["Search", queryDamagedMonths, ["2026-03"]]
 ])("the query of %s reports a damaged month", async (_name, runQuery, expected) => {
   const { diary, keyValueStore } = await openWithDates(["2026-02-01", "2026-03-01"]);
