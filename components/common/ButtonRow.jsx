@@ -14,5 +14,5 @@ export default function ButtonRow({ buttons, style }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
-  button: { flexGrow: 1, minWidth: "36%" }
+  button: { flexGrow: 1, flexShrink: 1, minWidth: "36%" }
 });
