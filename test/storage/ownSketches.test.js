@@ -1,9 +1,4 @@
-import {
-  queryAllEntries,
-  queryOwnSketches,
-  queryThumbnail,
-  queryYear
-} from "../../storage/diary/queries";
+import { queryOwnSketches, queryThumbnail, queryYear } from "../../storage/diary/queries";
 import { shiftDate } from "../../utils/dates/dates";
 import { createThumbnail } from "../../utils/sketch/thumbnail";
 import { createDrawnSketch, createEntry, createGeneratedSketch } from "../support/diaryFixtures";

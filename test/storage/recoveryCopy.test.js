@@ -1,3 +1,4 @@
+import { deleteAllData } from "../../storage/backup/deleteAll";
 import { createDrawnSketch, createEntry } from "../support/diaryFixtures";
 import {
   HOUR_MS,
@@ -196,6 +197,13 @@ test("a launch and a save of an intact diary touch no file", async () => {
   );
   await saveDay((await openStorage(firstStorage)).diary, "2026-03-01");
   expect(spies.flatMap((spy) => spy.mock.calls)).toEqual([]);
+});
+
+test("Delete all removes the copy and the undo snapshot", async () => {
+  const storage = await openWithCopy();
+  await storage.recoveryCopy.saveUndoSnapshot();
+  await deleteAllData(storage);
+  expect(await storage.recoveryFiles.list()).toEqual([]);
 });
 
 describe("an undo snapshot", () => {
