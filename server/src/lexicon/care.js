@@ -1,7 +1,7 @@
 import { MatchType } from "./match-type.js";
 
 const GRAVESTONE = "grief";
-const MEMORIAL_SUBJECTS = [GRAVESTONE, "memorial candle", "coffin", "grave", "urn"];
+const MEMORIAL_SUBJECTS = [GRAVESTONE, "memorial candle", "coffin", "grave", "pet memorial", "urn"];
 const ILLNESS_SUBJECTS = [
   ...["ambulance", "awareness ribbon", "caregiver", "hospital", "hospital bed", "ill", "iv drip"],
   ...["medical chart", "surgeon", "therapy"]
@@ -28,21 +28,30 @@ const QUIET_SUBJECTS = new Set([
  * its own picture ahead of them if that is among `ownSubjects`.
  */
 export const CARE_TOPICS = Object.freeze({
-  harm: { subjects: ["kindness", "seedling"], ownSubjects: [] },
-  loss: { subjects: ["memorial candle", "lily", "kindness"], ownSubjects: ["poppy"] },
+  harm: { subjects: ["kindness", "seedling", "clasped hands"], ownSubjects: [] },
+  loss: {
+    subjects: ["memorial candle", "lily", "kindness", "consoling"],
+    ownSubjects: ["pet memorial", "poppy"]
+  },
   death: {
     subjects: ["memorial candle", "lily", GRAVESTONE],
     ownSubjects: [...MEMORIAL_SUBJECTS, "cemetery"]
   },
-  cancer: { subjects: ["awareness ribbon", "kindness"], ownSubjects: ILLNESS_SUBJECTS },
-  addiction: { subjects: ["seedling", "kindness", "sunrise"], ownSubjects: ["therapy"] },
+  cancer: {
+    subjects: ["awareness ribbon", "kindness", "clasped hands"],
+    ownSubjects: ILLNESS_SUBJECTS
+  },
+  addiction: {
+    subjects: ["seedling", "kindness", "sunrise", "sobriety chip"],
+    ownSubjects: ["therapy"]
+  },
   illness: {
-    subjects: ["kindness", "mending heart"],
+    subjects: ["kindness", "mending heart", "clasped hands", "consoling"],
     ownSubjects: [...ILLNESS_SUBJECTS, ...AILMENT_SUBJECTS, ...SORROW_SUBJECTS]
   },
   heartbreak: { subjects: ["broken heart", "mending heart", "kindness"], ownSubjects: [] },
   hardship: {
-    subjects: ["kindness", "seedling"],
+    subjects: ["kindness", "seedling", "consoling"],
     ownSubjects: [...SORROW_SUBJECTS, "empty wallet"]
   }
 });
