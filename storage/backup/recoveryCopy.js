@@ -4,6 +4,7 @@ import { isAbortError } from "../../utils/common/abort";
 import { shiftDate } from "../../utils/dates/dates";
 import { getToday } from "../../utils/dates/localTime";
 import { DEFAULT_DEVICE_STATE } from "../diary/deviceState";
+import { queryDamagedMonths } from "../diary/queries";
 import { exportDiary } from "./diaryExport";
 import { findRecoverableDays } from "./recoverableDays";
 import { createRecoveryDirectory } from "./recoveryDirectory";
@@ -46,11 +47,13 @@ export function createRecoveryCopy({ diary, recoveryFiles, clock }) {
   }
 
   /** Replaces the copy with an export, unless that would lose days. */
-  async function replaceCopy({ chunks, dayCount, damagedIds, revision }) {
+  async function replaceCopy({ chunks, dayCount, revision }) {
     const state = diary.getState();
-    const hasUnexplainedLoss =
-      revision === state.revision && dayCount < state.dayCount && damagedIds.length === 0;
-    if (hasUnexplainedLoss) await directory.setFlag(LOSS_FLAG, true);
+    const lacksDays = revision === state.revision && dayCount < state.dayCount;
+    // Without a damaged month to account for them, the missing days can be on any date.
+    if (lacksDays && (await queryDamagedMonths(diary)).length === 0) {
+      await directory.setFlag(LOSS_FLAG, true);
+    }
     if (state.hasLostDays || (await findRecovery())) return;
 
     if (dayCount === 0) await directory.removeFile(COPY_FILE);
