@@ -3,7 +3,7 @@ import { useDeferredValue } from "react";
 import { View } from "react-native";
 import { createThemedStyles, useColors } from "../../contexts/ThemeContext";
 import useLanguage from "../../hooks/language/useLanguage";
-import { getSketchLabel } from "../../utils/editor/sketchLabel";
+import { getSketchName } from "../../utils/search/sketchTerms";
 import Icon from "../common/Icon";
 import PencilSketch from "../Sketch/PencilSketch";
 
@@ -18,7 +18,7 @@ export default function ChosenSketch({ sketch, size }) {
 
   function describeSketch() {
     if (!sketch) return t`No drawing chosen yet`;
-    const label = getSketchLabel(sketch, language);
+    const label = getSketchName({ sketchId: sketch.id ?? "", sketchLabel: sketch.label }, language);
     return label ? t`Drawing: ${label}` : t`Drawing: your own`;
   }
 

@@ -4,14 +4,14 @@ import { StyleSheet, View } from "react-native";
 import { useDateFormat } from "../../contexts/CalendarContext";
 import { useThumbnailQuery } from "../../hooks/diary/diaryQueries";
 import useLanguage from "../../hooks/language/useLanguage";
-import { getSketchLabel } from "../../utils/editor/sketchLabel";
+import { getSketchName } from "../../utils/search/sketchTerms";
 import { getLibrarySketch, isLibraryId } from "../../utils/sketch/library";
 import PencilSketch from "../Sketch/PencilSketch";
 import Tile, { TILE_GAP, getTileSketchSize } from "./Tile";
 
 const LibraryTile = memo(function LibraryTile({ sketchId, width, isSelected, onSelect }) {
   const sketch = getLibrarySketch(sketchId);
-  const caption = getSketchLabel(sketch, useLanguage());
+  const caption = getSketchName({ sketchId }, useLanguage());
   return (
     <Tile caption={caption} width={width} isSelected={isSelected} onPress={() => onSelect(sketch)}>
       <PencilSketch sketch={sketch} size={getTileSketchSize(width)} />

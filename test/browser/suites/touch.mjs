@@ -4,6 +4,7 @@ import { PHONES } from "../support/phonePage.mjs";
 import { openApp } from "../support/session.mjs";
 
 const MIN_TARGET_SIZE = 44;
+const DOUBLE_TAP_GAP_MS = 120;
 
 const LOADED_TEXT_BY_PATH = {
   "/": "One year ago today",
@@ -65,12 +66,13 @@ const DOUBLE_TAP_CASES = [
   { path: "/", name: /^October 2026/, expectedControl: "Back to today" },
   { path: "/day/2026-10-20", name: "Edit", expectedControl: "Save" },
   { path: "/day/2026-10-20", name: "Delete", expectedControl: "Keep it" },
+  { path: "/editor", query: "&edit=2026-10-20", name: "Save", expectedControl: "Add today" },
   { path: "/year/2026", name: "Save image", expectedControl: "Save to Photos" }
 ];
 
-for (const { path, name, expectedControl } of DOUBLE_TAP_CASES) {
+for (const { path, query = "", name, expectedControl } of DOUBLE_TAP_CASES) {
   test(`a double tap on ${name} is one action`, async (context) => {
-    const { page } = await openApp(context, `${path}?scenarios=sample-diary`);
+    const { page } = await openApp(context, `${path}?scenarios=sample-diary${query}`);
 
     const hasReachableControl = await doubleTap(
       page,
