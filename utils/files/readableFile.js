@@ -29,6 +29,21 @@ export async function readText(file, { isStrict = false, onProgress, signal } = 
   return [...parts, decoder.decode()].join("");
 }
 
+function toWords(bytes) {
+  const words = new Int32Array(Math.ceil(bytes.length / Int32Array.BYTES_PER_ELEMENT));
+  new Uint8Array(words.buffer).set(bytes);
+  return words;
+}
+
+// Four bytes at a time, because Hermes interprets this loop.
+function hasSameBytes(bytes, otherBytes) {
+  const [words, otherWords] = [bytes, otherBytes].map(toWords);
+  for (let index = words.length - 1; index >= 0; index -= 1) {
+    if (words[index] !== otherWords[index]) return false;
+  }
+  return bytes.length === otherBytes.length;
+}
+
 /**
  * Resolves to whether the content of `file` is exactly `asciiText`. It does not yield, because a
  * backup also runs in the background, where timers stop.
@@ -36,8 +51,10 @@ export async function readText(file, { isStrict = false, onProgress, signal } = 
 export async function matchesText(file, asciiText) {
   if (file.size !== asciiText.length) return false;
   for (let offset = 0; offset < file.size; offset += RANGE_BYTE_COUNT) {
-    const part = new TextDecoder().decode(await file.readBytes(offset, RANGE_BYTE_COUNT));
-    if (part !== asciiText.slice(offset, offset + RANGE_BYTE_COUNT)) return false;
+    const expectedBytes = new TextEncoder().encode(
+      asciiText.slice(offset, offset + RANGE_BYTE_COUNT)
+    );
+    if (!hasSameBytes(await file.readBytes(offset, RANGE_BYTE_COUNT), expectedBytes)) return false;
   }
   return true;
 }
