@@ -29,19 +29,16 @@ export async function readText(file, { isStrict = false, onProgress, signal } = 
   return [...parts, decoder.decode()].join("");
 }
 
-function toWords(bytes) {
-  const words = new Int32Array(Math.ceil(bytes.length / Int32Array.BYTES_PER_ELEMENT));
-  new Uint8Array(words.buffer).set(bytes);
-  return words;
-}
-
 // Four bytes at a time, because Hermes interprets this loop.
 function hasSameBytes(bytes, otherBytes) {
-  const [words, otherWords] = [bytes, otherBytes].map(toWords);
-  for (let index = words.length - 1; index >= 0; index -= 1) {
+  if (bytes.length !== otherBytes.length) return false;
+  const wordCount = Math.floor(bytes.length / Int32Array.BYTES_PER_ELEMENT);
+  const words = new Int32Array(bytes.buffer, bytes.byteOffset, wordCount);
+  const otherWords = new Int32Array(otherBytes.buffer, otherBytes.byteOffset, wordCount);
+  for (let index = 0; index < wordCount; index += 1) {
     if (words[index] !== otherWords[index]) return false;
   }
-  return bytes.length === otherBytes.length;
+  return bytes.subarray(words.byteLength).join() === otherBytes.subarray(words.byteLength).join();
 }
 
 /**
