@@ -19,6 +19,7 @@ import {
   hideFieldOutlines,
   keepKoreanWordsWhole
 } from "./standIns/phoneInput";
+import { createBrowserPrinting } from "./standIns/printing";
 import { createBrowserRecoveryFiles } from "./standIns/recoveryFiles";
 
 const logCall =
@@ -72,6 +73,7 @@ export function createBrowserServices(scenarios) {
     locale: scenarios.has("render-error") ? createFailingLocale() : locale,
     network: scenarios.has("offline") ? offlineNetwork : createNetwork(),
     notifications: createFakeNotifications({ isPermitted: !scenarios.has("notifications-denied") }),
+    printing: createBrowserPrinting(scenarios),
     recoveryFiles: createBrowserRecoveryFiles(),
     screenPrivacy: { setEnabled: logCall("screenPrivacy.setEnabled") },
     systemSettings: { open: logCall("systemSettings.open") },

@@ -27,7 +27,8 @@ async function renderBook() {
   });
   const [backupPath, period, outputPath] = positionals;
   const isValidPeriod = ["year", "month"].includes(getPeriodType(period));
-  if (!outputPath || !isValidPeriod || !Object.hasOwn(PAPER_SIZES, values.paper)) throw new Error(USAGE);
+  if (!outputPath || !isValidPeriod || !Object.hasOwn(PAPER_SIZES, values.paper))
+    throw new Error(USAGE);
 
   const file = openNodeFile(resolvePath(backupPath));
   const backup = await readAndClose(file, () => readBackupFile(file));

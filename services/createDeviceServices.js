@@ -15,6 +15,7 @@ import { images } from "./images";
 import { locale } from "./locale";
 import { createNetwork } from "./network";
 import { notifications } from "./notifications";
+import { printing } from "./printing";
 import { recoveryFiles } from "./recoveryFiles";
 import { screenPrivacy } from "./screenPrivacy";
 import { createSketchService } from "./sketchService";
@@ -41,6 +42,7 @@ export function createDeviceServices() {
     locale,
     network: createNetwork(),
     notifications,
+    printing,
     recoveryFiles,
     screenPrivacy,
     sketchService: createSketchService(process.env.EXPO_PUBLIC_SKETCH_API_URL),

@@ -2,6 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import BackupSection from "../../components/Backup/BackupSection";
 import ExportCopyRow from "../../components/Backup/ExportCopyRow";
 import RestoreSection from "../../components/Backup/RestoreSection";
+import BookRow from "../../components/Book/BookRow";
 import ImportRow from "../../components/Import/ImportRow";
 import SpreadsheetRow from "../../components/Import/SpreadsheetRow";
 import SettingsPage from "../../components/Settings/SettingsPage";
@@ -18,6 +19,7 @@ export default function DataScreen() {
       <SettingsSection title={t`Take days out`}>
         <ExportCopyRow />
         <SpreadsheetRow />
+        <BookRow />
       </SettingsSection>
     </SettingsPage>
   );

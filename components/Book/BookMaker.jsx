@@ -22,11 +22,19 @@ import { PeriodStepper, PeriodTypeControl } from "./PeriodPicker";
 export default function BookMaker({ period, onPeriodChange }) {
   const { t } = useLingui();
   const { region } = usePhonePreferences();
-  const [options, setOptions] = useState({ title: "", paper: getDefaultPaper(region), includesNotes: true });
+  const [options, setOptions] = useState({
+    title: "",
+    paper: getDefaultPaper(region),
+    includesNotes: true
+  });
   const title = normalizeLabel(options.title);
   const paperSize = PAPER_SIZES[options.paper];
   const palette = getPalette({ sketchStyle: useSketchStyle() });
-  const { contents, pages, damageMessage, error, refetch } = useBook({ period, title, includesNotes: options.includesNotes });
+  const { contents, pages, damageMessage, error, refetch } = useBook({
+    period,
+    title,
+    includesNotes: options.includesNotes
+  });
   // Drawing the cover again must not delay the title field.
   const previewPages = useDeferredValue(pages);
   const exportBook = useBookExport();
@@ -38,7 +46,11 @@ export default function BookMaker({ period, onPeriodChange }) {
       <TopBar>
         <PeriodStepper period={period} onChange={onPeriodChange} />
       </TopBar>
-      <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         <PeriodTypeControl period={period} onChange={onPeriodChange} />
         {damageMessage && <Notice message={damageMessage} style={styles.notice} />}
         {error && <ReadErrorView onRetry={refetch} />}
@@ -51,7 +63,12 @@ export default function BookMaker({ period, onPeriodChange }) {
         )}
         {hasBook && (
           <>
-            <BookPreview key={period} pages={previewPages} paperSize={paperSize} palette={palette} />
+            <BookPreview
+              key={period}
+              pages={previewPages}
+              paperSize={paperSize}
+              palette={palette}
+            />
             <BookOptions
               options={options}
               hasNotes={contents?.days.some((day) => day.entry.note)}

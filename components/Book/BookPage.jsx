@@ -3,7 +3,12 @@ import { StyleSheet, Text, View } from "react-native";
 import { LIGHT_COLORS } from "../../constants/colors";
 import useHandwritingStyle from "../../hooks/language/useHandwritingStyle";
 import { PAGE_HEIGHT, PAGE_WIDTH } from "../../utils/book/paper";
-import { PAGE_VIEW_BOX, getFontFamily, listTextElements, renderPagePaths } from "../../utils/book/renderPage";
+import {
+  PAGE_VIEW_BOX,
+  getFontFamily,
+  listTextElements,
+  renderPagePaths
+} from "../../utils/book/renderPage";
 import SketchSvg from "../Sketch/SketchSvg";
 
 // Phones clip a glyph that leans out of its box, so the box is wider than the element.
@@ -38,7 +43,12 @@ function BookPage({ elements, palette, width, height }) {
   return (
     <View style={[styles.paper, { width, height }]}>
       <View>
-        <SketchSvg linePaths={paths} width={PAGE_WIDTH * scale} height={height} viewBox={PAGE_VIEW_BOX} />
+        <SketchSvg
+          linePaths={paths}
+          width={PAGE_WIDTH * scale}
+          height={height}
+          viewBox={PAGE_VIEW_BOX}
+        />
         {listTextElements(elements).map((element, index) => (
           <PageText key={index} element={element} scale={scale} />
         ))}

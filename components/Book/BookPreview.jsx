@@ -38,20 +38,39 @@ export default function BookPreview({ pages, paperSize, palette }) {
   const next = pageNumber < pageCount ? pageNumber + 1 : null;
   const renderPage = (number) => (
     <View style={styles.page}>
-      <BookPage elements={pages[number - 1]} palette={palette} width={height * aspectRatio} height={height} />
+      <BookPage
+        elements={pages[number - 1]}
+        palette={palette}
+        width={height * aspectRatio}
+        height={height}
+      />
     </View>
   );
 
   return (
     <View style={sizeStyle}>
-      <Pager current={pageNumber} previous={previous} next={next} onChange={setSelectedNumber} renderPage={renderPage} testID="book-pager" />
+      <Pager
+        current={pageNumber}
+        previous={previous}
+        next={next}
+        onChange={setSelectedNumber}
+        renderPage={renderPage}
+        testID="book-pager"
+      />
       <Stepper
         previousLabel={t`Previous page`}
         nextLabel={t`Next page`}
         onPrevious={previous && (() => setSelectedNumber(previous))}
         onNext={next && (() => setSelectedNumber(next))}
       >
-        <AppText variant="caption" color="textSecondary" aria-live="polite" isCentered isCompact style={styles.pageNumber}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          aria-live="polite"
+          isCentered
+          isCompact
+          style={styles.pageNumber}
+        >
           {t`Page ${pageNumber} of ${pageCount}`}
         </AppText>
       </Stepper>

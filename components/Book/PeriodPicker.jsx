@@ -25,7 +25,13 @@ export function PeriodStepper({ period, onChange }) {
       onPrevious={period > firstMonth ? () => onChange(shiftMonth(period, -1)) : null}
       onNext={period < lastMonth ? () => onChange(shiftMonth(period, 1)) : null}
     >
-      <AppText variant="handwritingSmall" role="heading" maxScale={1} isCentered style={styles.month}>
+      <AppText
+        variant="handwritingSmall"
+        role="heading"
+        maxScale={1}
+        isCentered
+        style={styles.month}
+      >
         {formatMonthAndYear(period)}
       </AppText>
     </Stepper>

@@ -1,6 +1,6 @@
 import { captureRef } from "react-native-view-shot";
 
-function downloadUrl(url, fileName) {
+export function downloadUrl(url, fileName) {
   Object.assign(document.createElement("a"), { href: url, download: fileName }).click();
 }
 

@@ -30,7 +30,13 @@ export default function useBook({ period, title, includesNotes }) {
   const contents = contentsQuery.data;
 
   const layoutQuery = useQuery({
-    queryKey: ["bookPages", period, contentsQuery.dataUpdatedAt, dateFormat.languageTag, includesNotes],
+    queryKey: [
+      "bookPages",
+      period,
+      contentsQuery.dataUpdatedAt,
+      dateFormat.languageTag,
+      includesNotes
+    ],
     queryFn: ({ signal }) => layOutInnerPages(contents, context, { includesNotes, signal }),
     enabled: contents?.days.length > 0,
     ...UNCACHED

@@ -16,6 +16,11 @@ export function openPicture(period, params = {}) {
   router.navigate({ pathname: `/picture/${period}`, params });
 }
 
+/** `period` is a year or a month. */
+export function openBook(period) {
+  router.navigate(`/book/${period}`);
+}
+
 /** `params` is empty for today, or has `date`, `edit` or `resume`. See loadEditorSessions. */
 export function openEditor(params = {}) {
   router.navigate({ pathname: "/editor", params });

@@ -80,6 +80,12 @@ export function createTestServices(overrides = {}) {
     },
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),
+    printing: {
+      readFont: jest.fn(async () => new Uint8Array()),
+      createPdf: jest.fn(async () => "file:///cache/Print/book.pdf"),
+      sharePdf: jest.fn(async () => {}),
+      deletePdf: jest.fn()
+    },
     recoveryFiles: createFakeRecoveryFiles(),
     screenPrivacy: { setEnabled: jest.fn(async () => {}) },
     sketchService,

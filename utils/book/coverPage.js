@@ -3,7 +3,14 @@ import { fitHandwriting, layOutThumbnail, positionBlocks, sumHeights } from "./b
 import { CONTENT, PAGE_HEIGHT, PAGE_WIDTH } from "./paper";
 
 // The [columnCount, rowCount] of the bands above and below the title, largest first.
-const BAND_GRIDS = [[7, 3], [6, 2], [5, 2], [5, 1], [4, 1], [3, 1]];
+const BAND_GRIDS = [
+  [7, 3],
+  [6, 2],
+  [5, 2],
+  [5, 1],
+  [4, 1],
+  [3, 1]
+];
 const TITLE_AREA_HEIGHT = 184;
 const MAX_COLUMN_PITCH = 104;
 const SKETCH_FRACTION = 0.9;

@@ -88,7 +88,9 @@ function layOutWideRow(day, context) {
   ]);
   const noteLines = day.entry.note ? layOutNote(day, context) : [];
   const firstLines =
-    noteLines.length > MAX_UNSPLIT_LINE_COUNT ? noteLines.slice(0, MIN_SPLIT_LINE_COUNT) : noteLines;
+    noteLines.length > MAX_UNSPLIT_LINE_COUNT
+      ? noteLines.slice(0, MIN_SPLIT_LINE_COUNT)
+      : noteLines;
   const requiredHeight = Math.max(SKETCH_SIZE, heading.height + sumHeights(firstLines));
   const sketchOverhang = Math.max(0, SKETCH_SIZE - heading.height - sumHeights(noteLines));
   return [{ ...heading, requiredHeight }, ...noteLines, createSpacer(sketchOverhang + NOTE_GAP)];

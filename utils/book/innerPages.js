@@ -2,7 +2,13 @@ import { getMonth } from "../dates/dates";
 import { getPeriodType } from "../dates/periods";
 import { createScheduler } from "../import/scheduler";
 import { getLibrarySketch, toLibraryId } from "../sketch/library";
-import { createSpacer, layOutCaption, layOutHandwriting, positionBlocks, sumHeights } from "./blocks";
+import {
+  createSpacer,
+  layOutCaption,
+  layOutHandwriting,
+  positionBlocks,
+  sumHeights
+} from "./blocks";
 import { layOutMonthPage, layOutYearPage } from "./calendarPages";
 import { layOutDayPages } from "./dayPages";
 import { PAGE_HEIGHT, PAGE_WIDTH } from "./paper";
@@ -20,7 +26,10 @@ function layOutCreditsPage({ days, damagedMonths }, { language, messages }) {
   const size = CREDITS_SKETCH_SIZE;
   const sketch = getLibrarySketch(toLibraryId("book"));
   const blocks = [
-    { height: size, elements: [{ type: "sketch", sketch, x: (PAGE_WIDTH - size) / 2, y: 0, size }] },
+    {
+      height: size,
+      elements: [{ type: "sketch", sketch, x: (PAGE_WIDTH - size) / 2, y: 0, size }]
+    },
     ...layOutHandwriting(messages.signature, { size: 22, language }),
     ...paragraphs.flatMap((text) => [createSpacer(6), ...layOutCaption(text, CREDITS_FRAME)])
   ];

@@ -41,6 +41,11 @@ export function createDateFormat({ languageTag, firstWeekday, uses24HourClock })
     formatDay: createFormatter({ month: "long", day: "numeric" }),
     formatLongDate: createFormatter({ month: "long", day: "numeric", year: "numeric" }),
     formatShortDay: createFormatter({ month: "short", day: "numeric" }),
+    formatShortWeekdayAndDay: createTitleFormatter({
+      weekday: "short",
+      month: "short",
+      day: "numeric"
+    }),
     formatShortDate: createFormatter({ month: "short", day: "numeric", year: "numeric" }),
     formatFullDate: createFormatter({
       weekday: "long",

@@ -65,9 +65,9 @@ function getNearestWidth(width) {
   );
 }
 
-function toLines(strokes) {
+function toLines(strokes, maxPointCount) {
   const linesByStyle = new Map();
-  for (const stroke of reduceShapes(strokes, MAX_LINE_POINT_COUNT)) {
+  for (const stroke of reduceShapes(strokes, maxPointCount)) {
     const width = getNearestWidth(stroke.width);
     const style = `${stroke.color} ${width}`;
     if (!linesByStyle.has(style))
@@ -80,9 +80,9 @@ function toLines(strokes) {
   return [...lines.filter((line) => !isGraphite(line)), ...lines.filter(isGraphite)];
 }
 
-function toFills(rings) {
+function toFills(rings, maxPointCount) {
   const fillsByIndex = new Map();
-  for (const { fillIndex, color, points } of reduceShapes(rings, MAX_FILL_POINT_COUNT)) {
+  for (const { fillIndex, color, points } of reduceShapes(rings, maxPointCount)) {
     if (points.length < 3) continue;
     if (!fillsByIndex.has(fillIndex)) fillsByIndex.set(fillIndex, { color, svgPath: "" });
     fillsByIndex.get(fillIndex).svgPath += formatPolyline(points);
@@ -96,7 +96,7 @@ function isLetterSized(points) {
 }
 
 /** Returns the thumbnail of a valid Sketch, centred and enlarged if the drawing is small. */
-export function createThumbnail(sketch) {
+export function createThumbnail(sketch, { pointCountScale = 1 } = {}) {
   const outline = parseSvgPath(sketch.svgPath ?? "");
   const isLettering = outline.length > 0 && outline.every(isLetterSized);
   const outlineStrokes = outline.map((points) => ({
@@ -113,7 +113,10 @@ export function createThumbnail(sketch) {
     isLettering ? LETTERING_EXTENT : TARGET_EXTENT
   );
   const fitShape = (shape) => ({ ...shape, points: shape.points.map(fitPoint) });
-  return { lines: toLines(strokes.map(fitShape)), fills: toFills(rings.map(fitShape)) };
+  return {
+    lines: toLines(strokes.map(fitShape), MAX_LINE_POINT_COUNT * pointCountScale),
+    fills: toFills(rings.map(fitShape), MAX_FILL_POINT_COUNT * pointCountScale)
+  };
 }
 
 function isValidLine(line) {
