@@ -1,14 +1,21 @@
 import { memoizeByKey } from "../common/memoizeByKey";
 import { getMonth, getYear } from "../dates/dates";
-import { containsTerm, listWords, normalizeText } from "./searchText";
+import { containsTerm, normalizeText } from "./searchText";
 import { getSketchName, listSketchTags } from "./sketchTerms";
 
 const NUMBER_WITH_UNIT = /\d+[年月년월]/g;
 
 // A keyword, unlike a line, matches only a query that has all of its words in full.
-const createKeyword = (text) => ({ text, words: listWords(text) });
+function createKeywords(texts) {
+  const normalizedTexts = normalizeText(texts.join("|")).split("|");
+  return texts.map((text, index) => ({ text, words: normalizedTexts[index].match(/\S+/g) ?? [] }));
+}
 
-function listMonthKeywords(month, dateFormat) {
+function mapKeywords(keys, listTexts) {
+  return new Map([...new Set(keys)].map((key) => [key, createKeywords(listTexts(key))]));
+}
+
+function listMonthNames(month, dateFormat) {
   const title = dateFormat.formatMonthAndYear(month);
   return [
     title,
@@ -16,7 +23,7 @@ function listMonthKeywords(month, dateFormat) {
     `${dateFormat.formatShortMonthName(month)} ${getYear(month)}`,
     String(getYear(month)),
     ...(title.match(NUMBER_WITH_UNIT) ?? [])
-  ].map(createKeyword);
+  ];
 }
 
 /** Prepares `entries`, given oldest first, for searching. The records are newest first. */
@@ -27,10 +34,12 @@ export function createSearchIndex(entries, { language, dateFormat }) {
     entry,
     searchText: normalizeText(`${entry.text} | ${getSketchName(entry, language)}`)
   }));
+  const sketchIds = entries.map((entry) => entry.sketchId);
+  const months = records.map((record) => record.month);
   return {
     records: records.reverse(),
-    getTags: memoizeByKey((sketchId) => listSketchTags(sketchId, language).map(createKeyword)),
-    getMonthKeywords: memoizeByKey((month) => listMonthKeywords(month, dateFormat))
+    tagsBySketchId: mapKeywords(sketchIds, (sketchId) => listSketchTags(sketchId, language)),
+    keywordsByMonth: mapKeywords(months, (month) => listMonthNames(month, dateFormat))
   };
 }
 
@@ -49,10 +58,10 @@ function filterByTerm(records, term, { searchIndex, terms, noteMatches }) {
   const queryForms = terms.flatMap(listFormTexts);
   const termForms = listFormTexts(term);
   const findTag = memoizeByKey((sketchId) =>
-    findKeyword(searchIndex.getTags(sketchId), termForms, queryForms)
+    findKeyword(searchIndex.tagsBySketchId.get(sketchId), termForms, queryForms)
   );
   const findMonthKeyword = memoizeByKey((month) =>
-    findKeyword(searchIndex.getMonthKeywords(month), [term.text], typedWords)
+    findKeyword(searchIndex.keywordsByMonth.get(month), [term.text], typedWords)
   );
   return records.filter(
     ({ entry, month, searchText }) =>
@@ -77,7 +86,7 @@ export function searchEntries(searchIndex, terms, noteMatches) {
 /** Returns the tag of `sketchId` that `terms` match, or undefined. */
 export function findMatchingTag(searchIndex, sketchId, terms) {
   const queryForms = terms.flatMap(listFormTexts);
-  return findKeyword(searchIndex.getTags(sketchId), queryForms, queryForms)?.text;
+  return findKeyword(searchIndex.tagsBySketchId.get(sketchId), queryForms, queryForms)?.text;
 }
 
 /** Returns `{ rows, headingIndexes }`: `records` with a `{ key, month }` row before each month. */

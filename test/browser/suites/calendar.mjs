@@ -5,14 +5,18 @@ import { downloadFile, openApp } from "../support/session.mjs";
 
 const PNG_SIGNATURE = "89504e470d0a1a0a";
 const PNG_WIDTH_OFFSET = 16;
+// The browser stand-in paints 8 million pixels in JavaScript.
+const EXPORT_TIMEOUT_MS = 120 * 1000;
 
 async function exportPicture(context, path, phone) {
   const { page } = await openApp(context, path, phone);
+  page.setDefaultTimeout(EXPORT_TIMEOUT_MS);
   return downloadFile(page, "Share");
 }
 
 test("Save image produces a PNG of the year", async (context) => {
   const { page } = await openApp(context, "/year/2026?scenarios=sample-diary");
+  page.setDefaultTimeout(EXPORT_TIMEOUT_MS);
   await pressControl(page, "Save image");
 
   const image = await downloadFile(page, "Save to Photos");
