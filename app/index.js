@@ -1,4 +1,5 @@
-import { StyleSheet } from "react-native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import BackupCard from "../components/Backup/BackupCard";
 import ExistingDiaryLinks from "../components/Calendar/ExistingDiaryLinks";
 import FirstDayPrompt from "../components/Calendar/FirstDayPrompt";
@@ -15,12 +16,12 @@ import useIsDiaryEmpty from "../hooks/calendar/useIsDiaryEmpty";
 import useMonthRange from "../hooks/diary/useMonthRange";
 import { getYear, shiftMonth } from "../utils/dates/dates";
 
-const renderMonthPage = (month) => <MonthPage month={month} />;
-
 export default function MonthScreen() {
   const { month, showMonth } = useVisibleMonth();
   const { firstMonth, lastMonth } = useMonthRange();
   const isDiaryEmpty = useIsDiaryEmpty();
+  // A status card takes the space of the memory.
+  const [hasStatusCard, setHasStatusCard] = useState(false);
   const previousMonth = month > firstMonth ? shiftMonth(month, -1) : null;
   const nextMonth = month < lastMonth ? shiftMonth(month, 1) : null;
 
@@ -38,10 +39,18 @@ export default function MonthScreen() {
         previous={previousMonth}
         next={nextMonth}
         onChange={showMonth}
-        renderPage={renderMonthPage}
+        renderPage={(key) => <MonthPage month={key} showsMemory={!hasStatusCard} />}
         testID="month-pager"
       />
-      <RecoveryCard style={styles.statusCard} fallback={<BackupCard style={styles.statusCard} />} />
+      <View
+        onLayout={({ nativeEvent }) => setHasStatusCard(nativeEvent.layout.height > 0)}
+        testID="status-area"
+      >
+        <RecoveryCard
+          style={styles.statusCard}
+          fallback={<BackupCard style={styles.statusCard} />}
+        />
+      </View>
       {isDiaryEmpty && <FirstDayPrompt />}
       <MonthActions month={month} onChange={showMonth} />
       {isDiaryEmpty && <ExistingDiaryLinks />}

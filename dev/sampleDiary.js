@@ -15,13 +15,13 @@ const SKETCH_IDS_BY_AGE = {
   2: "lib:croissant",
   3: "sample-robin",
   5: "lib:mountain",
-  6: "sample-biscuit"
+  6: "sample-biscuit",
+  365: "lib:cake"
 };
 
 const HOLIDAY_LINES = {
   "01-01": ["lib:fireworks", "Saw the new year in from the bridge", 5],
   "05-14": ["lib:balloons", "My birthday, and everyone remembered", 5],
-  "10-22": ["lib:cake", "Mum blew out every candle", 5],
   "10-31": ["lib:pumpkin", "Eleven small ghosts at the door", 4],
   "12-25": ["lib:christmas-tree", "Paper hats and too many potatoes", 5]
 };

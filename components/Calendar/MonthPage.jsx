@@ -33,8 +33,8 @@ function computeLayout({ width, height }, { heightRatio, minRowHeight }, weekCou
   return { margin, rowHeight, sketchSize };
 }
 
-/** The card of one month. The current month has "On this day" below it. */
-function MonthPage({ month }) {
+/** The card of one month. With `showsMemory`, the current month has "On this day" below it. */
+function MonthPage({ month, showsMemory }) {
   const today = useToday();
   const { firstWeekday } = useDateFormat();
   const frame = useSafeFrame();
@@ -70,7 +70,7 @@ function MonthPage({ month }) {
       <Card radius="large" style={[styles.card, { marginHorizontal: margin }]}>
         <MonthGrid month={month} rowHeight={rowHeight} renderDay={renderDay} />
       </Card>
-      {month === getMonth(today) && (
+      {showsMemory && month === getMonth(today) && (
         <OnThisDay onExpanded={({ y }) => scrollViewRef.current.scrollTo({ y })} />
       )}
     </ScrollView>

@@ -21,9 +21,9 @@ export default function PictureExport({ period, mode, content }) {
   const exportViewRef = useRef(null);
   const { saveToPhotos, share } = usePictureExport(exportViewRef);
   const { daysByDate, isDamaged } = content;
-  const hasWordSketch = [...daysByDate.values()].some(
-    ({ entry }) => entry.sketchSource === "generated"
-  );
+  const hasWordSketch =
+    mode !== "feelings" &&
+    [...daysByDate.values()].some(({ entry }) => entry.sketchSource === "generated");
   const exportZoom = EXPORT_PIXEL_WIDTH / (PICTURE_WIDTH * PixelRatio.get());
   const picture = <PeriodPicture period={period} daysByDate={daysByDate} mode={mode} />;
 

@@ -153,6 +153,14 @@ describe("On this day", () => {
     expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 440 });
   });
 
+  test("gives way to a status card", async () => {
+    await launchWithDates("2025-10-22");
+    fireEvent(screen.getByTestId("status-area"), "layout", {
+      nativeEvent: { layout: { height: 72 } }
+    });
+    expect(screen.queryByText("One year ago today")).toBeNull();
+  });
+
   test("has no Earlier years if those years have only other dates", async () => {
     await launchWithDates("2023-10-05", "2025-10-22");
     expect(screen.queryByText("Earlier years")).toBeNull();

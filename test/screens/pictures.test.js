@@ -53,6 +53,11 @@ test("a picture without a word sketch has no credit", async () => {
   expect(getPicture().queryByText(/OpenMoji/)).toBeNull();
 });
 
+test("the Feelings picture shows no sketch, so it has no credit", async () => {
+  await launchAt("/picture/2026?mode=feelings", createGeneratedSketch("own"));
+  expect(getPicture().queryByText(/OpenMoji/)).toBeNull();
+});
+
 test("Share hands the capture to the share sheet", async () => {
   const { images } = await launchAt("/picture/2026-03");
   await pressControl("Share");
