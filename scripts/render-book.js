@@ -8,6 +8,7 @@ import { getPeriodType } from "../utils/dates/periods";
 import { readAndClose } from "../utils/files/readableFile";
 import { normalizeLabel } from "../utils/text/entryText";
 import { createBook } from "./book/createBook";
+import { printInChromium } from "./book/printInChromium";
 import { openNodeFile } from "./import/openNodeFile";
 
 const USAGE =
@@ -40,15 +41,7 @@ async function renderBook() {
     language: backup.settings.language ?? undefined,
     sketchStyle: backup.settings.sketchStyle
   });
-
-  const { launchBrowser } = await import("../test/browser/support/phonePage.mjs");
-  const { printHtml } = await import("./book/printHtml.mjs");
-  const browser = await launchBrowser();
-  try {
-    await writeFile(resolvePath(outputPath), await printHtml(browser, html));
-  } finally {
-    await browser.close();
-  }
+  await writeFile(resolvePath(outputPath), await printInChromium(html));
 }
 
 renderBook().catch((error) => {

@@ -1,10 +1,11 @@
 import { useLingui } from "@lingui/react/macro";
-import { useDeferredValue, useState } from "react";
+import { useDeferredValue, useRef, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { SCREEN_PADDING } from "../../constants/layout";
 import { useSketchStyle } from "../../contexts/SketchStyleContext";
 import useBook from "../../hooks/book/useBook";
 import useBookExport from "../../hooks/book/useBookExport";
+import useKeyboardVisible from "../../hooks/common/useKeyboardVisible";
 import usePhonePreferences from "../../hooks/language/usePhonePreferences";
 import { PAPER_SIZES, getDefaultPaper } from "../../utils/book/paper";
 import { getPalette } from "../../utils/sketch/palette";
@@ -38,6 +39,10 @@ export default function BookMaker({ period, onPeriodChange }) {
   // Drawing the cover again must not delay the title field.
   const previewPages = useDeferredValue(pages);
   const exportBook = useBookExport();
+  const isTyping = useKeyboardVisible();
+  const scrollRef = useRef(null);
+  // While typing, the title field is the last control, under as much of the cover as fits.
+  const revealTitleField = () => isTyping && scrollRef.current.scrollToEnd();
   const isEmpty = !error && contents?.days.length === 0;
   const hasBook = !error && !isEmpty;
 
@@ -47,6 +52,9 @@ export default function BookMaker({ period, onPeriodChange }) {
         <PeriodStepper period={period} onChange={onPeriodChange} />
       </TopBar>
       <ScrollView
+        ref={scrollRef}
+        onLayout={revealTitleField}
+        onContentSizeChange={revealTitleField}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
@@ -71,13 +79,14 @@ export default function BookMaker({ period, onPeriodChange }) {
             />
             <BookOptions
               options={options}
+              showsOnlyTitle={isTyping}
               hasNotes={contents?.days.some((day) => day.entry.note)}
               onChange={(changes) => setOptions({ ...options, ...changes })}
             />
           </>
         )}
       </ScrollView>
-      {hasBook && (
+      {hasBook && !isTyping && (
         <BottomActions
           buttons={[
             {

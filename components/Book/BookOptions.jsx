@@ -8,7 +8,7 @@ import LimitedTextField from "../Editor/LimitedTextField";
 import SettingsRow from "../Settings/SettingsRow";
 
 /** `onChange` receives the changed part of `options`. */
-export default function BookOptions({ options, hasNotes, onChange }) {
+export default function BookOptions({ options, hasNotes, showsOnlyTitle, onChange }) {
   const { t } = useLingui();
   return (
     <View style={styles.options}>
@@ -19,16 +19,18 @@ export default function BookOptions({ options, hasNotes, onChange }) {
         maxLength={MAX_LABEL_LENGTH}
         onChangeText={(title) => onChange({ title })}
       />
-      <SegmentedControl
-        segments={[
-          { value: "a5", label: "A5" },
-          { value: "a4", label: "A4" },
-          { value: "letter", label: t({ message: "US Letter", context: "paper size" }) }
-        ]}
-        selectedValue={options.paper}
-        onChange={(paper) => onChange({ paper })}
-      />
-      {hasNotes && (
+      {!showsOnlyTitle && (
+        <SegmentedControl
+          segments={[
+            { value: "a5", label: "A5" },
+            { value: "a4", label: "A4" },
+            { value: "letter", label: t({ message: "US Letter", context: "paper size" }) }
+          ]}
+          selectedValue={options.paper}
+          onChange={(paper) => onChange({ paper })}
+        />
+      )}
+      {!showsOnlyTitle && hasNotes && (
         <Card radius="small">
           <SettingsRow
             icon="align-left"

@@ -3,8 +3,7 @@ import { downloadUrl } from "./browserFiles";
 
 async function readFont(source) {
   const response = await fetch(Asset.fromModule(source).uri);
-  const bytes = new Uint8Array(await response.arrayBuffer());
-  return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(""));
+  return new Uint8Array(await response.arrayBuffer());
 }
 
 /** A web page cannot print to a file, so the book downloads as the HTML that a phone prints. */

@@ -2,6 +2,7 @@ import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { useLingui } from "@lingui/react/macro";
 import { useEffect, useRef } from "react";
 import { useDateFormat } from "../../contexts/CalendarContext";
+import { useOverlay } from "../../contexts/OverlayContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { writeBookHtml } from "../../utils/book/htmlWriter";
 import { rejectOnAbort, throwIfAborted } from "../../utils/common/abort";
@@ -18,6 +19,7 @@ const HTML_PROGRESS_FRACTION = 0.8;
 export default function useBookExport() {
   const { t } = useLingui();
   const { printing } = useServices();
+  const { showDialog } = useOverlay();
   const { languageTag } = useDateFormat();
   const runCancellable = useCancellableProgress();
   const runAction = useExclusiveAction();
@@ -52,8 +54,16 @@ export default function useBookExport() {
     if (uri) await printing.sharePdf(uri, `${name}.pdf`);
   }
 
+  function explainSizeLimit(error) {
+    if (error.code !== "tooLarge") throw error;
+    return showDialog({
+      title: t`Too much for one book`,
+      message: t`This phone can't print so much at once. Make one month at a time, or leave out the notes.`
+    });
+  }
+
   return (book) =>
-    runAction(() => shareBook(book), {
+    runAction(() => shareBook(book).catch(explainSizeLimit), {
       title: t`The book couldn't be made`,
       message: t`Your diary is unchanged. Check that your phone has free space and try again, or make one month at a time.`
     });

@@ -20,8 +20,7 @@ const FONT_FILES = {
   chinese: "ma-shan-zheng/400Regular/MaShanZheng_400Regular.ttf"
 };
 
-const readFont = (font) =>
-  readFile(require.resolve(`@expo-google-fonts/${FONT_FILES[font]}`), "base64");
+const readFont = (font) => readFile(require.resolve(`@expo-google-fonts/${FONT_FILES[font]}`));
 
 function createMonthSource({ entries, sketches = [], omissions = [] }) {
   const sketchesById = new Map(sketches.map((sketch) => [sketch.id, sketch]));

@@ -3,7 +3,7 @@
 import { HANDWRITING_FONTS } from "../../constants/typography";
 import { getHandwritingScript } from "../language/handwritingScript";
 import { CONTENT } from "./paper";
-import { wrapText } from "./wrapText";
+import { wrapBalancedText, wrapText } from "./wrapText";
 
 const PARAGRAPH_BREAK_PATTERN = /\r\n|[\r\n\v\f\u0085\u2028\u2029]/;
 // The first letter sets the direction of a paragraph.
@@ -35,7 +35,8 @@ function createLineBlocks(paragraph, { lineHeight: height, ...options }) {
   const { isCentered, ...style } = { ...DEFAULT_STYLE, ...options };
   const direction = RIGHT_TO_LEFT_PATTERN.test(paragraph) ? "rtl" : "ltr";
   const align = isCentered ? "center" : { ltr: "left", rtl: "right" }[direction];
-  return wrapText(paragraph.replace(/\p{Cc}/gu, " "), style, style.width).map((text) => ({
+  const wrapParagraph = isCentered ? wrapBalancedText : wrapText;
+  return wrapParagraph(paragraph.replace(/\p{Cc}/gu, " "), style, style.width).map((text) => ({
     height,
     elements: text ? [{ type: "text", text, y: 0, height, direction, align, ...style }] : []
   }));

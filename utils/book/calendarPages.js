@@ -2,7 +2,7 @@ import { DAYS_PER_WEEK, getDayNumber, listMonthsOfYear, listWeeks } from "../dat
 import { layOutHandwriting, layOutThumbnail, positionBlocks } from "./blocks";
 import { CONTENT } from "./paper";
 
-const YEAR_GRID = { y: 92, columnCount: 3, columnPitch: 117.5, rowPitch: 117, cellSize: 15 };
+const YEAR_GRID = { y: 92, columnCount: 3, columnPitch: 120, rowPitch: 117, cellSize: 14.3 };
 const MINI_MONTH_TITLE_HEIGHT = 20;
 const MONTH_GRID = { weekdayY: 110, y: 138, height: 414, maxRowPitch: 80, sketchSize: 44 };
 const DAB_SIZE = { width: 26, height: 14 };

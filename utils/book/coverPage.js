@@ -14,6 +14,7 @@ const BAND_GRIDS = [
 const TITLE_AREA_HEIGHT = 184;
 const MAX_COLUMN_PITCH = 104;
 const SKETCH_FRACTION = 0.9;
+const NEUTRAL_MOOD = 3;
 const ROW_GAP = 8;
 // Without a lower band, the drawings and the title move down to stay centred together.
 const SINGLE_BAND_OFFSET = 36;
@@ -22,6 +23,16 @@ const SINGLE_BAND_OFFSET = 36;
 function sampleEvenly(items, count) {
   const step = items.length / count;
   return Array.from({ length: count }, (_, index) => items[Math.floor(index * step)]);
+}
+
+/** Returns one day for each drawing. Days with a low mood are used only if there are no others. */
+function listCoverDays(days) {
+  const drawnDays = days.filter((day) => day.thumbnail);
+  const preferredDays = drawnDays.filter(
+    ({ entry }) => (entry.mood ?? NEUTRAL_MOOD) >= NEUTRAL_MOOD
+  );
+  const candidates = preferredDays.length > 0 ? preferredDays : drawnDays;
+  return [...new Map(candidates.map((day) => [day.entry.sketchId, day])).values()];
 }
 
 function layOutBands(days, [columnCount, rowCount], centerY) {
@@ -52,8 +63,7 @@ function layOutTitle({ period, days }, title, { dateFormat, language, messages }
 
 /** Returns the elements of the cover. `title` can be empty. */
 export function layOutCover(contents, title, context) {
-  const drawnDays = contents.days.filter((day) => day.thumbnail);
-  const days = [...new Map(drawnDays.map((day) => [day.entry.sketchId, day])).values()];
+  const days = listCoverDays(contents.days);
   const countCells = ([columnCount, rowCount]) => 2 * columnCount * rowCount;
   const grid = BAND_GRIDS.find((candidate) => countCells(candidate) <= days.length);
   const centerY = PAGE_HEIGHT / 2 + (grid ? 0 : SINGLE_BAND_OFFSET);

@@ -18,7 +18,7 @@ const CONTINUATION_SKETCH_SIZE = 40;
 const MOOD_SIZE = 11;
 const MOOD_WIDTH = MOOD_SIZE + 4;
 const CELL_WIDTH = 164;
-const ROW_HEIGHT = CONTENT.height / 3;
+const ROW_HEIGHT = 175;
 const ROW_GAP = 7;
 const NOTE_GAP = 24;
 // A longer note can start on one page and continue on the next.
@@ -60,8 +60,9 @@ function layOutGridRow(days, context) {
       ...layOutDateAndLine(day.entry, frame, context)
     ]);
   });
-  const height = Math.max(ROW_HEIGHT, ...cells.map((cell) => cell.height + ROW_GAP));
-  return [{ height, elements: cells.flatMap((cell) => cell.elements) }];
+  const requiredHeight = Math.max(...cells.map((cell) => cell.height));
+  const height = Math.max(ROW_HEIGHT, requiredHeight + ROW_GAP);
+  return [{ height, requiredHeight, elements: cells.flatMap((cell) => cell.elements) }];
 }
 
 function layOutNote(day, { language, dateFormat, messages }) {

@@ -1,9 +1,11 @@
 import { escape } from "html-escaper";
 import { LIGHT_COLORS } from "../../constants/colors";
 import { createScheduler } from "../import/scheduler";
-import { writeSvg } from "../sketch/svgWriter";
+import { ROOT_PROPS } from "../sketch/renderSketch";
+import { writeAttributes } from "../sketch/svgWriter";
+import { writeFontRules } from "./fontRules";
 import { PAGE_HEIGHT, PAGE_WIDTH } from "./paper";
-import { PAGE_VIEW_BOX, getFontFamily, listTextElements, renderPagePaths } from "./renderPage";
+import { PAGE_VIEW_BOX, listTextElements, renderPagePaths } from "./renderPage";
 
 // A box as tall as the paper can round up and spill onto a blank page.
 const PAGE_BOX_CLEARANCE = 4;
@@ -20,20 +22,26 @@ function writeText({ text, x, y, width, height, font, fontSize, color, align, di
   return `<p class="${font}" dir="${direction}" style="${declarations.join(";")}">${escape(text)}</p>`;
 }
 
-function writePage(elements, palette, scale) {
-  const svg = writeSvg(renderPagePaths(elements, palette), PAGE_VIEW_BOX, {});
-  const texts = listTextElements(elements).map((element) => writeText(element, scale));
-  return `<section><div>${svg}${texts.join("")}</div></section>`;
+/** Most path data occurs several times in a book, so each is defined once and used by its id. */
+function createPathWriter() {
+  const idsByData = new Map();
+  return {
+    writeUse({ d, ...props }) {
+      if (!idsByData.has(d)) idsByData.set(d, `p${idsByData.size}`);
+      return `<use href="#${idsByData.get(d)}" ${writeAttributes(props)}/>`;
+    },
+    writeDefinitions() {
+      const paths = [...idsByData].map(([d, id]) => `<path id="${id}" d="${d}"/>`);
+      return `<svg style="height:0"><defs>${paths.join("")}</defs></svg>`;
+    }
+  };
 }
 
-async function writeFontRules(pages, readFont) {
-  const usedFonts = new Set(pages.flatMap(listTextElements).map(({ font }) => font));
-  const rules = [...usedFonts].filter(getFontFamily).map(async (font) => {
-    const family = getFontFamily(font);
-    return `@font-face{font-family:${family};src:url(data:font/ttf;base64,${await readFont(font)})}
-.${font}{font-family:${family},sans-serif}`;
-  });
-  return (await Promise.all(rules)).join("\n");
+function writePage(elements, { palette, scale, writeUse }) {
+  const uses = renderPagePaths(elements, palette).map(writeUse);
+  const svg = `<svg viewBox="${PAGE_VIEW_BOX}" ${writeAttributes(ROOT_PROPS)}>${uses.join("")}</svg>`;
+  const texts = listTextElements(elements).map((element) => writeText(element, scale));
+  return `<section><div>${svg}${texts.join("")}</div></section>`;
 }
 
 function writeLayoutRules({ width, height }, scale) {
@@ -48,7 +56,7 @@ p{position:absolute;margin:0;white-space:pre}`;
 
 /**
  * Resolves to a self-contained HTML document of `pages`, each a list of elements. `readFont(font)`
- * resolves to a font file in Base64, and is called only for the fonts that the pages use.
+ * resolves to the bytes of a font, and is called only for the fonts that the pages use.
  */
 export async function writeBookHtml(
   { pages, title, languageTag, paperSize, palette, readFont },
@@ -56,10 +64,13 @@ export async function writeBookHtml(
 ) {
   const scale = paperSize.height / PAGE_HEIGHT;
   const scheduler = createScheduler(taskOptions);
-  const sections = await scheduler.mapItems(pages, (page) => writePage(page, palette, scale));
+  const { writeUse, writeDefinitions } = createPathWriter();
+  const sections = await scheduler.mapItems(pages, (page) =>
+    writePage(page, { palette, scale, writeUse })
+  );
   return `<!DOCTYPE html>
 <html lang="${languageTag}"><head><meta charset="utf-8"><title>${escape(title)}</title><style>
 ${await writeFontRules(pages, readFont)}
 ${writeLayoutRules(paperSize, scale)}
-</style></head><body>${sections.join("\n")}</body></html>`;
+</style></head><body>${writeDefinitions()}${sections.join("\n")}</body></html>`;
 }

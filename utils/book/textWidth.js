@@ -24,6 +24,8 @@ const EMOJI_PATTERN = /[\p{Extended_Pictographic}\p{Regional_Indicator}]|\u20E3/
 const ZERO_WIDTH_PATTERN = /[\p{Mn}\p{Cf}]/u;
 // Greek, Cyrillic, Armenian, Hebrew, Arabic and Thai.
 const ALPHABET_PATTERN = /[\u0370-\u06FF\u0E00-\u0E7F]/;
+const HANGUL_PATTERN = /[\uAC00-\uD7A3]/;
+const HANGUL_WIDTH = 0.85;
 const EMOJI_WIDTH = 1.35;
 const ALPHABET_WIDTH = 0.75;
 const FULL_WIDTH = 1;
@@ -34,6 +36,7 @@ function createGraphemeMeasurer(charactersByWidth) {
     const [baseLetter] = character.normalize("NFD");
     const row = charactersByWidth.find(([, characters]) => characters.includes(baseLetter));
     if (row) return row[0];
+    if (HANGUL_PATTERN.test(character)) return HANGUL_WIDTH;
     return ALPHABET_PATTERN.test(character) ? ALPHABET_WIDTH : FULL_WIDTH;
   }
 

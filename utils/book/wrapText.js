@@ -1,11 +1,13 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
-import { estimateGraphemeWidth } from "./textWidth";
+import { estimateGraphemeWidth, estimateTextWidth } from "./textWidth";
 
 const SPACE_PATTERN = /^[ \u3000]$/;
 // Chinese and Japanese break between any two characters, except beside these punctuation marks.
 const UNSPACED_SCRIPT_PATTERN = /[\u3001-\u30FF\u3400-\u9FFF\uFF01-\uFF9F]/;
 const CLOSING_PATTERN = /[、。，．・：；！？）」』】〉》”’…ー々っゃゅょッャュョ,.:;!?)]/;
 const OPENING_PATTERN = /[（「『【〈《“‘(]/;
+
+const BALANCING_STEP = 4;
 
 function canBreakBetween(previous, next) {
   if (SPACE_PATTERN.test(previous)) return true;
@@ -39,4 +41,20 @@ export function wrapText(paragraph, style, maxWidth) {
     previous = grapheme;
   }
   return [...lines, paragraph.slice(lineStart.index).trimEnd()];
+}
+
+/** Like wrapText, but makes the lines about equally wide, so that no word is left alone. */
+export function wrapBalancedText(paragraph, style, maxWidth) {
+  const lines = wrapText(paragraph, style, maxWidth);
+  if (lines.length === 1) return lines;
+  const words = UNSPACED_SCRIPT_PATTERN.test(paragraph) ? [] : paragraph.split(" ");
+  const minWidth = Math.max(
+    estimateTextWidth(paragraph, style) / lines.length,
+    ...words.map((word) => estimateTextWidth(`${word} `, style))
+  );
+  for (let width = minWidth; width < maxWidth; width += BALANCING_STEP) {
+    const balancedLines = wrapText(paragraph, style, width);
+    if (balancedLines.length === lines.length) return balancedLines;
+  }
+  return lines;
 }

@@ -1,0 +1,40 @@
+import { fromByteArray } from "base64-js";
+import { Font } from "fonteditor-core";
+import { FONTS, SCRIPTS_BY_LANGUAGE } from "../../constants/typography";
+import { getFontFamily, listTextElements } from "./renderPage";
+
+// Each is 3 to 8 MB, and Android's WebView accepts only 15 MB of HTML.
+const LARGE_FONTS = Object.values(SCRIPTS_BY_LANGUAGE);
+
+/** Returns a TrueType font with only the glyphs of `text`. */
+function subsetFont(bytes, text) {
+  // A browser composes a letter and its combining mark before it looks up their glyph.
+  const characters = new Set(text + text.normalize("NFC"));
+  // fonteditor-core fails on an empty last glyph, which in two of the fonts is a space.
+  const subset = [...characters]
+    .filter((character) => character.trim())
+    .map((character) => character.codePointAt(0));
+  const font = Font.create(new Uint8Array(bytes).buffer, { type: "ttf", subset });
+  return new Uint8Array(font.write({ type: "ttf" }));
+}
+
+/** Resolves to the CSS that inlines each font that `pages` use. `readFont` resolves to its bytes. */
+export async function writeFontRules(pages, readFont) {
+  const textsByFont = {};
+  for (const { font, text } of pages.flatMap(listTextElements))
+    (textsByFont[font] ??= []).push(text);
+
+  const rules = [];
+  for (const font of Object.keys(textsByFont).filter(getFontFamily)) {
+    const family = getFontFamily(font);
+    const fileBytes = await readFont(font);
+    const bytes = LARGE_FONTS.includes(font)
+      ? subsetFont(fileBytes, textsByFont[font].join(""))
+      : fileBytes;
+    rules.push(
+      `@font-face{font-family:${family};src:url(data:font/ttf;base64,${fromByteArray(bytes)})}`,
+      `.${font}{font-family:${family},${FONTS.regular},sans-serif}`
+    );
+  }
+  return rules.join("\n");
+}
