@@ -13,7 +13,7 @@ function formatValue(name, value) {
 
 const toAttributeName = (propName) => propName.replace(/[A-Z]/g, "-$&").toLowerCase();
 
-function writeAttributes(props) {
+export function writeAttributes(props) {
   return Object.entries(props)
     .filter(([, value]) => value !== undefined)
     .map(([name, value]) => `${toAttributeName(name)}="${formatValue(name, value)}"`)
