@@ -75,6 +75,8 @@ export default function LibraryTab({ editor, picker, wasLineFocusedLast, onField
       ref={listRef}
       data={rows}
       renderItem={renderRow}
+      // Memoizes the rows, so that a keystroke renders only the header.
+      strictMode
       initialNumToRender={7}
       windowSize={5}
       // Android would take the focus from the search field when the rows change.
