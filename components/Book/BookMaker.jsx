@@ -3,6 +3,7 @@ import { useDeferredValue, useRef, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { SCREEN_PADDING } from "../../constants/layout";
 import { useSketchStyle } from "../../contexts/SketchStyleContext";
+import { useStoredState } from "../../contexts/StorageContext";
 import useBook from "../../hooks/book/useBook";
 import useBookExport from "../../hooks/book/useBookExport";
 import useKeyboardVisible from "../../hooks/common/useKeyboardVisible";
@@ -10,6 +11,7 @@ import usePhonePreferences from "../../hooks/language/usePhonePreferences";
 import { PAPER_SIZES, getDefaultPaper } from "../../utils/book/paper";
 import { getPalette } from "../../utils/sketch/palette";
 import { normalizeLabel } from "../../utils/text/entryText";
+import DamageNotice from "../Calendar/DamageNotice";
 import BottomActions from "../common/BottomActions";
 import MessageView from "../common/MessageView";
 import Notice from "../common/Notice";
@@ -39,6 +41,7 @@ export default function BookMaker({ period, onPeriodChange }) {
   // Drawing the cover again must not delay the title field.
   const previewPages = useDeferredValue(pages);
   const exportBook = useBookExport();
+  const hasLostDays = useStoredState((state) => state.hasLostDays);
   const isTyping = useKeyboardVisible();
   const scrollRef = useRef(null);
   // While typing, the title field is the last control, under as much of the cover as fits.
@@ -60,6 +63,7 @@ export default function BookMaker({ period, onPeriodChange }) {
         contentContainerStyle={styles.content}
       >
         <PeriodTypeControl period={period} onChange={onPeriodChange} />
+        {hasLostDays && <DamageNotice scope="diary" style={styles.notice} />}
         {damageMessage && <Notice message={damageMessage} style={styles.notice} />}
         {error && <ReadErrorView onRetry={refetch} />}
         {isEmpty && (

@@ -22,8 +22,8 @@ export default function BookOptions({ options, hasNotes, showsOnlyTitle, onChang
       {!showsOnlyTitle && (
         <SegmentedControl
           segments={[
-            { value: "a5", label: "A5" },
-            { value: "a4", label: "A4" },
+            { value: "a5", label: t({ message: "A5", context: "paper size" }) },
+            { value: "a4", label: t({ message: "A4", context: "paper size" }) },
             { value: "letter", label: t({ message: "US Letter", context: "paper size" }) }
           ]}
           selectedValue={options.paper}

@@ -4,7 +4,7 @@ import { useEffect, useRef } from "react";
 import { useDateFormat } from "../../contexts/CalendarContext";
 import { useOverlay } from "../../contexts/OverlayContext";
 import { useServices } from "../../contexts/ServicesContext";
-import { writeBookHtml } from "../../utils/book/htmlWriter";
+import { getBookName, writeBookHtml } from "../../utils/book/htmlWriter";
 import { rejectOnAbort, throwIfAborted } from "../../utils/common/abort";
 import { scaleProgress } from "../../utils/common/scaleProgress";
 import useCancellableProgress from "../backup/useCancellableProgress";
@@ -47,7 +47,7 @@ export default function useBookExport() {
   }
 
   async function shareBook({ period, title, ...book }) {
-    const name = `Pencilday-${period}`;
+    const name = getBookName(period);
     const uri = await runCancellable(t`Making your book`, (taskOptions) =>
       rejectOnAbort(printBook({ ...book, title: title || name }, taskOptions), taskOptions.signal)
     );

@@ -3,7 +3,7 @@ import { createBookContext } from "../../hooks/book/bookContext";
 import { createI18n } from "../../locales/i18n";
 import { readBookContents } from "../../utils/book/bookContents";
 import { layOutCover } from "../../utils/book/coverPage";
-import { writeBookHtml } from "../../utils/book/htmlWriter";
+import { getBookName, writeBookHtml } from "../../utils/book/htmlWriter";
 import { layOutInnerPages } from "../../utils/book/innerPages";
 import { PAPER_SIZES } from "../../utils/book/paper";
 import { createDateFormat } from "../../utils/dates/dateFormat";
@@ -52,7 +52,7 @@ export async function createBook(backup, period, options = {}) {
   const pages = [layOutCover(contents, title, context), ...innerPages];
   const html = await writeBookHtml({
     pages,
-    title: title || `Pencilday-${period}`,
+    title: title || getBookName(period),
     languageTag,
     paperSize: PAPER_SIZES[paper],
     palette: getPalette({ sketchStyle }),

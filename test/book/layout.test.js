@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createBookContext } from "../../hooks/book/bookContext";
 import { createI18n } from "../../locales/i18n";
 import { layOutCover } from "../../utils/book/coverPage";

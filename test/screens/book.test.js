@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { LOCK_TIMEOUT_MS } from "../../constants/limits";
+import { openBook } from "../../hooks/common/navigation";
 import {
   launchApp,
   leaveAndReturn,
@@ -119,7 +120,9 @@ test("Cancel closes the progress at once, and the late file is deleted", async (
 });
 
 test("a book that is finished after the diary has locked is not shared", async () => {
-  const services = await launchBook({ diary: { entries, settings: { lockOn: true } } });
+  const services = await launchApp({ diary: { entries, settings: { lockOn: true } } });
+  act(() => openBook("2026"));
+  await settleApp();
   const finishPrinting = await startSlowPrinting(services.printing);
   services.authenticator.result = "cancelled";
   await leaveAndReturn(services, LOCK_TIMEOUT_MS + 1);

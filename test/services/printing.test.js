@@ -19,7 +19,7 @@ function startPrinting(os) {
   const shareBook = async () =>
     printing.sharePdf(await printing.createPdf("<p>", PAPER_SIZE), "Book.pdf");
   const listFileUris = () => [...fileSystem.files.keys()];
-  return { printing, printToFileAsync, sharedFiles, shareBook, listFileUris };
+  return { printing, printToFileAsync, fileSystem, sharedFiles, shareBook, listFileUris };
 }
 
 test("prints at the paper size, whatever the system's text size", async () => {
@@ -67,4 +67,12 @@ test("a result without a file is a failure", async () => {
   const { printing, printToFileAsync } = startPrinting("ios");
   printToFileAsync.mockResolvedValue({});
   await expect(printing.createPdf("<p>", PAPER_SIZE)).rejects.toThrow("no uri");
+});
+
+test("reads a bundled font from its downloaded file", async () => {
+  const { printing, fileSystem } = startPrinting("android");
+  const localUri = fileSystem.addFile("file:///cache/ExponentAsset-1.ttf", [0, 1, 0, 0]);
+  const asset = { downloadAsync: async () => ({ localUri }) };
+  jest.spyOn(require("expo-asset").Asset, "fromModule").mockReturnValue(asset);
+  expect([...(await printing.readFont(1))]).toEqual([0, 1, 0, 0]);
 });

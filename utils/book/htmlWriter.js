@@ -10,6 +10,9 @@ import { PAGE_VIEW_BOX, listTextElements, renderPagePaths } from "./renderPage";
 // A box as tall as the paper can round up and spill onto a blank page.
 const PAGE_BOX_CLEARANCE = 4;
 
+/** Returns the name of the file, which is also the title of a book without one. */
+export const getBookName = (period) => `Pencilday-${period}`;
+
 const formatPoints = (value) => `${Number(value.toFixed(2))}pt`;
 
 function writeText({ text, x, y, width, height, font, fontSize, color, align, direction }, scale) {
@@ -47,8 +50,8 @@ function writePage(elements, { palette, scale, writeUse }) {
 function writeLayoutRules({ width, height }, scale) {
   return `@page{size:${width}pt ${height}pt;margin:0}
 body{margin:0;width:${width}pt;font-family:sans-serif;-webkit-text-size-adjust:none}
-section{position:relative;height:${height - PAGE_BOX_CLEARANCE}pt;overflow:hidden;break-inside:avoid}
-section+section{break-before:page}
+section{position:relative;height:${height - PAGE_BOX_CLEARANCE}pt;overflow:hidden;page-break-inside:avoid}
+section+section{page-break-before:always}
 div{position:relative;width:${formatPoints(PAGE_WIDTH * scale)};margin:0 auto}
 svg{display:block;width:100%;height:${height}pt}
 p{position:absolute;margin:0;white-space:pre}`;

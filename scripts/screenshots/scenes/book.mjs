@@ -21,6 +21,7 @@ export default {
     ...turnPages(1)
   ),
   "book-days": createScene("/book/2026-10", SAMPLE, selectTab("A4"), ...turnPages(2)),
+  "book-damaged": createScene(BOOK_PATH, `${SAMPLE},damaged-month`, waitForPreview),
   "book-empty": createMainScene(BOOK_PATH, "", waitForText("No days to print")),
   "book-progress": createScene(
     "/book/2026-10",
