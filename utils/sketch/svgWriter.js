@@ -1,5 +1,4 @@
 // Writes rendered paths as SVG text, for the book, the icons and contact sheets.
-import { renderMoodDab } from "./dab.js";
 import { ROOT_PROPS, renderSketch } from "./renderSketch.js";
 import { VIEW_BOX } from "./viewBox.js";
 
@@ -34,9 +33,4 @@ export function writeSvg(paths, viewBox, frame) {
 export function writeSketchSvg(sketch, size, palette, { x, y, ...options } = {}) {
   const { fillPaths, linePaths } = renderSketch(sketch, size, palette, options);
   return writeSvg([...fillPaths, ...linePaths], VIEW_BOX, { x, y, width: size, height: size });
-}
-
-export function writeMoodDabSvg(mood, width, height, palette) {
-  const path = renderMoodDab(mood, width, height, palette);
-  return writeSvg([path], `0 0 ${width} ${height}`, { width, height });
 }

@@ -121,6 +121,9 @@ export function mockFileSystem() {
     open(mode) {
       return openHandle(getRecord(this.uri), mode);
     }
+    async bytes() {
+      return new Uint8Array(getRecord(this.uri).bytes);
+    }
     async text() {
       state.readCount += 1;
       return getRecord(this.uri).bytes.toString();
