@@ -14,7 +14,7 @@ export default function Credits() {
     },
     {
       title: t`Type and icons`,
-      text: t`Caveat and Inter (SIL Open Font License 1.1) and Feather icons (MIT).`
+      text: t`Caveat, Inter, Klee One, Ma Shan Zheng and Nanum Pen Script (SIL Open Font License 1.1) and Feather icons (MIT).`
     },
     {
       title: t`Software`,
