@@ -15,20 +15,21 @@ function listModifiers(start, { linkers, minPartLength }) {
 }
 
 /**
- * Splits `word` into a part that satisfies `isModifier` and a part that satisfies `isHead`, and
- * returns `{ parts, confidence }` or null. If no split has both, the longest part is returned alone.
+ * Splits `word` into a term and an inflected term, and returns `{ parts, confidence }` or null. If
+ * no split has both, the longest part is returned alone. The last part must share its first
+ * `minHeadStemLength` graphemes with its term, so that a particle does not count towards its length.
  */
-export function splitCompound(word, rules, { isModifier, isHead }) {
-  const { minPartLength, minSinglePartLength } = rules;
+export function splitCompound(word, rules, { isTerm, listForms }) {
+  const { minPartLength, minSinglePartLength, minHeadStemLength = 0 } = rules;
   const graphemes = word.match(GRAPHEME);
   if (graphemes.length > MAX_COMPOUND_LENGTH) return null;
   const singleParts = [];
   for (let index = minPartLength; index <= graphemes.length - minPartLength; index += 1) {
     const start = graphemes.slice(0, index).join("");
     const head = word.slice(start.length);
-    const parts = [listModifiers(start, rules).find(isModifier), isHead(head) && head].filter(
-      Boolean
-    );
+    const headStem = graphemes.slice(index, index + minHeadStemLength).join("");
+    const isHead = listForms(head).some((form) => form.startsWith(headStem) && isTerm(form));
+    const parts = [listModifiers(start, rules).find(isTerm), isHead && head].filter(Boolean);
     if (parts.length === 2) return { parts, confidence: BOTH_PARTS_CONFIDENCE };
     singleParts.push(...parts.filter((part) => countGraphemes(part) >= minSinglePartLength));
   }

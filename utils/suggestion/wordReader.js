@@ -91,8 +91,7 @@ export function createWordReader(grammar, wordClasses, tables) {
     const correction = grammar.correctsSpelling && listSpellingVariants(token).find(isTerm);
     if (correction) return { parts: [correction], confidence: CORRECTED_CONFIDENCE };
     if (!grammar.compounds) return null;
-    const isHead = (head) => listForms(head).some(isTerm);
-    return splitCompound(token, grammar.compounds, { isModifier: isTerm, isHead });
+    return splitCompound(token, grammar.compounds, { isTerm, listForms });
   }
 
   function readPart(part, confidence) {
