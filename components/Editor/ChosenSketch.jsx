@@ -1,5 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
-import { useDeferredValue } from "react";
+import { memo, useDeferredValue } from "react";
 import { View } from "react-native";
 import { createThemedStyles, useColors } from "../../contexts/ThemeContext";
 import useLanguage from "../../hooks/language/useLanguage";
@@ -8,7 +8,7 @@ import Icon from "../common/Icon";
 import PencilSketch from "../Sketch/PencilSketch";
 
 /** The day's sketch beside the line, or an empty frame. */
-export default function ChosenSketch({ sketch, size }) {
+function ChosenSketch({ sketch, size }) {
   const { t } = useLingui();
   const colors = useColors();
   const styles = useStyles();
@@ -40,6 +40,8 @@ export default function ChosenSketch({ sketch, size }) {
     </View>
   );
 }
+
+export default memo(ChosenSketch);
 
 const useStyles = createThemedStyles((colors) => ({
   emptyFrame: {

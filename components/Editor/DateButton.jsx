@@ -1,4 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { TOUCH_TARGET_SIZE } from "../../constants/layout";
 import { MIN_DATE } from "../../constants/limits";
@@ -12,7 +13,7 @@ import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
 
 /** Shows and changes the entry's date. `date` null means today. */
-export default function DateButton({ date, onChange }) {
+function DateButton({ date, onChange }) {
   const { t } = useLingui();
   const { showOverlay } = useOverlay();
   const { formatShortDay, formatShortDate } = useDateFormat();
@@ -56,6 +57,8 @@ export default function DateButton({ date, onChange }) {
     </Touchable>
   );
 }
+
+export default memo(DateButton);
 
 const styles = StyleSheet.create({
   button: {

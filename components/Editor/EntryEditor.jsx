@@ -1,5 +1,4 @@
-import { useLingui } from "@lingui/react/macro";
-import { useRef, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SCREEN_PADDING } from "../../constants/layout";
 import useKeyboardVisible from "../../hooks/common/useKeyboardVisible";
@@ -7,10 +6,10 @@ import useSafeFrame from "../../hooks/common/useSafeFrame";
 import useEntryEditor from "../../hooks/editor/useEntryEditor";
 import useSketchPicker from "../../hooks/editor/useSketchPicker";
 import Screen from "../common/Screen";
-import SegmentedControl from "../common/SegmentedControl";
 import TopBar from "../common/TopBar";
 import DateButton from "./DateButton";
 import DrawTab from "./DrawTab";
+import EditorTabs from "./EditorTabs";
 import LibraryTab from "./LibraryTab";
 import LineCard from "./LineCard";
 import SaveButton from "./SaveButton";
@@ -18,10 +17,9 @@ import WordTab from "./WordTab";
 import YesterdayShortcut from "./YesterdayShortcut";
 
 export default function EntryEditor({ session }) {
-  const { t } = useLingui();
   const editor = useEntryEditor(session);
   const picker = useSketchPicker(editor);
-  const { draft, sketch } = editor;
+  const { draft, sketch, dispatch } = editor;
   const { tab } = picker;
   const [wasLineFocusedLast, setWasLineFocusedLast] = useState(true);
   const lineInputRef = useRef(null);
@@ -32,8 +30,10 @@ export default function EntryEditor({ session }) {
   // phone it gives its room to the suggestions.
   const hasShortcutRoom = tab !== "draw" && !(isCompactWithKeyboard && draft.text !== "");
 
-  const changeDraft = (changes) => editor.dispatch({ type: "change", changes });
-  const changeDate = (date) => changeDraft({ date });
+  // Stable callbacks let the memoized controls skip each keystroke.
+  const changeDraft = useCallback((changes) => dispatch({ type: "change", changes }), [dispatch]);
+  const changeDate = useCallback((date) => changeDraft({ date }), [changeDraft]);
+  const handleFieldFocus = useCallback(() => setWasLineFocusedLast(false), []);
 
   function getLineLayout() {
     if (!isCompact) return "regular";
@@ -44,7 +44,7 @@ export default function EntryEditor({ session }) {
   const tabProps = {
     editor,
     picker,
-    onFieldFocus: () => setWasLineFocusedLast(false),
+    onFieldFocus: handleFieldFocus,
     onConfirm() {
       if (draft.text.trim() === "") lineInputRef.current?.focus();
     }
@@ -70,15 +70,7 @@ export default function EntryEditor({ session }) {
             onFocus={() => setWasLineFocusedLast(true)}
           />
         </View>
-        <SegmentedControl
-          segments={[
-            { value: "library", label: t`Library` },
-            { value: "word", label: t`Word` },
-            { value: "draw", label: t`Draw` }
-          ]}
-          selectedValue={tab}
-          onChange={picker.changeTab}
-        />
+        <EditorTabs tab={tab} onChange={picker.changeTab} />
       </View>
       {tab === "library" && <LibraryTab {...tabProps} wasLineFocusedLast={wasLineFocusedLast} />}
       {tab === "word" && <WordTab {...tabProps} />}

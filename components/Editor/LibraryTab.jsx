@@ -17,6 +17,8 @@ import Suggestions from "./Suggestions";
 import { TILE_GAP } from "./Tile";
 import TileRow from "./TileRow";
 
+const scrollToTop = (list) => list?.scrollToOffset({ offset: 0, animated: false });
+
 export default function LibraryTab({ editor, picker, wasLineFocusedLast, onFieldFocus }) {
   const { t } = useLingui();
   const { width, isCompact } = useSafeFrame();
@@ -35,15 +37,14 @@ export default function LibraryTab({ editor, picker, wasLineFocusedLast, onField
 
   // Typing brings the suggestions or the best results, at the top of the list, back into view.
   const listRef = useRef(null);
-  const scrollToTop = () => listRef.current?.scrollToOffset({ offset: 0, animated: false });
   useEffect(() => {
-    scrollToTop();
+    scrollToTop(listRef.current);
   }, [editor.draft.text, query]);
 
-  function handleSearchFocus() {
-    scrollToTop();
+  const handleSearchFocus = useCallback(() => {
+    scrollToTop(listRef.current);
     onFieldFocus();
-  }
+  }, [onFieldFocus]);
 
   const renderRow = useCallback(
     ({ item: { section, tiles } }) => {

@@ -1,4 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
+import { useCallback } from "react";
 import { TextInput, View } from "react-native";
 import { MAX_TEXT_LENGTH } from "../../constants/limits";
 import { MAX_COMPACT_FONT_SCALE } from "../../constants/typography";
@@ -49,6 +50,7 @@ export default function LineCard({
   );
   const getHeight = (rowCount) => rowCount && Math.ceil(textStyle.lineHeight * rowCount) + 2;
   const characterCount = countCharacters(limitedInputProps.value);
+  const changeMood = useCallback((newMood) => onChange({ mood: newMood }), [onChange]);
 
   return (
     <Card style={styles[layout]}>
@@ -76,7 +78,7 @@ export default function LineCard({
       </View>
       {layout !== "singleRow" && (
         <View style={styles.moodRow}>
-          <MoodPicker mood={mood} onChange={(newMood) => onChange({ mood: newMood })} />
+          <MoodPicker mood={mood} onChange={changeMood} />
           <AppText
             variant="caption"
             color={characterCount >= MAX_TEXT_LENGTH ? "primary" : "textSecondary"}

@@ -1,4 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { MOODS } from "../../constants/pencils";
 import { useServices } from "../../contexts/ServicesContext";
@@ -9,7 +10,7 @@ import RoundOption from "./RoundOption";
 const FACE_SIZE = 34;
 
 /** A second tap on the chosen face clears `mood`. */
-export default function MoodPicker({ mood, onChange, style }) {
+function MoodPicker({ mood, onChange, style }) {
   const { i18n, t } = useLingui();
   const { haptics } = useServices();
 
@@ -36,6 +37,8 @@ export default function MoodPicker({ mood, onChange, style }) {
     </View>
   );
 }
+
+export default memo(MoodPicker);
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },

@@ -1,8 +1,9 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import useSectionTitles from "../../hooks/editor/useSectionTitles";
 import AppText from "../common/AppText";
 
-export default function SectionLabel({ section }) {
+function SectionLabel({ section }) {
   const title = useSectionTitles()[section];
   return (
     <AppText
@@ -16,6 +17,8 @@ export default function SectionLabel({ section }) {
     </AppText>
   );
 }
+
+export default memo(SectionLabel);
 
 const styles = StyleSheet.create({
   label: { paddingTop: 2, paddingBottom: 4 }

@@ -1,4 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { useToday } from "../../contexts/CalendarContext";
 import { useServices } from "../../contexts/ServicesContext";
@@ -10,7 +11,7 @@ import Button from "../common/Button";
 const NIGHT_END_TIME = "05:00";
 
 /** After midnight, the day that someone means to record is usually the one that just ended. */
-export default function YesterdayShortcut({ onChange }) {
+function YesterdayShortcut({ onChange }) {
   const { t } = useLingui();
   const { clock } = useServices();
   const yesterday = shiftDate(useToday(), { days: -1 });
@@ -28,6 +29,8 @@ export default function YesterdayShortcut({ onChange }) {
     />
   );
 }
+
+export default memo(YesterdayShortcut);
 
 const styles = StyleSheet.create({
   button: { alignSelf: "center", marginBottom: 6 }

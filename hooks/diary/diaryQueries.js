@@ -83,12 +83,12 @@ export function useNearbyDatesQuery(month) {
   });
 }
 
+export function getRecentEntriesQueryOptions(diary, limit) {
+  return { queryKey: getRecentEntriesKey(limit), queryFn: () => queryRecentEntries(diary, limit) };
+}
+
 export function useRecentEntriesQuery(limit) {
-  const diary = useDiaryStore();
-  return useQuery({
-    queryKey: getRecentEntriesKey(limit),
-    queryFn: () => queryRecentEntries(diary, limit)
-  });
+  return useQuery(getRecentEntriesQueryOptions(useDiaryStore(), limit));
 }
 
 /** Reads every month, so `enabled` should be false until the whole list is needed. */

@@ -1,6 +1,6 @@
 import { useRecentEntriesQuery } from "../diary/diaryQueries";
 
-const RECENT_ENTRY_COUNT = 60;
+export const RECENT_ENTRY_COUNT = 60;
 const NO_ENTRIES = [];
 
 /** Returns the entries that Recent and the suggestions are based on, newest first. */

@@ -31,11 +31,11 @@ export default function useSketchPicker({ draft, dispatch, sketch, drawnSketch }
     [haptics, changeSketch]
   );
 
-  function changeTab(newTab) {
+  const changeTab = useCallback((newTab) => {
     if (newTab === "draw") Keyboard.dismiss();
     setIsDrawingFinished(false);
     setTab(newTab);
-  }
+  }, []);
 
   function openWordTab(word) {
     wordSketch.changeInput(word);

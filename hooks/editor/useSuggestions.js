@@ -1,7 +1,10 @@
-import { useDeferredValue, useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
+import { ignoreAbortError } from "../../utils/common/abort";
+import { runStepsInTasks } from "../../utils/common/steps";
 import { listOwnSketches } from "../../utils/diary/ownSketches";
 import { listTiles } from "../../utils/editor/libraryRows";
 import { findSketchableWord } from "../../utils/suggestion/findSketchableWord";
+import { prepareSuggestions } from "../../utils/suggestion/prepareSuggestions";
 import { suggestSketchIds } from "../../utils/suggestion/suggestSketchIds";
 import { useNamedSketchesQuery } from "../diary/diaryQueries";
 import useLanguage from "../language/useLanguage";
@@ -18,6 +21,20 @@ function listCandidateSketches(recentEntries, namedSketches = []) {
     ...sketch,
     id: sketch.sketchId
   }));
+}
+
+/** Returns the latest `context` that has been indexed, or null. Indexing blocks no frame. */
+function usePreparedContext(context) {
+  const [preparedContext, setPreparedContext] = useState(null);
+  useEffect(() => {
+    const controller = new AbortController();
+    runStepsInTasks(prepareSuggestions(context), controller.signal).then(
+      () => setPreparedContext(context),
+      ignoreAbortError
+    );
+    return () => controller.abort();
+  }, [context]);
+  return preparedContext;
 }
 
 /**
@@ -37,13 +54,12 @@ export default function useSuggestions(text, editedDate) {
     [language, recentEntries, namedSketches, editedDate]
   );
 
-  // Keystrokes render first. The first call builds an index, so it waits for the first frame too.
-  const deferredText = useDeferredValue(text, null);
+  const preparedContext = usePreparedContext(context);
   return useMemo(() => {
-    if (deferredText === null) return { tiles: [], sketchableWord: null };
+    if (!preparedContext) return { tiles: [], sketchableWord: null };
     return {
-      tiles: listTiles(suggestSketchIds(deferredText, context), context.ownSketches),
-      sketchableWord: findSketchableWord(deferredText, context)
+      tiles: listTiles(suggestSketchIds(text, preparedContext), preparedContext.ownSketches),
+      sketchableWord: findSketchableWord(text, preparedContext)
     };
-  }, [deferredText, context]);
+  }, [text, preparedContext]);
 }

@@ -1,7 +1,9 @@
+import { runSteps } from "../common/steps.js";
 import { simplifySpelling, WORD_JOINER } from "./tokenize.js";
 
 // A shorter hiragana spelling of a katakana word occurs inside too many other words.
 const MIN_HIRAGANA_ALIAS_LENGTH = 4;
+export const TERMS_PER_STEP = 500;
 
 /** Maps terms to entries, and records the prefixes that `findMatches` needs to extend a match. */
 export class TermTable {
@@ -27,7 +29,7 @@ export class TermTable {
       for (const word of term.split(WORD_JOINER)) {
         this.prefixes.add(prefix);
         this.phraseWords.add(word);
-        prefix += word + WORD_JOINER;
+        prefix = prefix === "" ? word : prefix + WORD_JOINER + word;
       }
     }
     return newEntry;
@@ -38,13 +40,24 @@ export class TermTable {
    * word. Call it last: an alias never replaces a term, so "papa" and "papá" can differ.
    */
   addAliases() {
-    const { hasSpaces, compounds } = this.grammar;
-    // Map.forEach also visits the added aliases, which combines the two kinds.
-    this.entriesByTerm.forEach((entry, term) => {
-      if (hasSpaces || term.length >= MIN_HIRAGANA_ALIAS_LENGTH)
-        this.addTerm(simplifySpelling(term), entry);
-      if (hasSpaces && compounds) this.addTerm(term.replaceAll(WORD_JOINER, ""), entry);
-    });
+    runSteps(this.addAliasesInSteps());
     return this;
+  }
+
+  *addAliasesInSteps() {
+    const { hasSpaces, compounds } = this.grammar;
+    let termCount = 0;
+    // The iteration also visits the added aliases, which combines the two kinds.
+    for (const term of this.entriesByTerm.keys()) {
+      if (hasSpaces || term.length >= MIN_HIRAGANA_ALIAS_LENGTH)
+        this.addAlias(simplifySpelling(term), term);
+      if (hasSpaces && compounds) this.addAlias(term.replaceAll(WORD_JOINER, ""), term);
+      termCount += 1;
+      if (termCount % TERMS_PER_STEP === 0) yield;
+    }
+  }
+
+  addAlias(alias, term) {
+    if (alias !== term) this.addTerm(alias, this.entriesByTerm.get(term));
   }
 }

@@ -9,7 +9,7 @@ const MAX_COMPLETION_COUNT = 2;
 const MIN_LABEL_WEIGHT = 0.7;
 
 /** Maps the first `KEY_LENGTH` characters of each name and tag to `{ term, slug, weight }`. */
-const getLabelsByKey = memoizeByKey((language) => {
+export const getLabelsByKey = memoizeByKey((language) => {
   const { entriesByTerm } = getLanguageIndex(language).cueTable;
   const labelsByKey = new Map();
   entriesByTerm.forEach(({ isLabel, weights }, term) => {

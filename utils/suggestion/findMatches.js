@@ -1,6 +1,6 @@
 import { GAP_TOKEN, WORD_JOINER } from "./tokenize.js";
 
-const GAP_SUFFIX = WORD_JOINER + GAP_TOKEN + WORD_JOINER;
+const GAP_SUFFIX = WORD_JOINER + GAP_TOKEN;
 const MAX_GAP_WORD_COUNT = 4;
 const MAX_GAP_CHARACTER_COUNT = 8;
 const SHORT_HIRAGANA_TERM = /^[ぁ-ゖ]{2}$/;
@@ -22,28 +22,36 @@ function findTermAfterGap(words, gapIndex, prefix, table) {
   return null;
 }
 
+/** Returns the longest term in which `prefix` is followed by more characters, a word or a gap. */
+function findContinuation(words, wordIndex, prefix, table) {
+  const { prefixes, grammar, ignoresGaps } = table;
+  let longest = null;
+  if (!grammar.hasSpaces) {
+    longest = findLongestTerm(words, wordIndex, prefix, table);
+    if (!prefixes.has(prefix + WORD_JOINER)) return longest;
+  }
+  longest = selectLonger(longest, findLongestTerm(words, wordIndex, prefix + WORD_JOINER, table));
+  const gapPrefix = prefix + GAP_SUFFIX;
+  if (ignoresGaps || !prefixes.has(gapPrefix)) return longest;
+  return selectLonger(longest, findTermAfterGap(words, wordIndex, gapPrefix + WORD_JOINER, table));
+}
+
 /** Returns the longest term that continues `prefix` at `wordIndex`, or null. */
 function findLongestTerm(words, wordIndex, prefix, table) {
   if (wordIndex >= words.length) return null;
   const { entriesByTerm, prefixes, fillerClass } = table;
   let longest = null;
-  for (const { form, length, isEnding, isNegated } of words[wordIndex].readings) {
+  // Indexed, because an import runs this loop millions of times in an interpreter.
+  const { readings } = words[wordIndex];
+  for (let index = 0; index < readings.length; index += 1) {
+    const { form, length, isEnding, isNegated } = readings[index];
     if (isEnding && prefix === "") continue;
     const term = prefix + form;
     const endIndex = wordIndex + length;
     const entry = entriesByTerm.get(term);
     if (entry) longest = selectLonger(longest, { term, entry, endIndex, isNegated });
     if (prefixes.has(term)) {
-      longest = selectLonger(longest, findLongestTerm(words, endIndex, term, table));
-    }
-    if (prefixes.has(term + WORD_JOINER)) {
-      longest = selectLonger(longest, findLongestTerm(words, endIndex, term + WORD_JOINER, table));
-      if (prefixes.has(term + GAP_SUFFIX) && !table.ignoresGaps) {
-        longest = selectLonger(
-          longest,
-          findTermAfterGap(words, endIndex, term + GAP_SUFFIX, table)
-        );
-      }
+      longest = selectLonger(longest, findContinuation(words, endIndex, term, table));
     }
     if (form === fillerClass && prefix.endsWith(WORD_JOINER)) {
       longest = selectLonger(longest, findLongestTerm(words, endIndex, prefix, table));

@@ -7,7 +7,7 @@ import { findNameMatches, isInsideLongerTerm } from "./ownSketchNames.js";
 import { TermTable } from "./TermTable.js";
 import { parseTerms, splitList, WORD_JOINER } from "./tokenize.js";
 
-const getSketchableTable = memoizeByKey((language) => {
+export const getSketchableTable = memoizeByKey((language) => {
   const list = loadWordData(language, "sketchableWords");
   const table = new TermTable(getGrammar(language));
   const spellings = splitList(list);

@@ -1,9 +1,11 @@
 import { loadEmojiCues, loadLibraryItems, loadWordData } from "../../locales/wordData.js";
+import { splitIntoBatches } from "../common/batches.js";
 import { memoizeByKey } from "../common/memoizeByKey.js";
+import { runSteps } from "../common/steps.js";
 import { listItemTerms } from "../search/drawingTerms.js";
 import { CARE_LIST_NAMES, IDENTITY_SLUGS } from "./careRules.js";
 import { getGrammar } from "./grammar.js";
-import { TermTable } from "./TermTable.js";
+import { TERMS_PER_STEP, TermTable } from "./TermTable.js";
 import { parseTerms, tokenize, WORD_JOINER } from "./tokenize.js";
 import { CARE_FILLER_CLASS, FILLER_CLASS, listWordClasses } from "./wordClasses.js";
 import { createWordReader } from "./wordReader.js";
@@ -56,13 +58,14 @@ function restrictIdentityTerms(table, list) {
   }
 }
 
-function createCueTable(language, grammar) {
+function* createCueTable(language, grammar) {
   const { drawings, neutral } = loadWordData(language, "vocabulary");
   const table = new TermTable(grammar, FILLER_CLASS);
   for (const item of loadLibraryItems()) {
     addLabels(table, item.slug, listItemTerms(item, language));
     addCues(table, item.slug, drawings[item.slug]);
     addCues(table, item.slug, loadEmojiCues()[item.slug]);
+    yield;
   }
   restrictIdentityTerms(table, loadWordData(language, "care").identity);
   addFlag(table, neutral, "isNeutral");
@@ -70,30 +73,45 @@ function createCueTable(language, grammar) {
   addFlag(table, grammar.commonWords, "isCommon");
   addFlag(table, grammar.negators.before, "negatesFollowing");
   addFlag(table, grammar.negators.after, "negatesPreceding");
-  return table.addAliases();
+  yield* table.addAliasesInSteps();
+  return table;
 }
 
-function createCareTable(care, grammar) {
+function* createCareTable(care, grammar) {
   const table = new TermTable(grammar, CARE_FILLER_CLASS);
   for (const listName of CARE_LIST_NAMES) {
-    for (const term of parseTerms(care[listName], grammar)) table.addTerm(term, { listName });
+    for (const terms of splitIntoBatches(parseTerms(care[listName], grammar), TERMS_PER_STEP)) {
+      yield;
+      for (const term of terms) table.addTerm(term, { listName });
+    }
   }
-  return table.addAliases();
+  yield* table.addAliasesInSteps();
+  return table;
 }
+
+const indexesByLanguage = new Map();
+
+function* buildIndex(language) {
+  const grammar = getGrammar(language);
+  const care = loadWordData(language, "care");
+  const cueTable = yield* createCueTable(language, grammar);
+  const careTable = yield* createCareTable(care, grammar);
+  const readWords = createWordReader(grammar, listWordClasses(grammar, care), [
+    cueTable,
+    careTable
+  ]);
+  indexesByLanguage.set(language, { grammar, cueTable, careTable, readWords });
+}
+
+/** Returns the remaining steps of building the index of `language`, which all callers share. */
+export const getIndexSteps = memoizeByKey(buildIndex);
 
 /**
  * Returns `{ grammar, cueTable, careTable, readWords }` for `language`, built on first use.
  * An entry of `cueTable` has `weights` by slug, flags, or both. An entry of `careTable` has the
  * `listName` of its list in care.json.
  */
-export const getLanguageIndex = memoizeByKey((language) => {
-  const grammar = getGrammar(language);
-  const care = loadWordData(language, "care");
-  const cueTable = createCueTable(language, grammar);
-  const careTable = createCareTable(care, grammar);
-  const readWords = createWordReader(grammar, listWordClasses(grammar, care), [
-    cueTable,
-    careTable
-  ]);
-  return { grammar, cueTable, careTable, readWords };
-});
+export function getLanguageIndex(language) {
+  runSteps(getIndexSteps(language));
+  return indexesByLanguage.get(language);
+}

@@ -1,5 +1,6 @@
 import { memoizeByKey } from "../common/memoizeByKey.js";
 import { memoizeByReference } from "../common/memoizeByReference.js";
+import { memoizeLatest } from "../common/memoizeLatest.js";
 import { analyzeLine } from "./analyzeLine.js";
 import { appendValue, getGrammar } from "./grammar.js";
 import { listWordForms } from "./wordForms.js";
@@ -36,14 +37,19 @@ function listContentKeys({ language, words, cueMatches }) {
   ]);
 }
 
+/** `getEntryKeys(entry, appLanguage)` returns the keys that the entry's sketch is learned for. */
+export const getEntryKeys = memoizeLatest(({ text }, appLanguage) => {
+  const line = analyzeLine(text, appLanguage);
+  // The drawing of a painful day belongs to that event and not to the other words of its line.
+  return line.isPainful ? [] : listContentKeys(line);
+});
+
 const getSketchIdsByKey = memoizeByReference((recentEntries) =>
   memoizeByKey((appLanguage) => {
     const sketchIdsByKey = new Map();
-    for (const { text, sketchId } of recentEntries) {
-      const line = analyzeLine(text, appLanguage);
-      // The drawing of a painful day belongs to that event and not to the other words of its line.
-      if (line.isPainful) continue;
-      for (const key of listContentKeys(line)) appendValue(sketchIdsByKey, key, sketchId);
+    for (const entry of recentEntries) {
+      for (const key of getEntryKeys(entry, appLanguage))
+        appendValue(sketchIdsByKey, key, entry.sketchId);
     }
     return sketchIdsByKey;
   })

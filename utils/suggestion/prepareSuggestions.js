@@ -1,0 +1,21 @@
+import { detectLanguages } from "./detectLanguages";
+import { getLabelsByKey } from "./findCompletions";
+import { getSketchableTable } from "./findSketchableWord";
+import { getIndexSteps } from "./languageIndex";
+import { getEntryKeys } from "./learnedSketches";
+import { suggestSketchIds } from "./suggestSketchIds";
+
+/** Fills, in steps, the caches that the first keystroke needs for suggestSketchIds' `context`. */
+export function* prepareSuggestions(context) {
+  const { language, recentEntries } = context;
+  yield* getIndexSteps(language);
+  yield getLabelsByKey(language);
+  yield getSketchableTable(language);
+  for (const entry of recentEntries) {
+    for (const lineLanguage of detectLanguages(entry.text, language)) {
+      yield* getIndexSteps(lineLanguage);
+    }
+    yield getEntryKeys(entry, language);
+  }
+  suggestSketchIds("", context);
+}
