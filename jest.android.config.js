@@ -3,6 +3,8 @@ const iosConfig = require("./jest.config");
 module.exports = {
   ...iosConfig,
   preset: "jest-expo/android",
-  roots: ["acceptance", "screens", "android"].map((directory) => `<rootDir>/test/${directory}`),
+  roots: ["acceptance", "screens", "integration", "android"].map(
+    (directory) => `<rootDir>/test/${directory}`
+  ),
   testPathIgnorePatterns: []
 };

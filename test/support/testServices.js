@@ -4,7 +4,6 @@ import { createFakeAuthenticator } from "../../dev/standIns/authenticator";
 import { createFakeNotifications } from "../../dev/standIns/notifications";
 import { createFakeRecoveryFiles } from "../../dev/standIns/recoveryFiles";
 import { createFakeSketchService } from "../../dev/standIns/sketchService";
-import { clock } from "../../services/clock";
 import { createFakeBackupStore } from "./fakeBackupStore";
 import { createFakeKeyValueStore } from "./fakeKeyValueStore";
 import { getProcessTimeZone } from "./timeZone";
@@ -41,7 +40,7 @@ function FakeDateTimeDialog(props) {
   return <View testID="date-time-dialog" {...props} />;
 }
 
-/** The clock is the real adapter, which follows Jest's fake timers. */
+/** The clock follows Jest's fake timers. */
 export function createTestServices(overrides = {}) {
   const authenticator = createFakeAuthenticator();
   const sketchService = createFakeSketchService();
@@ -58,7 +57,11 @@ export function createTestServices(overrides = {}) {
       clearTemporaryFiles: jest.fn(async () => {})
     },
     backupStore: createFakeBackupStore(),
-    clock: { ...clock, getTimeZone: getProcessTimeZone },
+    clock: {
+      now: () => new Date(),
+      getMonotonicMs: () => performance.now(),
+      getTimeZone: getProcessTimeZone
+    },
     createId: randomUUID,
     dateTimePicker: { hasOwnDialog: true, Picker: FakeDateTimeDialog },
     fontScale: { get: () => 1, subscribe: () => () => {} },

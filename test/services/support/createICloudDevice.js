@@ -9,7 +9,7 @@ const createError = (code) => Object.assign(new Error(code), { code });
  * `{ text, mtimeMs, isDownloaded, isUnlisted?, size? }`. An unlisted file is in iCloud but not yet
  * in the local container, and a write to its name replaces it. `fileSystem` is the app's own disk.
  */
-export function createICloudDevice() {
+export function createICloudDevice({ NativeModules } = startProcess("ios")) {
   const device = {
     files: new Map(),
     isSignedIn: true,
@@ -72,7 +72,6 @@ export function createICloudDevice() {
     }
   };
 
-  const { NativeModules } = startProcess("ios");
   NativeModules.CloudStorageCloudKit = nativeModule;
   device.fileSystem = mockFileSystem();
   return device;

@@ -26,7 +26,12 @@ export function createNotifeeDevice(os) {
 
     /** Starts a process and returns the adapter module. */
     launch() {
-      const { AppRegistry, DeviceEventEmitter, NativeModules } = startProcess(os);
+      device.install(startProcess(os));
+      return require("../../../services/notifications");
+    },
+
+    /** Adds the native module to a process's react-native module. */
+    install({ AppRegistry, DeviceEventEmitter, NativeModules }) {
       const headlessTasks = new Map();
       jest.spyOn(AppRegistry, "registerHeadlessTask").mockImplementation((name, getTask) => {
         headlessTasks.set(name, getTask);
@@ -37,7 +42,6 @@ export function createNotifeeDevice(os) {
         else if (os === "ios") DeviceEventEmitter.emit(BACKGROUND_EVENT, event);
         else headlessTasks.get(NOTIFICATION_EVENT)()(event);
       };
-      return require("../../../services/notifications");
     },
 
     /** Reaches the time of trigger `id`. Android shows nothing without an alarm and a channel. */

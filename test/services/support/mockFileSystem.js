@@ -152,6 +152,14 @@ export function mockFileSystem() {
       this.delete();
       this.uri = destination.uri;
     }
+    rename(name) {
+      if (isDocumentUri(this.uri))
+        throw new Error("File.rename does not work with content:// URIs");
+      const newUri = getParentUri(this.uri) + encodeURIComponent(name);
+      state.addFile(newUri, getRecord(this.uri).bytes);
+      this.delete();
+      this.uri = newUri;
+    }
     delete() {
       if (!files.delete(this.uri)) throw new Error(`${this.uri} does not exist`);
     }
