@@ -11,6 +11,9 @@ import AnimatedSketch from "../Sketch/AnimatedSketch";
 import PencilSketch from "../Sketch/PencilSketch";
 import DayNumber from "./DayNumber";
 
+/** The sketch and the number are centred together, so this holds at any text size. */
+export const getNumberCenterY = (rowHeight, sketchSize) => (rowHeight + sketchSize) / 2;
+
 function DayCell({ date, entry, sketch, isToday, isFuture, showsPlaceholder, sketchSize }) {
   const { t } = useLingui();
   const colors = useColors();

@@ -4,11 +4,15 @@ import { useDateFormat } from "../../contexts/CalendarContext";
 import { useZoom } from "../../contexts/ZoomContext";
 import { listWeeks } from "../../utils/dates/dates";
 import AppText from "../common/AppText";
+import WeekDabs from "./WeekDabs";
 
 const WEEKDAY_ROW_HEIGHT = 32;
 
-/** Weekday names above the weeks of `month`. `renderDay(date)` returns a cell with flex 1. */
-export default function MonthGrid({ month, rowHeight, renderDay }) {
+/**
+ * Weekday names above the weeks of `month`. `renderDay(date)` returns a cell with flex 1. The moods
+ * of `daysByDate` are dabbed behind the cells, `numberCenterY` below the top of their row.
+ */
+export default function MonthGrid({ month, daysByDate, rowHeight, numberCenterY, renderDay }) {
   const { firstWeekday, listWeekdayNames } = useDateFormat();
   const zoom = useZoom();
 
@@ -30,6 +34,10 @@ export default function MonthGrid({ month, rowHeight, renderDay }) {
       </View>
       {listWeeks(month, firstWeekday).map((week, row) => (
         <View key={row} style={[styles.week, { height: rowHeight * zoom }]}>
+          <WeekDabs
+            moods={week.map((date) => daysByDate?.get(date)?.entry.mood)}
+            centerY={numberCenterY}
+          />
           {week.map((date, column) => (
             <Fragment key={column}>
               {date ? renderDay(date) : <View style={styles.spacer} />}

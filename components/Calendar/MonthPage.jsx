@@ -9,7 +9,7 @@ import { DAYS_PER_WEEK, getMonth, listWeeks } from "../../utils/dates/dates";
 import Card from "../common/Card";
 import ReadErrorView from "../common/ReadErrorView";
 import DamageNotice from "./DamageNotice";
-import DayCell from "./DayCell";
+import DayCell, { getNumberCenterY } from "./DayCell";
 import { DAY_NUMBER_HEIGHT } from "./DayNumber";
 import MonthGrid from "./MonthGrid";
 import OnThisDay from "./OnThisDay";
@@ -68,7 +68,13 @@ function MonthPage({ month, showsMemory }) {
     >
       {data?.isDamaged && <DamageNotice scope="month" style={styles.notice} />}
       <Card radius="large" style={[styles.card, { marginHorizontal: margin }]}>
-        <MonthGrid month={month} rowHeight={rowHeight} renderDay={renderDay} />
+        <MonthGrid
+          month={month}
+          daysByDate={data?.daysByDate}
+          rowHeight={rowHeight}
+          numberCenterY={getNumberCenterY(rowHeight, sketchSize)}
+          renderDay={renderDay}
+        />
       </Card>
       {showsMemory && month === getMonth(today) && (
         <OnThisDay onExpanded={({ y }) => scrollViewRef.current.scrollTo({ y })} />

@@ -5,7 +5,7 @@ import { SCREEN_PADDING } from "../../constants/layout";
 import { useDateFormat } from "../../contexts/CalendarContext";
 import { createThemedStyles } from "../../contexts/ThemeContext";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
-import DayCell from "../Calendar/DayCell";
+import DayCell, { getNumberCenterY } from "../Calendar/DayCell";
 import MonthGrid from "../Calendar/MonthGrid";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
@@ -24,13 +24,10 @@ export default function PreviewMonth({ months, initialIndex }) {
   const [index, setIndex] = useState(initialIndex);
   const { month, days } = months[index];
   const [{ entry: firstEntry }] = days;
+  const daysByDate = new Map(days.map((day) => [day.entry.date, day]));
 
   const renderDay = (date) => (
-    <DayCell
-      date={date}
-      {...days.find(({ entry }) => entry.date === date)}
-      sketchSize={SKETCH_SIZE}
-    />
+    <DayCell date={date} {...daysByDate.get(date)} sketchSize={SKETCH_SIZE} />
   );
 
   return (
@@ -54,7 +51,13 @@ export default function PreviewMonth({ months, initialIndex }) {
       </Stepper>
       {/* The cells open days, which these are not yet. */}
       <View key={month} aria-hidden testID="preview-month" style={styles.grid}>
-        <MonthGrid month={month} rowHeight={ROW_HEIGHT} renderDay={renderDay} />
+        <MonthGrid
+          month={month}
+          daysByDate={daysByDate}
+          rowHeight={ROW_HEIGHT}
+          numberCenterY={getNumberCenterY(ROW_HEIGHT, SKETCH_SIZE)}
+          renderDay={renderDay}
+        />
       </View>
       <View accessible style={styles.example}>
         <AppText variant="caption" color="textSecondary" isCompact>

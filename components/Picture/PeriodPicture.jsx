@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { TEXT_STYLES } from "../../constants/typography";
 import { useDateFormat, useToday } from "../../contexts/CalendarContext";
 import { useZoom } from "../../contexts/ZoomContext";
 import { getPeriodType } from "../../utils/dates/periods";
@@ -56,7 +57,13 @@ function MonthPicture({ period, daysByDate }) {
   return (
     <View>
       <PictureTitle>{formatMonthAndYear(period)}</PictureTitle>
-      <MonthGrid month={period} rowHeight={MONTH_ROW_HEIGHT} renderDay={renderDay} />
+      <MonthGrid
+        month={period}
+        daysByDate={daysByDate}
+        rowHeight={MONTH_ROW_HEIGHT}
+        numberCenterY={MONTH_ROW_HEIGHT - TEXT_STYLES.handwritingNumber.lineHeight / 2}
+        renderDay={renderDay}
+      />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { Path } from "react-native-svg";
 import usePalette from "../../hooks/sketch/usePalette";
 import { MIN_LARGE_SIZE, renderSketch } from "../../utils/sketch/renderSketch";
 import { VIEW_BOX } from "../../utils/sketch/viewBox";
@@ -7,11 +8,23 @@ import SketchSvg from "./SketchSvg";
 
 const MAX_RECENT_PATH_COUNT = 48;
 
+const elementsByPath = new WeakMap();
+
+/** Returns the same element for the same path, so that React skips a path that has not changed. */
+function getPathElement(path, index) {
+  if (elementsByPath.get(path)?.key !== String(index)) {
+    elementsByPath.set(path, <Path key={index} {...path} />);
+  }
+  return elementsByPath.get(path);
+}
+
 function CanvasLayer({ paths, size }) {
   if (paths.length === 0) return null;
   return (
     <View style={StyleSheet.absoluteFill}>
-      <SketchSvg linePaths={paths} width={size} height={size} viewBox={VIEW_BOX} />
+      <SketchSvg width={size} height={size} viewBox={VIEW_BOX}>
+        {paths.map(getPathElement)}
+      </SketchSvg>
     </View>
   );
 }

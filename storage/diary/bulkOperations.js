@@ -6,6 +6,7 @@ import { createGenerationWriter } from "./generationWriter";
 import { EMPTY_STATE, listStateRecords } from "./initialState";
 import { createProgressTracker } from "./progressTracker";
 import { markEntriesChanged, mergeStateChanges } from "./stateOperations";
+import { createSummary } from "./summary";
 
 /** `writeDays(keys)` fills the next generation and resolves to its state. */
 async function switchGeneration(connection, writeDays) {
@@ -32,7 +33,7 @@ async function listContentKeys({ store, reader: { keys } }) {
 /** Removes every day from the current generation, which needs no free space. */
 async function removeDaysInPlace(connection) {
   const { store, reader } = connection;
-  const summary = { dayCount: 0, lostDayCount: 0 };
+  const summary = createSummary([]);
   const changes = [
     [reader.keys.summary, summary],
     [reader.keys.index, { months: [] }],
@@ -45,7 +46,7 @@ async function removeDaysInPlace(connection) {
 
 export async function replaceDiary(connection, contents, options = {}) {
   const dayCount = contents.entries.length;
-  const state = { ...mergeStateChanges(EMPTY_STATE, contents), dayCount, lostDayCount: 0 };
+  const state = { ...mergeStateChanges(EMPTY_STATE, contents), ...createSummary(contents.entries) };
   const advance = createProgressTracker(dayCount, options);
 
   async function writeDays(keys) {
@@ -73,7 +74,7 @@ export async function putDays(connection, contents, options = {}) {
     const writer = createGenerationWriter(store, keys, state.months, advance);
     await writer.copyValues(sourceKeys, reader.keys.prefix);
     const addedDateCount = await writer.writeDays(contents, repairsDamage);
-    const readableCount = await writer.verifyCopy();
+    const { dayCount: readableCount, yearCounts } = createSummary(await writer.verifyCopy());
 
     // state.dayCount includes unreadable days. Those that a repair did not return are lost.
     const missingCount = Math.max(0, state.dayCount + state.lostDayCount - readableCount);
@@ -84,6 +85,7 @@ export async function putDays(connection, contents, options = {}) {
     return {
       ...mergeStateChanges(pendingState, getChanges(state)),
       ...summary,
+      yearCounts,
       months: writer.getMonths()
     };
   });

@@ -6,7 +6,9 @@ import { planDayChanges } from "./changes/planDayChanges";
 import { hasUserSketch, readEntries, readNotes } from "./dayReads";
 import { toEntry } from "./records";
 import { markEntriesChanged, readDraft } from "./stateOperations";
+import { updateYearCounts } from "./summary";
 
+const toEntries = (days) => days.map((day) => day.entry);
 const listSortedDates = (days) => days.map((day) => day.entry.date).sort();
 
 const serializeEntries = (entries) =>
@@ -35,10 +37,15 @@ async function changeDays(connection, { dates, addedDays, removesDraft }) {
   const plan = await planDayChanges(reader, { dates, addedDays });
   const { months, removedDays } = plan;
   const dayCount = Math.max(0, state.dayCount + addedDays.length - removedDays.length);
+  const yearCounts = updateYearCounts(
+    state.yearCounts,
+    toEntries(addedDays),
+    toEntries(removedDays)
+  );
   const deviceState = markEntriesChanged(state.deviceState);
 
   const changes = [
-    [keys.summary, { dayCount, lostDayCount: state.lostDayCount }],
+    [keys.summary, { dayCount, lostDayCount: state.lostDayCount, yearCounts }],
     ...(months === state.months ? [] : [[keys.index, { months }]]),
     ...plan.changes,
     ...(removesDraft ? [[keys.draft, null]] : []),
@@ -46,9 +53,9 @@ async function changeDays(connection, { dates, addedDays, removesDraft }) {
   ];
   await writePlan(connection, { ...plan, changes }, addedDays.length === 0);
 
-  const changedEntries = [...removedDays, ...addedDays].map((day) => day.entry);
+  const changedEntries = toEntries([...removedDays, ...addedDays]);
   connection.setState(
-    { months, dayCount, deviceState },
+    { months, dayCount, yearCounts, deviceState },
     {
       dates,
       sketchIds: plan.addedSketchIds,

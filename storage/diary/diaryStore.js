@@ -28,6 +28,7 @@ function addListener(listeners, listener) {
  *
  * - `months`: the months that have entries
  * - `dayCount`: the number of stored days
+ * - `yearCounts`: see summary.js
  * - `hasLostDays`: whether days have disappeared without leaving a damaged month
  * - `hasDamage`: whether a read has found a damaged month, sketch or note
  * - `revision`: a number that increases whenever entries change

@@ -113,21 +113,21 @@ export function createGenerationWriter(store, keys, initialMonths, advance) {
     },
 
     /**
-     * Checks the result of copyValues and writeDays, and resolves to its number of readable days.
+     * Checks the result of copyValues and writeDays, and resolves to its readable entries.
      * Rejects if an entry still needs a value that could not be copied. Removes the note pages that
      * a repaired month no longer refers to.
      */
     async verifyCopy() {
       const usedKeys = new Set();
       const damagedMonths = [];
-      let dayCount = 0;
+      const entries = [];
       for (const batch of splitIntoBatches(months, BATCH_SIZE)) {
         for (const [month, record] of await reader.readMonths(batch)) {
           const pageIds = Object.values(record.notePageIds).flat();
           pageIds.forEach((pageId) => usedKeys.add(keys.getNotePageKey(pageId)));
           record.entries.forEach((entry) => usedKeys.add(keys.getSketchKey(entry.sketchId)));
           if (isDamagedMonth(record)) damagedMonths.push(month);
-          dayCount += record.entries.length;
+          entries.push(...record.entries);
         }
         await advance(0);
       }
@@ -141,7 +141,7 @@ export function createGenerationWriter(store, keys, initialMonths, advance) {
         .map(keys.getNotePageKey)
         .filter((key) => !usedKeys.has(key));
       await store.write(unusedPageKeys.map((key) => [key, null]));
-      return dayCount;
+      return entries;
     }
   };
 }

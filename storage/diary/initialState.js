@@ -4,15 +4,15 @@ import { listStoredIds } from "../keyValue/keys";
 import { DEFAULT_DEVICE_STATE, deviceStateSchema } from "./deviceState";
 import { listEntries } from "./monthRecord";
 import { createRecordReader } from "./recordReader";
-import { indexSchema, summarySchema } from "./records";
+import { indexSchema } from "./records";
+import { createSummary, summarySchema, toSummary } from "./summary";
 
 // Recorded when nothing says how many days there were.
 export const UNKNOWN_LOST_DAY_COUNT = 1;
 
 export const EMPTY_STATE = {
   months: [],
-  dayCount: 0,
-  lostDayCount: 0,
+  ...createSummary([]),
   settings: DEFAULT_SETTINGS,
   deviceState: DEFAULT_DEVICE_STATE
 };
@@ -21,13 +21,13 @@ export const EMPTY_STATE = {
 async function rebuildIndex(store, keys, index, summary) {
   const months = index?.months ?? listStoredIds(await store.listKeys(), keys.getMonthKey);
   const reader = createRecordReader(store, keys, () => months);
-  const dayCount = listEntries(await reader.readMonths(months)).length;
+  const state = { months, ...createSummary(listEntries(await reader.readMonths(months))) };
   // A month that the index lists reports its own damage.
-  if (index) return { months, dayCount, lostDayCount: 0 };
+  if (index) return state;
   const lostDayCount = summary
-    ? summary.lostDayCount + Math.max(0, summary.dayCount - dayCount)
+    ? summary.lostDayCount + Math.max(0, summary.dayCount - state.dayCount)
     : UNKNOWN_LOST_DAY_COUNT;
-  return { months, dayCount, lostDayCount };
+  return { ...state, lostDayCount };
 }
 
 /** Reads the small records that every screen needs. Resolves to `{ state, isRebuilt }`. */
@@ -46,11 +46,12 @@ export async function readInitialState(store, keys) {
 }
 
 /** Returns the `[key, record]` pairs that readInitialState reads. The index comes last. */
-export function listStateRecords(keys, { months, dayCount, lostDayCount, settings, deviceState }) {
+export function listStateRecords(keys, state) {
+  const { months, settings, deviceState } = state;
   return [
     [keys.settings, settings],
     [keys.deviceState, deviceState],
-    [keys.summary, { dayCount, lostDayCount }],
+    [keys.summary, toSummary(state)],
     [keys.index, { months }]
   ];
 }

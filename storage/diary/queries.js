@@ -6,6 +6,7 @@ import { listAnniversaryDates, listFallbackMemories } from "../../utils/dates/me
 import { listOwnSketches } from "../../utils/diary/ownSketches";
 import { listDamagedIds } from "./dayReads";
 import { isDamagedMonth, listEntries } from "./monthRecord";
+import { getYearCount } from "./summary";
 
 // Each batch is validated in a task of its own.
 const MONTH_BATCH_SIZE = 24;
@@ -115,17 +116,28 @@ async function findOccasionEntries(diary, occasions, limit) {
   return matches;
 }
 
+/** Resolves to the number of earlier years with an entry on today's month and day. Reads none. */
+async function countEarlierYears(diary, today) {
+  const { months, yearCounts } = diary.getState();
+  const laterDates = months
+    .map((month) => month + today.slice(month.length))
+    .filter((date) => date >= today && date.slice(4) === today.slice(4));
+  return getYearCount(yearCounts, today) - (await diary.readEntries(laterDates)).length;
+}
+
 /**
  * Resolves to `{ memories, hasMore }`: up to `limit` days with an `occasion`, from today's date in
- * earlier years, otherwise one from a month or a week ago. Reading stops one entry after `limit`, so
- * that the cost does not grow with the diary's age.
+ * earlier years, otherwise one from a month or a week ago. Reading stops at `limit` if the summary
+ * shows that there are more, so that the cost does not grow with the diary's age.
  */
 export async function queryMemories(diary, today, limit) {
   const { months } = diary.getState();
   const anniversaries = listAnniversaryDates(today, getYear(months[0] ?? today)).filter(
     ({ date }) => months.includes(getMonth(date))
   );
-  let matches = await findOccasionEntries(diary, anniversaries, limit + 1);
+  // The count misses an anniversary on another date, as a leap day has.
+  const hasMoreYears = (await countEarlierYears(diary, today)) > limit;
+  let matches = await findOccasionEntries(diary, anniversaries, hasMoreYears ? limit : limit + 1);
   if (matches.length === 0) {
     matches = await findOccasionEntries(diary, listFallbackMemories(today), 1);
   }
@@ -133,5 +145,5 @@ export async function queryMemories(diary, today, limit) {
   const entries = matches.slice(0, limit).map((match) => match.entry);
   const days = await attachThumbnails(diary, entries);
   const memories = days.map((day, index) => ({ ...day, occasion: matches[index].occasion }));
-  return { memories, hasMore: matches.length > limit };
+  return { memories, hasMore: hasMoreYears || matches.length > limit };
 }

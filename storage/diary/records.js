@@ -5,8 +5,6 @@ import { isValidThumbnail } from "../../utils/sketch/thumbnail";
 
 export const indexSchema = z.object({ months: z.array(z.string().regex(/^\d{4}-\d{2}$/)) });
 
-export const summarySchema = z.object({ dayCount: z.int().min(0), lostDayCount: z.int().min(0) });
-
 // Entries are validated one by one, so that one invalid entry does not hide its month.
 export const monthSchema = z.object({
   entries: z.array(z.unknown()),

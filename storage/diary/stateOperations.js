@@ -3,6 +3,7 @@ import { STORAGE_VERSION } from "../../constants/storage";
 import { settingsSchema } from "../../utils/diary/schemas";
 import { decodeRecord, encodeRecords } from "../keyValue/encoding";
 import { draftSchema } from "./draftSchema";
+import { toSummary } from "./summary";
 
 /** Returns the settings and the device state of `state` with the partial `changes` applied. */
 export function mergeStateChanges(state, changes) {
@@ -35,7 +36,7 @@ export async function updateState(connection, getChanges, { isBestEffort = false
 }
 
 export async function acceptLostDays(connection) {
-  const summary = { dayCount: connection.state.dayCount, lostDayCount: 0 };
+  const summary = { ...toSummary(connection.state), lostDayCount: 0 };
   await connection.ensureStateStored();
   await connection.store.commit(encodeRecords([[connection.reader.keys.summary, summary]]));
   connection.setState(summary);

@@ -16,6 +16,7 @@ const openWithDates = (dates) =>
 test.each([
   ["another anniversary", ["2023-10-22", "2024-10-05", "2025-10-22"], true],
   ["only other days in earlier Octobers", ["2024-10-05", "2025-10-22"], false],
+  ["one anniversary, today and a later year", ["2025-10-22", TODAY, "2027-10-22"], false],
   ["only a month and a week ago", ["2026-09-22", "2026-10-15"], false]
 ])("with %s, hasMore of the first memory is correct", async (_name, dates, expected) => {
   const { diary } = await openWithDates(dates);

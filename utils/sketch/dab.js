@@ -1,4 +1,7 @@
 // A dab is a short zigzag of a soft pencil. Lengths are in points.
+import { MOODS } from "../../constants/pencils.js";
+import { memoizeByKey } from "../common/memoizeByKey.js";
+import { memoizeByReference } from "../common/memoizeByReference.js";
 import { createRandom } from "./random.js";
 
 export const getDabStrokeWidth = (height) => height * 0.3;
@@ -30,6 +33,27 @@ export function renderMoodDab(mood, width, height, palette) {
     stroke: palette.moodDabs[mood],
     strokeWidth: getDabStrokeWidth(height)
   };
+}
+
+// `layout` is a constant, so each of its five dabs is computed once.
+const getRowDabs = memoizeByReference(({ width, height }) =>
+  memoizeByKey((mood) => createDabData(width, height, mood))
+);
+
+/**
+ * Returns one path for each mood in `moods`, with a dab in the centre of each of its columns.
+ * `layout` is `{ columnWidth, width, height }`.
+ */
+export function renderDabRow(moods, layout, palette) {
+  const { columnWidth, width, height } = layout;
+  const toDabData = (mood, column) =>
+    `M${(column + 0.5) * columnWidth - width / 2} 0${getRowDabs(layout)(mood)}`;
+  return MOODS.filter((mood) => moods.includes(mood)).map((mood) => ({
+    d: moods.map((other, column) => (other === mood ? toDabData(mood, column) : "")).join(""),
+    stroke: palette.moodDabs[mood],
+    strokeWidth: getDabStrokeWidth(height),
+    testID: `mood-dab-${mood}`
+  }));
 }
 
 /** Returns one path for each mood in `cells` of `{ mood, left, top }`, with a dab of `size` a cell. */

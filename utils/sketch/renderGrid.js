@@ -5,7 +5,7 @@ import { memoizeByReference } from "../common/memoizeByReference.js";
 import { listVisibleFills } from "./palette.js";
 import { renderPlainLine } from "./renderLine.js";
 import { getSketchParts } from "./renderSketch.js";
-import { parseSvgPath } from "./svgPath.js";
+import { splitSvgPath } from "./svgPath.js";
 
 // A shared path has this many integer units to the side of a sketch.
 const UNIT_COUNT = 100;
@@ -16,17 +16,17 @@ const WHITE_OPACITY = 0.4;
 const getRelativeData = memoizeByReference((part) => {
   let x = 0;
   let y = 0;
-  let pathData = "";
-  for (const points of parseSvgPath(part.svgPath, UNIT_COUNT)) {
-    for (let index = 0; index < points.length; index += 1) {
-      const deltaX = Math.round(points[index][0]) - x;
-      const deltaY = Math.round(points[index][1]) - y;
-      pathData += `${index === 0 ? "m" : "l"}${deltaX} ${deltaY}`;
+  const commands = [];
+  for (const coordinates of splitSvgPath(part.svgPath)) {
+    for (let index = 0; index < coordinates.length; index += 2) {
+      const deltaX = Math.round(coordinates[index] * UNIT_COUNT) - x;
+      const deltaY = Math.round(coordinates[index + 1] * UNIT_COUNT) - y;
+      commands.push(`${index === 0 ? "m" : "l"}${deltaX} ${deltaY}`);
       x += deltaX;
       y += deltaY;
     }
   }
-  return pathData;
+  return commands.join("");
 });
 
 /** Appends each of `parts` to a layer of its colour that lies above the layer of the part before. */

@@ -24,19 +24,26 @@ export function isValidFillPath(value) {
   return isValidSvgPath(value) && !DEGENERATE_RING.test(value);
 }
 
-/** Returns the subpaths of a valid path as arrays of `[x, y]`, multiplied by `scale`. */
-export function parseSvgPath(svgPath, scale = 1) {
+/** Returns each subpath of a valid path as the texts of its coordinates: x, y, x, y and so on. */
+export function splitSvgPath(svgPath) {
+  // Not a regular expression, which phones interpret.
   return svgPath
+    .replaceAll("L", " ")
+    .replaceAll(",", " ")
     .split("M")
     .slice(1)
-    .map((subpath) => {
-      const numbers = subpath.match(/[\d.]+/g);
-      const points = [];
-      for (let index = 0; index < numbers.length; index += 2) {
-        points.push([numbers[index] * scale, numbers[index + 1] * scale]);
-      }
-      return points;
-    });
+    .map((subpath) => subpath.split(" ").filter(Boolean));
+}
+
+/** Returns the subpaths of a valid path as arrays of `[x, y]`, multiplied by `scale`. */
+export function parseSvgPath(svgPath, scale = 1) {
+  return splitSvgPath(svgPath).map((coordinates) => {
+    const points = [];
+    for (let index = 0; index < coordinates.length; index += 2) {
+      points.push([coordinates[index] * scale, coordinates[index + 1] * scale]);
+    }
+    return points;
+  });
 }
 
 /** Converts a polyline to a path. A single point becomes a zero-length line, drawn as a dot. */

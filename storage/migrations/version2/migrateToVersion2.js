@@ -1,4 +1,4 @@
-// Version 2 adds moods, notes, colours, thumbnails and the day count, and replaces a sketch's
+// Version 2 adds moods, notes, colours, thumbnails and the summary, and replaces a sketch's
 // referenceCount with isShared. A value that version 1 could not decode is copied unchanged, so it
 // is still there, and still damaged.
 import { z } from "zod";
@@ -9,6 +9,7 @@ import { UNKNOWN_LOST_DAY_COUNT } from "../../diary/initialState";
 import { validateEntries } from "../../diary/monthRecord";
 import { createProgressTracker } from "../../diary/progressTracker";
 import { addSketchFields, indexSchema, monthSchema } from "../../diary/records";
+import { createSummary } from "../../diary/summary";
 import { decodeRecord, encodeRecord } from "../../keyValue/encoding";
 import { getKeyGeneration, listStoredIds } from "../../keyValue/keys";
 import { readAvailableValues } from "../../keyValue/readAvailableValues";
@@ -56,10 +57,10 @@ async function migrateSketches({ store, sourceKeys, targetKeys, readValues, adva
   return summaries;
 }
 
-/** Returns the version 2 `changes` of a month, and its `dayCount`. */
+/** Returns the version 2 `changes` of a month, and its readable `entries`. */
 function convertMonth(keys, month, value, sketchSummaries) {
   const record = decodeVersion1(value, monthSchema);
-  if (!record) return { changes: [[keys.getMonthKey(month), value]], dayCount: 0 };
+  if (!record) return { changes: [[keys.getMonthKey(month), value]], entries: [] };
 
   const { entries: oldEntries, invalidValues } = validateEntries(month, record.entries);
   const getSummary = (entry) => sketchSummaries.get(entry.sketchId);
@@ -71,28 +72,28 @@ function convertMonth(keys, month, value, sketchSummaries) {
   if (thumbnails.length > 0) {
     changes.push([keys.getThumbnailsKey(month), encodeVersion2({ thumbnails })]);
   }
-  return { changes, dayCount: entries.length };
+  return { changes, entries };
 }
 
-/** Resolves to the number of readable days. */
+/** Resolves to the readable entries. */
 async function migrateMonths(migration, months, sketchSummaries) {
   const { store, sourceKeys, targetKeys, readValues, advance } = migration;
-  let dayCount = 0;
+  const entries = [];
   for (const batch of splitIntoBatches(months, BATCH_SIZE)) {
     const values = await readValues(batch.map(sourceKeys.getMonthKey));
     const changes = [];
     for (const [index, month] of batch.entries()) {
       const result = convertMonth(targetKeys, month, values[index], sketchSummaries);
       changes.push(...result.changes);
-      dayCount += result.dayCount;
+      entries.push(...result.entries);
       await advance(1);
     }
     await store.write(changes);
   }
-  return dayCount;
+  return entries;
 }
 
-async function migrateState(migration, { storedMonths, dayCount, sketchSummaries }) {
+async function migrateState(migration, { storedMonths, entries, sketchSummaries }) {
   const { store, sourceKeys, targetKeys, readValues } = migration;
   const [indexValue, settings, deviceState, draft] = await readValues([
     sourceKeys.index,
@@ -119,7 +120,7 @@ async function migrateState(migration, { storedMonths, dayCount, sketchSummaries
       // Version 1 stored no settings until one was changed.
       convertValue(settings, anyRecordSchema, addSettings) ?? encodeVersion2(DEFAULT_SETTINGS)
     ],
-    [targetKeys.summary, encodeVersion2({ dayCount, lostDayCount })],
+    [targetKeys.summary, encodeVersion2({ ...createSummary(entries), lostDayCount })],
     [targetKeys.index, encodeVersion2({ months: index?.months ?? storedMonths })]
   ]);
 }
@@ -142,6 +143,6 @@ export async function migrateToVersion2(store, sourceKeys, targetKeys, options =
 
   const migration = { store, sourceKeys, targetKeys, readValues, advance };
   const sketchSummaries = await migrateSketches(migration, sketchIds);
-  const dayCount = await migrateMonths(migration, storedMonths, sketchSummaries);
-  await migrateState(migration, { storedMonths, dayCount, sketchSummaries });
+  const entries = await migrateMonths(migration, storedMonths, sketchSummaries);
+  await migrateState(migration, { storedMonths, entries, sketchSummaries });
 }

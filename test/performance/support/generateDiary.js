@@ -72,7 +72,7 @@ function generateDay(age, { source, strokeCount = TYPICAL_STROKE_COUNT, hasNote 
   const content =
     source === "drawn"
       ? { label: drawingName, strokes: generateStrokes(strokeCount, age), svgPath: null }
-      : { label: name, strokes: null, svgPath };
+      : { label: `my ${name}`, strokes: null, svgPath };
   const sketch = source === "library" ? null : { id, source, ...content, fills, createdAt };
   const entry = {
     date,

@@ -1,5 +1,6 @@
 // The reference model of the diary, `{ days, settings, draft }`, and the operations on it.
 // An operation has `apply(model)`, which returns the next model, and `run(storage, model)`.
+import { createSummary } from "../../../storage/diary/summary";
 import { DEFAULT_SETTINGS } from "../../../utils/diary/schemas";
 import { SAVED_AT } from "../../support/diaryFixtures";
 import { readDays, saveDay } from "./storageHarness";
@@ -125,9 +126,10 @@ export function listAllowedModels(operation, model, isResolved) {
 
 /** Reads the model from the store, and checks the store's summary against it. */
 export async function readModel({ diary }) {
-  const { settings, dayCount, hasLostDays } = diary.getState();
+  const { settings, dayCount, hasLostDays, yearCounts } = diary.getState();
   const days = await readDays(diary);
   expect({ dayCount, hasLostDays }).toEqual({ dayCount: days.length, hasLostDays: false });
+  expect(yearCounts.join()).toBe(createSummary(days.map((day) => day.entry)).yearCounts.join());
   return { days, settings, draft: await diary.readDraft() };
 }
 
