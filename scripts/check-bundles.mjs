@@ -1,5 +1,5 @@
-// Exports the iOS and Android production bundles, prints their sizes, and fails if one contains
-// development code or a font that the app does not use.
+// Exports the iOS and Android production bundles, prints their sizes, and fails if one is too
+// large, or contains development code or a font that the app does not use.
 import { execFileSync } from "node:child_process";
 import fs from "node:fs";
 import { createRequire } from "node:module";
@@ -9,6 +9,7 @@ import { fileURLToPath } from "node:url";
 
 const ROOT_DIRECTORY = fileURLToPath(new URL("..", import.meta.url));
 const PLATFORMS = ["ios", "android"];
+const MAX_BYTECODE_SIZE = 8e6;
 const EXPECTED_FONTS = [
   "Caveat_600SemiBold",
   "Feather",
@@ -55,8 +56,11 @@ function readBundle(outputDirectory, platform) {
   };
 }
 
-function findViolations({ sources, fontNames }) {
+function findViolations({ sources, fontNames, bytecodeSize }) {
   return [
+    ...(bytecodeSize < MAX_BYTECODE_SIZE
+      ? []
+      : [`the bytecode exceeds ${formatSize(MAX_BYTECODE_SIZE)}`]),
     // A change of the path format would otherwise disable the next check unnoticed.
     ...(sources.includes(ENTRY_SOURCE) ? [] : [`the source map does not list ${ENTRY_SOURCE}`]),
     ...sources
