@@ -3,6 +3,7 @@
 const LOADERS = {
   en: {
     care: () => require("./en/care.json"),
+    drawingNames: () => require("./en/drawingNames.json"),
     functionWords: () => require("./en/functionWords.json"),
     grammar: () => require("./en/grammar.json"),
     sketchableWords: () => require("./en/sketchableWords.json"),
@@ -10,6 +11,7 @@ const LOADERS = {
   },
   es: {
     care: () => require("./es/care.json"),
+    drawingNames: () => require("./es/drawingNames.json"),
     functionWords: () => require("./es/functionWords.json"),
     grammar: () => require("./es/grammar.json"),
     sketchableWords: () => require("./es/sketchableWords.json"),
@@ -17,6 +19,7 @@ const LOADERS = {
   },
   pt: {
     care: () => require("./pt/care.json"),
+    drawingNames: () => require("./pt/drawingNames.json"),
     functionWords: () => require("./pt/functionWords.json"),
     grammar: () => require("./pt/grammar.json"),
     sketchableWords: () => require("./pt/sketchableWords.json"),
@@ -24,6 +27,7 @@ const LOADERS = {
   },
   fr: {
     care: () => require("./fr/care.json"),
+    drawingNames: () => require("./fr/drawingNames.json"),
     functionWords: () => require("./fr/functionWords.json"),
     grammar: () => require("./fr/grammar.json"),
     sketchableWords: () => require("./fr/sketchableWords.json"),
@@ -31,6 +35,7 @@ const LOADERS = {
   },
   de: {
     care: () => require("./de/care.json"),
+    drawingNames: () => require("./de/drawingNames.json"),
     functionWords: () => require("./de/functionWords.json"),
     grammar: () => require("./de/grammar.json"),
     sketchableWords: () => require("./de/sketchableWords.json"),
@@ -38,6 +43,7 @@ const LOADERS = {
   },
   ja: {
     care: () => require("./ja/care.json"),
+    drawingNames: () => require("./ja/drawingNames.json"),
     functionWords: () => require("./ja/functionWords.json"),
     grammar: () => require("./ja/grammar.json"),
     sketchableWords: () => require("./ja/sketchableWords.json"),
@@ -45,6 +51,7 @@ const LOADERS = {
   },
   ko: {
     care: () => require("./ko/care.json"),
+    drawingNames: () => require("./ko/drawingNames.json"),
     functionWords: () => require("./ko/functionWords.json"),
     grammar: () => require("./ko/grammar.json"),
     sketchableWords: () => require("./ko/sketchableWords.json"),
@@ -52,6 +59,7 @@ const LOADERS = {
   },
   zh: {
     care: () => require("./zh/care.json"),
+    drawingNames: () => require("./zh/drawingNames.json"),
     functionWords: () => require("./zh/functionWords.json"),
     grammar: () => require("./zh/grammar.json"),
     sketchableWords: () => require("./zh/sketchableWords.json"),

@@ -9,6 +9,7 @@ import { BACKUP_VERSION } from "../../utils/backup/backupMigrations";
 import { toDiaryContents } from "../../utils/backup/planMerge";
 import { throwIfAborted } from "../../utils/common/abort";
 import { countBytes } from "../../utils/text/countBytes";
+import { createProgressTracker } from "../diary/progressTracker";
 
 const MAX_ATTEMPT_COUNT = 3;
 
@@ -50,6 +51,7 @@ async function serializeDiary(diary, exportedAt, { isAscii, onProgress, signal }
   const sketchChunks = [];
   const sketchIds = new Set();
   const damagedIds = [];
+  const advance = createProgressTracker(months.length, { onProgress, signal });
   let byteCount = countBytes(header + divider + footer);
 
   function appendItem(chunks, item) {
@@ -58,7 +60,7 @@ async function serializeDiary(diary, exportedAt, { isAscii, onProgress, signal }
     assertBackupSize(byteCount);
   }
 
-  for (const [index, month] of months.entries()) {
+  for (const month of months) {
     throwIfAborted(signal);
     const fullMonth = await diary.readFullMonth(month);
     const { entries, sketches } = toDiaryContents(fullMonth.days.map(toExportedDay));
@@ -67,8 +69,9 @@ async function serializeDiary(diary, exportedAt, { isAscii, onProgress, signal }
     for (const sketch of sketches.filter(({ id }) => !sketchIds.has(id))) {
       sketchIds.add(sketch.id);
       appendItem(sketchChunks, sketch);
+      await advance(0);
     }
-    onProgress?.((index + 1) / months.length);
+    await advance(1);
   }
 
   // The stored count includes unreadable days, so it reveals any further loss in a damaged month.

@@ -23,5 +23,6 @@ export function listDrawingTerms(slug, language) {
 
 /** Returns the name of the drawing `slug` in `language`, or in English if it has no translation. */
 export function getDrawingName(slug, language) {
-  return listDrawingTerms(slug, language)[0] ?? listDrawingTerms(slug, DEFAULT_LANGUAGE)[0];
+  const namesBySlug = loadWordData(language, "drawingNames");
+  return Object.hasOwn(namesBySlug, slug) ? namesBySlug[slug] : undefined;
 }

@@ -2,12 +2,14 @@
 // reduced to a bounded number of points, for sizes up to about 80 pt.
 import { MAX_STROKE_WIDTH, MIN_STROKE_WIDTH, STROKE_WIDTHS } from "../../constants/limits.js";
 import { FILL_COLOR_NAMES, GRAPHITE, PENCIL_NAMES } from "../../constants/pencils.js";
+import { memoizeByKey } from "../common/memoizeByKey.js";
 import { getBounds, getPolylineLength, simplifyPolyline } from "./geometry.js";
 import { isValidFillPath, isValidSvgPath, parseSvgPath, toSvgPath } from "./svgPath.js";
 
 const MAX_LINE_POINT_COUNT = 400;
 const MAX_FILL_POINT_COUNT = 160;
-const TOLERANCES = [0.003, 0.006, 0.012, 0.024, 0.048];
+const MIN_TOLERANCE = 0.003;
+const MAX_TOLERANCE = 0.048;
 // The fraction of the square that a library drawing spans.
 const TARGET_EXTENT = 0.8;
 const MAX_SCALE = 5;
@@ -28,16 +30,22 @@ function createFitTransform(polylines, targetExtent) {
 
 const countPoints = (shapes) => shapes.reduce((count, shape) => count + shape.points.length, 0);
 
+/** Simplifies `shapes` until they have `maxPointCount` points in all, or up to MAX_TOLERANCE. */
+function simplifyShapes(shapes, maxPointCount, tolerance = MIN_TOLERANCE) {
+  const simplified = shapes.map((shape) => ({
+    ...shape,
+    points: simplifyPolyline(shape.points, tolerance)
+  }));
+  const excessRatio = countPoints(simplified) / maxPointCount;
+  if (excessRatio <= 1 || tolerance === MAX_TOLERANCE) return simplified;
+  const nextTolerance = Math.min(MAX_TOLERANCE, tolerance * Math.max(2, excessRatio));
+  return simplifyShapes(simplified, maxPointCount, nextTolerance);
+}
+
 /** Simplifies `shapes` to `maxPointCount` points in all. If that fails, drops the shortest shapes. */
 function reduceShapes(shapes, maxPointCount) {
-  let reduced = shapes;
-  for (const tolerance of TOLERANCES) {
-    reduced = reduced.map((shape) => ({
-      ...shape,
-      points: simplifyPolyline(shape.points, tolerance)
-    }));
-    if (countPoints(reduced) <= maxPointCount) return reduced;
-  }
+  const reduced = simplifyShapes(shapes, maxPointCount);
+  if (countPoints(reduced) <= maxPointCount) return reduced;
 
   let remainingCount = maxPointCount;
   const keptShapes = [];
@@ -53,11 +61,10 @@ function reduceShapes(shapes, maxPointCount) {
   return keptShapes.sort((first, second) => first.index - second.index);
 }
 
-function formatCoordinate(value) {
-  return String(Math.round(value * 1000) / 1000).replace("0.", ".");
-}
-
-const formatPolyline = (points) => toSvgPath(points.map((point) => point.map(formatCoordinate)));
+const formatThousandths = memoizeByKey((count) => String(count / 1000).replace("0.", "."));
+const formatCoordinate = (value) => formatThousandths(Math.round(value * 1000));
+const formatPoint = (point) => `${formatCoordinate(point[0])},${formatCoordinate(point[1])}`;
+const formatPolyline = (points) => toSvgPath(points.map(formatPoint));
 
 function getNearestWidth(width) {
   return Object.values(STROKE_WIDTHS).reduce((nearest, candidate) =>
