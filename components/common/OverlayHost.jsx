@@ -16,7 +16,15 @@ export default function OverlayHost({ children }) {
   const [toast, setToast] = useState(null);
   const nextIdRef = useRef(0);
   const closersRef = useRef(new Set());
+  const isMountedRef = useRef(true);
   const hideToast = useCallback(() => setToast(null), []);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   const overlayActions = useMemo(() => {
     function showOverlay(renderOverlay) {
@@ -45,7 +53,10 @@ export default function OverlayHost({ children }) {
       }
       setProgress({ title, percent: 0, onCancel });
       try {
-        return await runTask(reportProgress, controller.signal);
+        const result = await runTask(reportProgress, controller.signal);
+        // Like an unmounted dialog, this never resolves once the diary has locked. The flow's next
+        // step could open a share sheet above the lock screen.
+        return isMountedRef.current ? result : new Promise(() => {});
       } finally {
         setProgress(null);
       }

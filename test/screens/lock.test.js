@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { pauseReads } from "../storage/support/storedValues";
 import {
   TODAY,
   advanceTime,
@@ -6,7 +7,8 @@ import {
   launchApp,
   leaveAndReturn,
   pressControl,
-  pressDay
+  pressDay,
+  settleApp
 } from "../support/appDriver";
 import { createEntry, readStoredDiary } from "../support/diaryFixtures";
 import { createTestServices } from "../support/testServices";
@@ -55,6 +57,21 @@ describe("while locked", () => {
     await pressControl("Delete");
     await leaveAndReturn(services, 61 * 1000);
     expect(JSON.stringify(screen.toJSON())).not.toContain("Delete this day?");
+  });
+
+  test("an export that finishes does not open the share sheet", async () => {
+    const services = await launchUnlocked();
+    const { keyValueStore, backupFiles } = services;
+    await pressControl("Settings");
+    await pressControl(/^Backup and export/);
+    const resumeReads = pauseReads(keyValueStore);
+    await pressControl(/^Export a copy/);
+    await leaveAndReturn(services, 61 * 1000);
+
+    resumeReads();
+    await settleApp();
+
+    expect(backupFiles.share).not.toHaveBeenCalled();
   });
 
   test("the app state changes that the prompt causes do not prompt again", async () => {

@@ -26,6 +26,17 @@ export function rejectReads(store, pattern) {
   };
 }
 
+/** Delays every multiGet until the returned function is called. */
+export function pauseReads(store) {
+  const { multiGet } = store;
+  let resumeReads;
+  const resumption = new Promise((resolve) => {
+    resumeReads = resolve;
+  });
+  store.multiGet = (keys) => resumption.then(() => multiGet(keys));
+  return resumeReads;
+}
+
 export function limitFreeBytes(store, freeByteCount) {
   store.capacityBytes = Buffer.byteLength(joinValues(store)) + freeByteCount;
 }
