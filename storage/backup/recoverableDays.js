@@ -1,4 +1,4 @@
-import { getMonth } from "../../utils/dates/dates";
+import { groupByMonth } from "../../utils/diary/groupByMonth";
 import { getLibrarySketch } from "../../utils/sketch/library";
 import { getDamagedNoteId } from "../diary/dayReads";
 
@@ -23,12 +23,12 @@ export async function findRecoverableDays(diary, copy, hasLostDays) {
   const sketchesById = new Map(copy.sketches.map((sketch) => [sketch.id, sketch]));
   const recoverableDays = [];
 
-  for (const month of new Set(copy.entries.map((entry) => getMonth(entry.date)))) {
+  for (const [month, entries] of groupByMonth(copy.entries)) {
     const { days, damagedIds } = await diary.readFullMonth(month);
     if (!hasLostDays && damagedIds.length === 0) continue;
     const hasLostEntries = hasLostDays || damagedIds.some((id) => id.startsWith(`${month}:`));
 
-    for (const entry of copy.entries.filter(({ date }) => date.startsWith(month))) {
+    for (const entry of entries) {
       const sketch = sketchesById.get(entry.sketchId) ?? getLibrarySketch(entry.sketchId);
       const day = days.find((other) => other.entry.date === entry.date);
       if (day) recoverableDays.push(repairDay(day, { entry, sketch }, damagedIds));

@@ -1,6 +1,7 @@
 import { splitIntoBatches } from "../../utils/common/batches";
 import { memoizeByReference } from "../../utils/common/memoizeByReference";
 import { getMonth } from "../../utils/dates/dates";
+import { groupByMonth } from "../../utils/diary/groupByMonth";
 import { entrySchema, userSketchSchema } from "../../utils/diary/schemas";
 import { encodeRecords } from "../keyValue/encoding";
 import { getKeyGeneration, listStoredIds } from "../keyValue/keys";
@@ -16,18 +17,8 @@ const BATCH_SIZE = 12;
 // Many entries can share one sketch.
 const parseSketch = memoizeByReference((sketch) => userSketchSchema.parse(sketch));
 
-const isSameSketch = (first, second) =>
+const hasSameJson = (first, second) =>
   first === second || JSON.stringify(first) === JSON.stringify(second);
-
-function groupByMonth(entries) {
-  const entriesByMonth = new Map();
-  for (const entry of entries) {
-    const month = getMonth(entry.date);
-    if (!entriesByMonth.has(month)) entriesByMonth.set(month, []);
-    entriesByMonth.get(month).push(entry);
-  }
-  return entriesByMonth;
-}
 
 /**
  * Fills the generation under `keys`, which is not current yet and so needs no journal.
@@ -41,7 +32,7 @@ export function createGenerationWriter(store, keys, initialMonths, advance) {
 
   /** A sketch never changes under its id, so different content gets an id of its own. */
   function resolveIdConflict(sketch, storedSketch) {
-    if (!storedSketch || isSameSketch(storedSketch, sketch)) return sketch;
+    if (!storedSketch || hasSameJson(storedSketch, sketch)) return sketch;
     return { ...sketch, id: `${getKeyGeneration(keys.prefix)}-${sketch.id.slice(-56)}` };
   }
 

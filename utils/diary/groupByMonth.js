@@ -1,0 +1,12 @@
+import { getMonth } from "../dates/dates";
+
+/** Returns a Map from each month to its items of `entries`, in their order. */
+export function groupByMonth(entries) {
+  const entriesByMonth = new Map();
+  for (const entry of entries) {
+    const month = getMonth(entry.date);
+    if (!entriesByMonth.has(month)) entriesByMonth.set(month, []);
+    entriesByMonth.get(month).push(entry);
+  }
+  return entriesByMonth;
+}
