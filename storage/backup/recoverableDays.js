@@ -1,15 +1,20 @@
+import { REPLACEMENT_SKETCH_ID } from "../../utils/backup/backupFormat";
 import { groupByMonth } from "../../utils/diary/groupByMonth";
 import { getLibrarySketch } from "../../utils/sketch/library";
 import { getDamagedNoteId } from "../diary/dayReads";
 
-/** Returns `day` with the unreadable parts that `copiedDay` has, or null if there are none. */
+/** Returns `day` with the lost parts that `copiedDay` has, or null if there are none. */
 function repairDay({ entry, sketch }, copiedDay, damagedIds) {
-  const repairsSketch = !sketch && entry.sketchId === copiedDay.entry.sketchId;
-  const repairsNote =
-    damagedIds.includes(getDamagedNoteId(entry.date)) && copiedDay.entry.note !== null;
+  const { sketchId, note, text, updatedAt } = copiedDay.entry;
+  // A day that was exported while damaged, and then restored, lacks parts without being damaged.
+  const isSameEdit = entry.updatedAt === updatedAt && entry.text === text;
+  const repairsSketch =
+    entry.sketchId === sketchId ? !sketch : isSameEdit && entry.sketchId === REPLACEMENT_SKETCH_ID;
+  const isNoteDamaged = damagedIds.includes(getDamagedNoteId(entry.date));
+  const repairsNote = entry.note === null && note !== null && (isSameEdit || isNoteDamaged);
   if (!repairsSketch && !repairsNote) return null;
   return {
-    entry: repairsNote ? { ...entry, note: copiedDay.entry.note } : entry,
+    entry: { ...entry, ...(repairsSketch && { sketchId }), ...(repairsNote && { note }) },
     sketch: repairsSketch ? copiedDay.sketch : sketch
   };
 }

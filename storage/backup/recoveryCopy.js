@@ -13,7 +13,7 @@ const COPY_FILE = "copy";
 const UNDO_FILE = "undo";
 // Its absence means that the lock was on. A removal needs no free space, so the lock fails closed.
 const LOCK_OFF_FLAG = "lock-off";
-// Set from a launch that found days missing until the copy has nothing more to return.
+// Set from the moment that days are found missing until the copy has nothing more to return.
 const LOSS_FLAG = "days-lost";
 const PREVIEW_DAY_COUNT = 4;
 
@@ -131,6 +131,8 @@ export function createRecoveryCopy({ diary, recoveryFiles, clock }) {
   async function saveUndoSnapshot(options) {
     try {
       const snapshot = await exportNow(options);
+      // A restore, a merge or an undo can remove the damage, which is the only trace of a loss.
+      if (await findRecovery()) await directory.setFlag(LOSS_FLAG, true);
       // The earlier undo point must not outlive its snapshot.
       await diary.updateState(() => ({ deviceState: { undoPoint: null } }));
       await directory.replaceFile(UNDO_FILE, getToday(clock), snapshot.chunks);
