@@ -79,7 +79,10 @@ export async function saveEntry(connection, { date, text, mood, sketch, original
     createdAt: originalEntries[0]?.createdAt ?? savedAt,
     updatedAt: savedAt
   });
-  const day = { entry, sketch: isLibraryId(sketch.id) ? sketch : userSketchSchema.parse(sketch) };
+  const day = {
+    entry: { ...entry, hasNote: originalEntries[0]?.hasNote },
+    sketch: isLibraryId(sketch.id) ? sketch : userSketchSchema.parse(sketch)
+  };
   const dates = [...new Set([date, originalDate ?? date])];
   await connection.ensureStateStored();
   return changeDays(connection, { dates, addedDays: [day], removesDraft: true });

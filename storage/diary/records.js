@@ -45,8 +45,9 @@ export function addSketchFields({ sketchLabel, sketchSource, ...entry }, sketch)
   return sketch.label === "" ? sourcedEntry : { ...sourcedEntry, sketchLabel: sketch.label };
 }
 
-/** Returns the entry of a day as its month record holds it. */
+/** Returns the entry of a day as its month record holds it. An unreadable note keeps `hasNote`. */
 export function toStoredEntry({ entry, sketch }) {
   const { note, ...fields } = toEntry(entry);
-  return addSketchFields(note === null ? fields : { ...fields, hasNote: true }, sketch);
+  const hasNote = note !== null || entry.hasNote;
+  return addSketchFields(hasNote ? { ...fields, hasNote } : fields, sketch);
 }

@@ -50,6 +50,18 @@ test("a sketch whose read rejects is damage, not a cloud failure", async () => {
   expect(await runBackup(storage)).toBe("damaged");
 });
 
+test.each([
+  ["an edit", (diary, date) => saveDay(diary, date, { text: "Edited", originalDate: date })],
+  ["an undone delete", async (diary, date) => diary.undoChange(await diary.deleteEntry(date))]
+])("%s of a day with a corrupt note leaves it in the cloud file", async (_name, changeDay) => {
+  const entry = { ...CONTENTS.entries[0], note: "The whole story" };
+  const storage = await openBackedUpStorage({ entries: [entry] });
+  removeValues(storage.keyValueStore, /:notes:/);
+  await changeDay(storage.diary, entry.date);
+  await runBackup(storage);
+  expect(storage.backupStore.text).toContain(entry.note);
+});
+
 test("a diary without its index and 11 months is not uploaded", async () => {
   const storage = await openBackedUpStorage(YEAR_CONTENTS);
   removeValues(storage.keyValueStore, /:index$|:month:2025-(?!12)/);
