@@ -55,6 +55,8 @@ export async function uploadDiary({ diary, backupStore, clock }, options) {
     onProgress,
     signal
   });
+  // The user can have deleted or redrawn the damaged day, and a read can fail only once.
+  if (damagedIds.length === 0) diary.clearDamageFlag();
 
   // The days that an own file has and an undamaged diary lacks are those that the user removed.
   const hasNewDamage = hasLostDays || damagedIds.some((id) => !acceptedDamagedIds.includes(id));

@@ -147,6 +147,9 @@ export async function openDiaryStore(keyValueStore, migrationOptions) {
 
     updateSettings: (settings) => enqueue(updateState, connection, () => ({ settings })),
 
+    /** Clears `hasDamage`, after a read of every month has found none. */
+    clearDamageFlag: () => connection.setState({ hasDamage: false }),
+
     /** Clears `hasLostDays`. */
     acceptLostDays: () => enqueue(acceptLostDays, connection)
   };

@@ -1,5 +1,6 @@
 import { undoBulkChange } from "../../storage/backup/bulkChanges";
 import { queryMonth } from "../../storage/diary/queries";
+import { getBackupNotice } from "../../utils/backup/backupNotice";
 import {
   findKey,
   listDates,
@@ -76,6 +77,14 @@ test("the readable days are backed up when there is no cloud file to lose", asyn
   const storage = await restartWithValue(await openSeededStorage(CONTENTS), "month:2026-01", "{");
   await runBackup(storage);
   expect(listCloudDates(storage)).toEqual(["2026-02-01"]);
+});
+
+test("the notice on Month clears once a corrupt drawing is replaced and backed up", async () => {
+  const storage = await openDamagedStorage("sketch:drawn");
+  await runBackup(storage);
+  await saveDay(storage.diary, "2026-02-01", { originalDate: "2026-02-01" });
+  await runBackup(storage);
+  expect(getBackupNotice(storage.diary.getState(), storage.clock.now())).toBeNull();
 });
 
 test("an edit is backed up once the damage was accepted", async () => {
