@@ -35,12 +35,15 @@ export async function readInitialState(store, keys) {
   const values = await store.read([keys.index, keys.summary, keys.settings, keys.deviceState]);
   const index = decodeRecord(values[0], indexSchema);
   const summary = decodeRecord(values[1], summarySchema);
+  const settings = decodeRecord(values[2], settingsSchema);
+  const deviceState = decodeRecord(values[3], deviceStateSchema) ?? DEFAULT_DEVICE_STATE;
   const isRebuilt = !index || !summary;
   const state = {
     ...(isRebuilt ? await rebuildIndex(store, keys, index, summary) : { ...index, ...summary }),
     // Missing or unreadable settings may have had the lock on, so the lock fails closed.
-    settings: decodeRecord(values[2], settingsSchema) ?? { ...DEFAULT_SETTINGS, lockOn: true },
-    deviceState: decodeRecord(values[3], deviceStateSchema) ?? DEFAULT_DEVICE_STATE
+    settings: settings ?? { ...DEFAULT_SETTINGS, lockOn: true },
+    // They may also have had backup on, so Month must say that it is off.
+    deviceState: settings ? deviceState : { ...deviceState, isBackupInvitationDismissed: false }
   };
   return { state, isRebuilt };
 }

@@ -151,3 +151,10 @@ test("undoing a repair does not overwrite the cloud file", async () => {
   await runBackup(storage);
   expect(listCloudDates(storage)).toEqual(["2026-01-01", "2026-02-01"]);
 });
+
+test("Month says that backup is off after the settings were corrupt", async () => {
+  const storage = await openBackedUpStorage(YEAR_CONTENTS);
+  await storage.diary.updateState(() => ({ deviceState: { isBackupInvitationDismissed: true } }));
+  const { diary, clock } = await restartWithValue(storage, ":settings", "{");
+  expect(getBackupNotice(diary.getState(), clock.now())).toBe("invitation");
+});
