@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 
 // On Android the receiving app can read a shared file after the share sheet has closed. Shared
-// files therefore stay in this directory until the next share replaces them or it is deleted.
+// files therefore stay in this directory until the next launch at the latest.
 const getSharedDirectory = () => new Directory(Paths.cache, "shared");
 
 /** Returns a handle for `fileName` in the cache. The caller writes the content. */

@@ -160,3 +160,8 @@ describe("Backup and export", () => {
     expect(screen.getByText("Documents · On this phone only")).toBeOnTheScreen();
   });
 });
+
+test("a launch removes the files that earlier exports left in the cache", async () => {
+  const { backupFiles } = await launchApp();
+  expect(backupFiles.clearTemporaryFiles).toHaveBeenCalledTimes(1);
+});

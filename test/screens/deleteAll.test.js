@@ -48,6 +48,7 @@ test("cancels the reminders", async () => {
 
 test("clears the temporary files", async () => {
   const { backupFiles } = await launchDeleteAll();
+  backupFiles.clearTemporaryFiles.mockClear();
   await confirmDeleteAll();
   expect(backupFiles.clearTemporaryFiles).toHaveBeenCalled();
 });
