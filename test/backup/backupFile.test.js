@@ -140,3 +140,8 @@ test("findExportedAt ignores a line that quotes the key", () => {
   const text = JSON.stringify({ text: '"exportedAt":"never"', exportedAt: SAVED_AT });
   expect(findExportedAt(text)).toBe(SAVED_AT);
 });
+
+test("a whole file with a trailing comma is refused as malformed, not as incomplete", async () => {
+  const text = createBackupText().replace(/\}$/, ",}");
+  await expect(parseBackupFile(text)).rejects.toMatchObject({ code: "malformed" });
+});

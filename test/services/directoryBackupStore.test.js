@@ -96,6 +96,17 @@ describe.each([
     expect([await readStoreText(store), await store.lastModified()]).toEqual([OLD_TEXT, OLD_TIME]);
   });
 
+  test("finds it through the location that version 1 stored", async () => {
+    const location = { schemaVersion: 1, directoryUri, fileUri: oldUri };
+    keyValueStore.values.set(LOCATION_KEY, JSON.stringify(location));
+    expect(await readStoreText(createStore())).toBe(OLD_TEXT);
+  });
+
+  test("reads it as empty after it has lost every byte", async () => {
+    fileSystem.files.get(oldUri).bytes = Buffer.alloc(0);
+    expect(await readStoreText(store)).toBe("");
+  });
+
   test("reports no file after the user deleted it", async () => {
     fileSystem.files.delete(oldUri);
     expect([await store.get(), await store.lastModified()]).toEqual([null, null]);

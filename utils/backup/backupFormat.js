@@ -17,7 +17,7 @@ export const SKETCHES_LINE = '],"sketches":[';
 const FILE_PREFIX = '{"schemaVersion":';
 // Neither pattern can match inside a JSON string, where a quote is escaped.
 const EXPORTED_AT_PATTERN = /"exportedAt"\s*:\s*"([^"]+)"/;
-const FILE_SUFFIX_PATTERN = /"settings"\s*:\s*\{[^{}]*\}\s*\}\s*$/;
+const FILE_SUFFIX_PATTERN = /"settings"\s*:\s*\{[^{}]*\}[\s,]*\}\s*$/;
 const EDGE_BYTE_COUNT = 512;
 
 export function pickPortableSettings(settings) {
