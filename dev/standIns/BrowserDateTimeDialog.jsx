@@ -1,14 +1,15 @@
+import { lightFormat } from "date-fns/lightFormat";
 import { useState } from "react";
 import ChoiceDialog from "../../components/common/ChoiceDialog";
 import { FONTS } from "../../constants/typography";
 import { useColors } from "../../contexts/ThemeContext";
-import { toDateString, toInstant, toTimeString } from "../../utils/dates/dates";
+import { toDateString, toInstant } from "../../utils/dates/dates";
 
 /** datetimepicker renders nothing in a browser, so this uses the browser's own input. */
 export default function BrowserDateTimeDialog({ title, mode, value, maximumDate, onClose }) {
   const colors = useColors();
   const isDate = mode === "date";
-  const [input, setInput] = useState(isDate ? toDateString(value) : toTimeString(value));
+  const [input, setInput] = useState(isDate ? toDateString(value) : lightFormat(value, "HH:mm"));
   const instant = isDate ? toInstant(input) : toInstant(toDateString(value), input);
   const actions = [{ label: "Done", value: Number.isNaN(instant.getTime()) ? null : instant }];
 

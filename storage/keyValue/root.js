@@ -47,7 +47,7 @@ export function listCandidateGenerations(storedKeys) {
 }
 
 /** Resolves to a root for `generation`, with the format version of its first readable value. */
-export async function createRootFor(store, storedKeys, generation) {
+async function createRootFor(store, storedKeys, generation) {
   const root = { schemaVersion: STORAGE_VERSION, generation, hasStaleKeys: false };
   for (const key of storedKeys.filter((storedKey) => getKeyGeneration(storedKey) === generation)) {
     const [value] = await store.read([key]);

@@ -12,7 +12,7 @@ function createTouchSender(handlerName) {
 // Each takes a point and the finger's id: 0 for the first, 1 for the second.
 export const beginTouch = createTouchSender("onTouchesDown");
 export const moveTouch = createTouchSender("onTouchesMove");
-export const endTouch = createTouchSender("onTouchesUp");
+const endTouch = createTouchSender("onTouchesUp");
 export const cancelTouch = createTouchSender("onTouchesCancelled");
 
 export function traceTouch([firstPoint, ...otherPoints]) {

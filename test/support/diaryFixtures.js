@@ -36,7 +36,7 @@ export async function seedDiary(keyValueStore, { entries = [], sketches = [], se
 }
 
 /** Resolves to every `{ entry, sketch }` of `diary`, oldest first, with notes and strokes. */
-export async function readAllDays(diary) {
+async function readAllDays(diary) {
   const months = await Promise.all(diary.getState().months.map(diary.readFullMonth));
   return months.flatMap((month) => month.days);
 }

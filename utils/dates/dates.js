@@ -22,11 +22,6 @@ export function toInstant(date, time = "12:00") {
   return parseISO(`${date}T${time}`);
 }
 
-/** Returns the local time of `instant` as "HH:MM". */
-export function toTimeString(instant) {
-  return lightFormat(instant, "HH:mm");
-}
-
 export function isValidDate(value) {
   return (
     typeof value === "string" &&

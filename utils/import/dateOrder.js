@@ -1,7 +1,7 @@
 // Decides how a file's dates such as 03/04/25 are read, from all of them together.
 import { getYear } from "../dates/dates";
 
-export const DATE_ORDERS = ["dayFirst", "monthFirst", "yearFirst"];
+const DATE_ORDERS = ["dayFirst", "monthFirst", "yearFirst"];
 
 // An order is ruled out when it fails on this many times more dates than the best order.
 const FAILURE_RATIO = 4;

@@ -15,7 +15,7 @@ export const toList = (value) =>
   [value].flat().filter((item) => item !== null && item !== undefined);
 
 /** Returns `value` as text without invisible characters, trailing spaces or runs of blank lines. */
-export function cleanText(value) {
+function cleanText(value) {
   const text = toText(value);
   if (text === "") return text;
   return text

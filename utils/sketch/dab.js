@@ -4,10 +4,10 @@ import { memoizeByKey } from "../common/memoizeByKey.js";
 import { memoizeByReference } from "../common/memoizeByReference.js";
 import { createRandom } from "./random.js";
 
-export const getDabStrokeWidth = (height) => height * 0.3;
+const getDabStrokeWidth = (height) => height * 0.3;
 
 /** Returns a zigzag that fills `width` by `height`, in commands relative to the top left corner. */
-export function createDabData(width, height, seed) {
+function createDabData(width, height, seed) {
   const getRandom = createRandom(seed * 104729);
   const strokeWidth = getDabStrokeWidth(height);
   const slant = height * 0.3;

@@ -25,7 +25,7 @@ export function createDay(date, sketch, overrides) {
 }
 
 /** Returns `{ entries, sketches }`. Days with the same Sketch object share it. */
-export function toContents(days) {
+function toContents(days) {
   const entries = days.map(({ sketch, ...day }) => ({ ...day, sketchId: sketch.id }));
   return { entries, sketches: listUserSketches(days) };
 }

@@ -18,7 +18,7 @@ const METHOD_NAMES = [
   "multiRemove"
 ];
 
-export class InjectedError extends Error {}
+class InjectedError extends Error {}
 
 /**
  * A fake store on which `injectFault({ type, stepIndex })` schedules a fault, counting steps from

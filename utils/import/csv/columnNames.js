@@ -30,7 +30,7 @@ const COMMON_NAMES = {
 };
 
 /** Returns a column's name without case, accents, punctuation or a remark such as "(1-5)". */
-export function toColumnKey(name) {
+function toColumnKey(name) {
   return foldText(name).replace(/\(.*|[\s\d!-/:-@[-`]/g, "");
 }
 
