@@ -1,7 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { useColors } from "../../contexts/ThemeContext";
-import { isSameSketch } from "../../utils/editor/draft";
+import { sharesSketchParts } from "../../utils/editor/draft";
 import EntryLine from "../common/EntryLine";
 import Icon from "../common/Icon";
 import PencilSketch from "../Sketch/PencilSketch";
@@ -19,7 +19,7 @@ export default function WordTile({ request, width, selectedSketch, picker }) {
       <Tile
         caption={word}
         width={width}
-        isSelected={isSameSketch(preview, selectedSketch)}
+        isSelected={sharesSketchParts(preview, selectedSketch)}
         onPress={() => picker.selectSketch(preview)}
       >
         <PencilSketch sketch={preview} size={getTileSketchSize(width)} />

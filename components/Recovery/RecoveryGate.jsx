@@ -28,9 +28,11 @@ function RestorePrompt() {
   const { launchPrompts } = useStorage();
   const { startRestore } = useRestoreFlow(BACKUP_OVERLAYS);
   const runAction = useBackupAction();
-  const startOnce = useEffectEvent(
-    () => launchPrompts.delete("restore") && runAction(startRestore)
-  );
+  const startOnce = useEffectEvent(() => {
+    if (!launchPrompts.has("restore")) return;
+    launchPrompts.delete("restore");
+    runAction(startRestore);
+  });
   useEffect(() => {
     startOnce();
   }, []);

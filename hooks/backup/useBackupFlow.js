@@ -32,14 +32,14 @@ export default function useBackupFlow(overlays) {
     if (isAccepted) await exportCopy();
   }
 
-  const questions = {
+  const questionsByStatus = {
     conflict: resolveConflict,
     damaged: resolveConflict,
     unreadable_file: askAboutUnreadableFile
   };
 
   // `isQuiet` leaves the toast of a merge, with its Undo, on the screen.
-  const reports = {
+  const reportsByStatus = {
     async uploaded({ isQuiet }) {
       // The cloud file had none of the lost days, or the user gave them up.
       if (diary.getState().hasLostDays) await diary.acceptLostDays();
@@ -68,11 +68,11 @@ export default function useBackupFlow(overlays) {
       backupManager.backUpNow({ ...progressOptions, replacedFileId: options.replacedFileId })
     );
     if (result.status === "cancelled") return false;
-    if (questions[result.status]) {
-      const nextOptions = await questions[result.status](result);
+    if (questionsByStatus[result.status]) {
+      const nextOptions = await questionsByStatus[result.status](result);
       return nextOptions !== null && backUp(nextOptions);
     }
-    await reports[result.status](options);
+    await reportsByStatus[result.status](options);
     return true;
   }
 

@@ -20,7 +20,7 @@ export default function useStartRoute({ wasLocked, reminderDate, onReminderOpene
   const { pickedFile } = usePickedFile();
   const [isStarted, setIsStarted] = useState(false);
 
-  const start = useEffectEvent((draft) => {
+  const openStartRoute = useEffectEvent((draft) => {
     // An editor that a link has opened offers the draft itself.
     const isDraftOffered = draft && pathname === "/editor";
     if (wasLocked && !isDraftOffered) router.dismissTo("/");
@@ -40,7 +40,7 @@ export default function useStartRoute({ wasLocked, reminderDate, onReminderOpene
     diary
       .readDraft()
       .catch(() => null)
-      .then((draft) => isMounted && start(draft));
+      .then((draft) => isMounted && openStartRoute(draft));
     return () => {
       isMounted = false;
     };

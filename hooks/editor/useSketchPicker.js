@@ -1,7 +1,7 @@
 import { useCallback, useState } from "react";
 import { Keyboard } from "react-native";
 import { useServices } from "../../contexts/ServicesContext";
-import { isSameSketch } from "../../utils/editor/draft";
+import { sharesSketchParts } from "../../utils/editor/draft";
 import { DEFAULT_TOOL } from "../../utils/editor/tools";
 import useWordSketch from "./useWordSketch";
 
@@ -68,7 +68,7 @@ export default function useSketchPicker({ draft, dispatch, sketch, drawnSketch }
     wordSketch,
     isDrawingFinished,
     // What the open tab shows large, if that is not the day's sketch.
-    unusedSketch: shownSketch && !isSameSketch(shownSketch, sketch) ? shownSketch : null,
+    unusedSketch: shownSketch && !sharesSketchParts(shownSketch, sketch) ? shownSketch : null,
     changeTab,
     changeTool: (changes) => setTool({ ...tool, ...changes }),
     changeSketch,

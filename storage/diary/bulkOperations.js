@@ -47,10 +47,10 @@ async function removeDaysInPlace(connection) {
 export async function replaceDiary(connection, contents, options = {}) {
   const dayCount = contents.entries.length;
   const state = { ...mergeStateChanges(EMPTY_STATE, contents), ...createSummary(contents.entries) };
-  const advance = createProgressTracker(dayCount, options);
+  const reportSteps = createProgressTracker(dayCount, options);
 
   async function writeDays(keys) {
-    const writer = createGenerationWriter(connection.store, keys, [], advance);
+    const writer = createGenerationWriter(connection.store, keys, [], reportSteps);
     await writer.writeDays(contents);
     return { ...state, months: writer.getMonths() };
   }
@@ -68,10 +68,10 @@ export async function putDays(connection, contents, options = {}) {
   const { repairsDamage = false, getChanges = () => ({}) } = options;
   const { store, reader, state } = connection;
   const sourceKeys = await listContentKeys(connection);
-  const advance = createProgressTracker(sourceKeys.length + contents.entries.length, options);
+  const reportSteps = createProgressTracker(sourceKeys.length + contents.entries.length, options);
 
   return switchGeneration(connection, async (keys) => {
-    const writer = createGenerationWriter(store, keys, state.months, advance);
+    const writer = createGenerationWriter(store, keys, state.months, reportSteps);
     await writer.copyValues(sourceKeys, reader.keys.prefix);
     const addedDateCount = await writer.writeDays(contents, repairsDamage);
     const { dayCount: readableCount, yearCounts } = createSummary(await writer.verifyCopy());

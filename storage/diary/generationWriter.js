@@ -22,10 +22,10 @@ const hasSameJson = (first, second) =>
 
 /**
  * Fills the generation under `keys`, which is not current yet and so needs no journal.
- * `initialMonths` is the index of the records that copyValues will copy. `advance` is a progress
+ * `initialMonths` is the index of the records that copyValues will copy. `reportSteps` is a progress
  * tracker, which gets one step for each copied key and each written day.
  */
-export function createGenerationWriter(store, keys, initialMonths, advance) {
+export function createGenerationWriter(store, keys, initialMonths, reportSteps) {
   let months = initialMonths;
   const reader = createRecordReader(store, keys, () => months);
   const uncopiedKeys = [];
@@ -52,7 +52,7 @@ export function createGenerationWriter(store, keys, initialMonths, advance) {
         getThumbnail(sketch);
       }
       daysByDate.set(entry.date, { entry, sketch });
-      await advance(1);
+      await reportSteps(1);
     }
     return daysByDate;
   }
@@ -62,7 +62,7 @@ export function createGenerationWriter(store, keys, initialMonths, advance) {
       const changes = [];
       for (const record of batch) {
         changes.push(...encodeRecords([record]));
-        await advance(0);
+        await reportSteps(0);
       }
       await store.write(changes);
     }
@@ -79,7 +79,7 @@ export function createGenerationWriter(store, keys, initialMonths, advance) {
         const values = await readAvailableValues(store, batch);
         uncopiedKeys.push(...batch.filter((key) => !values.has(key)).map(toTargetKey));
         await store.write([...values].map(([key, value]) => [toTargetKey(key), value]));
-        await advance(batch.length);
+        await reportSteps(batch.length);
       }
       const [uncopiedMonth] = listStoredIds(uncopiedKeys, keys.getMonthKey);
       if (uncopiedMonth) throw new UnreadableValueError(keys.getMonthKey(uncopiedMonth));
@@ -120,7 +120,7 @@ export function createGenerationWriter(store, keys, initialMonths, advance) {
           if (isDamagedMonth(record)) damagedMonths.push(month);
           entries.push(...record.entries);
         }
-        await advance(0);
+        await reportSteps(0);
       }
 
       const storedKeys = await store.listKeys();

@@ -32,11 +32,11 @@ async function rebuildIndex(store, keys, index, summary) {
 
 /** Reads the small records that every screen needs. Resolves to `{ state, isRebuilt }`. */
 export async function readInitialState(store, keys) {
-  const values = await store.read([keys.index, keys.summary, keys.settings, keys.deviceState]);
-  const index = decodeRecord(values[0], indexSchema);
-  const summary = decodeRecord(values[1], summarySchema);
-  const settings = decodeRecord(values[2], settingsSchema);
-  const deviceState = decodeRecord(values[3], deviceStateSchema) ?? DEFAULT_DEVICE_STATE;
+  const [indexValue, summaryValue, settingsValue, deviceStateValue] = await store.read([keys.index, keys.summary, keys.settings, keys.deviceState]);
+  const index = decodeRecord(indexValue, indexSchema);
+  const summary = decodeRecord(summaryValue, summarySchema);
+  const settings = decodeRecord(settingsValue, settingsSchema);
+  const deviceState = decodeRecord(deviceStateValue, deviceStateSchema) ?? DEFAULT_DEVICE_STATE;
   const isRebuilt = !index || !summary;
   const state = {
     ...(isRebuilt ? await rebuildIndex(store, keys, index, summary) : { ...index, ...summary }),

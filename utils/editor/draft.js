@@ -28,7 +28,7 @@ export function createWordSketch({ word, svgPath, fills }) {
 }
 
 /** Compares by reference, because a selection and a drawing share their parts with their sketch. */
-export function isSameSketch(sketch, otherSketch) {
+export function sharesSketchParts(sketch, otherSketch) {
   return ["svgPath", "strokes", "fills"].every((key) => sketch[key] === otherSketch?.[key]);
 }
 

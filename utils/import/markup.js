@@ -37,6 +37,11 @@ export function convertHtmlToText(html) {
   function endBlock(name) {
     if (BLOCK_TAGS.includes(name) && lines.at(-1) !== "") lines.push("");
   }
+  function startListItem() {
+    const itemNumber = itemNumbers.at(-1);
+    marker = itemNumber ? `${itemNumber}. ` : "• ";
+    if (itemNumber) itemNumbers[itemNumbers.length - 1] += 1;
+  }
 
   new Parser({
     // Rich text editors write ordinary spaces as &nbsp;.
@@ -48,8 +53,7 @@ export function convertHtmlToText(html) {
       if (name === "a") linkAddress = attributes.href ?? "";
       if (name === "ul") itemNumbers.push(null);
       if (name === "ol") itemNumbers.push(Number(attributes.start) || 1);
-      if (name === "li")
-        marker = itemNumbers.at(-1) ? `${itemNumbers[itemNumbers.length - 1]++}. ` : "• ";
+      if (name === "li") startListItem();
     },
     onclosetag(name) {
       const isHiddenAddress =

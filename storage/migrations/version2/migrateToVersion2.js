@@ -36,7 +36,7 @@ function convertValue(value, schema, convertRecord) {
 }
 
 /** Resolves to a Map from each readable sketch's id to its `{ source, label, thumbnail }`. */
-async function migrateSketches({ store, sourceKeys, targetKeys, readValues, advance }, sketchIds) {
+async function migrateSketches({ store, sourceKeys, targetKeys, readValues, reportSteps }, sketchIds) {
   const summaries = new Map();
   for (const batch of splitIntoBatches(sketchIds, BATCH_SIZE)) {
     const values = await readValues(batch.map(sourceKeys.getSketchKey));
@@ -50,7 +50,7 @@ async function migrateSketches({ store, sourceKeys, targetKeys, readValues, adva
         value = encodeVersion2({ sketch, isShared: referenceCount > 1 });
       }
       changes.push([targetKeys.getSketchKey(sketchId), value]);
-      await advance(1);
+      await reportSteps(1);
     }
     await store.write(changes);
   }
@@ -77,7 +77,7 @@ function convertMonth(keys, month, value, sketchSummaries) {
 
 /** Resolves to the readable entries. */
 async function migrateMonths(migration, months, sketchSummaries) {
-  const { store, sourceKeys, targetKeys, readValues, advance } = migration;
+  const { store, sourceKeys, targetKeys, readValues, reportSteps } = migration;
   const entries = [];
   for (const batch of splitIntoBatches(months, BATCH_SIZE)) {
     const values = await readValues(batch.map(sourceKeys.getMonthKey));
@@ -86,7 +86,7 @@ async function migrateMonths(migration, months, sketchSummaries) {
       const result = convertMonth(targetKeys, month, values[index], sketchSummaries);
       changes.push(...result.changes);
       entries.push(...result.entries);
-      await advance(1);
+      await reportSteps(1);
     }
     await store.write(changes);
   }
@@ -129,7 +129,7 @@ export async function migrateToVersion2(store, sourceKeys, targetKeys, options =
   const storedKeys = await store.listKeys();
   const sketchIds = listStoredIds(storedKeys, sourceKeys.getSketchKey);
   const storedMonths = listStoredIds(storedKeys, sourceKeys.getMonthKey);
-  const advance = createProgressTracker(sketchIds.length + storedMonths.length, options);
+  const reportSteps = createProgressTracker(sketchIds.length + storedMonths.length, options);
 
   async function readValues(keys) {
     const values = await readAvailableValues(store, keys);
@@ -141,7 +141,7 @@ export async function migrateToVersion2(store, sourceKeys, targetKeys, options =
     });
   }
 
-  const migration = { store, sourceKeys, targetKeys, readValues, advance };
+  const migration = { store, sourceKeys, targetKeys, readValues, reportSteps };
   const sketchSummaries = await migrateSketches(migration, sketchIds);
   const entries = await migrateMonths(migration, storedMonths, sketchSummaries);
   await migrateState(migration, { storedMonths, entries, sketchSummaries });
