@@ -32,7 +32,12 @@ async function rebuildIndex(store, keys, index, summary) {
 
 /** Reads the small records that every screen needs. Resolves to `{ state, isRebuilt }`. */
 export async function readInitialState(store, keys) {
-  const [indexValue, summaryValue, settingsValue, deviceStateValue] = await store.read([keys.index, keys.summary, keys.settings, keys.deviceState]);
+  const [indexValue, summaryValue, settingsValue, deviceStateValue] = await store.read([
+    keys.index,
+    keys.summary,
+    keys.settings,
+    keys.deviceState
+  ]);
   const index = decodeRecord(indexValue, indexSchema);
   const summary = decodeRecord(summaryValue, summarySchema);
   const settings = decodeRecord(settingsValue, settingsSchema);

@@ -1,7 +1,19 @@
 import { screen } from "@testing-library/react-native";
-import { drawStroke, launchApp, pressControl, selectLibrarySketch, typeText } from "../support/appDriver";
+import {
+  drawStroke,
+  launchApp,
+  pressControl,
+  selectLibrarySketch,
+  typeText
+} from "../support/appDriver";
 import { createEntry, readStoredDiary } from "../support/diaryFixtures";
-import { V_STROKE, getButton, listSuggestions, openTab, saveAndRead } from "../support/editorDriver";
+import {
+  V_STROKE,
+  getButton,
+  listSuggestions,
+  openTab,
+  saveAndRead
+} from "../support/editorDriver";
 import { createDelayedServices, createServicesWithReply } from "../support/sketchReplies";
 import { createTestServices } from "../support/testServices";
 

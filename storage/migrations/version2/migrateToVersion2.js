@@ -36,7 +36,10 @@ function convertValue(value, schema, convertRecord) {
 }
 
 /** Resolves to a Map from each readable sketch's id to its `{ source, label, thumbnail }`. */
-async function migrateSketches({ store, sourceKeys, targetKeys, readValues, reportSteps }, sketchIds) {
+async function migrateSketches(
+  { store, sourceKeys, targetKeys, readValues, reportSteps },
+  sketchIds
+) {
   const summaries = new Map();
   for (const batch of splitIntoBatches(sketchIds, BATCH_SIZE)) {
     const values = await readValues(batch.map(sourceKeys.getSketchKey));
