@@ -129,7 +129,7 @@ export async function readModel({ diary }) {
   const { settings, dayCount, hasLostDays, yearCounts } = diary.getState();
   const days = await readDays(diary);
   expect({ dayCount, hasLostDays }).toEqual({ dayCount: days.length, hasLostDays: false });
-  expect(yearCounts.join()).toBe(createSummary(days.map((day) => day.entry)).yearCounts.join());
+  expect(yearCounts.join()).toBe(createSummary(days).yearCounts.join());
   return { days, settings, draft: await diary.readDraft() };
 }
 
