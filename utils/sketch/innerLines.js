@@ -1,4 +1,4 @@
-// On dark paper a graphite line is light, and would disappear on a bright fill. A polyline with
+// On dark paper a graphite line is light, and would disappear on a bright fill. A line with
 // colour on both sides, such as an eye or a seam, is therefore drawn in the paper's colour.
 import { GRAPHITE } from "../../constants/pencils.js";
 import { memoizeByReference } from "../common/memoizeByReference.js";
@@ -9,7 +9,8 @@ import { scanRings } from "./scanlines.js";
 
 const ROW_GAP = 16;
 const PROBE_DISTANCE = 18;
-const SAMPLE_FRACTIONS = [0.5, 0.15, 0.85, 0.32, 0.68];
+const STROKE_SAMPLE_FRACTIONS = [0.5, 0.15, 0.85, 0.32, 0.68];
+const SEGMENT_SAMPLE_FRACTIONS = [0.3, 0.7];
 
 const getFillRows = memoizeByReference((fill) => scanRings(getFillRings(fill), 0, ROW_GAP).rows);
 
@@ -18,8 +19,8 @@ function isFilled(rowsByFill, x, y) {
   return rowsByFill.some((rows) => rows[rowIndex]?.findIndex((crossing) => crossing > x) % 2 === 1);
 }
 
-function isInnerPolyline(points, rowsByFill) {
-  return SAMPLE_FRACTIONS.every((fraction) => {
+function isInnerPolyline(points, sampleFractions, rowsByFill) {
+  return sampleFractions.every((fraction) => {
     const position = fraction * (points.length - 1);
     const index = Math.floor(position);
     const start = points[index];
@@ -38,19 +39,31 @@ function isInnerPolyline(points, rowsByFill) {
 
 const toInnerStroke = memoizeByReference((stroke) => ({ ...stroke, isInner: true }));
 
+/** Splits a path by segment, because one subpath can be both an outline and a seam. */
+function splitPathLine(line, rowsByFill) {
+  const innerLine = { ...line, isInner: true, svgPath: "" };
+  const outerLine = { ...line, isInner: false, svgPath: "" };
+  const subpaths = line.svgPath.split("M").slice(1);
+  listPolylines(line).forEach((points, subpathIndex) => {
+    const coordinates = subpaths[subpathIndex].split("L");
+    let previousLine = null;
+    for (let index = 1; index < points.length; index += 1) {
+      const segment = [points[index - 1], points[index]];
+      const isInner = isInnerPolyline(segment, SEGMENT_SAMPLE_FRACTIONS, rowsByFill);
+      const targetLine = isInner ? innerLine : outerLine;
+      if (targetLine !== previousLine) targetLine.svgPath += `M${coordinates[index - 1]}`;
+      targetLine.svgPath += `L${coordinates[index]}`;
+      previousLine = targetLine;
+    }
+  });
+  return [innerLine, outerLine].filter(({ svgPath }) => svgPath !== "");
+}
+
 /** Returns `line` as one or two lines, of which the one with `isInner` lies within `fills`. */
 export function splitInnerLines(line, fills) {
   if (line.color !== GRAPHITE || fills.length === 0) return [line];
   const rowsByFill = fills.map(getFillRows);
-  const innerFlags = listPolylines(line).map((points) => isInnerPolyline(points, rowsByFill));
-  if (line.points) return [innerFlags[0] ? toInnerStroke(line) : line];
-
-  const subpaths = line.svgPath.split(/(?=M)/);
-  return [true, false]
-    .map((isInner) => ({
-      ...line,
-      isInner,
-      svgPath: subpaths.filter((_, index) => innerFlags[index] === isInner).join("")
-    }))
-    .filter(({ svgPath }) => svgPath !== "");
+  if (!line.points) return splitPathLine(line, rowsByFill);
+  const isInner = isInnerPolyline(listPolylines(line)[0], STROKE_SAMPLE_FRACTIONS, rowsByFill);
+  return [isInner ? toInnerStroke(line) : line];
 }

@@ -153,6 +153,16 @@ describe.each([MONTH_CELL_SIZE, DETAIL_SIZE])("on dark paper at %d pt", (size) =
     expect(new Set(listLineColors("M0.4 0.5L0.6 0.5"))).toEqual(new Set([darkPalette.paper]));
   });
 
+  test("only the part of a line that is outside a fill is light", () => {
+    const fills = [createSquareFill("white", 0.2, 0.8)];
+    const sketch = createTestSketch({ svgPath: "M0.3 0.5L0.8 0.5L1 0.5", fills });
+    const lightPaths = renderSketch(sketch, size, darkPalette).linePaths.filter(
+      (path) => path.stroke === darkPalette.pencils.graphite
+    );
+    const { minX, maxX } = getBounds(lightPaths.map((path) => listPathPoints(path.d)));
+    expect(minX / maxX).toBeGreaterThan(0.75);
+  });
+
   test.each([
     ["along the edge of", "M0.2 0.2L0.8 0.2"],
     ["outside", "M0.2 0.1L0.8 0.1"],
