@@ -51,7 +51,7 @@ export const DARK_MOOD_COLORS = {
   5: "#F7914F"
 };
 
-// Behind a day's number. The theme's text colour has a contrast of at least 4.5:1 on each.
+// Behind a day's number. The theme's `onMoodDab` colour has a contrast of at least 4.5:1 on each.
 export const MOOD_DAB_COLORS = {
   1: "#ABB0DE",
   2: "#BCD6EE",
@@ -60,9 +60,9 @@ export const MOOD_DAB_COLORS = {
   5: "#F6B58B"
 };
 export const DARK_MOOD_DAB_COLORS = {
-  1: "#4E50AE",
-  2: "#2F6A9B",
-  3: "#625A53",
-  4: "#856200",
-  5: "#AE4715"
+  1: "#8389D6",
+  2: "#84ADD6",
+  3: "#A89E90",
+  4: "#E3BE58",
+  5: "#E68A50"
 };

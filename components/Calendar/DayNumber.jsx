@@ -6,7 +6,7 @@ export const DAY_NUMBER_HEIGHT = 16;
 /** The day of the month. With a `mood` it lies on a dab, where only the text colour has contrast. */
 export default function DayNumber({ date, mood, color }) {
   return (
-    <AppText variant="handwritingNumber" color={mood ? "text" : color} isCompact>
+    <AppText variant="handwritingNumber" color={mood ? "onMoodDab" : color} isCompact>
       {getDayNumber(date)}
     </AppText>
   );

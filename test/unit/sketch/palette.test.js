@@ -16,7 +16,7 @@ describe.each([
   const graphitePalette = getPalette({ isDark, sketchStyle: "graphite" });
 
   test.each(MOODS)("gives text on the dab of mood %d a contrast of 4.5", (mood) => {
-    expect(getContrast(colors.text, palette.moodDabs[mood])).toBeGreaterThanOrEqual(4.5);
+    expect(getContrast(colors.onMoodDab, palette.moodDabs[mood])).toBeGreaterThanOrEqual(4.5);
   });
 
   test("has a different colour for every pencil", () => {
