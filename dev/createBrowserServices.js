@@ -14,10 +14,10 @@ import { browserBackupFiles, createBrowserImages } from "./standIns/browserFiles
 import { createBrowserKeyboard } from "./standIns/browserKeyboard";
 import { createFakeNotifications } from "./standIns/notifications";
 import {
+  applyLineBreakStrategy,
   cancelClicksAfterDrag,
   growMultilineFields,
-  hideFieldOutlines,
-  keepKoreanWordsWhole
+  hideFieldOutlines
 } from "./standIns/phoneInput";
 import { createBrowserPrinting } from "./standIns/printing";
 import { createBrowserRecoveryFiles } from "./standIns/recoveryFiles";
@@ -55,9 +55,11 @@ export function createBrowserServices(scenarios) {
   cancelClicksAfterDrag();
   growMultilineFields();
   hideFieldOutlines();
-  keepKoreanWordsWhole();
+  applyLineBreakStrategy();
   return {
-    appInfo,
+    appInfo: scenarios.has("privacy-policy")
+      ? { ...appInfo, privacyPolicyUrl: "https://example.com/privacy" }
+      : appInfo,
     appState: AppState,
     authenticator: createScenarioAuthenticator(scenarios),
     backupFiles: browserBackupFiles,

@@ -24,8 +24,9 @@ export function hideFieldOutlines() {
   addStyleSheet("input, textarea { outline: none }");
 }
 
-/** Stands in for lineBreakStrategyIOS="hangul-word", which a browser ignores. */
-export function keepKoreanWordsWhole() {
+/** Stands in for AppText's lineBreakStrategyIOS and textBreakStrategy, which a browser ignores. */
+export function applyLineBreakStrategy() {
+  addStyleSheet('[style*="text-align: center"] { text-wrap-style: balance }');
   if (navigator.language.startsWith("ko")) addStyleSheet("body { word-break: keep-all }");
 }
 

@@ -6,21 +6,44 @@ import { PHONES, launchBrowser, openPhonePage } from "../../test/browser/support
 
 const SCENE_DIRECTORY = new URL("scenes/", import.meta.url);
 const DEFAULT_TIME = "2026-10-22T20:14";
-const ANIMATION_MS = 1100;
+const SETTLE_MS = 700;
 const CONCURRENCY = 3;
+const TRANSLATED_LOCALES = ["es-ES", "pt-BR", "fr-FR", "de-DE", "ja-JP", "ko-KR", "zh-CN"];
 
-const VARIANTS = {
-  light: { hasAllScenes: true },
-  dark: { hasAllScenes: true, colorScheme: "dark" },
-  "320x568": { phone: PHONES.small },
-  "430x932": { phone: PHONES.large },
-  "font-scale-1.5": { scenario: "font-scale-1.5" },
-  "320x568-font-scale-2": { phone: PHONES.small, scenario: "font-scale-2" }
-};
+const isEnglishScene = (scene) => !scene.isTranslated;
+const isMainScene = (scene) => scene.isMain;
+const isTranslatedScene = (scene) => scene.isTranslated;
+
+const VARIANTS = [
+  { name: "light", hasScene: isEnglishScene },
+  { name: "dark", hasScene: isEnglishScene, options: { colorScheme: "dark" } },
+  { name: "320x568", hasScene: isMainScene, options: { phone: PHONES.small } },
+  { name: "430x932", hasScene: isMainScene, options: { phone: PHONES.large } },
+  { name: "font-scale-1.5", hasScene: isMainScene, scenario: "font-scale-1.5" },
+  {
+    name: "320x568-font-scale-2",
+    hasScene: isMainScene,
+    scenario: "font-scale-2",
+    options: { phone: PHONES.small }
+  },
+  ...TRANSLATED_LOCALES.flatMap((locale) => [
+    { name: locale, hasScene: isTranslatedScene, options: { locale } },
+    {
+      name: `${locale}-320x568`,
+      hasScene: isTranslatedScene,
+      options: { locale, phone: PHONES.small }
+    }
+  ])
+];
 
 async function captureScene(browser, appUrl, { name, scene, variant }) {
-  const { phone, colorScheme, scenario = "" } = variant;
-  const { page, errors } = await openPhonePage(browser, { phone, colorScheme, timezoneId: "UTC" });
+  const { options, scenario = "" } = variant;
+  // Reduced motion shows the last frame of an animation without rendering the others.
+  const { page, errors } = await openPhonePage(browser, {
+    timezoneId: "UTC",
+    reducedMotion: "reduce",
+    ...options
+  });
   try {
     const url = new URL(scene.path, appUrl);
     url.searchParams.set("scenarios", `${scene.scenarios},${scenario}`);
@@ -28,7 +51,8 @@ async function captureScene(browser, appUrl, { name, scene, variant }) {
     await page.goto(url.href);
     await page.getByRole("button").first().waitFor();
     await scene.prepare(page);
-    await page.waitForTimeout(ANIMATION_MS);
+    await page.waitForTimeout(SETTLE_MS);
+    await page.evaluate(() => document.fonts.ready);
   } catch (error) {
     console.error([`${name}: ${error.message}`, ...errors].join("\n"));
     process.exitCode = 1;
@@ -42,13 +66,11 @@ const sceneModules = await Promise.all(
 );
 const namedScenes = sceneModules.flatMap((sceneModule) => Object.entries(sceneModule.default));
 const pattern = new RegExp(process.argv[2] ?? "");
-const shots = Object.entries(VARIANTS)
-  .flatMap(([variantName, variant]) =>
-    namedScenes
-      .filter(([, scene]) => variant.hasAllScenes || scene.isMain)
-      .map(([sceneName, scene]) => ({ name: `${variantName}/${sceneName}`, scene, variant }))
-  )
-  .filter(({ name }) => pattern.test(name));
+const shots = VARIANTS.flatMap((variant) =>
+  namedScenes
+    .filter(([, scene]) => variant.hasScene(scene))
+    .map(([sceneName, scene]) => ({ name: `${variant.name}/${sceneName}`, scene, variant }))
+).filter(({ name }) => pattern.test(name));
 
 const browser = await launchBrowser();
 // A production bundle inlines the server port, so a cached one would call an earlier server.

@@ -1,5 +1,6 @@
-// A scene is `{ path, scenarios, prepare(page), isMain }`. Main scenes also run on other phone
-// sizes and with large text. The clock is fixed at 22 October 2026, 20:14, unless `time` is set.
+// A scene is `{ path, scenarios, prepare(page), isMain, isTranslated }`. Main scenes also run on
+// other phone sizes and with large text, and translated scenes run only in the other languages.
+// The clock is fixed at 22 October 2026, 20:14, unless `time` is set.
 import { fillField, pressControl } from "../../test/browser/support/phonePage.mjs";
 
 export const SAMPLE = "sample-diary";

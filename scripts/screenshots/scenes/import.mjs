@@ -5,7 +5,7 @@ import {
   createDayOneExport,
   createDaylioExport
 } from "../../../test/import/support/sampleExports.cjs";
-import { SAMPLE, createMainScene, createScene, waitForText } from "../steps.mjs";
+import { SAMPLE, createMainScene, createScene, reopen, runSteps, waitForText } from "../steps.mjs";
 
 const readProjectFile = (path) => readFileSync(new URL(`../../../${path}`, import.meta.url));
 const LINES = JSON.parse(readProjectFile("dev/sampleLines.json")).map(([, line]) => line);
@@ -27,6 +27,7 @@ const IMPORT_BUTTON = /^Import .* days$/;
 
 const pick = (content) => (page) => chooseFile(page, "Choose a file", content);
 const waitForPreview = waitForText(/^From /);
+const importDiary = runSteps(pick(DAYLIO), IMPORT_BUTTON, waitForText(/days added/));
 
 /** Makes the app wait a minute wherever it yields, so that a progress dialog stays. */
 const delayTasks = (page) =>
@@ -111,7 +112,10 @@ export default {
     delayTasks,
     IMPORT_BUTTON
   ),
-  "import-done": createScene("/import", "", pick(DAYLIO), IMPORT_BUTTON, waitForText(/days added/)),
+  "import-done": createScene("/import", "", importDiary),
+  "imported-day": createScene("/import", "", importDiary, reopen("/day/2024-06-15", "")),
+  "imported-month": createScene("/import", "", importDiary, reopen("/", ""), waitForText(/ago/)),
+  "imported-year": createScene("/import", "", importDiary, "Year view"),
   ...Object.fromEntries(
     Object.entries(REFUSED_CONTENTS).map(([name, content]) => [
       `import-refused-${name}`,

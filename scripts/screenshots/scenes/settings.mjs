@@ -7,7 +7,8 @@ export default {
     toggle("Evening reminder"),
     /^Backup and export/,
     enableBackup,
-    "Back"
+    "Back",
+    (page) => page.getByText("Backed up", { exact: true }).waitFor({ state: "hidden" })
   ),
   "reminder-time": createScene("/settings", "", /^Time/),
   "reminder-denied": createScene("/settings", "notifications-denied", toggle("Evening reminder")),
@@ -17,7 +18,11 @@ export default {
   lock: createMainScene("/", "locked,face-cancelled"),
   "lock-no-biometrics": createScene("/", "locked,no-biometrics,face-cancelled"),
   "lock-no-passcode": createScene("/", "locked,no-passcode"),
+  language: createMainScene("/settings/language", ""),
   about: createScene("/settings/about", ""),
+  "about-privacy-policy": createScene("/settings/about", "privacy-policy", (page) =>
+    page.getByText("Word sketches").scrollIntoViewIfNeeded()
+  ),
   "not-found": createScene("/day/2026-02-30", ""),
   "render-error": createScene("/", "render-error")
 };

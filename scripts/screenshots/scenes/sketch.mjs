@@ -6,6 +6,6 @@ const GRAPHITE_STEPS = ["Settings", (page) => pressControl(page, "Graphite", "ra
 export default {
   "settings-graphite": createScene("/", SAMPLE, ...GRAPHITE_STEPS),
   "month-graphite": createScene("/", SAMPLE, ...GRAPHITE_STEPS, "Back"),
-  "day-graphite": createScene("/", SAMPLE, ...GRAPHITE_STEPS, "Back", /October 20/),
+  "day-graphite": createScene("/", SAMPLE, ...GRAPHITE_STEPS, "Back", /October 20,/),
   "year-graphite": createScene("/", SAMPLE, ...GRAPHITE_STEPS, "Back", "Year view")
 };
