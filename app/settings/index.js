@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import BackupStatusRow from "../../components/Backup/BackupStatusRow";
 import DrawingsSection from "../../components/Settings/DrawingsSection";
 import LanguageRow from "../../components/Settings/LanguageRow";
-import LockSection from "../../components/Settings/LockSection";
+import LockRow from "../../components/Settings/LockRow";
 import ReminderSection from "../../components/Settings/ReminderSection";
 import SettingsPage from "../../components/Settings/SettingsPage";
 import SettingsRow from "../../components/Settings/SettingsRow";
@@ -15,8 +15,8 @@ export default function SettingsScreen() {
     <SettingsPage title={t`Settings`}>
       <ReminderSection />
       <DrawingsSection />
-      <LockSection />
       <SettingsSection title={t`Your diary`}>
+        <LockRow />
         <BackupStatusRow />
       </SettingsSection>
       <SettingsSection title="Pencilday">
@@ -26,6 +26,8 @@ export default function SettingsScreen() {
           label={t`About`}
           onPress={() => router.navigate("/settings/about")}
         />
+      </SettingsSection>
+      <SettingsSection>
         <SettingsRow
           icon="trash-2"
           label={t`Delete all data`}

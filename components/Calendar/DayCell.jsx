@@ -1,6 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import { memo, useState } from "react";
 import { View } from "react-native";
+import { RADII } from "../../constants/layout";
 import { useDateFormat } from "../../contexts/CalendarContext";
 import { createThemedStyles, useColors } from "../../contexts/ThemeContext";
 import { openDay, openEditor } from "../../hooks/common/navigation";
@@ -72,9 +73,10 @@ const useStyles = createThemedStyles((colors) => ({
   emptyToday: { backgroundColor: colors.primaryContainer },
   blank: { alignItems: "center", justifyContent: "center" },
   placeholder: {
-    width: 26,
-    height: 26,
-    borderRadius: 13,
+    height: "82%",
+    aspectRatio: 1,
+    marginTop: "auto",
+    borderRadius: RADII.large,
     borderWidth: 1,
     borderStyle: "dashed",
     borderColor: colors.decoration,

@@ -17,7 +17,9 @@ import OnThisDay from "./OnThisDay";
 const CARD_PADDING = 4;
 // The remaining gap shows that a number belongs to the sketch above it, not the one below.
 const SKETCH_FILL_RATIO = 0.9;
-// `heightRatio` is the grid's share of the screen. An empty grid leaves room for the prompt.
+// `heightRatio` is the grid's share of the screen. An empty grid leaves room for the prompt, and
+// a tall one takes the room of the memory.
+const TALL_GRID = { heightRatio: 0.6, minRowHeight: 50 };
 const FILLED_GRID = { heightRatio: 0.5, minRowHeight: 50 };
 const EMPTY_GRID = { heightRatio: 0.41, minRowHeight: TOUCH_TARGET_SIZE };
 
@@ -41,9 +43,11 @@ function MonthPage({ month, showsMemory }) {
   const isDiaryEmpty = useIsDiaryEmpty();
   const scrollViewRef = useRef(null);
   const { data, error, refetch } = useMonthQuery(month);
+  const isCurrentMonth = month === getMonth(today);
+  const filledGrid = isCurrentMonth || frame.isCompact ? FILLED_GRID : TALL_GRID;
   const { margin, rowHeight, sketchSize } = computeLayout(
     frame,
-    isDiaryEmpty ? EMPTY_GRID : FILLED_GRID,
+    isDiaryEmpty ? EMPTY_GRID : filledGrid,
     listWeeks(month, firstWeekday).length
   );
 
@@ -76,7 +80,7 @@ function MonthPage({ month, showsMemory }) {
           renderDay={renderDay}
         />
       </Card>
-      {showsMemory && month === getMonth(today) && (
+      {showsMemory && isCurrentMonth && (
         <OnThisDay onExpanded={({ y }) => scrollViewRef.current.scrollTo({ y })} />
       )}
     </ScrollView>

@@ -14,6 +14,8 @@ import MiniMonth from "./MiniMonth";
 const ROW_COUNT = 4;
 // Three months in a row leave two gutters, each wider than a day.
 const MONTH_WIDTH_RATIO = 0.3;
+// Spare height goes between the months, not between their weeks.
+const MAX_ROW_ASPECT_RATIO = 1.15;
 const MONTH_NAME_HEIGHT = TEXT_STYLES.handwritingSmall.lineHeight;
 
 /**
@@ -35,6 +37,11 @@ export default function YearGrid({
   const { formatMonthName } = useDateFormat();
   const monthWidth = Math.floor(width * MONTH_WIDTH_RATIO);
   const monthHeight = Math.floor(height / ROW_COUNT);
+  const columnWidth = monthWidth / DAYS_PER_WEEK;
+  const rowHeight = Math.min(
+    (monthHeight - MONTH_NAME_HEIGHT) / MAX_WEEK_COUNT,
+    columnWidth * MAX_ROW_ASPECT_RATIO
+  );
   const Container = onMonthPress ? Touchable : View;
 
   function getButtonProps(month) {
@@ -74,8 +81,8 @@ export default function YearGrid({
             daysByDate={daysByDate}
             mode={mode}
             today={today}
-            columnWidth={monthWidth / DAYS_PER_WEEK}
-            rowHeight={(monthHeight - MONTH_NAME_HEIGHT) / MAX_WEEK_COUNT}
+            columnWidth={columnWidth}
+            rowHeight={rowHeight}
           />
         </Container>
       ))}

@@ -36,7 +36,7 @@ export default function DayCard({ day: { entry, sketch, isDamaged } }) {
         text={entry.text}
         variant={frame.isCompact ? "handwriting" : "handwritingTitle"}
         selectable
-        textBreakStrategy="balanced"
+        isCentered
         style={styles.line}
       />
       {entry.mood && (
@@ -57,6 +57,6 @@ export default function DayCard({ day: { entry, sketch, isDamaged } }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 12, padding: 16 },
-  line: { alignSelf: "stretch", marginHorizontal: "5%", textAlign: "center" },
+  line: { alignSelf: "stretch", marginHorizontal: "5%" },
   notice: { alignSelf: "stretch" }
 });

@@ -11,6 +11,7 @@ import Screen from "../common/Screen";
 import TopBar from "../common/TopBar";
 import DayActions from "./DayActions";
 import DayFooter from "./DayFooter";
+import DayHeading from "./DayHeading";
 import DayPage from "./DayPage";
 
 const showDate = (date) => router.setParams({ date });
@@ -31,13 +32,16 @@ export default function DayDetail({ date }) {
       <TopBar action={hasEntry && <DayActions date={date} />} />
       {error && <ReadErrorView onRetry={refetch} />}
       {dates && !hasEntry && isFocused && (
-        <MessageView
-          slug="writing"
-          title={t`A blank day`}
-          message={date > today ? t`This day hasn't come yet.` : t`Nothing is written here yet.`}
-          actionLabel={date > today ? null : t`Add this day`}
-          onAction={() => openEditor({ date })}
-        />
+        <>
+          <DayHeading date={date} />
+          <MessageView
+            slug="writing"
+            title={t`A blank day`}
+            message={date > today ? t`This day hasn't come yet.` : t`Nothing is written here yet.`}
+            actionLabel={date > today ? null : t`Add this day`}
+            onAction={() => openEditor({ date })}
+          />
+        </>
       )}
       {hasEntry && (
         <>

@@ -1,34 +1,37 @@
 import { useLingui } from "@lingui/react/macro";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { SCREEN_PADDING } from "../../constants/layout";
 import { RunningActionsContext } from "../../contexts/RunningActionsContext";
 import useRepairActions from "../../hooks/recovery/useRepairActions";
 import Button from "../common/Button";
-import ButtonRow from "../common/ButtonRow";
 import MessageView from "../common/MessageView";
 import OverlayHost from "../common/OverlayHost";
 import Screen from "../common/Screen";
+import TextLink from "../common/TextLink";
 
 function RepairChoices({ error, reopenDiary }) {
   const { t } = useLingui();
   const { recoverDiary, restoreBackup, exportRawData } = useRepairActions(error, reopenDiary);
-  const exportButton = { label: t`Export raw data`, variant: "plain", onPress: exportRawData };
-  const retryButton = { label: t`Try again`, variant: "plain", onPress: () => reopenDiary() };
 
   return (
-    <MessageView
-      slug="bandage"
-      title={t`Your diary needs mending`}
-      message={t`Part of it couldn't be read. Recovering keeps every day that is still on this phone.`}
-    >
+    <>
+      <MessageView
+        slug="bandage"
+        title={t`Your diary needs mending`}
+        message={t`Part of it couldn't be read. Recovering keeps every day that is still on this phone.`}
+      />
       <View style={styles.actions}>
         <Button label={t`Recover my diary`} onPress={recoverDiary} />
         <Button label={t`Restore a backup`} variant="secondary" onPress={restoreBackup} />
-        <ButtonRow
-          buttons={error.code === "damaged_root" ? [exportButton] : [retryButton, exportButton]}
-        />
+        <View style={styles.links}>
+          {error.code !== "damaged_root" && (
+            <TextLink label={t`Try again`} onPress={() => reopenDiary()} />
+          )}
+          <TextLink label={t`Export raw data`} onPress={exportRawData} />
+        </View>
       </View>
-    </MessageView>
+    </>
   );
 }
 
@@ -47,5 +50,6 @@ export default function RepairScreen(props) {
 }
 
 const styles = StyleSheet.create({
-  actions: { alignSelf: "stretch", gap: 10, marginTop: 20 }
+  actions: { gap: 8, paddingHorizontal: SCREEN_PADDING, paddingVertical: 8 },
+  links: { flexDirection: "row", justifyContent: "center" }
 });

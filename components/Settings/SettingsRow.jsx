@@ -29,18 +29,18 @@ export default function SettingsRow({
     >
       <Icon name={icon} size={20} color={isDestructive ? colors.primary : undefined} />
       <View style={styles.texts}>
-        <AppText color={isDestructive ? "primary" : "text"}>{label}</AppText>
+        <View style={styles.labelAndValue}>
+          <AppText color={isDestructive ? "primary" : "text"} style={styles.label}>
+            {label}
+          </AppText>
+          {value && <AppText color="textSecondary">{value}</AppText>}
+        </View>
         {detail && (
           <AppText variant="caption" color={isDetailWarning ? "primary" : "textSecondary"}>
             {detail}
           </AppText>
         )}
       </View>
-      {value && (
-        <AppText color="textSecondary" isCompact>
-          {value}
-        </AppText>
-      )}
       {isSwitch ? (
         <SwitchIndicator isOn={isOn} />
       ) : (
@@ -59,5 +59,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 9
   },
-  texts: { flex: 1 }
+  texts: { flex: 1 },
+  // Large text or a long translation moves the value below the label.
+  labelAndValue: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: 12
+  },
+  label: { flexShrink: 1 }
 });

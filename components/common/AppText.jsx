@@ -28,7 +28,9 @@ function StyledText({
   return (
     <Text
       allowFontScaling={false}
-      lineBreakStrategyIOS="hangul-word"
+      // As in iOS's own labels: Korean words stay whole, and a last line gets more than one word.
+      lineBreakStrategyIOS="standard"
+      textBreakStrategy={isCentered ? "balanced" : undefined}
       numberOfLines={isCompact ? 1 : undefined}
       // Compact text fits at the default size, and fitting costs a native layout pass.
       adjustsFontSizeToFit={isCompact && scaledStyle.fontSize > textStyle.fontSize}

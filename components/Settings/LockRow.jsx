@@ -4,9 +4,8 @@ import { useServices } from "../../contexts/ServicesContext";
 import { useDiaryStore, useStoredState } from "../../contexts/StorageContext";
 import useSettingAction from "../../hooks/settings/useSettingAction";
 import SettingsRow from "./SettingsRow";
-import SettingsSection from "./SettingsSection";
 
-export default function LockSection() {
+export default function LockRow() {
   const { t } = useLingui();
   const { authenticator } = useServices();
   const { showDialog, showToast } = useOverlay();
@@ -52,14 +51,12 @@ export default function LockSection() {
   }
 
   return (
-    <SettingsSection title={t`Privacy`}>
-      <SettingsRow
-        icon="lock"
-        label={t`Face lock`}
-        detail={t`Locks after a minute away`}
-        isOn={lockOn}
-        onPress={() => runAction(lockOn ? disableLock : enableLock)}
-      />
-    </SettingsSection>
+    <SettingsRow
+      icon="lock"
+      label={t`Face lock`}
+      detail={t`Locks after a minute away`}
+      isOn={lockOn}
+      onPress={() => runAction(lockOn ? disableLock : enableLock)}
+    />
   );
 }
