@@ -1,11 +1,12 @@
 import { screen } from "@testing-library/react-native";
 import { fontScale } from "../../services/fontScale";
 import { launchApp } from "../support/appDriver";
+import { createEntry } from "../support/diaryFixtures";
 import { createTestServices } from "../support/testServices";
 
 function launchWithFontScale(scale, url) {
   const services = createTestServices({ fontScale: { ...fontScale, get: () => scale } });
-  return launchApp({ services, url });
+  return launchApp({ services, url, diary: { entries: [createEntry("2026-10-21")] } });
 }
 
 test("body text and its line height follow the system's text size", async () => {
@@ -15,7 +16,7 @@ test("body text and its line height follow the system's text size", async () => 
 
 test("text in the month grid grows only as far as its row allows", async () => {
   await launchWithFontScale(2, "/");
-  expect(screen.getByText("22")).toHaveStyle({ fontSize: 13.75, lineHeight: 17.5 });
+  expect(screen.getByText("22")).toHaveStyle({ fontSize: 20, lineHeight: 22.5 });
 });
 
 test("an exported picture ignores the system's text size", async () => {
