@@ -22,7 +22,7 @@ export async function createSeedDirectory({ subjectNames = ["cat"], terms = ["ki
     terms: terms.map((term) => ({ term, isSplittable: false }))
   });
   for (const dataset of ["languages", "glyphs"]) {
-    await writeSeedFile(getSeedFilePath(directory, dataset), "empty", { [dataset]: [] });
+    await writeSeedFile(getSeedFilePath(directory, dataset), `no ${dataset}`, { [dataset]: [] });
   }
   return directory;
 }
