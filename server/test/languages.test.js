@@ -90,6 +90,13 @@ test.each([
   expect(await getSubjects(phrase, language)).toEqual(expectedSubjects);
 });
 
+test.each(["abblitzen", "vertreiben", "verbergen"])(
+  "finds no noun in the unlisted German prefixed verb %s",
+  async (verb) => {
+    expect(await resolveWord(verb, "de")).toBeUndefined();
+  }
+);
+
 test.each([
   ["es", "Marcos"],
   ["ja", "山田"],

@@ -5,7 +5,7 @@ import { readKeyedItems } from "../read-tsv.js";
 const ROLES = Object.values(Role);
 const KEYS = [
   ...ROLES,
-  ...["head", "spaces", "elisions", "spellings", "linking elements", "surnames"],
+  ...["head", "spaces", "elisions", "spellings", "linking elements", "prefixes", "surnames"],
   ...["outer endings", "inner endings", "stem changes"]
 ];
 // A consonant letter on its own in a rule is the final consonant of the preceding syllable.
@@ -58,6 +58,7 @@ export function readGrammar(tag) {
       elisions: getItems("elisions"),
       spellings: getItems("spellings").map((item) => item.split(">")),
       linkingElements: getItems("linking elements"),
+      prefixes: getItems("prefixes"),
       surnames: getItems("surnames"),
       stemChanges: getItems("stem changes").map((item) => item.split(">")),
       outerEndings: getRecords("outer endings").flatMap(parseEndingRules),

@@ -2,6 +2,7 @@ import { isContentWord } from "./word-classes.js";
 
 const MIN_PART_LENGTH = 3;
 const MIN_SOLE_PART_LENGTH = 5;
+const MIN_PREFIXED_STEM_LENGTH = 4;
 
 /** Returns every way to read `word` as a closed compound, longest head first. */
 export function listCompoundSplits(word) {
@@ -19,22 +20,32 @@ function findModifier(modifier, language) {
   return [modifier, ...stems].map((stem) => language.findWord(stem)).find(Boolean);
 }
 
+/** Tests whether `modifier` is a prefix, alone or with a fragment of a stem: "ver", "versch". */
+function isPrefixFragment(modifier, language) {
+  const { prefixes } = language.grammar;
+  if (prefixes.includes(modifier)) return true;
+  const hasShortStem = prefixes.some(
+    (prefix) =>
+      modifier.startsWith(prefix) && modifier.length - prefix.length < MIN_PREFIXED_STEM_LENGTH
+  );
+  return hasShortStem && !findModifier(modifier, language);
+}
+
 /**
  * Splits a compound of `language` into two known parts, or else returns its one long known part:
- * a short one is often a coincidence.
+ * a short one is often a coincidence. A prefixed word is no compound: "verschwinden" has no "Wind".
  *
  * @returns {object[] | undefined} The `Segment` of each part.
  */
 export function splitCompound(word, language) {
-  const splits = listCompoundSplits(word).map(({ modifier, head }) => [
-    findModifier(modifier, language),
-    language.findWord(head)
-  ]);
+  const splits = listCompoundSplits(word)
+    .filter(({ modifier }) => !isPrefixFragment(modifier, language))
+    .map(({ modifier, head }) => [findModifier(modifier, language), language.findWord(head)]);
   const isPart = (part) => part !== undefined && isContentWord(part);
   const isLongPart = (part) => isPart(part) && part.text.length >= MIN_SOLE_PART_LENGTH;
   const solePart =
     splits.map(([, head]) => head).find(isLongPart) ??
-    splits.map(([modifier]) => modifier).findLast(isLongPart);
+    splits.map(([modifier]) => modifier).findLast((part) => isLongPart(part) && !part.isDerived);
   const parts = splits.find((split) => split.every(isPart)) ?? (solePart && [solePart]);
   return parts?.map((part) => ({ ...part, isDerived: true }));
 }
