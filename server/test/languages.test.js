@@ -97,6 +97,10 @@ test.each(["abblitzen", "vertreiben", "verbergen"])(
   }
 );
 
+test("finds no one-syllable noun in an unlisted Korean word", async () => {
+  expect(await resolveWord("공화당", "ko")).toBeUndefined();
+});
+
 test.each([
   ["es", "Marcos"],
   ["ja", "山田"],

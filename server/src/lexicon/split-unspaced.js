@@ -1,3 +1,5 @@
+import { Role } from "./word-classes.js";
+
 const MAX_TEXT_LENGTH = 40;
 const MAX_WORD_LENGTH = 12;
 const MAX_FULL_NAME_LENGTH = 3;
@@ -14,6 +16,7 @@ const SCRIPT_PATTERNS = [
 const PHONETIC_WORD_PATTERN = /^[\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Latin}ー]+$/u;
 // Korean separates its words, so two syllables without a space are one word or a name.
 const HANGUL_PAIR_PATTERN = /^\p{sc=Hangul}{2}$/u;
+const HANGUL_SYLLABLE_PATTERN = /^\p{sc=Hangul}$/u;
 const DIGIT_PATTERN = /\d$/;
 
 function getScript(character) {
@@ -63,6 +66,16 @@ function isFragment(segment, previous, next) {
   );
 }
 
+/**
+ * Tests whether a Korean syllable has another single syllable beside it. Most syllables are a noun or
+ * a particle, so such a sequence is an unlisted word: 무도회 is not 무 (radish), 도 and 회 (sashimi).
+ */
+function isSyllableFragment({ text, role }, previous, next) {
+  const isContentWord = !role || role === Role.GENERIC;
+  const hasSyllableNeighbor = [previous, next].some((neighbor) => neighbor?.text.length === 1);
+  return isContentWord && HANGUL_SYLLABLE_PATTERN.test(text) && hasSyllableNeighbor;
+}
+
 function joinUnknownRuns(segments) {
   const joinedSegments = [];
   for (const segment of segments) {
@@ -89,10 +102,11 @@ export function splitUnspaced(text, language) {
   }
   const segments = findBestPartition([...text], language);
   return joinUnknownRuns(
-    segments.map((segment, index) =>
-      isFragment(segment, segments[index - 1], segments[index + 1])
-        ? { text: segment.text }
-        : segment
-    )
+    segments.map((segment, index) => {
+      const neighbors = [segments[index - 1], segments[index + 1]];
+      const isUnknown =
+        isFragment(segment, ...neighbors) || isSyllableFragment(segment, ...neighbors);
+      return isUnknown ? { text: segment.text } : segment;
+    })
   );
 }
