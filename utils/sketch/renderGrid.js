@@ -51,16 +51,20 @@ export function renderGrid(cells, size, palette) {
     const { lines, fills } = getSketchParts(sketch, size);
     const origin = `M${Math.round(left / unitSize)} ${Math.round(top / unitSize)}`;
     addToLayers(fillLayers, listVisibleFills(fills, palette), origin);
-    lines.forEach((line, index) => {
-      // The last line, usually the only one, keeps its stored path and is never parsed.
-      if (index === lines.length - 1) {
-        const [path] = renderPlainLine(line, size, palette);
-        mainLinePaths.push({ ...path, transform: [size, 0, 0, size, left, top], testID });
+    const mainLine = lines.at(-1);
+    if (!mainLine) continue;
+    // The lines in the last colour, usually all, keep their stored paths and are never parsed.
+    let svgPath = "";
+    for (const line of lines) {
+      if (line.color === mainLine.color) {
+        svgPath += line.svgPath;
       } else {
         if (!linesByColor.has(line.color)) linesByColor.set(line.color, { ...line, svgPath: "" });
         linesByColor.get(line.color).svgPath += origin + getRelativeData(line);
       }
-    });
+    }
+    const [path] = renderPlainLine(mainLine, size, palette);
+    mainLinePaths.push({ ...path, d: svgPath, transform: [size, 0, 0, size, left, top], testID });
   }
 
   const transform = [unitSize, 0, 0, unitSize, 0, 0];
