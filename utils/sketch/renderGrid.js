@@ -19,8 +19,8 @@ const getRelativeData = memoizeByReference((part) => {
   const commands = [];
   for (const coordinates of splitSvgPath(part.svgPath)) {
     for (let index = 0; index < coordinates.length; index += 2) {
-      const deltaX = Math.round(coordinates[index] * UNIT_COUNT) - x;
-      const deltaY = Math.round(coordinates[index + 1] * UNIT_COUNT) - y;
+      const deltaX = Math.round(Number.parseFloat(coordinates[index]) * UNIT_COUNT) - x;
+      const deltaY = Math.round(Number.parseFloat(coordinates[index + 1]) * UNIT_COUNT) - y;
       commands.push(`${index === 0 ? "m" : "l"}${deltaX} ${deltaY}`);
       x += deltaX;
       y += deltaY;

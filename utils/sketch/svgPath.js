@@ -1,7 +1,8 @@
 import { MAX_SVG_PATH_LENGTH } from "../../constants/limits.js";
 
 const COORDINATE = String.raw`(?:0(?:\.\d{1,20})?|1(?:\.0{1,20})?|\.\d{1,20})`;
-const COMMAND = new RegExp(`[ML] ?${COORDINATE}[ ,]${COORDINATE} ?`, "g");
+// The repetition is bounded, because each one takes space on the backtracking stack.
+const COMMANDS = new RegExp(`(?:[ML] ?${COORDINATE}[ ,]${COORDINATE} ?){1,32}`, "g");
 // A subpath with fewer than three points.
 const DEGENERATE_RING = /M[^ML]*(?:L[^ML]*)?(?:M|$)/;
 
@@ -15,7 +16,7 @@ export function isValidSvgPath(value) {
     value.length <= MAX_SVG_PATH_LENGTH &&
     value.startsWith("M") &&
     value.includes("L") &&
-    value.replace(COMMAND, "") === ""
+    value.replace(COMMANDS, "") === ""
   );
 }
 
@@ -40,7 +41,10 @@ export function parseSvgPath(svgPath, scale = 1) {
   return splitSvgPath(svgPath).map((coordinates) => {
     const points = [];
     for (let index = 0; index < coordinates.length; index += 2) {
-      points.push([coordinates[index] * scale, coordinates[index + 1] * scale]);
+      points.push([
+        Number.parseFloat(coordinates[index]) * scale,
+        Number.parseFloat(coordinates[index + 1]) * scale
+      ]);
     }
     return points;
   });
