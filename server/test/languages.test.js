@@ -47,6 +47,13 @@ describe("the choice of language", () => {
   test.each(["bannana", "kittensofa"])("does not correct or split %s in Spanish", async (word) => {
     expect(await resolveWord(word, "es")).toBeUndefined();
   });
+
+  test.each([
+    ["es", "autoritarismo"],
+    ["fr", "incarnation"]
+  ])("does not split the unlisted %s word %s as a German compound", async (language, word) => {
+    expect(await resolveWord(word, language)).toBeUndefined();
+  });
 });
 
 test.each([

@@ -6,10 +6,11 @@ import { isSafeLoanword } from "./term-lookup.js";
 import { segmentTokens } from "./tokenize.js";
 import { Category, Role } from "./word-classes.js";
 
-function splitWord(text, language) {
+function splitWord(text, language, { isRequested }) {
   const { isUnspaced, linkingElements } = language.grammar;
   if (isUnspaced) return splitUnspaced(text, language);
-  return linkingElements.length > 0 ? splitCompound(text, language) : undefined;
+  // A word of another language contains parts by coincidence: French "incarnation" has no "Nation".
+  return isRequested && linkingElements.length > 0 ? splitCompound(text, language) : undefined;
 }
 
 /**
@@ -20,7 +21,11 @@ export function listForeignSegments(tokens, language, { isName, isRequested }) {
   return segmentTokens(tokens, (run) => language.findWord(run)).flatMap((text) => {
     const segment = language.findWord(text);
     if (isName(text)) return isRequested && segment && !segment.isDerived ? segment : { text };
-    return segment ?? language.findKeyword(text) ?? splitWord(text, language) ?? { text };
+    return (
+      segment ??
+      language.findKeyword(text) ??
+      splitWord(text, language, { isRequested }) ?? { text }
+    );
   });
 }
 
