@@ -43,8 +43,8 @@ export const MAX_COMPACT_FONT_SCALE = 1.25;
 // Caveat's glyphs are small for their font size. `sizeScale` gives each script the same visual size.
 export const HANDWRITING_FONTS = {
   latin: { fontFamily: FONTS.handwriting, sizeScale: 1 },
-  korean: { fontFamily: "NanumPenScript_400Regular", sizeScale: 1.04 },
-  japanese: { fontFamily: "KleeOne_600SemiBold", sizeScale: 0.72 },
+  korean: { fontFamily: "NanumPenScript_400Regular", sizeScale: 1.12 },
+  japanese: { fontFamily: "KleeOne_600SemiBold", sizeScale: 0.76 },
   chinese: { fontFamily: "MaShanZheng_400Regular", sizeScale: 0.82 },
   system: { fontFamily: undefined, sizeScale: 0.72 }
 };

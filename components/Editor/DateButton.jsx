@@ -23,7 +23,7 @@ function DateButton({ date, onChange }) {
 
   function getLabel() {
     const day = formatShortDay(shownDate);
-    if (shownDate === today) return t`Today, ${day}`;
+    if (shownDate === today) return isNarrow ? t`Today` : t`Today, ${day}`;
     if (shownDate === shiftDate(today, { days: -1 }) && !isNarrow) return t`Yesterday, ${day}`;
     return getYear(shownDate) === getYear(today) ? day : formatShortDate(shownDate);
   }

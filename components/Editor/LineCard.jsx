@@ -44,8 +44,9 @@ export default function LineCard({
     onChangeText: (newText) => onChange({ text: newText })
   });
   const { variant, lineHeight, minRows, maxRows, sketchSize } = LAYOUTS[layout];
+  const placeholder = t`How was your day?`;
   const textStyle = useScaledTextStyle(
-    { ...useHandwritingStyle(text, variant), lineHeight },
+    { ...useHandwritingStyle(text || placeholder, variant), lineHeight },
     MAX_COMPACT_FONT_SCALE
   );
   const getHeight = (rowCount) => rowCount && Math.ceil(textStyle.lineHeight * rowCount) + 2;
@@ -59,7 +60,7 @@ export default function LineCard({
         <TextInput
           ref={inputRef}
           aria-label={t`Your line`}
-          placeholder={t`How was your day?`}
+          placeholder={placeholder}
           placeholderTextColor={colors.textSecondary}
           multiline
           enterKeyHint="done"

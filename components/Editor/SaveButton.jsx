@@ -34,5 +34,5 @@ export default function SaveButton({ editor, picker }) {
 }
 
 const styles = StyleSheet.create({
-  button: { marginRight: SCREEN_PADDING - 8, paddingHorizontal: 20 }
+  button: { marginRight: SCREEN_PADDING - 8, minWidth: 76 }
 });

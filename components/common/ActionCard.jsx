@@ -27,7 +27,13 @@ export default function ActionCard({
           {detail}
         </AppText>
       </View>
-      <Button label={actionLabel} variant="secondary" isCompact onPress={onAction} />
+      <Button
+        label={actionLabel}
+        variant="secondary"
+        isCompact
+        onPress={onAction}
+        style={styles.action}
+      />
       {onDismiss && <IconButton icon="x" label={t`No thanks`} onPress={onDismiss} />}
     </Card>
   );
@@ -42,5 +48,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10
   },
   dismissibleCard: { paddingRight: 2 },
+  action: { paddingHorizontal: 13 },
   texts: { flex: 1, paddingRight: 8 }
 });

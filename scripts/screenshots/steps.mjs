@@ -18,6 +18,11 @@ export const fill = (name, text) => (page) => fillField(page, name, text);
 export const selectTab = (name) => (page) => pressControl(page, name, "tab");
 export const toggle = (name) => (page) => pressControl(page, name, "switch");
 export const waitForText = (text) => (page) => page.getByText(text).first().waitFor();
+export const waitForYear = (page) =>
+  page
+    .getByTestId(/^mini-month-/)
+    .last()
+    .waitFor();
 export const selectRainSuggestion = (page) => pressControl(page.getByTestId("suggestions"), "rain");
 export const writeLine = (text) => runSteps(fill("Your line", text), selectRainSuggestion);
 export const reopen = (path, scenarios) => (page) =>

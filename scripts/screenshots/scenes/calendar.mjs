@@ -6,6 +6,7 @@ import {
   fill,
   selectTab,
   waitForText,
+  waitForYear,
   writeLine
 } from "../steps.mjs";
 
@@ -27,10 +28,10 @@ export default {
   "month-chooser": createMainScene("/", SAMPLE, /^October 2026/),
   "month-earlier-years": createMainScene("/", SAMPLE, /^Earlier years/),
   "month-damaged": createScene("/", `${SAMPLE},damaged-month`),
-  year: createMainScene("/year/2026", SAMPLE),
-  "year-full": createScene("/year/2025", SAMPLE),
-  "year-feelings": createMainScene("/year/2025", SAMPLE, selectTab("Feelings")),
-  "year-damaged": createMainScene("/year/2026", `${SAMPLE},damaged-month`),
+  year: createMainScene("/year/2026", SAMPLE, waitForYear),
+  "year-full": createScene("/year/2025", SAMPLE, waitForYear),
+  "year-feelings": createMainScene("/year/2025", SAMPLE, waitForYear, selectTab("Feelings")),
+  "year-damaged": createMainScene("/year/2026", `${SAMPLE},damaged-month`, waitForYear),
   "year-empty": createScene("/year/2026", ""),
   day: createMainScene("/day/2026-10-21", SAMPLE),
   "day-drawn": createScene("/day/2026-10-16", SAMPLE),

@@ -5,7 +5,15 @@ import {
   createDayOneExport,
   createDaylioExport
 } from "../../../test/import/support/sampleExports.cjs";
-import { SAMPLE, createMainScene, createScene, reopen, runSteps, waitForText } from "../steps.mjs";
+import {
+  SAMPLE,
+  createMainScene,
+  createScene,
+  reopen,
+  runSteps,
+  waitForText,
+  waitForYear
+} from "../steps.mjs";
 
 const readProjectFile = (path) => readFileSync(new URL(`../../../${path}`, import.meta.url));
 const LINES = JSON.parse(readProjectFile("dev/sampleLines.json")).map(([, line]) => line);
@@ -115,7 +123,7 @@ export default {
   "import-done": createScene("/import", "", importDiary),
   "imported-day": createScene("/import", "", importDiary, reopen("/day/2024-06-15", "")),
   "imported-month": createScene("/import", "", importDiary, reopen("/", ""), waitForText(/ago/)),
-  "imported-year": createScene("/import", "", importDiary, "Year view"),
+  "imported-year": createScene("/import", "", importDiary, reopen("/year/2024", ""), waitForYear),
   ...Object.fromEntries(
     Object.entries(REFUSED_CONTENTS).map(([name, content]) => [
       `import-refused-${name}`,

@@ -1,5 +1,5 @@
 // These scenes run in every language, so they find controls by role and index, not by name.
-import { SAMPLE, createScene } from "../steps.mjs";
+import { SAMPLE, createScene, waitForYear } from "../steps.mjs";
 
 const LINES_BY_LANGUAGE = {
   es: "Paseo bajo la lluvia, luego café y un buen libro",
@@ -19,17 +19,14 @@ async function writeLocalLine(page) {
 
 const pressByIndex = (role, index) => (page) => page.getByRole(role).nth(index).click();
 const pressSave = pressByIndex("button", 2);
-const openToday = async (page) => {
-  await page.getByTestId("month-pager").waitFor();
-  await page.goto(new URL("/day/2026-10-22", page.url()).href);
-};
+const openToday = (page) => page.getByTestId("day-2026-10-22").click();
 const createTranslatedScene = (...values) => ({ ...createScene(...values), isTranslated: true });
 
 export default {
   month: createTranslatedScene("/", SAMPLE),
   "month-empty": createTranslatedScene("/", ""),
   "month-backup-invitation": createTranslatedScene("/", `${SAMPLE},backup-invitation`),
-  year: createTranslatedScene("/year/2025", SAMPLE),
+  year: createTranslatedScene("/year/2025", SAMPLE, waitForYear),
   day: createTranslatedScene("/editor", SAMPLE, writeLocalLine, pressSave, openToday),
   "editor-library": createTranslatedScene("/editor", "", writeLocalLine),
   "editor-word": createTranslatedScene("/editor", "", pressByIndex("tab", 1)),

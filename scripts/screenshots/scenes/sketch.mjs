@@ -1,5 +1,5 @@
 import { pressControl } from "../../../test/browser/support/phonePage.mjs";
-import { SAMPLE, createScene } from "../steps.mjs";
+import { SAMPLE, createScene, waitForYear } from "../steps.mjs";
 
 const GRAPHITE_STEPS = ["Settings", (page) => pressControl(page, "Graphite", "radio")];
 
@@ -7,5 +7,5 @@ export default {
   "settings-graphite": createScene("/", SAMPLE, ...GRAPHITE_STEPS),
   "month-graphite": createScene("/", SAMPLE, ...GRAPHITE_STEPS, "Back"),
   "day-graphite": createScene("/", SAMPLE, ...GRAPHITE_STEPS, "Back", /October 20,/),
-  "year-graphite": createScene("/", SAMPLE, ...GRAPHITE_STEPS, "Back", "Year view")
+  "year-graphite": createScene("/", SAMPLE, ...GRAPHITE_STEPS, "Back", "Year view", waitForYear)
 };
