@@ -13,9 +13,6 @@ import useHandwritingStyle from "../../hooks/language/useHandwritingStyle";
 // Android clips text at its padding, so a space makes room for a last letter that leans out.
 const HANDWRITING_SUFFIX = Platform.OS === "android" ? NO_BREAK_SPACE : null;
 
-// Short compact text fits at the default size, and fitting it would cost a native layout pass.
-const MAX_SHORT_TEXT_LENGTH = 5;
-
 function StyledText({
   variant,
   textStyle,
@@ -28,9 +25,6 @@ function StyledText({
 }) {
   const colors = useColors();
   const scaledStyle = useScaledTextStyle(textStyle, maxScale);
-  const mayOverflow =
-    scaledStyle.fontSize > textStyle.fontSize ||
-    String(props.children).length > MAX_SHORT_TEXT_LENGTH;
   return (
     <Text
       allowFontScaling={false}
@@ -38,7 +32,8 @@ function StyledText({
       lineBreakStrategyIOS="standard"
       textBreakStrategy={isCentered ? "balanced" : undefined}
       numberOfLines={isCompact ? 1 : undefined}
-      adjustsFontSizeToFit={isCompact && mayOverflow}
+      // Compact text fits at the default size, and fitting costs a native layout pass.
+      adjustsFontSizeToFit={isCompact && scaledStyle.fontSize > textStyle.fontSize}
       style={[scaledStyle, { color: colors[color] }, isCentered && { textAlign: "center" }, style]}
       {...props}
     />
