@@ -1,5 +1,5 @@
 import { mergeIntoDiary, undoBulkChange } from "../../storage/backup/bulkChanges";
-import { FOREIGN_TEXT, compareFile, mergeFile } from "../backup/support/backupScenarios";
+import { FOREIGN_TEXT, compareFile, mergeFile, runBackup } from "../backup/support/backupScenarios";
 import { createBackupText } from "../support/backupFixtures";
 import { createEntry } from "../support/diaryFixtures";
 import {
@@ -114,6 +114,19 @@ describe("recovery", () => {
     await storage.diary.acceptLostDays();
 
     expect(await storage.recoveryCopy.findOffer()).toMatchObject({ dayCount: 1 });
+  });
+
+  test("from an older copy does not overwrite a later edit in the cloud file", async () => {
+    const intactStorage = await openWithCopy();
+    await saveDay(intactStorage.diary, "2026-02-01", { text: "Edited after the copy" });
+    await runBackup(intactStorage);
+    removeValues(intactStorage.keyValueStore, /:month:2026-02/);
+    const storage = await openStorage(intactStorage);
+    await readDays(storage.diary);
+
+    await storage.recoveryCopy.recoverDays();
+
+    expect(await runBackup(storage)).toBe("conflict");
   });
 
   test("after a wipe returns the reminder time", async () => {
