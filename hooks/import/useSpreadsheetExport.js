@@ -1,8 +1,8 @@
 import { useLingui } from "@lingui/react/macro";
 import { useServices } from "../../contexts/ServicesContext";
 import { useDiaryStore } from "../../contexts/StorageContext";
+import { createScheduler } from "../../utils/common/scheduler";
 import { getToday } from "../../utils/dates/localTime";
-import { createScheduler } from "../../utils/import/scheduler";
 import {
   createSpreadsheetWriter,
   describeSpreadsheetFile

@@ -1,7 +1,4 @@
-import { throwIfAborted } from "../../utils/common/abort";
-import { yieldToEventLoop } from "../../utils/common/batches";
-
-const MAX_TASK_DURATION_MS = 25;
+import { createScheduler } from "../../utils/common/scheduler";
 
 /**
  * Returns `reportSteps(stepCount)` for an operation of `totalStepCount` steps. It calls
@@ -9,16 +6,13 @@ const MAX_TASK_DURATION_MS = 25;
  * AbortError once `signal` is aborted.
  */
 export function createProgressTracker(totalStepCount, { onProgress, signal }) {
+  const { yieldIfDue } = createScheduler({ signal });
   let completedStepCount = 0;
-  let taskStartTime = Date.now();
 
   return async function reportSteps(stepCount) {
     completedStepCount += stepCount;
-    if (stepCount > 0) onProgress?.(completedStepCount / totalStepCount);
-    if (Date.now() - taskStartTime > MAX_TASK_DURATION_MS) {
-      await yieldToEventLoop();
-      taskStartTime = Date.now();
-    }
-    throwIfAborted(signal);
+    const fraction = completedStepCount / totalStepCount;
+    if (stepCount > 0) onProgress?.(fraction);
+    await yieldIfDue(fraction);
   };
 }

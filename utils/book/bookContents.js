@@ -1,4 +1,4 @@
-import { createScheduler } from "../import/scheduler";
+import { createScheduler } from "../common/scheduler";
 import { createThumbnail } from "../sketch/thumbnail";
 import {
   MAX_DETAILED_BYTES,

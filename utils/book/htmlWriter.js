@@ -1,6 +1,6 @@
 import { escape } from "html-escaper";
 import { LIGHT_COLORS } from "../../constants/colors";
-import { createScheduler } from "../import/scheduler";
+import { createScheduler } from "../common/scheduler";
 import { ROOT_PROPS } from "../sketch/renderSketch";
 import { writeAttributes } from "../sketch/svgWriter";
 import { writeFontRules } from "./fontRules";

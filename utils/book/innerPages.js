@@ -1,6 +1,6 @@
+import { createScheduler } from "../common/scheduler";
 import { getMonth } from "../dates/dates";
 import { getPeriodType } from "../dates/periods";
-import { createScheduler } from "../import/scheduler";
 import { getLibrarySketch, toLibraryId } from "../sketch/library";
 import {
   createSpacer,

@@ -1,4 +1,5 @@
 // The import pipeline, from a file to the days that it would add. It writes nothing.
+import { createScheduler } from "../common/scheduler";
 import { compareByDate } from "../dates/dates";
 import { composeWords } from "./composeWords";
 import { createEntries } from "./createEntries";
@@ -8,7 +9,6 @@ import { ImportError } from "./ImportError";
 import { listUnknownLabels, toMoodKey } from "./moodLabels";
 import { countBackupOmissions, countOmissions } from "./omissions";
 import { readSource } from "./readSource";
-import { createScheduler } from "./scheduler";
 
 const READING_SHARE = 0.85;
 

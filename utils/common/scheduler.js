@@ -1,5 +1,5 @@
-import { throwIfAborted } from "../common/abort";
-import { yieldToEventLoop } from "../common/batches";
+import { throwIfAborted } from "./abort";
+import { yieldToEventLoop } from "./batches";
 
 // By time and not by count, because one entry can be a word or many pages.
 const TIME_SLICE_MS = 25;
