@@ -104,6 +104,13 @@ test.each(["abblitzen", "vertreiben", "verbergen"])(
   }
 );
 
+test.each([
+  ["ja", "草笛", "flute"],
+  ["ko", "콩밭", "field"]
+])("draws the unlisted %s compound %s as its head, %s", async (language, word, englishTerm) => {
+  await expectPictureOf(englishTerm, word, language);
+});
+
 test("finds no one-syllable noun in an unlisted Korean word", async () => {
   expect(await resolveWord("공화당", "ko")).toBeUndefined();
 });

@@ -6,7 +6,7 @@ const ROLES = Object.values(Role);
 const KEYS = [
   ...ROLES,
   ...["head", "spaces", "elisions", "spellings", "linking elements", "prefixes", "surnames"],
-  ...["outer endings", "inner endings", "stem changes"]
+  ...["outer endings", "inner endings", "stem changes", "compound heads"]
 ];
 // A consonant letter on its own in a rule is the final consonant of the preceding syllable.
 const FINAL_JAMO = {
@@ -59,6 +59,7 @@ export function readGrammar(tag) {
       spellings: getItems("spellings").map((item) => item.split(">")),
       linkingElements: getItems("linking elements"),
       prefixes: getItems("prefixes"),
+      compoundHeads: getItems("compound heads"),
       surnames: getItems("surnames"),
       stemChanges: getItems("stem changes").map((item) => item.split(">")),
       outerEndings: getRecords("outer endings").flatMap(parseEndingRules),

@@ -4,7 +4,8 @@ import { readSubjects } from "../subjects/read-subjects.js";
 import { readIdentityWords, readWords, toVocabularyTerm } from "./read-words.js";
 
 /**
- * Returns one message for each duplicate word and each meaning without a picture in language `tag`.
+ * Returns one message for each duplicate word, unlisted compound head and meaning without a picture
+ * in language `tag`.
  *
  * @param {object} repository An object with the methods of `LexiconRepository`.
  */
@@ -14,6 +15,10 @@ export async function findLanguageErrors(tag, repository) {
   const messages = findDuplicates(
     records.map(({ location, word }) => ({ location, key: toVocabularyTerm(word, grammar) }))
   );
+  const words = new Set(records.map(({ word }) => word));
+  for (const head of grammar.compoundHeads.filter((character) => !words.has(character))) {
+    messages.push(`data/languages/${tag}/grammar.tsv: the compound head "${head}" is not a word`);
+  }
 
   const subjectNames = new Set(readSubjects().map(({ name }) => name));
   const { careMatcher } = await repository.getLanguage(ENGLISH);

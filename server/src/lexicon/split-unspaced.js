@@ -94,8 +94,7 @@ function findWordAfterSurname(text, language) {
   return word?.text.length > 1 && !word.isDerived ? word : undefined;
 }
 
-/** Splits text that has no spaces between its words into `Segment`s of `language`. */
-export function splitUnspaced(text, language) {
+function splitListedWords(text, language) {
   if (text.length > MAX_TEXT_LENGTH || HANGUL_PAIR_PATTERN.test(text)) return [{ text }];
   if (text.length <= MAX_FULL_NAME_LENGTH && language.grammar.surnames.includes(text[0])) {
     return [findWordAfterSurname(text, language) ?? { text }];
@@ -109,4 +108,15 @@ export function splitUnspaced(text, language) {
       return isUnknown ? { text: segment.text } : segment;
     })
   );
+}
+
+/**
+ * Splits text that has no spaces between its words into `Segment`s of `language`. An unlisted last
+ * word that ends with one of the grammar's `compoundHeads` is read as that head: 笛 (flute) for 草笛.
+ */
+export function splitUnspaced(text, language) {
+  const segments = splitListedWords(text, language);
+  const head = text.at(-1);
+  if (segments.at(-1).isKnown || !language.grammar.compoundHeads.includes(head)) return segments;
+  return [...segments.slice(0, -1), language.findWord(head)];
 }
