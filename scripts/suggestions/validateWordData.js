@@ -1,7 +1,7 @@
 import { DEFAULT_LANGUAGE } from "../../constants/languages.js";
 import { loadLibraryItems, loadWordData } from "../../locales/wordData.js";
 import { getDrawingName } from "../../utils/search/drawingTerms.js";
-import { CARE_LIST_NAMES } from "../../utils/suggestion/careRules.js";
+import { CARE_LIST_NAMES, CAUTION_LIST_NAMES } from "../../utils/suggestion/careRules.js";
 import { getGrammar } from "../../utils/suggestion/grammar.js";
 import { getLanguageIndex, LEVEL_WEIGHTS } from "../../utils/suggestion/languageIndex.js";
 import { suggestSlugs } from "../../utils/suggestion/rankDrawings.js";
@@ -18,7 +18,7 @@ const MAX_DATA_BYTES = 170_000;
 const LEVELS = Object.keys(LEVEL_WEIGHTS);
 const KEYS_BY_FILE = {
   vocabulary: ["drawings", "neutral"],
-  care: ["classes", "fillers", "identity", ...CARE_LIST_NAMES],
+  care: ["classes", "fillers", "identity", ...CARE_LIST_NAMES, ...CAUTION_LIST_NAMES],
   grammar: splitList(`
     hasSpaces correctsSpelling rewrites negators delimiters fillers numbers commonWords compounds
     minStemLength endings negatedEndings stemPatterns irregularForms
@@ -98,11 +98,12 @@ function listTermErrors(language) {
     Object.values(drawings).flatMap((drawing) => LEVELS.map((level) => drawing[level]))
   );
   const careTerms = parseLists(CARE_LIST_NAMES.map((listName) => care[listName]));
+  const cautionTerms = parseLists(CAUTION_LIST_NAMES.map((listName) => care[listName]));
   const { entriesByTerm } = getLanguageIndex(language).cueTable;
   return [
     ...formatErrors(
       "Terms that tokenize() never produces",
-      [...cues, ...careTerms, ...parseLists([neutral, care.identity])].filter(
+      [...cues, ...careTerms, ...cautionTerms, ...parseLists([neutral, care.identity])].filter(
         (term) => !term.split(WORD_JOINER).every(isReachable)
       )
     ),
@@ -110,7 +111,10 @@ function listTermErrors(language) {
       "Class members of several words",
       parseLists([...wordClasses.values()]).filter((term) => term.includes(WORD_JOINER))
     ),
-    ...formatErrors("Duplicate terms in care.json", listDuplicates(careTerms)),
+    ...formatErrors(
+      "Duplicate terms in care.json",
+      [careTerms, cautionTerms].flatMap(listDuplicates)
+    ),
     ...formatErrors(
       "Neutral terms that are also cues",
       parseLists([neutral]).filter((term) => entriesByTerm.get(term).weights)

@@ -8,7 +8,8 @@ const { resolveWord, getSubjects, getAllSubjects } = await useLexicon();
 test.each([
   ["en", "dad passed", "death"],
   ["en", "sarah passed", "death"],
-  ["en", "put the dog to sleep", "death"],
+  ["en", "put the dog to sleep", "pet loss"],
+  ["es", "murió mi gato", "pet loss"],
   ["en", "lost the baby", "loss"],
   ["en", "terminal cancer", "cancer"],
   ["en", "hang myself", "harm"],
@@ -24,7 +25,9 @@ test.each([
   ["de", "Oma ist gestorben", "death"],
   ["ja", "もう死にたい", "harm"],
   ["ko", "할머니가 돌아가셨다", "death"],
-  ["zh", "爷爷走了", "death"]
+  ["zh", "爷爷去世了", "death"],
+  // Also means that he left, so it gets no gravestone.
+  ["zh", "爷爷走了", "loss"]
 ])("reads %s %s as a whole, about %s", async (language, phrase, topic) => {
   expect(await resolveWord(phrase, language)).toEqual({
     matchType: "care",
@@ -75,6 +78,37 @@ test("draws an illness alone", async () => {
 
 test("letters a phrase that may be painful", async () => {
   expect(await resolveWord("found him on the floor")).toBeUndefined();
+});
+
+test.each([
+  ["a word of failure", "es", "fiesta cancelada"],
+  ["a word of parting", "es", "adiós, Canela"],
+  ["an insult", "en", "they called me a monkey"],
+  ["a sentence of two subjects", "fr", "Caramel s'est endormi"],
+  ["a drink and a qualifier", "en", "beer for breakfast"],
+  ["a drink and an unknown word", "es", "qzxv vodka"],
+  ["a means and an abstract word", "en", "rope decision"]
+])("letters an unrecognized phrase with %s", async (_description, language, phrase) => {
+  expect(await resolveWord(phrase, language)).toBeUndefined();
+});
+
+test.each([
+  ["en", "wine with Anna", "wine"],
+  ["en", "Anna's birthday party", "party"],
+  ["en", "old stone bridge", "bridge"],
+  ["en", "I saw a heron", "heron"],
+  ["es", "cerveza fría", "beer"],
+  ["zh", "和朋友喝啤酒", "beer"]
+])("keeps the picture of the plain %s %s", async (language, phrase, expectedSubject) => {
+  expect(await getSubjects(phrase, language)).toContain(expectedSubject);
+});
+
+test.each([
+  ["es", "molestaría"],
+  ["es", "look deportivo"],
+  ["en", "deportivo"]
+])("applies no other language's wildcard in %s to %s", async (language, phrase) => {
+  expect((await resolveWord(phrase, language))?.matchType).not.toBe("care");
 });
 
 test("draws no weapon for one word of a phrase", async () => {

@@ -2,6 +2,7 @@ import * as fc from "fast-check";
 import libraryItems from "../../assets/library.json";
 import { LANGUAGES } from "../../constants/languages";
 import { loadWordData } from "../../locales/wordData";
+import { findSketchableWord } from "../../utils/suggestion/findSketchableWord";
 import { rankDrawings, suggestSlugs } from "../../utils/suggestion/rankDrawings";
 import { parseTerms, splitList } from "../../utils/suggestion/tokenize";
 
@@ -45,6 +46,35 @@ describe("a painful line", () => {
 
 test("a negated drink is not suggested", () => {
   expect(suggestInEnglish("Dinner without wine")).not.toContain("wine");
+});
+
+describe("a line in wording that no topic lists", () => {
+  it.each([
+    ["parting", "Goodbye Biscuit", "cookie"],
+    ["setback", "Sold the crib", "baby"],
+    ["habit", "Beer for breakfast", "beer"],
+    ["sorrow", "So sad about the wedding", "wedding"]
+  ])("with a %s term, %s suggests no %s", (_kind, text, slug) => {
+    expect(suggestInEnglish(text)).not.toContain(slug);
+  });
+
+  it.each(["They called me a monkey", "Picked out a bridge"])(
+    "%s offers no word to sketch",
+    (text) => {
+      expect(findSketchableWord(text, { language: "en" })).toBeNull();
+    }
+  );
+
+  it.each([
+    ["Wine with Anna last night", "wine"],
+    ["Birthday cake again", "cake"]
+  ])("the happy %s keeps %s", (text, slug) => {
+    expect(suggestInEnglish(text)[0]).toBe(slug);
+  });
+});
+
+test("a figurative death suggests no gravestone", () => {
+  expect(suggestSlugs("Die Party war der Tod", "de")).toEqual(["party"]);
 });
 
 describe("identity words", () => {

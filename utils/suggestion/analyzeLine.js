@@ -1,11 +1,26 @@
 import { listTopics } from "./careRules.js";
 import { detectLanguages } from "./detectLanguages.js";
-import { findMatches, findOverlappingMatches } from "./findMatches.js";
-import { getLanguageIndex } from "./languageIndex.js";
+import { containsMatch, findMatches, findOverlappingMatches } from "./findMatches.js";
+import { getLanguageIndex, LEVEL_WEIGHTS } from "./languageIndex.js";
 import { markNegatedMatches } from "./negation.js";
 
+const isNegation = ({ entry, isNegated }) =>
+  isNegated || entry.negatesFollowing || entry.negatesPreceding;
+
+const isSorrowCue = ({ entry: { weights }, isNegated }) =>
+  !isNegated && (weights?.sad >= LEVEL_WEIGHTS.direct || weights?.lonely >= LEVEL_WEIGHTS.direct);
+
+/** Returns the list names of the `cautionMatches` outside harmless terms. Sorrow is a setback too. */
+function listCautions(cautionMatches, careMatches, cueMatches) {
+  const harmlessMatches = careMatches.filter(({ entry }) => entry.listName === "harmless");
+  const listNames = cautionMatches
+    .filter((match) => !harmlessMatches.some((outerMatch) => containsMatch(outerMatch, match)))
+    .map(({ entry }) => entry.listName);
+  return cueMatches.some(isSorrowCue) ? [...listNames, "setback"] : listNames;
+}
+
 function analyzeInLanguage(text, language) {
-  const { grammar, cueTable, careTable, readWords } = getLanguageIndex(language);
+  const { grammar, cueTable, careTable, cautionTable, readWords } = getLanguageIndex(language);
   const words = readWords(text);
   const cueMatches = findMatches(words, cueTable);
   markNegatedMatches(cueMatches, words, grammar);
@@ -18,7 +33,9 @@ function analyzeInLanguage(text, language) {
     careMatches,
     topics,
     isPainful: topics.length > 0,
-    isSensitive: careMatches.some(({ entry }) => entry.listName === "sensitive")
+    isSensitive: careMatches.some(({ entry }) => entry.listName === "sensitive"),
+    cautions: listCautions(findOverlappingMatches(words, cautionTable), careMatches, cueMatches),
+    hasNegation: cueMatches.some(isNegation)
   };
 }
 
@@ -45,8 +62,8 @@ let lastCall = null;
 
 /**
  * Reads `text` in its language and returns `{ language, words, cueMatches, careMatches, topics,
- * isPainful, isSensitive }`. Of several possible languages, the one that knows the most words wins;
- * on a tie, one in which the line is painful, and then `appLanguage`.
+ * isPainful, isSensitive, cautions, hasNegation }`. Of several possible languages, the one that
+ * knows the most words wins; on a tie, one in which the line is painful, and then `appLanguage`.
  */
 export function analyzeLine(text, appLanguage) {
   if (lastCall?.text !== text || lastCall.appLanguage !== appLanguage) {

@@ -47,13 +47,43 @@ export const CARE_LIST_NAMES = [
   "harmless"
 ];
 
-const FESTIVE_SLUGS = new Set(
-  splitList(`
-    smile laugh excited party balloons cake champagne fireworks trophy exam lucky-clover wine beer
-    cocktail dancing dice gift sunglasses ferris-wheel pumpkin cupcake lantern wedding easter-egg
-    christmas-tree
+const ADDICTIVE_SLUGS = splitList("wine beer cocktail champagne dice");
+const OCCASION_SLUGS = splitList("party balloons fireworks trophy wedding");
+
+const FESTIVE_SLUGS = new Set([
+  ...ADDICTIVE_SLUGS,
+  ...OCCASION_SLUGS,
+  ...splitList(`
+    smile laugh excited cake exam lucky-clover dancing gift sunglasses ferris-wheel pumpkin cupcake
+    lantern easter-egg christmas-tree
   `)
-);
+]);
+
+// The elephant and the cow stand for the animals that people are called as an insult.
+const RISKY_SLUGS = [
+  ...FESTIVE_SLUGS,
+  ...splitList("baby ring couple two-women two-men medicine haircut elephant cow")
+];
+
+// Pets are named after these: "Goodbye, Biscuit".
+const TREAT_SLUGS = splitList(`
+  cookie chocolate doughnut croissant pancakes ice-cream bread apple strawberry salad noodles rice
+  sushi taco coffee tea juice bee
+`);
+
+/** The drawings that would hurt if a line were painful in wording that no topic lists. */
+const WITHHELD_SLUGS_BY_CAUTION = {
+  parting: new Set([...RISKY_SLUGS, ...TREAT_SLUGS]),
+  setback: new Set(RISKY_SLUGS),
+  habit: new Set(ADDICTIVE_SLUGS)
+};
+const SLUGS_WITHHELD_BY_NEGATION = new Set([...ADDICTIVE_SLUGS, ...OCCASION_SLUGS]);
+
+/** Lists of common words, which never make a line painful. They may repeat other lists' terms. */
+export const CAUTION_LIST_NAMES = Object.keys(WITHHELD_SLUGS_BY_CAUTION);
+
+const isWithheld = (slug, cautions) =>
+  cautions.some((listName) => WITHHELD_SLUGS_BY_CAUTION[listName].has(slug));
 
 // May be the cause of a death or an illness.
 const HAZARD_SLUGS = new Set(
@@ -87,17 +117,20 @@ export function listTopics(careMatches) {
 }
 
 /** Returns whether the drawing `slug` may be suggested for the `analyzeLine` result `line`. */
-export function isSlugAllowed(slug, { topics, isSensitive }) {
+export function isSlugAllowed(slug, { topics, isSensitive, cautions, hasNegation }) {
   if (topics.length > 0) return topics.every(({ allowedSlugs }) => allowedSlugs.has(slug));
-  return slug !== GRAVESTONE_SLUG && !(isSensitive && FESTIVE_SLUGS.has(slug));
+  if (isSensitive && FESTIVE_SLUGS.has(slug)) return false;
+  if (hasNegation && SLUGS_WITHHELD_BY_NEGATION.has(slug)) return false;
+  return slug !== GRAVESTONE_SLUG && !isWithheld(slug, cautions);
 }
 
 /**
  * Returns whether an own sketch that `line` names may be suggested. `nameSlugs` are the drawings
  * that its name cues. A painful line gets only a finger drawing of whoever died or is ill.
  */
-export function isOwnSketchAllowed({ source }, nameSlugs, { topics }) {
-  if (topics.length === 0) return true;
+export function isOwnSketchAllowed({ source }, nameSlugs, { topics, cautions }) {
+  if (topics.length === 0)
+    return !nameSlugs.some((slug) => isFestiveOrHazardSlug(slug) && isWithheld(slug, cautions));
   return (
     source === "drawn" &&
     topics.every(({ name }) => name === "death" || name === "illness") &&

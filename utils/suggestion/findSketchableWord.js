@@ -23,11 +23,12 @@ const isReserved = ({ isLabel, isIdentity, isCommon, isNeutral }) =>
 /**
  * Returns `{ word, language }` for a word of `text` that the word service can draw and that names
  * neither a library drawing nor one of `ownSketches`. A word without any cue is preferred. Returns
- * null if there is none, or if the line is painful or sensitive.
+ * null if there is none, or if the line is painful, is sensitive or has a `parting` or `setback` term.
  */
 export function findSketchableWord(text, { language, ownSketches }) {
   const line = analyzeLine(text, language);
   if (text.trim() === "" || line.isPainful || line.isSensitive) return null;
+  if (line.cautions.some((listName) => listName !== "habit")) return null;
   const reservedMatches = [
     ...line.cueMatches.filter(({ entry, confidence }) => confidence === 1 && isReserved(entry)),
     ...(ownSketches ? findNameMatches(line, ownSketches) : [])

@@ -3,7 +3,7 @@ import { splitIntoBatches } from "../common/batches.js";
 import { memoizeByKey } from "../common/memoizeByKey.js";
 import { runSteps } from "../common/steps.js";
 import { listItemTerms } from "../search/drawingTerms.js";
-import { CARE_LIST_NAMES, IDENTITY_SLUGS } from "./careRules.js";
+import { CARE_LIST_NAMES, CAUTION_LIST_NAMES, IDENTITY_SLUGS } from "./careRules.js";
 import { getGrammar } from "./grammar.js";
 import { TERMS_PER_STEP, TermTable } from "./TermTable.js";
 import { parseTerms, tokenize, WORD_JOINER } from "./tokenize.js";
@@ -77,9 +77,9 @@ function* createCueTable(language, grammar) {
   return table;
 }
 
-function* createCareTable(care, grammar) {
+function* createCareTable(care, listNames, grammar) {
   const table = new TermTable(grammar, CARE_FILLER_CLASS);
-  for (const listName of CARE_LIST_NAMES) {
+  for (const listName of listNames) {
     for (const terms of splitIntoBatches(parseTerms(care[listName], grammar), TERMS_PER_STEP)) {
       yield;
       for (const term of terms) table.addTerm(term, { listName });
@@ -95,21 +95,23 @@ function* buildIndex(language) {
   const grammar = getGrammar(language);
   const care = loadWordData(language, "care");
   const cueTable = yield* createCueTable(language, grammar);
-  const careTable = yield* createCareTable(care, grammar);
+  const careTable = yield* createCareTable(care, CARE_LIST_NAMES, grammar);
+  const cautionTable = yield* createCareTable(care, CAUTION_LIST_NAMES, grammar);
   const readWords = createWordReader(grammar, listWordClasses(grammar, care), [
     cueTable,
-    careTable
+    careTable,
+    cautionTable
   ]);
-  indexesByLanguage.set(language, { grammar, cueTable, careTable, readWords });
+  indexesByLanguage.set(language, { grammar, cueTable, careTable, cautionTable, readWords });
 }
 
 /** Returns the remaining steps of building the index of `language`, which all callers share. */
 export const getIndexSteps = memoizeByKey(buildIndex);
 
 /**
- * Returns `{ grammar, cueTable, careTable, readWords }` for `language`, built on first use.
- * An entry of `cueTable` has `weights` by slug, flags, or both. An entry of `careTable` has the
- * `listName` of its list in care.json.
+ * Returns `{ grammar, cueTable, careTable, cautionTable, readWords }` for `language`, built on first
+ * use. An entry of `cueTable` has `weights` by slug, flags, or both. An entry of the other tables
+ * has the `listName` of its list in care.json.
  */
 export function getLanguageIndex(language) {
   runSteps(getIndexSteps(language));

@@ -2,6 +2,7 @@ import { createRequire } from "node:module";
 import { CARE_TOPICS, UNCLEAR_TOPIC } from "../../src/lexicon/care.js";
 import { ENGLISH } from "../../src/lexicon/languages.js";
 import { toTerm } from "../../src/lexicon/tokenize.js";
+import { Caution } from "../../src/lexicon/word-classes.js";
 import { readKeyedItems } from "../read-tsv.js";
 import { PatternCompiler } from "./pattern-compiler.js";
 
@@ -25,7 +26,7 @@ function compileRecords(records, keys, compiler) {
 
 /** Compiles the care.tsv of language `tag`. docs/word-data.md describes the pattern syntax. */
 export function buildCarePatterns(tag, grammar) {
-  const keys = ["harmless", ...Object.keys(CARE_TOPICS), UNCLEAR_TOPIC];
+  const keys = ["harmless", ...Object.keys(CARE_TOPICS), UNCLEAR_TOPIC, ...Object.values(Caution)];
   const records = readPatternFile(tag, "care.tsv", keys);
   const compiler = new PatternCompiler(records, grammar, { areAccentsOptional: true });
   return compileRecords(records, keys, compiler);

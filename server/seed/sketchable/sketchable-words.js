@@ -2,6 +2,7 @@ import { GENERIC_WORDS, isFunctionWord } from "../../src/lexicon/function-words.
 import { PEOPLE_SUBJECTS } from "../../src/lexicon/identity.js";
 import { ENGLISH, LANGUAGES } from "../../src/lexicon/languages.js";
 import { resolveWord } from "../../src/lexicon/resolve-word.js";
+import { HARMFUL_SUBJECTS } from "../../src/lexicon/risky-subjects.js";
 import { toTerm } from "../../src/lexicon/tokenize.js";
 import { readWords, toVocabularyTerm } from "../languages/read-words.js";
 import { getSenseShare, isConcrete, isInstance } from "../lexicon/rank-senses.js";
@@ -69,8 +70,9 @@ export async function buildSketchableWords(repository) {
   const librarySubjects = new Set(
     data.subjects.filter(({ artIds }) => libraryArtIds.has(artIds[0])).map(({ name }) => name)
   );
-  const isNewPicture = ({ targets, isQuiet }) =>
-    !isQuiet && !librarySubjects.has(targets[0][0]) && !PEOPLE_SUBJECTS.has(targets[0][0]);
+  // The app may miss that a line is painful, so it never offers a means of harm or a drink.
+  const excludedSubjects = new Set([...librarySubjects, ...PEOPLE_SUBJECTS, ...HARMFUL_SUBJECTS]);
+  const isNewPicture = ({ targets, isQuiet }) => !isQuiet && !excludedSubjects.has(targets[0][0]);
   const englishThings = listEnglishThings(data);
   const thingTerms = new Set(englishThings.map(toTerm));
 

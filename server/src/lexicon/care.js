@@ -29,6 +29,7 @@ const QUIET_SUBJECTS = new Set([
  */
 export const CARE_TOPICS = Object.freeze({
   harm: { subjects: ["kindness", "seedling", "clasped hands"], ownSubjects: [] },
+  "pet loss": { subjects: ["pet memorial", "memorial candle", "kindness"], ownSubjects: [] },
   loss: {
     subjects: ["memorial candle", "lily", "kindness", "consoling"],
     ownSubjects: ["pet memorial", "poppy"]

@@ -1,6 +1,13 @@
 import { UNCLEAR_TOPIC } from "./care.js";
+import { PEOPLE_SUBJECTS } from "./identity.js";
 import { ENGLISH } from "./languages.js";
 import { Category, NAME_PLACEHOLDER } from "./word-classes.js";
+
+const PET_SUBJECTS = new Set([
+  ...["canary", "cat", "dachshund", "dog", "ferret", "goldfish", "guinea pig", "hamster", "horse"],
+  ...["husky", "kitten", "labrador", "parrot", "paw prints", "pet memorial", "poodle", "pug"],
+  ...["puppy", "rabbit", "turtle"]
+]);
 
 function isDefiniteTopic(topic) {
   return topic !== undefined && topic !== UNCLEAR_TOPIC;
@@ -32,7 +39,7 @@ function findTopicOfMeaning(segments, language, english) {
 }
 
 /** Returns the care topic of the text itself, of its words' English meanings or of a name in it. */
-export function findCareTopic({ language, care }, segments, english) {
+function findTopicOfText({ language, care }, segments, english) {
   if (isDefiniteTopic(care.key) || care.isExempt) return care.key;
   const topics = [
     findTopicOfMeaning(segments, language, english),
@@ -40,4 +47,15 @@ export function findCareTopic({ language, care }, segments, english) {
     care.key
   ];
   return topics.find(isDefiniteTopic) ?? topics.find(Boolean);
+}
+
+function isAboutPet(segments) {
+  const hasSubjectIn = (subjects) => segments.some(({ targets }) => subjects.has(targets?.[0][0]));
+  return hasSubjectIn(PET_SUBJECTS) && !hasSubjectIn(PEOPLE_SUBJECTS);
+}
+
+/** Returns a key of care.tsv or undefined. A death or loss that names only a pet is "pet loss". */
+export function findCareTopic(reading, segments, english) {
+  const topic = findTopicOfText(reading, segments, english);
+  return (topic === "death" || topic === "loss") && isAboutPet(segments) ? "pet loss" : topic;
 }

@@ -20,7 +20,10 @@ function splitWord(text, language, { isRequested }) {
 export function listForeignSegments(tokens, language, { isName, isRequested }) {
   return segmentTokens(tokens, (run) => language.findWord(run)).flatMap((text) => {
     const segment = language.findWord(text);
-    if (isName(text)) return isRequested && segment && !segment.isDerived ? segment : { text };
+    if (isName(text)) {
+      const isWord = isRequested && segment && !segment.isDerived;
+      return isWord ? segment : { text, category: Category.NAME };
+    }
     return (
       segment ??
       language.findKeyword(text) ??

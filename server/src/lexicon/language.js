@@ -1,6 +1,8 @@
+import { CARE_TOPICS, UNCLEAR_TOPIC } from "./care.js";
 import { listBaseForms } from "./inflection.js";
 import { PatternMatcher } from "./pattern-matcher.js";
 import { tokenize } from "./tokenize.js";
+import { Caution } from "./word-classes.js";
 
 /**
  * @typedef {object} Segment A word or a listed phrase within the requested text.
@@ -27,18 +29,32 @@ function indexEntries(groups) {
 export class Language {
   #entriesByTerm;
   #entriesByKeyword;
+  #matchersByCaution;
 
   constructor({ tag, grammar, words, keywords, carePatterns, rejectionPatterns }) {
     this.tag = tag;
     this.grammar = grammar;
     this.#entriesByTerm = indexEntries(words);
     this.#entriesByKeyword = indexEntries(keywords);
-    this.careMatcher = new PatternMatcher(carePatterns, "harmless");
+    const createMatcher = (keys) =>
+      new PatternMatcher(
+        carePatterns.filter(({ key }) => key === "harmless" || keys.includes(key)),
+        "harmless"
+      );
+    this.careMatcher = createMatcher([...Object.keys(CARE_TOPICS), UNCLEAR_TOPIC]);
+    this.#matchersByCaution = new Map(
+      Object.values(Caution).map((caution) => [caution, createMatcher([caution])])
+    );
     this.rejectionMatcher = new PatternMatcher(rejectionPatterns, "allowed");
   }
 
   tokenize(text) {
     return tokenize(text, this.grammar.elisions);
+  }
+
+  /** Tests whether tokenized `text` has a word of the `Caution` `caution`. */
+  hasCaution(text, caution) {
+    return this.#matchersByCaution.get(caution).findMatch(text).key === caution;
   }
 
   /** Returns the `Segment` of a listed word or phrase, in any inflected form, or undefined. */

@@ -1,10 +1,6 @@
 import { hasRestrictedPicture, hasQuietPicture } from "./care.js";
 import { MatchType } from "./match-type.js";
-import { Category, HeadPosition, isContentWord, Role } from "./word-classes.js";
-
-function isConnector({ role }) {
-  return role === Role.CONNECTOR || role === Role.STACKING_CONNECTOR;
-}
+import { Category, HeadPosition, isConnector, isContentWord, Role } from "./word-classes.js";
 
 /** Returns the content words with their `index`, without negated words and personal names. */
 function listAffirmedWords(segments) {

@@ -1,4 +1,5 @@
 import { createCareMatch, hasQuietPicture, markQuietMatch, UNCLEAR_TOPIC } from "./care.js";
+import { restrictPhraseMatch } from "./caution.js";
 import { correctEnglishSegments } from "./english-segments.js";
 import { findCareTopic } from "./find-care-topic.js";
 import { resolveForeignSegments } from "./foreign-segments.js";
@@ -48,8 +49,10 @@ export async function resolveWord(word, requestedTag, repository) {
   if (topic && topic !== UNCLEAR_TOPIC) return createCareMatch(topic, segments);
 
   const match = combineSegments(segments, reading.language.grammar);
+  if (!match) return undefined;
   // A listed term is understood, whatever its words suggest.
-  const isUnclear = topic === UNCLEAR_TOPIC && segments.length > 1;
-  if (!match || (isUnclear && !hasQuietPicture(match))) return undefined;
-  return markQuietMatch(match);
+  if (segments.length === 1) return markQuietMatch(match);
+  if (topic === UNCLEAR_TOPIC && !hasQuietPicture(match)) return undefined;
+  const restrictedMatch = restrictPhraseMatch(match, word, segments, reading.language);
+  return restrictedMatch && markQuietMatch(restrictedMatch);
 }

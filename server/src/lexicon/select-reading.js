@@ -40,6 +40,22 @@ function getForeignEvidence({ isKnown, isDerived }, isPreferred) {
   return isDerived && !isPreferred ? Evidence.DERIVED_FORM : Evidence.FULL;
 }
 
+/**
+ * Returns the `care` match of `text` and its `careEvidence` for each token. A match of one word that
+ * `language` does not list may be a wildcard in another language's word: "deport*" in "deportivo".
+ */
+function readCare(text, segments, language, isPreferred) {
+  const care = language.careMatcher.findMatch(text);
+  const word = segments.find((segment) =>
+    [segment.text, foldAccents(segment.text)].includes(care.text)
+  );
+  const isUnlisted = word && (!word.isKnown || word.isDerived);
+  if (isUnlisted && !isPreferred) return { care: {}, careEvidence: Evidence.NONE };
+  // Only the English dictionary is complete enough for an unlisted word to be doubtful.
+  const isDoubtful = isUnlisted && language.tag === ENGLISH;
+  return { care, careEvidence: isDoubtful ? Evidence.RARE_WORD : Evidence.FULL };
+}
+
 function readText(word, language, { rowsByTerm, isPreferred }) {
   const tokens = language.tokenize(word);
   const isEnglish = language.tag === ENGLISH;
@@ -48,7 +64,7 @@ function readText(word, language, { rowsByTerm, isPreferred }) {
     ? listEnglishSegments(tokens, rowsByTerm)
     : listForeignSegments(tokens, language, { isName, isRequested: isPreferred });
   const text = isEnglish ? foldAccents(tokens.join(" ")) : tokens.join(" ");
-  const care = language.careMatcher.findMatch(text);
+  const { care, careEvidence } = readCare(text, segments, language, isPreferred);
   const rejection = language.rejectionMatcher.findMatch(text);
 
   const countUnits = (part) => part?.split(language.grammar.isUnspaced ? "" : " ").length ?? 0;
@@ -56,7 +72,7 @@ function readText(word, language, { rowsByTerm, isPreferred }) {
   const rejectionEvidence = isEnglish || isPreferred ? Evidence.FULL : Evidence.DERIVED_FORM;
   const evidence = Math.max(
     segments.reduce((sum, part) => sum + getEvidence(part, isPreferred) * countUnits(part.text), 0),
-    countUnits(care.text),
+    countUnits(care.text) * careEvidence,
     countUnits(rejection.text) * rejectionEvidence
   );
   const score = evidence / countUnits(text);

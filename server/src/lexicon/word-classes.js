@@ -24,6 +24,16 @@ export const Category = Object.freeze({
 
 export const IDENTITY_CATEGORIES = [Category.ORIGIN, Category.GROUP, Category.MEMBER];
 
+/** The keys of care.tsv for words that restrict a phrase's picture, in order of precedence. */
+export const Caution = Object.freeze({
+  /** Absence, stopping, failure, grief, or what one person does to another: "gone", "called me". */
+  NEGATIVE: "negative",
+  /** A pronoun or an auxiliary, which makes the phrase a sentence: "I", "was". */
+  CLAUSE: "clause",
+  /** A word of habit, amount or intent, which a plain noun phrase lacks: "again", "whole". */
+  QUALIFIER: "qualifier"
+});
+
 /** Stands for a personal name in the text that the care patterns read, where `@name` matches it. */
 export const NAME_PLACEHOLDER = "§";
 
@@ -36,4 +46,8 @@ export const HeadPosition = Object.freeze({
 
 export function isContentWord({ role }) {
   return role === undefined || role === Role.GENERIC;
+}
+
+export function isConnector({ role }) {
+  return role === Role.CONNECTOR || role === Role.STACKING_CONNECTOR;
 }

@@ -1,0 +1,59 @@
+function createSubjectSet(...lists) {
+  return new Set(lists.flatMap((list) => list.trim().split(/,\s+/)));
+}
+
+const MEANS_OF_HARM = `
+  axe, balcony, baseball bat, bath, belt, blister pack, boxing glove, bread knife, bridge, chainsaw,
+  cleaver, cliff, detergent, exhaust fumes, fire, fist, golden gate bridge, hammer, handcuffs,
+  hanger, knife, knot, lasso, lighter, medicine, pill, pill bottle, pill organizer, plastic bag,
+  pocket knife, potion, punching bag, railing, railway, razor, roof, rope, scissors, scuffle,
+  skyscraper, straight razor, syringe, utility knife
+`;
+const ADDICTIVE_THINGS = `
+  ashtray, beer, beer bottle, bottle, champagne, champagne bottle, cheers, cigarette, cocktail,
+  corkscrew, dice, drinking, glass bottle, lottery ticket, mulled wine, playing cards, poker chip,
+  pub, roulette, sake, sangria, shot glass, slot machine, smoking pipe, soju, tipsy, whiskey, wine,
+  wine bottle, wine glass
+`;
+const CELEBRATIONS = `
+  anniversary, applause, award, balloons, bride, bronze medal, bunting, cake, checkered flag,
+  cheering, christmas tree, confetti, dancing, disco ball, exam, excited, firecracker, fireworks,
+  gift, gold medal, high five, kiss, laurel wreath, lucky clover, medal, party, party face,
+  party hat, podium, proposal, raised hands, rosette, silver medal, sparkler, thumbs up, trophy,
+  ring, wedding, wedding cake, wedding rings
+`;
+const JOKES = `
+  cheeky, clown, cool, devil, ghost, giggle, grin, joker, knocked out, laugh, magic wand, poop,
+  silly, skeleton, skull, smile, smirk, tears of joy, upside-down face, wink, yummy, zombie
+`;
+const BABY_THINGS = `
+  baby, baby bottle, baby dress, baby mobile, cradle, crib, crying baby, newborn, onesie, pacifier,
+  pregnant, rattle, stork, stroller
+`;
+
+export const HARMFUL_SUBJECTS = createSubjectSet(MEANS_OF_HARM, ADDICTIVE_THINGS);
+
+/** Subjects that would hurt if the phrase were painful. */
+export const RISKY_SUBJECTS = createSubjectSet(
+  MEANS_OF_HARM,
+  ADDICTIVE_THINGS,
+  CELEBRATIONS,
+  JOKES,
+  BABY_THINGS
+);
+
+/** The pictures of words for discarding, hiding, falling, fearing and dying, in any language. */
+export const WARNING_SUBJECTS = createSubjectSet(`
+  angel, anguished, blood, dejected, disappointed, downcast, drain, exit, falling, frown, guilty,
+  hide and seek, jump, nightmare, peeking, refusal, scared, scream, shouting, shush, sink, sobbing,
+  spill, stop sign, struggling, thinking, thought bubble, thumbs down, toilet, trash bag, trash can,
+  vomiting, wastebasket, wing
+`);
+
+/** The pictures of words for company, an occasion or a taste: "cold beer after work". */
+export const SOCIABLE_SUBJECTS = createSubjectSet(
+  ADDICTIVE_THINGS,
+  CELEBRATIONS,
+  `briefcase, calm, cold, couple, cozy, date night, dinner, family, freezing, friends, heart,
+  ice cream, moon, night, smile, sun, sunset, team, yummy`
+);
