@@ -26,6 +26,9 @@ const JOKES = `
   cheeky, clown, cool, devil, ghost, giggle, grin, joker, knocked out, laugh, magic wand, poop,
   silly, skeleton, skull, smile, smirk, tears of joy, upside-down face, wink, yummy, zombie
 `;
+const INSULTING_ANIMALS = `
+  chimpanzee, cockroach, cow, donkey, gorilla, hippopotamus, monkey, orangutan, pig, rat, whale
+`;
 const BABY_THINGS = `
   baby, baby bottle, baby dress, baby mobile, cradle, crib, crying baby, newborn, onesie, pacifier,
   pregnant, rattle, stork, stroller
@@ -39,15 +42,16 @@ export const RISKY_SUBJECTS = createSubjectSet(
   ADDICTIVE_THINGS,
   CELEBRATIONS,
   JOKES,
+  INSULTING_ANIMALS,
   BABY_THINGS
 );
 
-/** The pictures of words for discarding, hiding, falling, fearing and dying, in any language. */
+/** The pictures of words for discarding, hiding, falling, fearing, brooding and parting. */
 export const WARNING_SUBJECTS = createSubjectSet(`
   angel, anguished, blood, dejected, disappointed, downcast, drain, exit, falling, frown, guilty,
-  hide and seek, jump, nightmare, peeking, refusal, scared, scream, shouting, shush, sink, sobbing,
-  spill, stop sign, struggling, thinking, thought bubble, thumbs down, toilet, trash bag, trash can,
-  vomiting, wastebasket, wing
+  hide and seek, idea, jump, magnifying glass, nightmare, peeking, refusal, scared, scream, shouting,
+  shush, sink, sobbing, spill, stop sign, struggling, thinking, thought bubble, thumbs down, toilet,
+  trash bag, trash can, vomiting, wastebasket, waving hand, wing
 `);
 
 /** The pictures of words for company, an occasion or a taste: "cold beer after work". */
