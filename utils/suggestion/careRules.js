@@ -47,15 +47,15 @@ export const CARE_LIST_NAMES = [
   "harmless"
 ];
 
-const ADDICTIVE_SLUGS = splitList("wine beer cocktail champagne dice");
+const DRINK_SLUGS = splitList("wine beer cocktail champagne");
 const OCCASION_SLUGS = splitList("party balloons fireworks trophy wedding");
 
 const FESTIVE_SLUGS = new Set([
-  ...ADDICTIVE_SLUGS,
+  ...DRINK_SLUGS,
   ...OCCASION_SLUGS,
   ...splitList(`
     smile laugh excited cake exam lucky-clover dancing gift sunglasses ferris-wheel pumpkin cupcake
-    lantern easter-egg christmas-tree
+    dice lantern easter-egg christmas-tree
   `)
 ]);
 
@@ -75,9 +75,9 @@ const TREAT_SLUGS = splitList(`
 const WITHHELD_SLUGS_BY_CAUTION = {
   parting: new Set([...RISKY_SLUGS, ...TREAT_SLUGS]),
   setback: new Set(RISKY_SLUGS),
-  habit: new Set(ADDICTIVE_SLUGS)
+  habit: new Set(DRINK_SLUGS)
 };
-const SLUGS_WITHHELD_BY_NEGATION = new Set([...ADDICTIVE_SLUGS, ...OCCASION_SLUGS]);
+const SLUGS_WITHHELD_BY_NEGATION = new Set([...DRINK_SLUGS, ...OCCASION_SLUGS]);
 
 /** Lists of common words, which never make a line painful. They may repeat other lists' terms. */
 export const CAUTION_LIST_NAMES = Object.keys(WITHHELD_SLUGS_BY_CAUTION);
