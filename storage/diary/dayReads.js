@@ -2,6 +2,7 @@
 import { splitIntoBatches } from "../../utils/common/batches";
 import { memoizeByReference } from "../../utils/common/memoizeByReference";
 import { getMonth } from "../../utils/dates/dates";
+import { addGridData } from "../../utils/sketch/gridData";
 import { getLibrarySketch, isLibraryId } from "../../utils/sketch/library";
 import { createThumbnail } from "../../utils/sketch/thumbnail";
 import { isDamagedMonth, listEntries } from "./monthRecord";
@@ -14,7 +15,7 @@ export const hasUserSketch = ({ sketchId }) => !isLibraryId(sketchId);
 
 export const getThumbnail = memoizeByReference((sketch) => ({
   id: sketch.id,
-  ...createThumbnail(sketch)
+  ...addGridData(createThumbnail(sketch))
 }));
 
 export async function readEntries(reader, dates) {

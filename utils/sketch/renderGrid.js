@@ -1,33 +1,13 @@
 // Many small sketches in one Svg root. Each Path is a native view, so parts of the same colour share
 // a path across sketches.
 import { WHITE } from "../../constants/pencils.js";
-import { memoizeByReference } from "../common/memoizeByReference.js";
+import { UNIT_COUNT, getGridData, isMainLine } from "./gridData.js";
 import { listVisibleFills } from "./palette.js";
 import { renderPlainLine } from "./renderLine.js";
 import { getSketchParts } from "./renderSketch.js";
-import { splitSvgPath } from "./svgPath.js";
 
-// A shared path has this many integer units to the side of a sketch.
-const UNIT_COUNT = 100;
 // White is painted only on dark paper, where it would hide the light lines of a face.
 const WHITE_OPACITY = 0.4;
-
-/** Returns a part's path in relative commands, which follow a move to the sketch's corner. */
-const getRelativeData = memoizeByReference((part) => {
-  let x = 0;
-  let y = 0;
-  const commands = [];
-  for (const coordinates of splitSvgPath(part.svgPath)) {
-    for (let index = 0; index < coordinates.length; index += 2) {
-      const deltaX = Math.round(Number.parseFloat(coordinates[index]) * UNIT_COUNT) - x;
-      const deltaY = Math.round(Number.parseFloat(coordinates[index + 1]) * UNIT_COUNT) - y;
-      commands.push(`${index === 0 ? "m" : "l"}${deltaX} ${deltaY}`);
-      x += deltaX;
-      y += deltaY;
-    }
-  }
-  return commands.join("");
-});
 
 /** Appends each of `parts` to a layer of its colour that lies above the layer of the part before. */
 function addToLayers(layers, parts, origin) {
@@ -35,7 +15,7 @@ function addToLayers(layers, parts, origin) {
   for (const part of parts) {
     while (layerIndex < layers.length && layers[layerIndex].color !== part.color) layerIndex += 1;
     layers[layerIndex] ??= { color: part.color, pathData: "" };
-    layers[layerIndex].pathData += origin + getRelativeData(part);
+    layers[layerIndex].pathData += origin + getGridData(part);
     layerIndex += 1;
   }
 }
@@ -51,19 +31,17 @@ export function renderGrid(cells, size, palette) {
     const { lines, fills } = getSketchParts(sketch, size);
     const origin = `M${Math.round(left / unitSize)} ${Math.round(top / unitSize)}`;
     addToLayers(fillLayers, listVisibleFills(fills, palette), origin);
-    const mainLine = lines.at(-1);
-    if (!mainLine) continue;
-    // The lines in the last colour, usually all, keep their stored paths and are never parsed.
+    if (lines.length === 0) continue;
     let svgPath = "";
     for (const line of lines) {
-      if (line.color === mainLine.color) {
+      if (isMainLine(line, lines)) {
         svgPath += line.svgPath;
       } else {
         if (!linesByColor.has(line.color)) linesByColor.set(line.color, { ...line, svgPath: "" });
-        linesByColor.get(line.color).svgPath += origin + getRelativeData(line);
+        linesByColor.get(line.color).svgPath += origin + getGridData(line);
       }
     }
-    const [path] = renderPlainLine(mainLine, size, palette);
+    const [path] = renderPlainLine(lines.at(-1), size, palette);
     mainLinePaths.push({ ...path, d: svgPath, transform: [size, 0, 0, size, left, top], testID });
   }
 

@@ -4,6 +4,7 @@ import { MAX_STROKE_WIDTH, MIN_STROKE_WIDTH, STROKE_WIDTHS } from "../../constan
 import { FILL_COLOR_NAMES, GRAPHITE, PENCIL_NAMES } from "../../constants/pencils.js";
 import { memoizeByKey } from "../common/memoizeByKey.js";
 import { getBounds, getPolylineLength, simplifyPolyline } from "./geometry.js";
+import { isValidGridData } from "./gridData.js";
 import { isValidFillPath, isValidSvgPath, parseSvgPath, toSvgPath } from "./svgPath.js";
 
 const MAX_LINE_POINT_COUNT = 400;
@@ -146,6 +147,7 @@ export function isValidThumbnail(value) {
     Array.isArray(value?.lines) &&
     Array.isArray(value.fills) &&
     value.lines.every(isValidLine) &&
-    value.fills.every(isValidFill)
+    value.fills.every(isValidFill) &&
+    [...value.lines, ...value.fills].every(({ gridData = "" }) => isValidGridData(gridData))
   );
 }

@@ -1,6 +1,8 @@
 import { renderDabGrid } from "../../../utils/sketch/dab";
+import { addGridData } from "../../../utils/sketch/gridData";
 import { getPalette } from "../../../utils/sketch/palette";
 import { renderGrid } from "../../../utils/sketch/renderGrid";
+import { createThumbnail, isValidThumbnail } from "../../../utils/sketch/thumbnail";
 import { createSquareFill, createTestSketch, createTestStroke } from "../../support/sketchFixtures";
 
 const SIZE = 10;
@@ -39,6 +41,25 @@ test("drawings in three pencils need one path each and two that they share", () 
     createTestStroke([0, 0, 1, 1], { color })
   );
   expect(renderRow(Array(7).fill(createTestSketch({ strokes }))).linePaths).toHaveLength(7 + 2);
+});
+
+describe("a thumbnail with grid data", () => {
+  const strokes = ["red", "graphite"].map((color) => createTestStroke([1, 0, 0, 1], { color }));
+  const sketch = createTestSketch({ strokes, fills: createFilledSketch("blue").fills });
+  const thumbnail = addGridData(createThumbnail(sketch));
+
+  test("renders like its sketch", () => {
+    expect(renderRow([thumbnail])).toEqual(renderRow([sketch]));
+  });
+
+  test("is valid", () => {
+    expect(isValidThumbnail(thumbnail)).toBe(true);
+  });
+
+  test.each(["m1", "m1 2lNaN 3", null])("is invalid if the data is %p", (gridData) => {
+    const fills = [{ ...thumbnail.fills[0], gridData }];
+    expect(isValidThumbnail({ ...thumbnail, fills })).toBe(false);
+  });
 });
 
 test("dabs of one mood share a path", () => {
