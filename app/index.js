@@ -20,7 +20,7 @@ export default function MonthScreen() {
   const { month, showMonth } = useVisibleMonth();
   const { firstMonth, lastMonth } = useMonthRange();
   const isDiaryEmpty = useIsDiaryEmpty();
-  // A status card takes the space of the memory.
+  // A status card takes the space of the memory, or of the first day's prompt.
   const [hasStatusCard, setHasStatusCard] = useState(false);
   const previousMonth = month > firstMonth ? shiftMonth(month, -1) : null;
   const nextMonth = month < lastMonth ? shiftMonth(month, 1) : null;
@@ -51,7 +51,7 @@ export default function MonthScreen() {
           fallback={<BackupCard style={styles.statusCard} />}
         />
       </View>
-      {isDiaryEmpty && <FirstDayPrompt />}
+      {isDiaryEmpty && !hasStatusCard && <FirstDayPrompt />}
       <MonthActions month={month} onChange={showMonth} />
       {isDiaryEmpty && <ExistingDiaryLinks />}
     </Screen>

@@ -58,7 +58,7 @@ function MonthPage({ month, showsMemory }) {
         {...data.daysByDate.get(date)}
         isToday={date === today}
         isFuture={date > today}
-        showsPlaceholder={isDiaryEmpty}
+        showsPlaceholder={data.daysByDate.size === 0}
         sketchSize={sketchSize}
       />
     );

@@ -120,10 +120,15 @@ export default {
     delayTasks,
     IMPORT_BUTTON
   ),
-  "import-done": createScene("/import", "", importDiary),
+  "import-done": createScene("/import", "", importDiary, waitForYear),
   "imported-day": createScene("/import", "", importDiary, reopen("/day/2024-06-15", "")),
-  "imported-month": createScene("/import", "", importDiary, reopen("/", ""), waitForText(/ago/)),
-  "imported-year": createScene("/import", "", importDiary, reopen("/year/2024", ""), waitForYear),
+  "imported-month": createScene(
+    "/import",
+    "",
+    importDiary,
+    reopen("/", ""),
+    waitForText("Turn on")
+  ),
   ...Object.fromEntries(
     Object.entries(REFUSED_CONTENTS).map(([name, content]) => [
       `import-refused-${name}`,

@@ -34,5 +34,7 @@ export default {
   settings: createTranslatedScene("/settings", ""),
   "backup-page": createTranslatedScene("/settings/data", SAMPLE),
   "import-choose": createTranslatedScene("/import", ""),
-  book: createTranslatedScene("/book/2026-10", SAMPLE)
+  book: createTranslatedScene("/book/2026-10", SAMPLE, (page) =>
+    page.getByRole("progressbar").waitFor({ state: "hidden" })
+  )
 };
