@@ -21,6 +21,7 @@ export default function MonthGrid({ month, daysByDate, rowHeight, numberCenterY,
       <View style={[styles.weekdayRow, { height: WEEKDAY_ROW_HEIGHT * zoom }]} aria-hidden>
         {listWeekdayNames().map((name) => (
           <AppText
+            maxScale={1.1}
             key={name}
             variant="handwritingSmall"
             color="textSecondary"

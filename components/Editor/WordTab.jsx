@@ -5,8 +5,8 @@ import { MAX_WORD_LENGTH } from "../../constants/limits";
 import useAnnouncement from "../../hooks/common/useAnnouncement";
 import useIsOnline from "../../hooks/common/useIsOnline";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
+import BottomActions from "../common/BottomActions";
 import Button from "../common/Button";
-import ButtonRow from "../common/ButtonRow";
 import Notice from "../common/Notice";
 import LimitedTextField from "./LimitedTextField";
 import WordPreview from "./WordPreview";
@@ -40,40 +40,42 @@ export default function WordTab({ picker, onFieldFocus, onConfirm }) {
   }
 
   return (
-    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-      <View style={styles.form}>
-        <LimitedTextField
-          label={t`Type any word`}
-          enterKeyHint="go"
-          value={input}
-          maxLength={MAX_WORD_LENGTH}
-          onChangeText={changeInput}
-          onFocus={onFieldFocus}
-          onSubmitEditing={sketchWord}
-          style={styles.field}
+    <>
+      <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <View style={styles.form}>
+          <LimitedTextField
+            label={t`Type any word`}
+            enterKeyHint="go"
+            value={input}
+            maxLength={MAX_WORD_LENGTH}
+            onChangeText={changeInput}
+            onFocus={onFieldFocus}
+            onSubmitEditing={sketchWord}
+            style={styles.field}
+          />
+          <Button
+            label={t`Sketch it`}
+            variant={preview ? "secondary" : "primary"}
+            isCompact
+            disabled={!canSubmit}
+            onPress={sketchWord}
+            style={styles.submit}
+          />
+        </View>
+        {message && (
+          <Notice icon={isOnline ? "alert-circle" : "wifi-off"} variant="label" message={message} />
+        )}
+        <WordPreview
+          word={word}
+          sketch={preview}
+          isRepeat={isRepeat}
+          isLoading={isLoading}
+          sketchSize={Math.floor(height * (isCompact ? 0.24 : 0.32))}
+          onDrawOn={() => picker.drawOnSketch(preview)}
         />
-        <Button
-          label={t`Sketch it`}
-          variant={preview ? "secondary" : "primary"}
-          isCompact
-          disabled={!canSubmit}
-          onPress={sketchWord}
-          style={styles.submit}
-        />
-      </View>
-      {message && (
-        <Notice icon={isOnline ? "alert-circle" : "wifi-off"} variant="label" message={message} />
-      )}
-      <WordPreview
-        word={word}
-        sketch={preview}
-        isRepeat={isRepeat}
-        isLoading={isLoading}
-        sketchSize={Math.floor(height * (isCompact ? 0.24 : 0.32))}
-        onDrawOn={() => picker.drawOnSketch(preview)}
-      />
+      </ScrollView>
       {preview && (
-        <ButtonRow
+        <BottomActions
           buttons={[
             {
               label: t`Try again`,
@@ -91,12 +93,12 @@ export default function WordTab({ picker, onFieldFocus, onConfirm }) {
           ]}
         />
       )}
-    </ScrollView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: 10, paddingHorizontal: SCREEN_PADDING, paddingBottom: 12 },
+  content: { flexGrow: 1, gap: 10, paddingHorizontal: SCREEN_PADDING, paddingBottom: 4 },
   form: { flexDirection: "row", gap: 8 },
   field: { flex: 1 },
   submit: { borderRadius: RADII.small }

@@ -1,9 +1,13 @@
 import { StyleSheet } from "react-native";
 import { RADII, TOUCH_TARGET_SIZE } from "../../constants/layout";
 import { useColors } from "../../contexts/ThemeContext";
+import useSafeFrame from "../../hooks/common/useSafeFrame";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
+
+// Buttons do not scroll, so on a short screen larger labels would leave no room for the content.
+const SHORT_SCREEN_MAX_FONT_SCALE = 1.5;
 
 const VARIANTS = {
   primary: { background: "primary", foreground: "onPrimary" },
@@ -22,6 +26,7 @@ export default function Button({
   ...props
 }) {
   const colors = useColors();
+  const isShortScreen = useSafeFrame().isCompact;
   const { background, foreground } = VARIANTS[disabled ? "disabled" : variant];
 
   return (
@@ -42,6 +47,7 @@ export default function Button({
         color={foreground}
         isCentered
         isCompact={isCompact}
+        maxScale={isShortScreen && !isCompact ? SHORT_SCREEN_MAX_FONT_SCALE : undefined}
         style={styles.label}
       >
         {label}
