@@ -1,5 +1,7 @@
 import { fromByteArray } from "base64-js";
-import { Font } from "fonteditor-core";
+// The main entry would add every other font format, and an XML parser, to the bundle.
+import TTFReader from "fonteditor-core/lib/ttf/ttfreader";
+import TTFWriter from "fonteditor-core/lib/ttf/ttfwriter";
 import { FONTS, SCRIPTS_BY_LANGUAGE } from "../../constants/typography";
 import { getFontFamily, listTextElements } from "./renderPage";
 
@@ -14,8 +16,8 @@ function subsetFont(bytes, text) {
   const subset = [...characters]
     .filter((character) => character.trim())
     .map((character) => character.codePointAt(0));
-  const font = Font.create(new Uint8Array(bytes).buffer, { type: "ttf", subset });
-  return new Uint8Array(font.write({ type: "ttf" }));
+  const font = new TTFReader({ subset }).read(new Uint8Array(bytes).buffer);
+  return new Uint8Array(new TTFWriter().write(font));
 }
 
 /** Resolves to the CSS that inlines each font that `pages` use. `readFont` resolves to its bytes. */
