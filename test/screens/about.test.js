@@ -1,9 +1,15 @@
 import { screen } from "@testing-library/react-native";
-import { launchApp } from "../support/appDriver";
+import { launchApp, pressControl } from "../support/appDriver";
 
 test("About shows the version, what is sent and the art credits", async () => {
   await launchApp({ url: "/settings/about" });
   expect(screen.getByText("Version 1.2.3")).toBeOnTheScreen();
   expect(screen.getByText("Only one word is ever sent")).toBeOnTheScreen();
   expect(screen.getByText(/OpenMoji \(CC BY-SA 4.0/)).toBeOnTheScreen();
+});
+
+test("About opens the configured privacy policy", async () => {
+  const { appInfo, webBrowser } = await launchApp({ url: "/settings/about" });
+  await pressControl("Privacy policy");
+  expect(webBrowser.open).toHaveBeenCalledWith(appInfo.privacyPolicyUrl);
 });
