@@ -23,6 +23,6 @@ describe.each(LANGUAGES)("the word data of %s", (language) => {
   });
 });
 
-test.each(["en"])("the vocabulary of %s has every drawing of the library", (language) => {
+test.each(LANGUAGES)("the vocabulary of %s has every drawing of the library", (language) => {
   expect(listUntranslatedSlugs(language)).toEqual([]);
 });
