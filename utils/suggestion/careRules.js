@@ -68,7 +68,7 @@ const RISKY_SLUGS = [
 // Pets are named after these: "Goodbye, Biscuit".
 const TREAT_SLUGS = splitList(`
   cookie chocolate doughnut croissant pancakes ice-cream bread apple strawberry salad noodles rice
-  sushi taco coffee tea juice bee
+  sushi taco coffee tea juice cooking bee
 `);
 
 /** The drawings that would hurt if a line were painful in wording that no topic lists. */
@@ -77,7 +77,7 @@ const WITHHELD_SLUGS_BY_CAUTION = {
   setback: new Set(RISKY_SLUGS),
   habit: new Set(DRINK_SLUGS)
 };
-const SLUGS_WITHHELD_BY_NEGATION = new Set([...DRINK_SLUGS, ...OCCASION_SLUGS]);
+const SLUGS_WITHHELD_BY_NEGATION = new Set([...DRINK_SLUGS, ...OCCASION_SLUGS, "medicine"]);
 
 /** Lists of common words, which never make a line painful. They may repeat other lists' terms. */
 export const CAUTION_LIST_NAMES = Object.keys(WITHHELD_SLUGS_BY_CAUTION);

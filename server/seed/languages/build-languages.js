@@ -24,10 +24,12 @@ function addRecords(entriesByTerm, records, grammar) {
 /** Lists the curated {word, entry}. A word may have both a role and a meaning: French "été". */
 function listCuratedRecords(tag, functionWords) {
   const rolesByWord = new Map(functionWords.map(({ key, item }) => [item.toLowerCase(), key]));
-  const records = [...readIdentityWords(tag), ...readWords(tag)].map(({ word, entry }) => ({
-    word,
-    entry: { ...entry, role: rolesByWord.get(word.toLowerCase()) }
-  }));
+  const records = [...readIdentityWords(tag), ...readWords(tag)].map(
+    ({ word, entry, isExact }) => ({
+      word,
+      entry: { ...entry, isExact, role: rolesByWord.get(word.toLowerCase()) }
+    })
+  );
   return [...records, ...[...rolesByWord].map(([word, role]) => ({ word, entry: { role } }))];
 }
 

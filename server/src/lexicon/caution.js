@@ -3,6 +3,7 @@ import { PEOPLE_SUBJECTS } from "./identity.js";
 import { ENGLISH } from "./languages.js";
 import { listDrawableParts } from "./resolve-phrase.js";
 import {
+  CONCRETE_ONLY_SUBJECTS,
   HARMFUL_SUBJECTS,
   RISKY_SUBJECTS,
   SOCIABLE_SUBJECTS,
@@ -37,14 +38,14 @@ function getPhraseText(word, segments, language) {
 }
 
 /** Tests for a verb or an abstract word, which only a symbol stands for: "tested", "cuts". */
-function isAbstractWord({ role, targets, isLiteral, category }) {
-  if (role || category || !targets || isLiteral) return false;
+function isAbstractWord({ role, targets, isLiteral, isExact, category }) {
+  if (role || category || !targets || (isLiteral && isExact !== false)) return false;
   return ![SOCIABLE_SUBJECTS, PEOPLE_SUBJECTS].some((subjects) => subjects.has(targets[0][0]));
 }
 
-/** Removes the targets that show one of `subjects`. Returns undefined if the main subject is one. */
-function removeSubjects(match, subjects) {
-  const isHarmless = (subject) => !subjects.has(subject);
+/** Removes the targets with a subject of `subjectSets`. Returns undefined if the main one is. */
+function removeSubjects(match, ...subjectSets) {
+  const isHarmless = (subject) => !subjectSets.some((subjects) => subjects.has(subject));
   const targets = match.targets.filter((target) => target.every(isHarmless));
   return isHarmless(match.targets[0][0]) && targets.length > 0 ? { ...match, targets } : undefined;
 }
@@ -52,7 +53,7 @@ function removeSubjects(match, subjects) {
 /**
  * Makes `match` harmless in case the phrase `word` is painful in wording that no care pattern has.
  * A negative phrase keeps only a quiet picture, a sentence is never drawn word by word, and only a
- * plain noun phrase keeps a means of harm or an addictive thing.
+ * plain noun phrase keeps a means of harm, an addictive thing or a baby's things.
  *
  * @returns {object | undefined} Undefined if `word` is to be lettered.
  */
@@ -62,11 +63,13 @@ export function restrictPhraseMatch(match, word, segments, language) {
   if (language.hasCaution(text, Caution.NEGATIVE)) return undefined;
 
   const isUnderstood = !hasUnknownWord(segments, language.grammar);
+  const isQualified = language.hasCaution(text, Caution.QUALIFIER);
   const isSentence = language.hasCaution(text, Caution.CLAUSE);
   if (isSentence && (!isUnderstood || listDrawableParts(segments).length > 1)) return undefined;
 
-  const hasWarning = segments.some(isWarningWord) || language.hasCaution(text, Caution.QUALIFIER);
-  if (hasWarning || !isUnderstood) return removeSubjects(match, RISKY_SUBJECTS);
-  const isPlainNounPhrase = !isSentence && !segments.some(isAbstractWord);
-  return isPlainNounPhrase ? match : removeSubjects(match, HARMFUL_SUBJECTS);
+  if (isQualified || !isUnderstood || segments.some(isWarningWord)) {
+    return removeSubjects(match, RISKY_SUBJECTS);
+  }
+  if (isSentence) return removeSubjects(match, HARMFUL_SUBJECTS, CONCRETE_ONLY_SUBJECTS);
+  return segments.some(isAbstractWord) ? removeSubjects(match, CONCRETE_ONLY_SUBJECTS) : match;
 }

@@ -30,9 +30,12 @@ const INSULTING_ANIMALS = `
   chimpanzee, cockroach, cow, donkey, gorilla, hippopotamus, monkey, orangutan, pig, rat, whale
 `;
 const BABY_THINGS = `
-  baby, baby bottle, baby dress, baby mobile, cradle, crib, crying baby, newborn, onesie, pacifier,
-  pregnant, rattle, stork, stroller
+  baby bottle, baby dress, baby mobile, cradle, crib, onesie, pacifier, rattle, stroller
 `;
+const BABIES = "baby, crying baby, newborn, pregnant, stork, twins";
+
+/** Subjects that are drawn only among concrete nouns, since a verb may be "tie" or "give away". */
+export const CONCRETE_ONLY_SUBJECTS = createSubjectSet(MEANS_OF_HARM, BABY_THINGS);
 
 export const HARMFUL_SUBJECTS = createSubjectSet(MEANS_OF_HARM, ADDICTIVE_THINGS);
 
@@ -43,7 +46,8 @@ export const RISKY_SUBJECTS = createSubjectSet(
   CELEBRATIONS,
   JOKES,
   INSULTING_ANIMALS,
-  BABY_THINGS
+  BABY_THINGS,
+  BABIES
 );
 
 /** The pictures of words for discarding, hiding, falling, fearing, brooding and parting. */
