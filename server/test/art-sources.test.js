@@ -1,11 +1,12 @@
 import { readdirSync } from "node:fs";
 import path from "node:path";
-import { describe, expect, test } from "vitest";
+import { beforeAll, describe, expect, test } from "vitest";
 import { loadArt } from "../seed/art/load-art.js";
 import { readColorings } from "../seed/colors/read-colorings.js";
 import { drawArt } from "../seed/library/draw-art.js";
 import { readSubjects } from "../seed/subjects/read-subjects.js";
 import { getBounds } from "../src/pencil/geometry.js";
+import { WHITE } from "../src/pencil/pencil-names.js";
 import { FLOATING_SUBJECTS, SCENERY_SUBJECTS } from "../src/subjects/layout-roles.js";
 import { COMPANIONS } from "../src/subjects/list-variants.js";
 import { expectValidSketch } from "./support/svg-path.js";
@@ -96,9 +97,21 @@ describe("the subject files", () => {
     expect(names.filter((name) => !subjectNames.includes(name))).toEqual([]);
   });
 
-  test("list only art that gives a valid sketch", () => {
-    for (const artId of artIds) {
-      expectValidSketch(drawArt(artId, colorings.get(artId)));
-    }
+  describe("list only art", () => {
+    let sketches;
+    beforeAll(() => {
+      sketches = [...artIds].map((artId) => ({ artId, ...drawArt(artId, colorings.get(artId)) }));
+    });
+
+    test("that gives a valid sketch", () => {
+      sketches.forEach(expectValidSketch);
+    });
+
+    test("that has a colour", () => {
+      const uncoloredSketches = sketches.filter(({ fills }) =>
+        fills.every(({ color }) => color === WHITE)
+      );
+      expect(uncoloredSketches.map(({ artId }) => artId)).toEqual([]);
+    });
   });
 });
