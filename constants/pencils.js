@@ -60,9 +60,9 @@ export const MOOD_DAB_COLORS = {
   5: "#F6B58B"
 };
 export const DARK_MOOD_DAB_COLORS = {
-  1: "#8389D6",
-  2: "#84ADD6",
-  3: "#A89E90",
-  4: "#E3BE58",
-  5: "#E68A50"
+  1: "#868BCB",
+  2: "#82A6C9",
+  3: "#9E9588",
+  4: "#D6B96A",
+  5: "#D68F62"
 };

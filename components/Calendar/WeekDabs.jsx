@@ -7,7 +7,7 @@ import { ROOT_PROPS } from "../../utils/sketch/renderSketch";
 import { DAY_NUMBER_HEIGHT } from "./DayNumber";
 
 // The widths stretch with the grid's columns.
-const DAB_LAYOUT = { columnWidth: 48, width: 30, height: DAY_NUMBER_HEIGHT };
+const DAB_LAYOUT = { columnWidth: 48, width: 32, height: DAY_NUMBER_HEIGHT + 1 };
 
 /** The dabs behind the numbers of a week, in one Svg root. `moods` has an item for each column. */
 export default function WeekDabs({ moods, centerY }) {
@@ -34,5 +34,6 @@ export default function WeekDabs({ moods, centerY }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { position: "absolute", left: 0, right: 0, pointerEvents: "none" }
+  // Handwritten digits lean to the right and sit low in their line.
+  frame: { position: "absolute", left: 1.5, right: -1.5, marginTop: 0.5, pointerEvents: "none" }
 });

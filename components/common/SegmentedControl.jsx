@@ -43,5 +43,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   tab: { flex: 1, height: TOUCH_TARGET_SIZE, padding: 4 },
   segment: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: 14 },
-  selectedSegment: { backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.shadow}` }
+  selectedSegment: {
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: `0 1px 3px ${colors.shadow}`
+  }
 }));

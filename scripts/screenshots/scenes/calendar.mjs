@@ -22,6 +22,7 @@ const createLineScene = (text) =>
 
 export default {
   month: createMainScene("/", SAMPLE),
+  "month-end": { ...createScene("/", SAMPLE), time: "2026-10-30T20:14" },
   "month-empty": createMainScene("/", ""),
   "month-six-weeks": createMainScene("/", SAMPLE, "Previous month", "Previous month"),
   "month-saved": createScene("/editor", SAMPLE, writeLine(LINE), "Save"),

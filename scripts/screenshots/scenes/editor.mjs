@@ -35,6 +35,7 @@ export default {
   "editor-full-line": createMainScene("/editor", SAMPLE, writeLine(`${LINE}, ${LINE} again`)),
   "editor-wide-line": createScene("/editor", "", fill("Your line", "WOW MUM ".repeat(10))),
   "editor-mood": createScene("/editor", SAMPLE, writeAboutHeron, chooseOption("Good")),
+  "editor-ready": createScene("/editor", SAMPLE, writeLine(LINE), "coffee", chooseOption("Good")),
   "editor-keyboard": createMainScene("/editor", `${SAMPLE},keyboard`, writeAboutHeron),
   "editor-word-tile": createScene("/editor", "", writeAboutHeron, "Sketch it: heron", "heron"),
   "editor-own-suggestion": createScene(
