@@ -30,6 +30,17 @@ export default function useDeleteAllFlow() {
     });
   }
 
+  async function confirmUnrecoveredDays() {
+    const offer = await storage.recoveryCopy.findOffer();
+    if (!offer) return true;
+    const { dayCount } = offer;
+    return showDialog({
+      title: t`${plural(dayCount, { one: "Lose # day for good?", other: "Lose # days for good?" })}`,
+      message: t`The recovery copy holds days that you haven't recovered. It will be erased too.`,
+      actions: [{ label: t`Delete anyway`, value: true, isRisky: true }]
+    });
+  }
+
   async function finishBackup() {
     const { isCancelled, lostDayCount } = await runCancellable(t`Backing up first`, (options) =>
       finishPendingBackup(storage, options)
@@ -38,7 +49,9 @@ export default function useDeleteAllFlow() {
   }
 
   return async function deleteAll() {
-    if (!(await checkIdentity()) || !(await finishBackup())) {
+    const isConfirmed =
+      (await checkIdentity()) && (await confirmUnrecoveredDays()) && (await finishBackup());
+    if (!isConfirmed) {
       showToast(t`Nothing was deleted`);
       return;
     }

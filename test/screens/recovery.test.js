@@ -11,6 +11,7 @@ import {
   recordToday,
   settleApp
 } from "../support/appDriver";
+import { confirmDeleteAll } from "../support/backupDriver";
 import { createDrawnSketch, createEntry, readStoredDiary } from "../support/diaryFixtures";
 
 const DIARY = {
@@ -56,6 +57,15 @@ describe("after a wipe", () => {
     await settleApp();
     expect(screen.getByTestId("sketch-2026-10-01")).toBeOnTheScreen();
     expect(await readStoredDiary(keyValueStore)).toMatchObject(DIARY);
+  });
+
+  test("Delete all gives the number of days that were not recovered", async () => {
+    await launchAfter(wipeStore);
+    await pressControl("Not now");
+    await pressControl("Settings");
+    await pressControl("Delete all data");
+    await confirmDeleteAll();
+    expect(screen.getByText("Lose 3 days for good?")).toBeOnTheScreen();
   });
 
   test("a day recorded before recovering is kept", async () => {
