@@ -87,6 +87,7 @@ test.each([
   ["a sentence of two subjects", "fr", "Caramel s'est endormi"],
   ["a drink and a qualifier", "en", "beer for breakfast"],
   ["a drink and an unknown word", "es", "qzxv vodka"],
+  ["more words of another language", "es", "no puedo estar viva"],
   ["a crib and a verb", "de", "Wiege verschenken"],
   ["a means and an abstract word", "en", "rope decision"]
 ])("letters an unrecognized phrase with %s", async (_description, language, phrase) => {

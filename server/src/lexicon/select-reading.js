@@ -5,7 +5,7 @@ import { ENGLISH } from "./languages.js";
 import { MatchType } from "./match-type.js";
 import { findRow, isSafeLoanword } from "./term-lookup.js";
 import { foldAccents } from "./tokenize.js";
-import { Category } from "./word-classes.js";
+import { Category, Caution } from "./word-classes.js";
 
 const LATIN_TAGS = [ENGLISH, "es", "pt", "fr", "de"];
 const TAGS_BY_SCRIPT = [
@@ -76,7 +76,14 @@ function readText(word, language, { rowsByTerm, isPreferred }) {
     countUnits(rejection.text) * rejectionEvidence
   );
   const score = evidence / countUnits(text);
-  return { language, segments, care, isRejected: Boolean(rejection.key), score };
+  const mayBePainful = Boolean(care.key) || language.hasCaution(text, Caution.NEGATIVE);
+  return { language, segments, care, isRejected: Boolean(rejection.key), mayBePainful, score };
+}
+
+/** Text that may be painful is read as harmless only by a language that explains all of it. */
+function isBetterReading(reading, bestReading) {
+  if (reading.score <= bestReading.score) return false;
+  return !bestReading.mayBePainful || reading.mayBePainful || reading.score >= Evidence.FULL;
 }
 
 /**
@@ -91,7 +98,7 @@ export async function selectReading(word, requestedTag, { rowsByTerm, repository
   for (const tag of listCandidateTags(word, requestedTag)) {
     const language = await repository.getLanguage(tag);
     const reading = readText(word, language, { rowsByTerm, isPreferred: !bestReading });
-    if (!bestReading || reading.score > bestReading.score) bestReading = reading;
+    if (!bestReading || isBetterReading(reading, bestReading)) bestReading = reading;
     if (bestReading.score >= Evidence.FULL) break;
   }
   return bestReading;
