@@ -34,7 +34,7 @@ function analyzeInLanguage(text, language) {
     topics,
     isPainful: topics.length > 0,
     isSensitive: careMatches.some(({ entry }) => entry.listName === "sensitive"),
-    cautions: listCautions(findOverlappingMatches(words, cautionTable), careMatches, cueMatches),
+    cautions: listCautions(findMatches(words, cautionTable), careMatches, cueMatches),
     hasNegation: cueMatches.some(isNegation)
   };
 }
