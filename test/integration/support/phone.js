@@ -1,12 +1,12 @@
 // A phone of the platform that Jest runs as. Only its native modules are mocks: the screens, the
 // adapters in services/ and the libraries' JavaScript are real.
-import { createFakeKeyValueStore } from "../../support/fakeKeyValueStore";
-import { seedDiary } from "../../support/diaryFixtures";
 import { act, screen } from "@testing-library/react-native";
 import * as reactNative from "react-native";
 import { createICloudDevice } from "../../services/support/createICloudDevice";
 import { createNotifeeDevice } from "../../services/support/createNotifeeDevice";
 import { launchApp, settleApp } from "../../support/appDriver";
+import { seedDiary } from "../../support/diaryFixtures";
+import { createFakeKeyValueStore } from "../../support/fakeKeyValueStore";
 import { getProcessTimeZone } from "../../support/timeZone";
 
 const { AppState, NativeModules, Platform } = reactNative;
