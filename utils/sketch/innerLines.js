@@ -2,7 +2,6 @@
 // colour on both sides, such as an eye or a seam, is therefore drawn in the paper's colour.
 import { GRAPHITE } from "../../constants/pencils.js";
 import { memoizeByReference } from "../common/memoizeByReference.js";
-import { getDistance } from "./geometry.js";
 import { getFillRings } from "./renderFill.js";
 import { listPolylines } from "./renderLine.js";
 import { scanRings } from "./scanlines.js";
@@ -10,37 +9,56 @@ import { scanRings } from "./scanlines.js";
 const ROW_GAP = 16;
 const PROBE_DISTANCE = 18;
 const STROKE_SAMPLE_FRACTIONS = [0.5, 0.15, 0.85, 0.32, 0.68];
-const SEGMENT_SAMPLE_FRACTIONS = [0.3, 0.7];
 
-const getFillRows = memoizeByReference((fill) => scanRings(getFillRings(fill), 0, ROW_GAP).rows);
+/** Returns, for each row, the start and the end of every span of `fills`. Spans can overlap. */
+const getSpanRows = memoizeByReference((fills) => {
+  const spanRows = [];
+  for (const fill of fills) {
+    scanRings(getFillRings(fill), 0, ROW_GAP).rows.forEach((row, rowIndex) => {
+      spanRows[rowIndex] = spanRows[rowIndex]?.concat(row) ?? row;
+    });
+  }
+  return spanRows;
+});
 
-function isFilled(rowsByFill, x, y) {
-  const rowIndex = Math.round(y / ROW_GAP);
-  return rowsByFill.some((rows) => rows[rowIndex]?.findIndex((crossing) => crossing > x) % 2 === 1);
+function isFilled(spanRows, x, y) {
+  const spans = spanRows[Math.round(y / ROW_GAP)];
+  if (!spans) return false;
+  for (let index = 0; index < spans.length; index += 2) {
+    if (spans[index] <= x && x < spans[index + 1]) return true;
+  }
+  return false;
 }
 
-function isInnerPolyline(points, sampleFractions, rowsByFill) {
-  return sampleFractions.every((fraction) => {
+/** Returns whether both sides are filled at `fraction` of the segment from `start` to `end`. */
+function isInnerPoint(start, end, fraction, spanRows) {
+  const deltaX = end[0] - start[0];
+  const deltaY = end[1] - start[1];
+  const x = start[0] + deltaX * fraction;
+  const y = start[1] + deltaY * fraction;
+  const scale = PROBE_DISTANCE / (Math.hypot(deltaX, deltaY) || 1);
+  return (
+    isFilled(spanRows, x + deltaY * scale, y - deltaX * scale) &&
+    isFilled(spanRows, x - deltaY * scale, y + deltaX * scale)
+  );
+}
+
+const isInnerSegment = (start, end, spanRows) =>
+  isInnerPoint(start, end, 0.3, spanRows) && isInnerPoint(start, end, 0.7, spanRows);
+
+function isInnerStroke(points, spanRows) {
+  return STROKE_SAMPLE_FRACTIONS.every((fraction) => {
     const position = fraction * (points.length - 1);
     const index = Math.floor(position);
     const start = points[index];
-    const end = points[index + 1] ?? start;
-    const x = start[0] + (end[0] - start[0]) * (position - index);
-    const y = start[1] + (end[1] - start[1]) * (position - index);
-    const scale = PROBE_DISTANCE / (getDistance(start, end) || 1);
-    const offsetX = (end[1] - start[1]) * scale;
-    const offsetY = (start[0] - end[0]) * scale;
-    return (
-      isFilled(rowsByFill, x + offsetX, y + offsetY) &&
-      isFilled(rowsByFill, x - offsetX, y - offsetY)
-    );
+    return isInnerPoint(start, points[index + 1] ?? start, position - index, spanRows);
   });
 }
 
 const toInnerStroke = memoizeByReference((stroke) => ({ ...stroke, isInner: true }));
 
 /** Splits a path by segment, because one subpath can be both an outline and a seam. */
-function splitPathLine(line, rowsByFill) {
+function splitPathLine(line, spanRows) {
   const innerLine = { ...line, isInner: true, svgPath: "" };
   const outerLine = { ...line, isInner: false, svgPath: "" };
   const subpaths = line.svgPath.split("M").slice(1);
@@ -48,8 +66,7 @@ function splitPathLine(line, rowsByFill) {
     const coordinates = subpaths[subpathIndex].split("L");
     let previousLine = null;
     for (let index = 1; index < points.length; index += 1) {
-      const segment = [points[index - 1], points[index]];
-      const isInner = isInnerPolyline(segment, SEGMENT_SAMPLE_FRACTIONS, rowsByFill);
+      const isInner = isInnerSegment(points[index - 1], points[index], spanRows);
       const targetLine = isInner ? innerLine : outerLine;
       if (targetLine !== previousLine) targetLine.svgPath += `M${coordinates[index - 1]}`;
       targetLine.svgPath += `L${coordinates[index]}`;
@@ -62,8 +79,8 @@ function splitPathLine(line, rowsByFill) {
 /** Returns `line` as one or two lines, of which the one with `isInner` lies within `fills`. */
 export function splitInnerLines(line, fills) {
   if (line.color !== GRAPHITE || fills.length === 0) return [line];
-  const rowsByFill = fills.map(getFillRows);
-  if (!line.points) return splitPathLine(line, rowsByFill);
-  const isInner = isInnerPolyline(listPolylines(line)[0], STROKE_SAMPLE_FRACTIONS, rowsByFill);
+  const spanRows = getSpanRows(fills);
+  if (!line.points) return splitPathLine(line, spanRows);
+  const isInner = isInnerStroke(listPolylines(line)[0], spanRows);
   return [isInner ? toInnerStroke(line) : line];
 }
