@@ -4,7 +4,8 @@ import {
   launchApp,
   pressControl,
   selectLibrarySketch,
-  typeText
+  typeText,
+  listHeadings
 } from "../support/appDriver";
 import { createEntry, readStoredDiary } from "../support/diaryFixtures";
 import {
@@ -28,7 +29,7 @@ test("a day takes three taps: +, a suggestion and Save", async () => {
 
 test("the sections are For your line, Recent and the categories", async () => {
   await openTab("Library", { diary: { entries: [createEntry("2026-10-01")] } });
-  const titles = screen.getAllByRole("heading").map((heading) => heading.props.children);
+  const titles = listHeadings();
   expect(titles.slice(0, 3)).toEqual(["For your line", "Recent", "Feelings"]);
 });
 

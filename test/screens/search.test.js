@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { FlatList } from "react-native";
-import { advanceTime, launchApp, pressControl, typeText } from "../support/appDriver";
+import { advanceTime, launchApp, pressControl, typeText, listHeadings } from "../support/appDriver";
 import { createEntry, createGeneratedSketch } from "../support/diaryFixtures";
 
 const DEFAULT_DIARY = {
@@ -22,10 +22,7 @@ const listResultLabels = () =>
 
 test("without a query the whole diary is grouped by month, newest first", async () => {
   await search("");
-  expect(screen.getAllByRole("heading").map((heading) => heading.props.children)).toEqual([
-    "October 2026",
-    "December 2025"
-  ]);
+  expect(listHeadings()).toEqual(["October 2026", "December 2025"]);
   expect(listResultLabels()).toHaveLength(3);
 });
 

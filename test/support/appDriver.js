@@ -123,3 +123,8 @@ export async function leaveAndReturn(services, durationMs) {
 export function silenceWarnings() {
   jest.spyOn(console, "warn").mockImplementation(() => {});
 }
+
+/** Returns the text of each heading. On Android, handwriting ends with a space. */
+export function listHeadings() {
+  return screen.getAllByRole("heading").map((heading) => heading.children.join("").trim());
+}

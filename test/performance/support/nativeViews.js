@@ -1,11 +1,14 @@
 // Counts over a react-test-renderer tree. A host element is one native view.
+import { Platform } from "react-native";
+
+const SVG_ROOT_TYPE = Platform.select({ ios: "RNSVGSvgView", android: "RNSVGSvgViewAndroid" });
 
 /** Returns the host elements in `root`, or only those of the native `type`. */
 export function listNativeViews(root, type) {
   return root.findAll((node) => (type ? node.type === type : typeof node.type === "string"));
 }
 
-export const listSvgRoots = (root) => listNativeViews(root, "RNSVGSvgView");
+export const listSvgRoots = (root) => listNativeViews(root, SVG_ROOT_TYPE);
 
 /**
  * Returns a function that counts the views of `listViews()` that have rendered since this call.
