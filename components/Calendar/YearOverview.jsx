@@ -49,16 +49,18 @@ export default function YearOverview({ year }) {
 
   if (error) return <ReadErrorView onRetry={refetch} />;
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.overview}>
-      {hasMoods && !sharesControlRow && modeControl}
-      {data?.isDamaged && <DamageNotice scope="year" style={styles.notice} />}
-      <YearPage
-        key={year}
-        year={year}
-        daysByDate={data?.daysByDate}
-        mode={mode}
-        onMonthPress={openMonth}
-      />
+    <>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.overview}>
+        {hasMoods && !sharesControlRow && modeControl}
+        {data?.isDamaged && <DamageNotice scope="year" style={styles.notice} />}
+        <YearPage
+          key={year}
+          year={year}
+          daysByDate={data?.daysByDate}
+          mode={mode}
+          onMonthPress={openMonth}
+        />
+      </ScrollView>
       {sharesControlRow && (
         <View style={styles.controlRow}>
           {modeControl}
@@ -68,14 +70,14 @@ export default function YearOverview({ year }) {
       {days.length > 0 && !sharesControlRow && (
         <Button {...saveProps} variant="secondary" isCompact style={styles.saveButton} />
       )}
-    </ScrollView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  overview: { flexGrow: 1, gap: 10, paddingTop: 2, paddingBottom: 8 },
+  overview: { flexGrow: 1, gap: 10, paddingTop: 2, paddingBottom: 10 },
   modeControl: { width: 240, alignSelf: "center" },
   notice: { marginHorizontal: 8 },
-  controlRow: { flexDirection: "row", justifyContent: "center", gap: 8 },
-  saveButton: { alignSelf: "center", paddingHorizontal: 24 }
+  controlRow: { flexDirection: "row", justifyContent: "center", gap: 8, marginBottom: 8 },
+  saveButton: { alignSelf: "center", marginBottom: 8, paddingHorizontal: 24 }
 });

@@ -13,7 +13,7 @@ import PencilSketch from "../Sketch/PencilSketch";
 const MOOD_FACE_SIZE = 40;
 
 function getSketchSize({ width, height, isCompact }, hasNote) {
-  const fullSize = Math.min(width * 0.82, height * (isCompact ? 0.36 : 0.42));
+  const fullSize = Math.min(width * 0.82, height * (isCompact ? 0.31 : 0.42));
   // A smaller sketch lets the start of the note show without scrolling.
   return Math.floor(hasNote ? fullSize * 0.62 : fullSize);
 }

@@ -8,6 +8,8 @@ import Touchable from "../common/Touchable";
 export const TILE_GAP = 8;
 
 const CAPTION_STYLE = { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 16 };
+const NARROW_CAPTION_STYLE = { ...CAPTION_STYLE, fontSize: 11, letterSpacing: -0.2 };
+const NARROW_TILE_WIDTH = 76;
 
 export const getTileSketchSize = (width) => Math.round(width * 0.76);
 export const getTileHeight = (width) => getTileSketchSize(width) + 28;
@@ -36,7 +38,7 @@ export default function Tile({
       <View style={styles.picture}>{children}</View>
       <AppText
         variant="caption"
-        textStyle={CAPTION_STYLE}
+        textStyle={width < NARROW_TILE_WIDTH ? NARROW_CAPTION_STYLE : CAPTION_STYLE}
         color={isSelected ? "primary" : captionColor}
         isCompact
         maxScale={1.15}
@@ -63,5 +65,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.primaryContainer
   },
   picture: { flex: 1, alignItems: "center", justifyContent: "center" },
-  caption: { textAlign: "center", marginBottom: 2 }
+  caption: { textAlign: "center", marginHorizontal: -2, marginBottom: 2 }
 }));

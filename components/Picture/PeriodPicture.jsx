@@ -75,7 +75,7 @@ function DayPicture({ period, daysByDate }) {
     <View style={[styles.day, { gap: 8 * zoom, padding: 12 * zoom }]}>
       <DayHeading date={period} />
       <PencilSketch sketch={sketch} size={260} date={period} />
-      <EntryLine text={entry.text} variant="handwritingTitle" style={styles.line} />
+      <EntryLine text={entry.text} variant="handwritingTitle" isCentered style={styles.line} />
       {entry.mood && <MoodFace mood={entry.mood} size={32} />}
     </View>
   );
@@ -92,5 +92,5 @@ export default function PeriodPicture({ period, daysByDate, mode }) {
 const styles = StyleSheet.create({
   monthCell: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
   day: { alignItems: "center" },
-  line: { alignSelf: "stretch", textAlign: "center" }
+  line: { alignSelf: "stretch" }
 });
