@@ -65,5 +65,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.primaryContainer
   },
   picture: { flex: 1, alignItems: "center", justifyContent: "center" },
-  caption: { textAlign: "center", marginHorizontal: -2, marginBottom: 2 }
+  caption: { textAlign: "center", marginBottom: 2 }
 }));

@@ -50,8 +50,8 @@ describe("calendar", () => {
 
   test("a mood is a dab in the day's column", async () => {
     await launchWithMood(4);
-    // Monday is the second column of 48 units, and the dab is 30 wide.
-    expect(screen.getByTestId("mood-dab-4").props.d.match(/M[^m]+/g)).toEqual(["M57 0"]);
+    // Monday is the second column of 48 units, and the dab is 32 wide.
+    expect(screen.getByTestId("mood-dab-4").props.d.match(/M[^m]+/g)).toEqual(["M56 0"]);
   });
 
   test("a day cell reads its mood", async () => {
