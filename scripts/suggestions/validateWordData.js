@@ -1,7 +1,11 @@
 import { DEFAULT_LANGUAGE } from "../../constants/languages.js";
 import { loadLibraryItems, loadWordData } from "../../locales/wordData.js";
 import { getDrawingName } from "../../utils/search/drawingTerms.js";
-import { CARE_LIST_NAMES, CAUTION_LIST_NAMES } from "../../utils/suggestion/careRules.js";
+import {
+  CARE_LIST_NAMES,
+  CAUTION_LIST_NAMES,
+  EVIDENCE_LIST_NAMES
+} from "../../utils/suggestion/careRules.js";
 import { getGrammar } from "../../utils/suggestion/grammar.js";
 import { getLanguageIndex, LEVEL_WEIGHTS } from "../../utils/suggestion/languageIndex.js";
 import { suggestSlugs } from "../../utils/suggestion/rankDrawings.js";
@@ -18,10 +22,17 @@ const MAX_DATA_BYTES = 170_000;
 const LEVELS = Object.keys(LEVEL_WEIGHTS);
 const KEYS_BY_FILE = {
   vocabulary: ["drawings", "neutral"],
-  care: ["classes", "fillers", "identity", ...CARE_LIST_NAMES, ...CAUTION_LIST_NAMES],
+  care: [
+    "classes",
+    "fillers",
+    "identity",
+    ...CARE_LIST_NAMES,
+    ...CAUTION_LIST_NAMES,
+    ...EVIDENCE_LIST_NAMES
+  ],
   grammar: splitList(`
     hasSpaces correctsSpelling rewrites negators delimiters fillers numbers commonWords compounds
-    minStemLength endings negatedEndings stemPatterns irregularForms
+    minStemLength endings negatedEndings stemPatterns irregularForms capitalizesNouns
   `)
 };
 
@@ -103,9 +114,12 @@ function listTermErrors(language) {
   return [
     ...formatErrors(
       "Terms that tokenize() never produces",
-      [...cues, ...careTerms, ...cautionTerms, ...parseLists([neutral, care.identity])].filter(
-        (term) => !term.split(WORD_JOINER).every(isReachable)
-      )
+      [
+        ...cues,
+        ...careTerms,
+        ...cautionTerms,
+        ...parseLists([neutral, care.identity, care.ordinary, care.pleasant])
+      ].filter((term) => !term.split(WORD_JOINER).every(isReachable))
     ),
     ...formatErrors(
       "Class members of several words",

@@ -88,6 +88,7 @@ test.each([
   ["a drink and a qualifier", "en", "beer for breakfast"],
   ["a drink and an unknown word", "es", "qzxv vodka"],
   ["more words of another language", "es", "no puedo estar viva"],
+  ["a drink and a relative who is not company", "en", "mum's wine"],
   ["a crib and a verb", "de", "Wiege verschenken"],
   ["a means and an abstract word", "en", "rope decision"]
 ])("letters an unrecognized phrase with %s", async (_description, language, phrase) => {
@@ -97,6 +98,9 @@ test.each([
 test.each([
   ["en", "wine with Anna", "wine"],
   ["en", "Anna's birthday party", "party"],
+  ["en", "wine with mum", "wine"],
+  ["en", "baby's first smile", "baby"],
+  ["en", "letter from grandma", "letter"],
   ["en", "old stone bridge", "bridge"],
   ["en", "I saw a heron", "heron"],
   ["es", "cerveza fría", "beer"],
@@ -111,6 +115,10 @@ test.each([
   ["en", "deportivo"]
 ])("applies no other language's wildcard in %s to %s", async (language, phrase) => {
   expect((await resolveWord(phrase, language))?.matchType).not.toBe("care");
+});
+
+test("draws no letter that is written to nobody", async () => {
+  expect(await getSubjects("escribí la carta", "es")).not.toContain("letter");
 });
 
 test("draws no weapon for one word of a phrase", async () => {

@@ -73,6 +73,42 @@ describe("a line in wording that no topic lists", () => {
   });
 });
 
+describe("a drawing that needs positive evidence", () => {
+  it.each([
+    ["an unknown verb", "pt", "Marido me sacudiu", "couple"],
+    ["an unknown character", "zh", "老公推我", "couple"],
+    ["a negative feeling", "en", "Husband got rough", "couple"],
+    ["a relative who is not company", "en", "Dad's on the whisky", "cocktail"],
+    ["no addressee", "es", "Escribí la carta", "letter"]
+  ])("is withheld for %s in the %s %s", (_reason, language, text, slug) => {
+    expect(suggestSlugs(text, language)).not.toContain(slug);
+  });
+
+  it.each([
+    ["en", "Beers with Tom", "beer"],
+    ["en", "Wine with Mum", "wine"],
+    ["en", "Baby's first smile", "baby"],
+    ["en", "Letter from Grandma", "letter"],
+    ["zh", "和朋友喝啤酒", "beer"]
+  ])("is suggested for the ordinary %s %s", (language, text, slug) => {
+    expect(suggestSlugs(text, language)[0]).toBe(slug);
+  });
+});
+
+describe("a capitalized word inside a line", () => {
+  it("is a name after a parting term", () => {
+    expect(suggestInEnglish("So empty without Snowflake")).not.toContain("snowflake");
+  });
+
+  it("keeps its meaning without a parting term", () => {
+    expect(suggestInEnglish("Friday is Pizza night")).toContain("pizza");
+  });
+
+  it("keeps its meaning in German", () => {
+    expect(suggestSlugs("Der Strand war leer", "de")).toContain("beach");
+  });
+});
+
 test("a figurative death suggests no gravestone", () => {
   expect(suggestSlugs("Die Party war der Tod", "de")).toEqual(["party"]);
 });

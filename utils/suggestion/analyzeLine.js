@@ -3,6 +3,8 @@ import { detectLanguages } from "./detectLanguages.js";
 import { containsMatch, findMatches, findOverlappingMatches } from "./findMatches.js";
 import { getLanguageIndex, LEVEL_WEIGHTS } from "./languageIndex.js";
 import { markNegatedMatches } from "./negation.js";
+import { listEvidenceCautions } from "./positiveEvidence.js";
+import { findCapitalizedTokens, removeNameCues } from "./properNames.js";
 
 const isNegation = ({ entry, isNegated }) =>
   isNegated || entry.negatesFollowing || entry.negatesPreceding;
@@ -20,21 +22,28 @@ function listCautions(cautionMatches, careMatches, cueMatches) {
 }
 
 function analyzeInLanguage(text, language) {
-  const { grammar, cueTable, careTable, cautionTable, readWords } = getLanguageIndex(language);
+  const { grammar, cueTable, careTable, cautionTable, evidenceTable, readWords } =
+    getLanguageIndex(language);
   const words = readWords(text);
   const cueMatches = findMatches(words, cueTable);
   markNegatedMatches(cueMatches, words, grammar);
   const careMatches = findOverlappingMatches(words, careTable);
   const topics = listTopics(careMatches);
+  const cautions = listCautions(findMatches(words, cautionTable), careMatches, cueMatches);
+  const capitalizedTokens = findCapitalizedTokens(text, grammar);
+  const evidenceMatches = findMatches(words, evidenceTable);
+  const evidence = { words, cueMatches, evidenceMatches, capitalizedTokens };
+  const isParting = cautions.includes("parting") || topics.some(({ name }) => name === "death");
+  const hasNames = isParting && !grammar.capitalizesNouns;
   return {
     language,
     words,
-    cueMatches,
+    cueMatches: hasNames ? removeNameCues(cueMatches, words, capitalizedTokens) : cueMatches,
     careMatches,
     topics,
     isPainful: topics.length > 0,
     isSensitive: careMatches.some(({ entry }) => entry.listName === "sensitive"),
-    cautions: listCautions(findMatches(words, cautionTable), careMatches, cueMatches),
+    cautions: [...cautions, ...listEvidenceCautions(evidence, grammar)],
     hasNegation: cueMatches.some(isNegation)
   };
 }

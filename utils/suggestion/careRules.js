@@ -59,11 +59,16 @@ const FESTIVE_SLUGS = new Set([
   `)
 ]);
 
+// Suggested only on positive evidence (positiveEvidence.js). One unknown verb, such as "poured" or
+// "choked", is enough to make the first group hurtful.
+const STRICTLY_GUARDED_SLUGS = new Set([
+  ...DRINK_SLUGS,
+  ...splitList("baby couple two-women two-men medicine letter")
+]);
+const GUARDED_SLUGS = new Set([...STRICTLY_GUARDED_SLUGS, ...OCCASION_SLUGS, "ring", "haircut"]);
+
 // The elephant and the cow stand for the animals that people are called as an insult.
-const RISKY_SLUGS = [
-  ...FESTIVE_SLUGS,
-  ...splitList("baby ring couple two-women two-men medicine haircut elephant cow")
-];
+const RISKY_SLUGS = [...FESTIVE_SLUGS, ...GUARDED_SLUGS, "elephant", "cow"];
 
 // Pets are named after these: "Goodbye, Biscuit".
 const TREAT_SLUGS = splitList(`
@@ -75,12 +80,20 @@ const TREAT_SLUGS = splitList(`
 const WITHHELD_SLUGS_BY_CAUTION = {
   parting: new Set([...RISKY_SLUGS, ...TREAT_SLUGS]),
   setback: new Set(RISKY_SLUGS),
-  habit: new Set(DRINK_SLUGS)
+  habit: new Set(DRINK_SLUGS),
+  unexplainedWord: STRICTLY_GUARDED_SLUGS,
+  unexplainedPhrase: GUARDED_SLUGS,
+  unpleasant: GUARDED_SLUGS,
+  relative: new Set(DRINK_SLUGS),
+  unaddressed: new Set(["letter"])
 };
-const SLUGS_WITHHELD_BY_NEGATION = new Set([...DRINK_SLUGS, ...OCCASION_SLUGS, "medicine"]);
+const SLUGS_WITHHELD_BY_NEGATION = new Set([...DRINK_SLUGS, ...OCCASION_SLUGS, "medicine", "baby"]);
 
 /** Lists of common words, which never make a line painful. They may repeat other lists' terms. */
-export const CAUTION_LIST_NAMES = Object.keys(WITHHELD_SLUGS_BY_CAUTION);
+export const CAUTION_LIST_NAMES = ["parting", "setback", "habit"];
+
+/** Lists of words without a drawing that count as positive evidence. */
+export const EVIDENCE_LIST_NAMES = ["ordinary", "pleasant"];
 
 const isWithheld = (slug, cautions) =>
   cautions.some((listName) => WITHHELD_SLUGS_BY_CAUTION[listName].has(slug));

@@ -28,7 +28,7 @@ const isReserved = ({ isLabel, isIdentity, isCommon, isNeutral }) =>
 export function findSketchableWord(text, { language, ownSketches }) {
   const line = analyzeLine(text, language);
   if (text.trim() === "" || line.isPainful || line.isSensitive) return null;
-  if (line.cautions.some((listName) => listName !== "habit")) return null;
+  if (line.cautions.includes("parting") || line.cautions.includes("setback")) return null;
   const reservedMatches = [
     ...line.cueMatches.filter(({ entry, confidence }) => confidence === 1 && isReserved(entry)),
     ...(ownSketches ? findNameMatches(line, ownSketches) : [])

@@ -3,7 +3,12 @@ import { splitIntoBatches } from "../common/batches.js";
 import { memoizeByKey } from "../common/memoizeByKey.js";
 import { runSteps } from "../common/steps.js";
 import { listItemTerms } from "../search/drawingTerms.js";
-import { CARE_LIST_NAMES, CAUTION_LIST_NAMES, IDENTITY_SLUGS } from "./careRules.js";
+import {
+  CARE_LIST_NAMES,
+  CAUTION_LIST_NAMES,
+  EVIDENCE_LIST_NAMES,
+  IDENTITY_SLUGS
+} from "./careRules.js";
 import { getGrammar } from "./grammar.js";
 import { TERMS_PER_STEP, TermTable } from "./TermTable.js";
 import { parseTerms, tokenize, WORD_JOINER } from "./tokenize.js";
@@ -97,21 +102,29 @@ function* buildIndex(language) {
   const cueTable = yield* createCueTable(language, grammar);
   const careTable = yield* createCareTable(care, CARE_LIST_NAMES, grammar);
   const cautionTable = yield* createCareTable(care, CAUTION_LIST_NAMES, grammar);
+  const evidenceTable = yield* createCareTable(care, EVIDENCE_LIST_NAMES, grammar);
   const readWords = createWordReader(grammar, listWordClasses(grammar, care), [
     cueTable,
     careTable,
     cautionTable
   ]);
-  indexesByLanguage.set(language, { grammar, cueTable, careTable, cautionTable, readWords });
+  indexesByLanguage.set(language, {
+    grammar,
+    cueTable,
+    careTable,
+    cautionTable,
+    evidenceTable,
+    readWords
+  });
 }
 
 /** Returns the remaining steps of building the index of `language`, which all callers share. */
 export const getIndexSteps = memoizeByKey(buildIndex);
 
 /**
- * Returns `{ grammar, cueTable, careTable, cautionTable, readWords }` for `language`, built on first
- * use. An entry of `cueTable` has `weights` by slug, flags, or both. An entry of the other tables
- * has the `listName` of its list in care.json.
+ * Returns `{ grammar, cueTable, careTable, cautionTable, evidenceTable, readWords }` for `language`,
+ * built on first use. An entry of `cueTable` has `weights` by slug, flags, or both. An entry of the
+ * other tables has the `listName` of its list in care.json.
  */
 export function getLanguageIndex(language) {
   runSteps(getIndexSteps(language));

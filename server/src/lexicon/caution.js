@@ -3,8 +3,10 @@ import { PEOPLE_SUBJECTS } from "./identity.js";
 import { ENGLISH } from "./languages.js";
 import { listDrawableParts } from "./resolve-phrase.js";
 import {
-  CONCRETE_ONLY_SUBJECTS,
-  HARMFUL_SUBJECTS,
+  ADDICTIVE_SUBJECTS,
+  GUARDED_SUBJECTS,
+  NOTE_SUBJECTS,
+  NOUN_PHRASE_SUBJECTS,
   RISKY_SUBJECTS,
   SOCIABLE_SUBJECTS,
   WARNING_SUBJECTS
@@ -43,9 +45,14 @@ function isAbstractWord({ role, targets, isLiteral, isExact, category }) {
   return ![SOCIABLE_SUBJECTS, PEOPLE_SUBJECTS].some((subjects) => subjects.has(targets[0][0]));
 }
 
-/** Removes the targets with a subject of `subjectSets`. Returns undefined if the main one is. */
-function removeSubjects(match, ...subjectSets) {
-  const isHarmless = (subject) => !subjectSets.some((subjects) => subjects.has(subject));
+function isPersonWord({ targets }) {
+  const subject = targets?.[0][0];
+  return PEOPLE_SUBJECTS.has(subject) || subject === "couple";
+}
+
+/** Removes the targets with one of `subjects`. Returns undefined if the main one is. */
+function removeSubjects(match, subjects) {
+  const isHarmless = (subject) => !subjects.has(subject);
   const targets = match.targets.filter((target) => target.every(isHarmless));
   return isHarmless(match.targets[0][0]) && targets.length > 0 ? { ...match, targets } : undefined;
 }
@@ -53,7 +60,7 @@ function removeSubjects(match, ...subjectSets) {
 /**
  * Makes `match` harmless in case the phrase `word` is painful in wording that no care pattern has.
  * A negative phrase keeps only a quiet picture, a sentence is never drawn word by word, and only a
- * plain noun phrase keeps a means of harm, an addictive thing or a baby's things.
+ * phrase of concrete or pleasant words keeps one of `GUARDED_SUBJECTS`.
  *
  * @returns {object | undefined} Undefined if `word` is to be lettered.
  */
@@ -70,6 +77,13 @@ export function restrictPhraseMatch(match, word, segments, language) {
   if (isQualified || !isUnderstood || segments.some(isWarningWord)) {
     return removeSubjects(match, RISKY_SUBJECTS);
   }
-  if (isSentence) return removeSubjects(match, HARMFUL_SUBJECTS, CONCRETE_ONLY_SUBJECTS);
-  return segments.some(isAbstractWord) ? removeSubjects(match, CONCRETE_ONLY_SUBJECTS) : match;
+  if (isSentence) return removeSubjects(match, NOUN_PHRASE_SUBJECTS);
+  if (segments.some(isAbstractWord)) return removeSubjects(match, GUARDED_SUBJECTS);
+  if (segments.some(isPersonWord)) {
+    const isCompany = language.hasCaution(text, Caution.COMPANY);
+    return isCompany ? match : removeSubjects(match, ADDICTIVE_SUBJECTS);
+  }
+  // A letter that is written to nobody may be a suicide note.
+  const isWriting = segments.some(({ targets }) => targets?.[0][0] === "writing");
+  return isWriting ? removeSubjects(match, NOTE_SUBJECTS) : match;
 }

@@ -33,11 +33,29 @@ const BABY_THINGS = `
   baby bottle, baby dress, baby mobile, cradle, crib, onesie, pacifier, rattle, stroller
 `;
 const BABIES = "baby, crying baby, newborn, pregnant, stork, twins";
+const COUPLES = "couple, groom, two hearts, two men, two women";
+const NOTES = "envelope, letter, love letter, notepad, sticky note";
 
-/** Subjects that are drawn only among concrete nouns, since a verb may be "tie" or "give away". */
-export const CONCRETE_ONLY_SUBJECTS = createSubjectSet(MEANS_OF_HARM, BABY_THINGS);
+/** Subjects that are drawn only if every other word is a concrete noun or is pleasant. */
+export const GUARDED_SUBJECTS = createSubjectSet(
+  MEANS_OF_HARM,
+  ADDICTIVE_THINGS,
+  CELEBRATIONS,
+  BABY_THINGS,
+  BABIES,
+  COUPLES
+);
 
-export const HARMFUL_SUBJECTS = createSubjectSet(MEANS_OF_HARM, ADDICTIVE_THINGS);
+export const ADDICTIVE_SUBJECTS = createSubjectSet(ADDICTIVE_THINGS);
+export const NOTE_SUBJECTS = createSubjectSet(NOTES);
+
+/** Subjects that no sentence draws, since its verb may be "tie", "leave" or "give away". */
+export const NOUN_PHRASE_SUBJECTS = createSubjectSet(
+  MEANS_OF_HARM,
+  ADDICTIVE_THINGS,
+  BABY_THINGS,
+  NOTES
+);
 
 /** Subjects that would hurt if the phrase were painful. */
 export const RISKY_SUBJECTS = createSubjectSet(
@@ -47,7 +65,9 @@ export const RISKY_SUBJECTS = createSubjectSet(
   JOKES,
   INSULTING_ANIMALS,
   BABY_THINGS,
-  BABIES
+  BABIES,
+  COUPLES,
+  NOTES
 );
 
 /** The pictures of words for discarding, hiding, falling, fearing, brooding and parting. */
@@ -62,6 +82,8 @@ export const WARNING_SUBJECTS = createSubjectSet(`
 export const SOCIABLE_SUBJECTS = createSubjectSet(
   ADDICTIVE_THINGS,
   CELEBRATIONS,
-  `briefcase, calm, cold, couple, cozy, date night, dinner, family, freezing, friends, heart,
-  ice cream, moon, night, smile, sun, sunset, team, yummy`
+  BABIES,
+  COUPLES,
+  `asleep, briefcase, calm, cold, cooking, cozy, date night, dinner, family, freezing, friends,
+  giggle, heart, hug, ice cream, laugh, moon, music, night, smile, sun, sunset, team, walk, yummy`
 );

@@ -31,7 +31,9 @@ export const Caution = Object.freeze({
   /** A pronoun or an auxiliary, which makes the phrase a sentence: "I", "was". */
   CLAUSE: "clause",
   /** A word of habit, amount or intent, which a plain noun phrase lacks: "again", "whole". */
-  QUALIFIER: "qualifier"
+  QUALIFIER: "qualifier",
+  /** A word of company, without which a person beside a drink may be its drinker: "with". */
+  COMPANY: "company"
 });
 
 /** Stands for a personal name in the text that the care patterns read, where `@name` matches it. */

@@ -1,0 +1,64 @@
+import { LEVEL_WEIGHTS } from "./languageIndex.js";
+import { splitList } from "./tokenize.js";
+import { CARE_FILLER_CLASS, END_CLASS, NUMBER_CLASS } from "./wordClasses.js";
+
+const PLEASANT_SLUGS = splitList("smile laugh calm excited grateful friends party cake gift");
+const UNPLEASANT_SLUGS = splitList(
+  "sad crying lonely anxious stressed angry argument broken-heart"
+);
+const RELATIVE_SLUGS = splitList("mother father grandparents family couple child boy");
+
+const GRAMMATICAL_CLASSES = [CARE_FILLER_CLASS, END_CLASS, NUMBER_CLASS];
+// A hiragana ending, a Latin particle, or the start of a word that is being typed.
+const MINOR_TOKEN = /^(?:[ぁ-ゖー]|[a-z]{1,2})$/;
+const MAX_UNEXPLAINED_SHARE_IF_PLEASANT = 1 / 3;
+const UNSPACED_WORD_LENGTH = 2;
+
+function hasCue(cueMatches, slugs) {
+  return cueMatches.some(
+    ({ entry: { weights }, isNegated }) =>
+      weights && !isNegated && slugs.some((slug) => weights[slug] >= LEVEL_WEIGHTS.related)
+  );
+}
+
+const isWritingCue = ({ entry: { weights } }) => weights?.writing > (weights?.letter ?? 0);
+
+/** Counts the `words` that are in none of `matches` and are neither grammatical nor capitalized. */
+function countUnexplainedTokens(words, matches, capitalizedTokens) {
+  const isMatchedByIndex = words.map(() => false);
+  for (const { startIndex, endIndex } of matches) isMatchedByIndex.fill(true, startIndex, endIndex);
+  return words.filter(
+    ({ text, readings }, index) =>
+      !isMatchedByIndex[index] &&
+      !MINOR_TOKEN.test(text) &&
+      !capitalizedTokens.has(text) &&
+      !readings.some(({ form }) => GRAMMATICAL_CLASSES.includes(form))
+  ).length;
+}
+
+/**
+ * Returns a caution of careRules.js for each reason to doubt that a line is ordinary or pleasant.
+ * `evidenceMatches` are its `ordinary` and `pleasant` terms.
+ */
+export function listEvidenceCautions(
+  { words, cueMatches, evidenceMatches, capitalizedTokens },
+  { hasSpaces, capitalizesNouns }
+) {
+  const isPleasant =
+    evidenceMatches.some(({ entry }) => entry.listName === "pleasant") ||
+    hasCue(cueMatches, PLEASANT_SLUGS);
+  const hasRelative = hasCue(cueMatches, RELATIVE_SLUGS);
+  const hasAddressee = hasRelative || (!capitalizesNouns && capitalizedTokens.size > 0);
+  const toleratedCount = isPleasant ? words.length * MAX_UNEXPLAINED_SHARE_IF_PLEASANT : 0;
+  const matches = [...cueMatches, ...evidenceMatches];
+  const excessCount = countUnexplainedTokens(words, matches, capitalizedTokens) - toleratedCount;
+  return [
+    excessCount > 0 && "unexplainedWord",
+    excessCount > (hasSpaces ? 1 : UNSPACED_WORD_LENGTH) && "unexplainedPhrase",
+    hasCue(cueMatches, UNPLEASANT_SLUGS) && "unpleasant",
+    // A relative who is not company may be the one who drinks.
+    !isPleasant && hasRelative && "relative",
+    // A letter that is written to nobody may be a suicide note.
+    !isPleasant && !hasAddressee && cueMatches.some(isWritingCue) && "unaddressed"
+  ].filter(Boolean);
+}
