@@ -33,6 +33,7 @@ const KEYS_BY_FILE = {
   grammar: splitList(`
     hasSpaces correctsSpelling rewrites negators delimiters fillers numbers commonWords compounds
     minStemLength endings negatedEndings stemPatterns irregularForms capitalizesNouns
+    toleratedTokenCount
   `)
 };
 

@@ -76,7 +76,7 @@ describe("a line in wording that no topic lists", () => {
 describe("a drawing that needs positive evidence", () => {
   it.each([
     ["an unknown verb", "pt", "Marido me sacudiu", "couple"],
-    ["an unknown character", "zh", "老公推我", "couple"],
+    ["an unknown character", "ja", "手紙を残した", "letter"],
     ["a negative feeling", "en", "Husband got rough", "couple"],
     ["a relative who is not company", "en", "Dad's on the whisky", "cocktail"],
     ["no addressee", "es", "Escribí la carta", "letter"]

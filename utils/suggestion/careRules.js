@@ -83,7 +83,7 @@ const WITHHELD_SLUGS_BY_CAUTION = {
   habit: new Set(DRINK_SLUGS),
   unexplainedWord: STRICTLY_GUARDED_SLUGS,
   unexplainedPhrase: GUARDED_SLUGS,
-  unpleasant: GUARDED_SLUGS,
+  unpleasant: STRICTLY_GUARDED_SLUGS,
   relative: new Set(DRINK_SLUGS),
   unaddressed: new Set(["letter"])
 };

@@ -42,14 +42,14 @@ function countUnexplainedTokens(words, matches, capitalizedTokens) {
  */
 export function listEvidenceCautions(
   { words, cueMatches, evidenceMatches, capitalizedTokens },
-  { hasSpaces, capitalizesNouns }
+  { hasSpaces, capitalizesNouns, toleratedTokenCount = 0 }
 ) {
   const isPleasant =
     evidenceMatches.some(({ entry }) => entry.listName === "pleasant") ||
     hasCue(cueMatches, PLEASANT_SLUGS);
   const hasRelative = hasCue(cueMatches, RELATIVE_SLUGS);
   const hasAddressee = hasRelative || (!capitalizesNouns && capitalizedTokens.size > 0);
-  const toleratedCount = isPleasant ? words.length * MAX_UNEXPLAINED_SHARE_IF_PLEASANT : 0;
+  const toleratedCount = toleratedTokenCount + (isPleasant ? words.length * MAX_UNEXPLAINED_SHARE_IF_PLEASANT : 0);
   const matches = [...cueMatches, ...evidenceMatches];
   const excessCount = countUnexplainedTokens(words, matches, capitalizedTokens) - toleratedCount;
   return [
