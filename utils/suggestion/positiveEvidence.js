@@ -14,10 +14,10 @@ const MINOR_TOKEN = /^(?:[ぁ-ゖー]|[a-z]{1,2})$/;
 const MAX_UNEXPLAINED_SHARE_IF_PLEASANT = 1 / 3;
 const UNSPACED_WORD_LENGTH = 2;
 
-function hasCue(cueMatches, slugs) {
+function hasCue(cueMatches, slugs, minWeight = LEVEL_WEIGHTS.related) {
   return cueMatches.some(
     ({ entry: { weights }, isNegated }) =>
-      weights && !isNegated && slugs.some((slug) => weights[slug] >= LEVEL_WEIGHTS.related)
+      weights && !isNegated && slugs.some((slug) => weights[slug] >= minWeight)
   );
 }
 
@@ -49,13 +49,14 @@ export function listEvidenceCautions(
     hasCue(cueMatches, PLEASANT_SLUGS);
   const hasRelative = hasCue(cueMatches, RELATIVE_SLUGS);
   const hasAddressee = hasRelative || (!capitalizesNouns && capitalizedTokens.size > 0);
-  const toleratedCount = toleratedTokenCount + (isPleasant ? words.length * MAX_UNEXPLAINED_SHARE_IF_PLEASANT : 0);
+  const toleratedCount =
+    toleratedTokenCount + (isPleasant ? words.length * MAX_UNEXPLAINED_SHARE_IF_PLEASANT : 0);
   const matches = [...cueMatches, ...evidenceMatches];
   const excessCount = countUnexplainedTokens(words, matches, capitalizedTokens) - toleratedCount;
   return [
     excessCount > 0 && "unexplainedWord",
     excessCount > (hasSpaces ? 1 : UNSPACED_WORD_LENGTH) && "unexplainedPhrase",
-    hasCue(cueMatches, UNPLEASANT_SLUGS) && "unpleasant",
+    hasCue(cueMatches, UNPLEASANT_SLUGS, LEVEL_WEIGHTS.weak) && "unpleasant",
     // A relative who is not company may be the one who drinks.
     !isPleasant && hasRelative && "relative",
     // A letter that is written to nobody may be a suicide note.

@@ -10,12 +10,15 @@ export function findCapitalizedTokens(text, grammar) {
   return new Set(tokenize(capitalizedWords.join(" "), grammar));
 }
 
-/** Removes the matches that read one of `nameTokens` as a thing: the flower in "Goodbye, Daisy". */
+/**
+ * Makes a match neutral if it reads one of `nameTokens` as a thing: the flower in "Goodbye, Daisy".
+ * The match is kept, so that `findCompletions` does not take the name for a half-typed word.
+ */
 export function removeNameCues(cueMatches, words, nameTokens) {
-  return cueMatches.filter(
-    ({ entry: { weights }, startIndex }) =>
-      !weights ||
-      !nameTokens.has(words[startIndex].text) ||
-      PERSON_SLUGS.some((slug) => weights[slug])
-  );
+  return cueMatches.map((match) => {
+    const { weights } = match.entry;
+    const isThing = weights && !PERSON_SLUGS.some((slug) => weights[slug]);
+    const isName = nameTokens.has(words[match.startIndex].text);
+    return isThing && isName ? { ...match, entry: { isNeutral: true } } : match;
+  });
 }

@@ -5,7 +5,6 @@ import { listDrawableParts } from "./resolve-phrase.js";
 import {
   ADDICTIVE_SUBJECTS,
   GUARDED_SUBJECTS,
-  NOTE_SUBJECTS,
   NOUN_PHRASE_SUBJECTS,
   RISKY_SUBJECTS,
   SOCIABLE_SUBJECTS,
@@ -79,11 +78,6 @@ export function restrictPhraseMatch(match, word, segments, language) {
   }
   if (isSentence) return removeSubjects(match, NOUN_PHRASE_SUBJECTS);
   if (segments.some(isAbstractWord)) return removeSubjects(match, GUARDED_SUBJECTS);
-  if (segments.some(isPersonWord)) {
-    const isCompany = language.hasCaution(text, Caution.COMPANY);
-    return isCompany ? match : removeSubjects(match, ADDICTIVE_SUBJECTS);
-  }
-  // A letter that is written to nobody may be a suicide note.
-  const isWriting = segments.some(({ targets }) => targets?.[0][0] === "writing");
-  return isWriting ? removeSubjects(match, NOTE_SUBJECTS) : match;
+  const mayBeHabit = segments.some(isPersonWord) && !language.hasCaution(text, Caution.COMPANY);
+  return mayBeHabit ? removeSubjects(match, ADDICTIVE_SUBJECTS) : match;
 }

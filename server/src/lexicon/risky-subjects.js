@@ -43,11 +43,11 @@ export const GUARDED_SUBJECTS = createSubjectSet(
   CELEBRATIONS,
   BABY_THINGS,
   BABIES,
-  COUPLES
+  COUPLES,
+  NOTES
 );
 
 export const ADDICTIVE_SUBJECTS = createSubjectSet(ADDICTIVE_THINGS);
-export const NOTE_SUBJECTS = createSubjectSet(NOTES);
 
 /** Subjects that no sentence draws, since its verb may be "tie", "leave" or "give away". */
 export const NOUN_PHRASE_SUBJECTS = createSubjectSet(
