@@ -20,8 +20,7 @@ const toReadableJson = (value) => JSON.stringify(value).replaceAll("\ufffd", esc
 
 function toAsciiJson(value) {
   const json = JSON.stringify(value);
-  if (countBytes(json) === json.length) return json;
-  // The result of replace() can keep two bytes for each character. A decoded string does not.
+  // Even ASCII text can be held with two bytes for each character. A decoded string is not.
   const bytes = new TextEncoder().encode(json.replace(/[^\0-\x7f]/g, escapeCodeUnit));
   return new TextDecoder().decode(bytes);
 }
