@@ -30,8 +30,8 @@ async function listContentKeys({ store, reader: { keys } }) {
   return storedKeys.filter((key) => key.startsWith(keys.prefix) && !stateKeys.includes(key));
 }
 
-/** Removes every day from the current generation, which needs no free space. */
-async function removeDaysInPlace(connection) {
+/** Empties the current generation and gives it `state`. Unlike a new one, it needs no free space. */
+async function emptyDiaryInPlace(connection, state) {
   const { store, reader } = connection;
   const summary = createSummary([]);
   const changes = [
@@ -42,6 +42,11 @@ async function removeDaysInPlace(connection) {
   reader.clearCache();
   await store.commitDeletion(encodeRecords(changes));
   connection.setState({ ...summary, months: [] }, { isDiaryReplaced: true });
+
+  // These values can grow, so they are written into the space that the days have freed.
+  await store.write(encodeRecords(listStateRecords(reader.keys, state)));
+  connection.setState({ ...state, hasDamage: false });
+  return { isOldDiaryRemoved: true };
 }
 
 export async function replaceDiary(connection, contents, options = {}) {
@@ -59,8 +64,7 @@ export async function replaceDiary(connection, contents, options = {}) {
     return await switchGeneration(connection, writeDays);
   } catch (error) {
     if (dayCount > 0 || !isDiskFullError(error)) throw error;
-    await removeDaysInPlace(connection);
-    return switchGeneration(connection, writeDays);
+    return emptyDiaryInPlace(connection, { ...state, months: [] });
   }
 }
 
