@@ -48,6 +48,7 @@ export const GUARDED_SUBJECTS = createSubjectSet(
 );
 
 export const ADDICTIVE_SUBJECTS = createSubjectSet(ADDICTIVE_THINGS);
+export const HARMFUL_SUBJECTS = createSubjectSet(MEANS_OF_HARM, ADDICTIVE_THINGS);
 
 /** Subjects that no sentence draws, since its verb may be "tie", "leave" or "give away". */
 export const NOUN_PHRASE_SUBJECTS = createSubjectSet(
