@@ -76,6 +76,10 @@ test("draws an illness alone", async () => {
   expect(await getSubjects("flu on my birthday")).toEqual(["ill"]);
 });
 
+test("draws what a sentence says is loved", async () => {
+  expect((await resolveWord("i love pizza")).targets[0][0]).toBe("pizza");
+});
+
 test("letters a phrase that may be painful", async () => {
   expect(await resolveWord("found him on the floor")).toBeUndefined();
 });

@@ -44,6 +44,11 @@ function isAbstractWord({ role, targets, isLiteral, isExact, category }) {
   return ![SOCIABLE_SUBJECTS, PEOPLE_SUBJECTS].some((subjects) => subjects.has(targets[0][0]));
 }
 
+/** A word of affection is not a subject of its own: "I love pizza". */
+function countSubjects(segments) {
+  return listDrawableParts(segments).filter(({ targets }) => targets[0][0] !== "heart").length;
+}
+
 function isPersonWord({ targets }) {
   const subject = targets?.[0][0];
   return PEOPLE_SUBJECTS.has(subject) || subject === "couple";
@@ -71,7 +76,7 @@ export function restrictPhraseMatch(match, word, segments, language) {
   const isUnderstood = !hasUnknownWord(segments, language.grammar);
   const isQualified = language.hasCaution(text, Caution.QUALIFIER);
   const isSentence = language.hasCaution(text, Caution.CLAUSE);
-  if (isSentence && (!isUnderstood || listDrawableParts(segments).length > 1)) return undefined;
+  if (isSentence && (!isUnderstood || countSubjects(segments) > 1)) return undefined;
 
   if (isQualified || !isUnderstood || segments.some(isWarningWord)) {
     return removeSubjects(match, RISKY_SUBJECTS);
