@@ -1,8 +1,7 @@
 import lemmatizer from "wink-lemmatizer";
 import { getSenseShare, isConcrete } from "./rank-senses.js";
-import { LexicographerFile } from "./wordnet.js";
+import { getStem, LexicographerFile } from "./wordnet.js";
 
-const STEM_LENGTH = 4;
 const MIN_DEPICTABLE_SHARE = 0.35;
 const DEPICTABLE_FILES = new Set([
   LexicographerFile.NOUN_BODY,
@@ -23,7 +22,7 @@ const MAX_UNAMBIGUOUS_SENSE_COUNT = 3;
 export function isLiteral(term, targets, wordNet) {
   const isNamedAfterSubject = targets[0][0]
     .split(" ")
-    .some((word) => term.startsWith(word.slice(0, STEM_LENGTH)));
+    .some((word) => term.startsWith(getStem(word)));
   if (isNamedAfterSubject) return true;
 
   const lemma = [term, lemmatizer.noun(term), lemmatizer.verb(term)].findLast((form) =>

@@ -3,9 +3,8 @@ import { isFunctionWord } from "../../src/lexicon/function-words.js";
 import { MatchType } from "../../src/lexicon/match-type.js";
 import { tokenize } from "../../src/lexicon/tokenize.js";
 import { getDominantSense, getFrequentSynsets, isConcrete, isInstance } from "./rank-senses.js";
-import { LexicographerFile, Pointer } from "./wordnet.js";
+import { getStem, LexicographerFile, Pointer } from "./wordnet.js";
 
-const STEM_LENGTH = 4;
 const MAX_PARENT_DISTANCE = 10;
 // A class with more descendants than these limits is too diverse for one picture ("device").
 const MAX_DESCENDANT_COUNT = 60;
@@ -87,7 +86,7 @@ export class WordNetResolver {
   #findSynonym(synset, term) {
     const related = [synset];
     if (!isConcrete(synset) && !isInstance(synset)) {
-      const stem = term.slice(0, STEM_LENGTH);
+      const stem = getStem(term);
       const derivations = this.#wordNet.getRelated(
         synset,
         [Pointer.DERIVATION, Pointer.PERTAINYM],

@@ -36,6 +36,13 @@ export const LexicographerFile = Object.freeze({
   VERB_WEATHER: 43
 });
 
+const STEM_LENGTH = 4;
+
+/** Returns the prefix that `word` shares with its derived words: "swim" of "swimmer". */
+export function getStem(word) {
+  return word.slice(0, STEM_LENGTH);
+}
+
 function readLines(fileName) {
   return readFileSync(path.join(wordNetDatabase.path, fileName), "utf8")
     .split("\n")
