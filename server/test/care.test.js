@@ -88,7 +88,7 @@ test.each([
   ["a word of failure", "es", "fiesta cancelada"],
   ["a word of parting", "es", "adiós, Canela"],
   ["an insult", "en", "they called me a monkey"],
-  ["a sentence of two subjects", "fr", "Caramel s'est endormi"],
+  ["a thing that sleeps", "fr", "Caramel s'est endormi"],
   ["a drink and a qualifier", "en", "beer for breakfast"],
   ["a drink and an unknown word", "es", "qzxv vodka"],
   ["more words of another language", "es", "no puedo estar viva"],
@@ -107,6 +107,10 @@ test.each([
   ["en", "letter from grandma", "letter"],
   ["en", "old stone bridge", "bridge"],
   ["en", "I saw a heron", "heron"],
+  ["en", "I baked bread", "bread"],
+  ["en", "my cat is sleeping", "cat"],
+  ["en", "lost my phone", "smartphone"],
+  ["en", "lost wallet", "wallet"],
   ["es", "cerveza fría", "beer"],
   ["zh", "和朋友喝啤酒", "beer"]
 ])("keeps the picture of the plain %s %s", async (language, phrase, expectedSubject) => {
@@ -119,6 +123,10 @@ test.each([
   ["en", "deportivo"]
 ])("applies no other language's wildcard in %s to %s", async (language, phrase) => {
   expect((await resolveWord(phrase, language))?.matchType).not.toBe("care");
+});
+
+test("draws a person without the thing that describes them", async () => {
+  expect(await getAllSubjects("crow elder")).not.toContain("crow");
 });
 
 test("draws no letter that is written to nobody", async () => {

@@ -2,7 +2,7 @@ import { describe, expect, test } from "vitest";
 import { readIdentityWords } from "../seed/languages/read-words.js";
 import { buildIdentityCategories } from "../seed/lexicon/word-categories.js";
 import { WordNet } from "../seed/lexicon/wordnet.js";
-import { PEOPLE_SUBJECTS } from "../src/lexicon/identity.js";
+import { PEOPLE_SUBJECTS } from "../src/lexicon/risky-subjects.js";
 import { LANGUAGES } from "../src/lexicon/languages.js";
 import { toTerm } from "../src/lexicon/tokenize.js";
 import { useLexicon } from "./support/use-lexicon.js";

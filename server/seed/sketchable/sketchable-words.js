@@ -1,8 +1,7 @@
 import { GENERIC_WORDS, isFunctionWord } from "../../src/lexicon/function-words.js";
-import { PEOPLE_SUBJECTS } from "../../src/lexicon/identity.js";
 import { ENGLISH, LANGUAGES } from "../../src/lexicon/languages.js";
 import { resolveWord } from "../../src/lexicon/resolve-word.js";
-import { HARMFUL_SUBJECTS } from "../../src/lexicon/risky-subjects.js";
+import { HARMFUL_SUBJECTS, PEOPLE_SUBJECTS } from "../../src/lexicon/risky-subjects.js";
 import { toTerm } from "../../src/lexicon/tokenize.js";
 import { readWords, toVocabularyTerm } from "../languages/read-words.js";
 import { getSenseShare, isConcrete, isInstance } from "../lexicon/rank-senses.js";

@@ -1,16 +1,20 @@
 import { hasQuietPicture } from "./care.js";
-import { PEOPLE_SUBJECTS } from "./identity.js";
 import { ENGLISH } from "./languages.js";
 import { listDrawableParts } from "./resolve-phrase.js";
 import {
   ADDICTIVE_SUBJECTS,
   GUARDED_SUBJECTS,
+  MUNDANE_SUBJECTS,
   NOUN_PHRASE_SUBJECTS,
+  PEOPLE_SUBJECTS,
+  PET_SUBJECTS,
   RISKY_SUBJECTS,
   SOCIABLE_SUBJECTS,
   WARNING_SUBJECTS
 } from "./risky-subjects.js";
 import { Caution, HeadPosition, isConnector, Role } from "./word-classes.js";
+
+const getSubject = ({ targets }) => targets?.[0][0];
 
 /** Tests for the position of a companion or a location, where an unknown word is a name. */
 function isObjectOfConnector(segments, index, headPosition) {
@@ -18,17 +22,22 @@ function isObjectOfConnector(segments, index, headPosition) {
   return neighbor !== undefined && isConnector(neighbor);
 }
 
-function hasUnknownWord(segments, { headPosition }) {
+function hasUnknownWord(segments, language) {
   return segments.some(
-    ({ role, targets, category, isKnown }, index) =>
+    ({ text, role, targets, category, isKnown }, index) =>
       !(role || targets || category || isKnown) &&
-      !isObjectOfConnector(segments, index, headPosition)
+      !isObjectOfConnector(segments, index, language.grammar.headPosition) &&
+      !language.hasCaution(text, Caution.ORDINARY)
   );
 }
 
-function isWarningWord({ role, targets }) {
+/** Tests for a negator, a word of `WARNING_SUBJECTS` or a translation of a negative English word. */
+function isWarningWord(segment, english) {
   return (
-    role === Role.NEGATOR || role === Role.TRAILING_NEGATOR || WARNING_SUBJECTS.has(targets?.[0][0])
+    segment.role === Role.NEGATOR ||
+    segment.role === Role.TRAILING_NEGATOR ||
+    WARNING_SUBJECTS.has(getSubject(segment)) ||
+    english.hasCaution(segment.english ?? "", Caution.NEGATIVE)
   );
 }
 
@@ -39,19 +48,28 @@ function getPhraseText(word, segments, language) {
 }
 
 /** Tests for a verb or an abstract word, which only a symbol stands for: "tested", "cuts". */
-function isAbstractWord({ role, targets, isLiteral, isExact, category }) {
+function isAbstractWord(segment, language) {
+  const { text, role, targets, isLiteral, isExact, category } = segment;
   if (role || category || !targets || (isLiteral && isExact !== false)) return false;
-  return ![SOCIABLE_SUBJECTS, PEOPLE_SUBJECTS].some((subjects) => subjects.has(targets[0][0]));
+  if (language.hasCaution(text, Caution.ORDINARY)) return false;
+  return !SOCIABLE_SUBJECTS.has(getSubject(segment)) && !PEOPLE_SUBJECTS.has(getSubject(segment));
 }
 
 /** A word of affection is not a subject of its own: "I love pizza". */
 function countSubjects(segments) {
-  return listDrawableParts(segments).filter(({ targets }) => targets[0][0] !== "heart").length;
+  return listDrawableParts(segments).filter((part) => getSubject(part) !== "heart").length;
 }
 
-function isPersonWord({ targets }) {
-  const subject = targets?.[0][0];
-  return PEOPLE_SUBJECTS.has(subject) || subject === "couple";
+const isPersonWord = (segment) =>
+  PEOPLE_SUBJECTS.has(getSubject(segment)) || getSubject(segment) === "couple";
+
+const isLivingBeing = (segment) => isPersonWord(segment) || PET_SUBJECTS.has(getSubject(segment));
+
+/** A thing that sleeps is a pet's name, and its sleep may be a death: "Caramel fell asleep". */
+function hasSleepingThing(segments) {
+  return (
+    segments.some((segment) => getSubject(segment) === "asleep") && !segments.some(isLivingBeing)
+  );
 }
 
 /** Removes the targets with one of `subjects`. Returns undefined if the main one is. */
@@ -61,28 +79,40 @@ function removeSubjects(match, subjects) {
   return isHarmless(match.targets[0][0]) && targets.length > 0 ? { ...match, targets } : undefined;
 }
 
+/** Reduces the `match` of a negative phrase to its mundane thing, if that is the main subject. */
+function keepMundaneSubject(match, segments) {
+  const subject = getSubject(match);
+  if (!MUNDANE_SUBJECTS.has(subject) || segments.some(isLivingBeing)) return undefined;
+  return { matchType: match.matchType, targets: [[subject]] };
+}
+
 /**
  * Makes `match` harmless in case the phrase `word` is painful in wording that no care pattern has.
- * A negative phrase keeps only a quiet picture, a sentence is never drawn word by word, and only a
- * phrase of concrete or pleasant words keeps one of `GUARDED_SUBJECTS`.
+ * A negative phrase keeps only a quiet or mundane picture. Only a phrase of concrete or pleasant
+ * words keeps one of `GUARDED_SUBJECTS`, or is drawn as a sentence of several subjects.
  *
+ * @param {import("./language.js").Language} english Its cautions apply to translations.
  * @returns {object | undefined} Undefined if `word` is to be lettered.
  */
-export function restrictPhraseMatch(match, word, segments, language) {
+export function restrictPhraseMatch(match, { word, segments, language, english }) {
   if (hasQuietPicture(match)) return match;
   const text = getPhraseText(word, segments, language);
-  if (language.hasCaution(text, Caution.NEGATIVE)) return undefined;
+  if (language.hasCaution(text, Caution.NEGATIVE)) return keepMundaneSubject(match, segments);
 
-  const isUnderstood = !hasUnknownWord(segments, language.grammar);
-  const isQualified = language.hasCaution(text, Caution.QUALIFIER);
+  const isUnderstood = !hasUnknownWord(segments, language);
+  const hasWarning = segments.some((segment) => isWarningWord(segment, english));
+  const isAbstract = segments.some((segment) => isAbstractWord(segment, language));
   const isSentence = language.hasCaution(text, Caution.CLAUSE);
-  if (isSentence && (!isUnderstood || countSubjects(segments) > 1)) return undefined;
+  if (isSentence) {
+    const isPlain = !hasWarning && !isAbstract && !hasSleepingThing(segments);
+    if (!isUnderstood || (!isPlain && countSubjects(segments) > 1)) return undefined;
+  }
 
-  if (isQualified || !isUnderstood || segments.some(isWarningWord)) {
+  if (!isUnderstood || hasWarning || language.hasCaution(text, Caution.QUALIFIER)) {
     return removeSubjects(match, RISKY_SUBJECTS);
   }
   if (isSentence) return removeSubjects(match, NOUN_PHRASE_SUBJECTS);
-  if (segments.some(isAbstractWord)) return removeSubjects(match, GUARDED_SUBJECTS);
+  if (isAbstract) return removeSubjects(match, GUARDED_SUBJECTS);
   const mayBeHabit = segments.some(isPersonWord) && !language.hasCaution(text, Caution.COMPANY);
   return mayBeHabit ? removeSubjects(match, ADDICTIVE_SUBJECTS) : match;
 }

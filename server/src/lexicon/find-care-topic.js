@@ -1,13 +1,7 @@
 import { UNCLEAR_TOPIC } from "./care.js";
-import { PEOPLE_SUBJECTS } from "./identity.js";
 import { ENGLISH } from "./languages.js";
+import { PEOPLE_SUBJECTS, PET_SUBJECTS } from "./risky-subjects.js";
 import { Category, NAME_PLACEHOLDER } from "./word-classes.js";
-
-const PET_SUBJECTS = new Set([
-  ...["canary", "cat", "dachshund", "dog", "ferret", "goldfish", "guinea pig", "hamster", "horse"],
-  ...["husky", "kitten", "labrador", "parrot", "paw prints", "pet memorial", "poodle", "pug"],
-  ...["puppy", "rabbit", "turtle"]
-]);
 
 function isDefiniteTopic(topic) {
   return topic !== undefined && topic !== UNCLEAR_TOPIC;

@@ -1,15 +1,8 @@
 import { hasQuietPicture } from "./care.js";
 import { MatchType } from "./match-type.js";
 import { listDrawableParts, selectMainPart } from "./resolve-phrase.js";
+import { PEOPLE_SUBJECTS } from "./risky-subjects.js";
 import { Category, IDENTITY_CATEGORIES } from "./word-classes.js";
-
-/** Subjects that show people without any attribute of a nationality, religion or disability. */
-export const PEOPLE_SUBJECTS = new Set([
-  ...["baby", "boy", "child", "crowd", "doctor", "elder", "family", "father", "friends", "girl"],
-  ...["grandfather", "grandmother", "grandparents", "man", "mother", "neighbors", "nurse"],
-  ...["office worker", "parent and child", "person", "siblings", "student", "teacher", "team"],
-  ...["teenager", "toddler", "twins", "woman"]
-]);
 
 const LANGUAGE_STUDY_PATTERN =
   /^(class(es)?|course|learn\w*|lessons?|practi[cs]\w+|speak\w*|stud(y|ying|ied))$/;

@@ -1,5 +1,6 @@
 import { hasRestrictedPicture, hasQuietPicture } from "./care.js";
 import { MatchType } from "./match-type.js";
+import { PEOPLE_SUBJECTS } from "./risky-subjects.js";
 import { Category, HeadPosition, isConnector, isContentWord, Role } from "./word-classes.js";
 
 /** Returns the content words with their `index`, without negated words and personal names. */
@@ -45,11 +46,17 @@ export function selectMainPart(parts, segments, headPosition) {
   return nounPhrase.find(({ isLiteral }) => isLiteral) ?? nounPhrase[0];
 }
 
+/** A word that describes a person may be a name or an insult, and not a thing: "crow elder". */
+function describesPerson(part, main) {
+  return PEOPLE_SUBJECTS.has(main.targets[0][0]) && Math.abs(part.index - main.index) === 1;
+}
+
 function selectSecondaryPart(parts, main) {
   // The emblem of a country beside a person would be a stereotype: "woman from africa".
   if (parts.some(({ category }) => category === Category.COUNTRY)) return undefined;
   return parts.findLast(
-    ({ isLiteral, targets }) => isLiteral && targets[0][0] !== main.targets[0][0]
+    (part) =>
+      part.isLiteral && part.targets[0][0] !== main.targets[0][0] && !describesPerson(part, main)
   );
 }
 

@@ -45,7 +45,8 @@ export async function resolveWord(word, requestedTag, repository) {
   if (reading.isRejected && !reading.care.key) return { matchType: MatchType.REJECTED };
 
   const segments = await resolveSegments(reading, requestedTag, repository);
-  const topic = findCareTopic(reading, segments, await repository.getLanguage(ENGLISH));
+  const english = await repository.getLanguage(ENGLISH);
+  const topic = findCareTopic(reading, segments, english);
   if (topic && topic !== UNCLEAR_TOPIC) return createCareMatch(topic, segments);
 
   const match = combineSegments(segments, reading.language.grammar);
@@ -53,6 +54,7 @@ export async function resolveWord(word, requestedTag, repository) {
   // A listed term is understood, whatever its words suggest.
   if (segments.length === 1) return markQuietMatch(match);
   if (topic === UNCLEAR_TOPIC && !hasQuietPicture(match)) return undefined;
-  const restrictedMatch = restrictPhraseMatch(match, word, segments, reading.language);
+  const { language } = reading;
+  const restrictedMatch = restrictPhraseMatch(match, { word, segments, language, english });
   return restrictedMatch && markQuietMatch(restrictedMatch);
 }

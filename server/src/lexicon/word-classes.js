@@ -33,7 +33,9 @@ export const Caution = Object.freeze({
   /** A word of habit, amount or intent, which a plain noun phrase lacks: "again", "whole". */
   QUALIFIER: "qualifier",
   /** A word of company, without which a person beside a drink may be its drinker: "with". */
-  COMPANY: "company"
+  COMPANY: "company",
+  /** A harmless word, which restricts nothing although it has no picture or only a symbol: "craft". */
+  ORDINARY: "ordinary"
 });
 
 /** Stands for a personal name in the text that the care patterns read, where `@name` matches it. */
