@@ -48,12 +48,19 @@ test("a negated drink is not suggested", () => {
   expect(suggestInEnglish("Dinner without wine")).not.toContain("wine");
 });
 
+test("a negated meal is not suggested", () => {
+  expect(suggestInEnglish("No dinner")).not.toContain("dinner");
+});
+
 describe("a line in wording that no topic lists", () => {
   it.each([
     ["parting", "Goodbye Biscuit", "cookie"],
     ["setback", "Sold the crib", "baby"],
     ["habit", "Beer for breakfast", "beer"],
-    ["sorrow", "So sad about the wedding", "wedding"]
+    ["eating", "Ate nothing, not even pizza", "pizza"],
+    ["loss", "Had to sell the horse", "horse"],
+    ["sorrow", "So sad about the wedding", "wedding"],
+    ["negated joy", "Not happy at graduation", "graduation"]
   ])("with a %s term, %s suggests no %s", (_kind, text, slug) => {
     expect(suggestInEnglish(text)).not.toContain(slug);
   });
@@ -79,6 +86,8 @@ describe("a drawing that needs positive evidence", () => {
     ["an unknown character", "ja", "手紙を残した", "letter"],
     ["a negative feeling", "en", "Husband got rough", "couple"],
     ["a relative who is not company", "en", "Dad's on the whisky", "cocktail"],
+    ["an unexplained birthday", "en", "Birthday, zilch, tumbleweed", "cake"],
+    ["a negated birthday", "en", "They didn't mention my birthday", "cake"],
     ["no addressee", "es", "Escribí la carta", "letter"]
   ])("is withheld for %s in the %s %s", (_reason, language, text, slug) => {
     expect(suggestSlugs(text, language)).not.toContain(slug);
@@ -123,6 +132,14 @@ describe("identity words", () => {
       .filter((text) => !rankDrawings(text, language).isPainful)
       .filter((text) => suggestSlugs(text, language).some((slug) => !allowedSlugs.includes(slug)));
     expect(violations).toEqual([]);
+  });
+
+  it("include an animal beside a member term", () => {
+    expect(suggestInEnglish("Met a Crow elder")).not.toContain("bird");
+  });
+
+  it("beside a member term are not offered for sketching", () => {
+    expect(findSketchableWord("Met a Beaver elder", { language: "en" })).toBeNull();
   });
 
   it("are not completed to a cuisine", () => {

@@ -1,16 +1,13 @@
 import { listTopics } from "./careRules.js";
 import { detectLanguages } from "./detectLanguages.js";
 import { containsMatch, findMatches, findOverlappingMatches } from "./findMatches.js";
-import { getLanguageIndex, LEVEL_WEIGHTS } from "./languageIndex.js";
+import { getLanguageIndex } from "./languageIndex.js";
 import { markNegatedMatches } from "./negation.js";
-import { listEvidenceCautions } from "./positiveEvidence.js";
-import { findCapitalizedTokens, removeNameCues } from "./properNames.js";
+import { hasSorrowCue, listEvidenceCautions } from "./positiveEvidence.js";
+import { findCapitalizedTokens, removeNameCues, removePeopleNameCues } from "./properNames.js";
 
 const isNegation = ({ entry, isNegated }) =>
   isNegated || entry.negatesFollowing || entry.negatesPreceding;
-
-const isSorrowCue = ({ entry: { weights }, isNegated }) =>
-  !isNegated && (weights?.sad >= LEVEL_WEIGHTS.direct || weights?.lonely >= LEVEL_WEIGHTS.direct);
 
 /** Returns the list names of the `cautionMatches` outside harmless terms. Sorrow is a setback too. */
 function listCautions(cautionMatches, careMatches, cueMatches) {
@@ -18,21 +15,23 @@ function listCautions(cautionMatches, careMatches, cueMatches) {
   const listNames = cautionMatches
     .filter((match) => !harmlessMatches.some((outerMatch) => containsMatch(outerMatch, match)))
     .map(({ entry }) => entry.listName);
-  return cueMatches.some(isSorrowCue) ? [...listNames, "setback"] : listNames;
+  return hasSorrowCue(cueMatches) ? [...listNames, "setback"] : listNames;
 }
 
 function analyzeInLanguage(text, language) {
-  const { grammar, cueTable, careTable, cautionTable, evidenceTable, readWords } =
+  const { grammar, cueTable, careTable, cautionTable, evidenceTable, memberTable, readWords } =
     getLanguageIndex(language);
   const words = readWords(text);
-  const cueMatches = findMatches(words, cueTable);
+  const memberMatches = findMatches(words, memberTable);
+  const cueMatches = removePeopleNameCues(findMatches(words, cueTable), memberMatches);
   markNegatedMatches(cueMatches, words, grammar);
   const careMatches = findOverlappingMatches(words, careTable);
   const topics = listTopics(careMatches);
   const cautions = listCautions(findMatches(words, cautionTable), careMatches, cueMatches);
   const capitalizedTokens = findCapitalizedTokens(text, grammar);
   const evidenceMatches = findMatches(words, evidenceTable);
-  const evidence = { words, cueMatches, evidenceMatches, capitalizedTokens };
+  const hasNegation = cueMatches.some(isNegation);
+  const evidence = { words, cueMatches, evidenceMatches, capitalizedTokens, hasNegation };
   const isParting = cautions.includes("parting") || topics.some(({ name }) => name === "death");
   const hasNames = isParting && !grammar.capitalizesNouns;
   return {
@@ -40,11 +39,12 @@ function analyzeInLanguage(text, language) {
     words,
     cueMatches: hasNames ? removeNameCues(cueMatches, words, capitalizedTokens) : cueMatches,
     careMatches,
+    memberMatches,
     topics,
     isPainful: topics.length > 0,
     isSensitive: careMatches.some(({ entry }) => entry.listName === "sensitive"),
     cautions: [...cautions, ...listEvidenceCautions(evidence, grammar)],
-    hasNegation: cueMatches.some(isNegation)
+    hasNegation
   };
 }
 
@@ -70,9 +70,10 @@ function selectAnalysis(text, appLanguage) {
 let lastCall = null;
 
 /**
- * Reads `text` in its language and returns `{ language, words, cueMatches, careMatches, topics,
- * isPainful, isSensitive, cautions, hasNegation }`. Of several possible languages, the one that
- * knows the most words wins; on a tie, one in which the line is painful, and then `appLanguage`.
+ * Reads `text` in its language and returns `{ language, words, cueMatches, careMatches,
+ * memberMatches, topics, isPainful, isSensitive, cautions, hasNegation }`. Of several possible
+ * languages, the one that knows the most words wins; on a tie, one in which the line is painful,
+ * and then `appLanguage`.
  */
 export function analyzeLine(text, appLanguage) {
   if (lastCall?.text !== text || lastCall.appLanguage !== appLanguage) {

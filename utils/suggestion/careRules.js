@@ -54,8 +54,8 @@ const FESTIVE_SLUGS = new Set([
   ...DRINK_SLUGS,
   ...OCCASION_SLUGS,
   ...splitList(`
-    smile laugh excited cake exam lucky-clover dancing gift sunglasses ferris-wheel pumpkin cupcake
-    dice lantern easter-egg christmas-tree
+    smile laugh excited cake exam graduation lucky-clover dancing gift sunglasses ferris-wheel
+    pumpkin cupcake dice lantern easter-egg christmas-tree
   `)
 ]);
 
@@ -68,7 +68,7 @@ const STRICTLY_GUARDED_SLUGS = new Set([
 const GUARDED_SLUGS = new Set([...STRICTLY_GUARDED_SLUGS, ...OCCASION_SLUGS, "ring", "haircut"]);
 
 // The elephant and the cow stand for the animals that people are called as an insult.
-const RISKY_SLUGS = [...FESTIVE_SLUGS, ...GUARDED_SLUGS, "elephant", "cow"];
+const RISKY_SLUGS = [...FESTIVE_SLUGS, ...GUARDED_SLUGS, ...splitList("bouquet elephant cow")];
 
 // Pets are named after these: "Goodbye, Biscuit".
 const TREAT_SLUGS = splitList(`
@@ -76,21 +76,44 @@ const TREAT_SLUGS = splitList(`
   sushi taco coffee tea juice cooking bee
 `);
 
+const FOOD_SLUGS = [
+  ...TREAT_SLUGS,
+  ...splitList(`
+    dinner pasta pizza burger sandwich soup fried-egg roast-chicken barbecue groceries picnic
+  `)
+];
+
+// What a person can lose, sell or be refused for good, unlike a key or an umbrella.
+const POSSESSION_SLUGS = splitList(`
+  house car money chart briefcase office handshake school friends family child boy heart dog cat
+  rabbit horse
+`);
+
 /** The drawings that would hurt if a line were painful in wording that no topic lists. */
 const WITHHELD_SLUGS_BY_CAUTION = {
   parting: new Set([...RISKY_SLUGS, ...TREAT_SLUGS]),
+  eating: new Set([...RISKY_SLUGS, ...FOOD_SLUGS]),
+  loss: new Set([...RISKY_SLUGS, ...POSSESSION_SLUGS]),
   setback: new Set(RISKY_SLUGS),
   habit: new Set(DRINK_SLUGS),
   unexplainedWord: STRICTLY_GUARDED_SLUGS,
   unexplainedPhrase: GUARDED_SLUGS,
+  doubtfulOccasion: new Set([...OCCASION_SLUGS, ...splitList("cake cupcake gift champagne")]),
   unpleasant: STRICTLY_GUARDED_SLUGS,
   relative: new Set(DRINK_SLUGS),
   unaddressed: new Set(["letter"])
 };
-const SLUGS_WITHHELD_BY_NEGATION = new Set([...DRINK_SLUGS, ...OCCASION_SLUGS, "medicine", "baby"]);
+const SLUGS_WITHHELD_BY_NEGATION = new Set([
+  ...DRINK_SLUGS,
+  ...OCCASION_SLUGS,
+  ...splitList("medicine baby gift graduation ring bouquet")
+]);
+
+/** The cautions of a line about a bad day. */
+export const SETBACK_LIST_NAMES = ["eating", "loss", "parting", "setback"];
 
 /** Lists of common words, which never make a line painful. They may repeat other lists' terms. */
-export const CAUTION_LIST_NAMES = ["parting", "setback", "habit"];
+export const CAUTION_LIST_NAMES = [...SETBACK_LIST_NAMES, "habit"];
 
 /** Lists of words without a drawing that count as positive evidence. */
 export const EVIDENCE_LIST_NAMES = ["ordinary", "pleasant"];

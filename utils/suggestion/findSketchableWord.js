@@ -1,9 +1,11 @@
 import { loadWordData } from "../../locales/wordData.js";
 import { memoizeByKey } from "../common/memoizeByKey.js";
 import { analyzeLine } from "./analyzeLine.js";
+import { SETBACK_LIST_NAMES } from "./careRules.js";
 import { containsMatch, findMatches } from "./findMatches.js";
 import { getGrammar } from "./grammar.js";
 import { findNameMatches, isInsideLongerTerm } from "./ownSketchNames.js";
+import { isBesideMember } from "./properNames.js";
 import { TermTable } from "./TermTable.js";
 import { parseTerms, splitList, WORD_JOINER } from "./tokenize.js";
 
@@ -23,12 +25,12 @@ const isReserved = ({ isLabel, isIdentity, isCommon, isNeutral }) =>
 /**
  * Returns `{ word, language }` for a word of `text` that the word service can draw and that names
  * neither a library drawing nor one of `ownSketches`. A word without any cue is preferred. Returns
- * null if there is none, or if the line is painful, is sensitive or has a `parting` or `setback` term.
+ * null if there is none, or if the line is painful, is sensitive or has a setback.
  */
 export function findSketchableWord(text, { language, ownSketches }) {
   const line = analyzeLine(text, language);
   if (text.trim() === "" || line.isPainful || line.isSensitive) return null;
-  if (line.cautions.includes("parting") || line.cautions.includes("setback")) return null;
+  if (line.cautions.some((caution) => SETBACK_LIST_NAMES.includes(caution))) return null;
   const reservedMatches = [
     ...line.cueMatches.filter(({ entry, confidence }) => confidence === 1 && isReserved(entry)),
     ...(ownSketches ? findNameMatches(line, ownSketches) : [])
@@ -37,6 +39,7 @@ export function findSketchableWord(text, { language, ownSketches }) {
   const matches = findMatches(typedWords, getSketchableTable(line.language)).filter(
     (match) =>
       !isInsideLongerTerm(match, line) &&
+      !isBesideMember(match, line.memberMatches) &&
       !reservedMatches.some((reservedMatch) => containsMatch(reservedMatch, match))
   );
   const bestMatch =

@@ -2,10 +2,12 @@ import { LEVEL_WEIGHTS } from "./languageIndex.js";
 import { splitList } from "./tokenize.js";
 import { CARE_FILLER_CLASS, END_CLASS, NUMBER_CLASS } from "./wordClasses.js";
 
-const PLEASANT_SLUGS = splitList("smile laugh calm excited grateful friends party cake gift");
-const UNPLEASANT_SLUGS = splitList(
-  "sad crying lonely anxious stressed angry argument broken-heart"
-);
+const PLEASANT_SLUGS = splitList("smile laugh calm excited grateful friends");
+const OCCASION_SLUGS = splitList("party balloons");
+const SORROW_SLUGS = splitList("sad lonely broken-heart");
+const JOY_SLUGS = splitList("smile excited");
+const UPSET_SLUGS = [...SORROW_SLUGS, ...splitList("crying angry argument")];
+const UNPLEASANT_SLUGS = [...UPSET_SLUGS, "anxious", "stressed"];
 const RELATIVE_SLUGS = splitList("mother father grandparents family couple child boy");
 
 const GRAMMATICAL_CLASSES = [CARE_FILLER_CLASS, END_CLASS, NUMBER_CLASS];
@@ -20,6 +22,16 @@ function hasCue(cueMatches, slugs, minWeight = LEVEL_WEIGHTS.related) {
       weights && !isNegated && slugs.some((slug) => weights[slug] >= minWeight)
   );
 }
+
+/** Tests whether `cueMatches` name a sorrow or negate a joy: "lonely", "not happy". */
+export function hasSorrowCue(cueMatches) {
+  const negatesJoy = ({ entry: { weights }, isNegated }) =>
+    isNegated && JOY_SLUGS.some((slug) => weights?.[slug] >= LEVEL_WEIGHTS.direct);
+  return hasCue(cueMatches, SORROW_SLUGS, LEVEL_WEIGHTS.direct) || cueMatches.some(negatesJoy);
+}
+
+const isOccasionCue = ({ entry: { weights } }) =>
+  OCCASION_SLUGS.some((slug) => weights?.[slug] >= LEVEL_WEIGHTS.related);
 
 const isWritingCue = ({ entry: { weights } }) => weights?.writing > (weights?.letter ?? 0);
 
@@ -41,7 +53,7 @@ function countUnexplainedTokens(words, matches, capitalizedTokens) {
  * `evidenceMatches` are its `ordinary` and `pleasant` terms.
  */
 export function listEvidenceCautions(
-  { words, cueMatches, evidenceMatches, capitalizedTokens },
+  { words, cueMatches, evidenceMatches, capitalizedTokens, hasNegation },
   { hasSpaces, capitalizesNouns, toleratedTokenCount = 0 }
 ) {
   const isPleasant =
@@ -53,9 +65,14 @@ export function listEvidenceCautions(
     toleratedTokenCount + (isPleasant ? words.length * MAX_UNEXPLAINED_SHARE_IF_PLEASANT : 0);
   const matches = [...cueMatches, ...evidenceMatches];
   const excessCount = countUnexplainedTokens(words, matches, capitalizedTokens) - toleratedCount;
+  const hasUnexplainedPhrase = excessCount > (hasSpaces ? 1 : UNSPACED_WORD_LENGTH);
+  const isDoubtful =
+    hasUnexplainedPhrase || (!isPleasant && (hasNegation || hasCue(cueMatches, UPSET_SLUGS)));
   return [
     excessCount > 0 && "unexplainedWord",
-    excessCount > (hasSpaces ? 1 : UNSPACED_WORD_LENGTH) && "unexplainedPhrase",
+    hasUnexplainedPhrase && "unexplainedPhrase",
+    // A birthday cues a cake and a gift, which the day may have lacked.
+    isDoubtful && cueMatches.some(isOccasionCue) && "doubtfulOccasion",
     hasCue(cueMatches, UNPLEASANT_SLUGS, LEVEL_WEIGHTS.weak) && "unpleasant",
     // A relative who is not company may be the one who drinks.
     !isPleasant && hasRelative && "relative",

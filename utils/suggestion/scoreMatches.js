@@ -47,6 +47,9 @@ const NEGATED_SLUGS = {
   champagne: "tea"
 };
 
+// A meal that was not eaten may have been refused.
+const MEAL_SLUG = "dinner";
+
 const NEGATED_FACTOR = 0.6;
 // The opposite of a weak cue means nothing: "not free" does not imply sadness.
 const MIN_NEGATED_WEIGHT = 0.5;
@@ -76,6 +79,7 @@ export function scoreMatches(cueMatches) {
     const matchFactor = confidence * (isNegated ? NEGATED_FACTOR : 1);
     listCues(entry.weights)
       .filter(([, weight]) => weight > (isNegated ? MIN_NEGATED_WEIGHT : 0))
+      .filter(([cuedSlug]) => !(isNegated && cuedSlug === MEAL_SLUG))
       .forEach(([cuedSlug, weight], rank) => {
         const slug = isNegated ? (NEGATED_SLUGS[cuedSlug] ?? cuedSlug) : cuedSlug;
         const slugFactor = GENERIC_SLUG_FACTORS[slug] ?? 1;
