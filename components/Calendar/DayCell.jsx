@@ -1,5 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
-import { memo, useState } from "react";
+import { memo } from "react";
 import { View } from "react-native";
 import { RADII } from "../../constants/layout";
 import { useDateFormat } from "../../contexts/CalendarContext";
@@ -12,18 +12,23 @@ import AnimatedSketch from "../Sketch/AnimatedSketch";
 import PencilSketch from "../Sketch/PencilSketch";
 import DayNumber from "./DayNumber";
 
-/** The sketch and the number are centred together, so this holds at any text size. */
-export const getNumberCenterY = (rowHeight, sketchSize) => (rowHeight + sketchSize) / 2;
-
-function DayCell({ date, entry, sketch, isToday, isFuture, showsPlaceholder, sketchSize }) {
+/** A day of MonthGrid. It draws its own sketch only if that `isAnimated` or could not be read. */
+function DayCell({
+  date,
+  entry,
+  sketch,
+  isAnimated,
+  isToday,
+  isFuture,
+  showsPlaceholder,
+  sketchSize
+}) {
   const { t } = useLingui();
   const colors = useColors();
   const styles = useStyles();
   const describeEntry = useEntryDescription();
   const { formatFullDate } = useDateFormat();
-  // Only a sketch that is saved while the cell is on screen draws itself.
-  const [initialSketchId] = useState(entry?.sketchId);
-  const Sketch = entry?.sketchId === initialSketchId ? PencilSketch : AnimatedSketch;
+  const Sketch = isAnimated ? AnimatedSketch : PencilSketch;
 
   // An entry from another time zone can be in the future, and still opens.
   const isDisabled = isFuture && !entry;
@@ -43,8 +48,9 @@ function DayCell({ date, entry, sketch, isToday, isFuture, showsPlaceholder, ske
       onPress={handlePress}
       testID={`day-${date}`}
       style={[styles.cell, isToday && styles.today, isToday && !entry && styles.emptyToday]}
+      pressedStyle={entry && styles.pressed}
     >
-      {entry ? (
+      {entry && (isAnimated || !sketch) ? (
         <Sketch
           key={entry.sketchId}
           sketch={sketch}
@@ -54,7 +60,7 @@ function DayCell({ date, entry, sketch, isToday, isFuture, showsPlaceholder, ske
         />
       ) : (
         <View style={[styles.blank, { height: sketchSize }]}>
-          {isToday && <Icon name="plus" size={20} color={colors.primary} />}
+          {isToday && !entry && <Icon name="plus" size={20} color={colors.primary} />}
           {!isToday && showsPlaceholder && (
             <View style={[styles.placeholder, isFuture && styles.futurePlaceholder]} />
           )}
@@ -71,6 +77,8 @@ const useStyles = createThemedStyles((colors) => ({
   cell: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: 14 },
   today: { borderWidth: 1.5, borderColor: colors.highlight },
   emptyToday: { backgroundColor: colors.primaryContainer },
+  // Touchable makes this translucent, which dims the sketch behind the cell.
+  pressed: { backgroundColor: colors.surface },
   blank: { alignItems: "center", justifyContent: "center" },
   placeholder: {
     height: "82%",

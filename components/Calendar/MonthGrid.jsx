@@ -4,20 +4,21 @@ import { useDateFormat } from "../../contexts/CalendarContext";
 import { useZoom } from "../../contexts/ZoomContext";
 import { listWeeks } from "../../utils/dates/dates";
 import AppText from "../common/AppText";
-import WeekDabs from "./WeekDabs";
+import MonthSketches from "./MonthSketches";
 
 const WEEKDAY_ROW_HEIGHT = 32;
 
 /**
- * Weekday names above the weeks of `month`. `renderDay(date)` returns a cell with flex 1. The moods
- * of `daysByDate` are dabbed behind the cells, `numberCenterY` below the top of their row.
+ * Weekday names above the weeks of `month`. `renderDay(date)` returns a cell with flex 1, which leaves
+ * `sketchSize` above its number: MonthSketches draws the days of `daysByDate` behind the cells.
  */
-export default function MonthGrid({ month, daysByDate, rowHeight, numberCenterY, renderDay }) {
+export default function MonthGrid({ renderDay, ...sketchesProps }) {
+  const { month, daysByDate, width, rowHeight } = sketchesProps;
   const { firstWeekday, listWeekdayNames } = useDateFormat();
   const zoom = useZoom();
 
   return (
-    <>
+    <View style={[styles.grid, { width: width * zoom }]}>
       <View style={[styles.weekdayRow, { height: WEEKDAY_ROW_HEIGHT * zoom }]} aria-hidden>
         {listWeekdayNames().map((name) => (
           <AppText
@@ -33,24 +34,24 @@ export default function MonthGrid({ month, daysByDate, rowHeight, numberCenterY,
           </AppText>
         ))}
       </View>
-      {listWeeks(month, firstWeekday).map((week, row) => (
-        <View key={row} style={[styles.week, { height: rowHeight * zoom }]}>
-          <WeekDabs
-            moods={week.map((date) => daysByDate?.get(date)?.entry.mood)}
-            centerY={numberCenterY}
-          />
-          {week.map((date, column) => (
-            <Fragment key={column}>
-              {date ? renderDay(date) : <View style={styles.spacer} />}
-            </Fragment>
-          ))}
-        </View>
-      ))}
-    </>
+      <View>
+        {daysByDate?.size > 0 && <MonthSketches {...sketchesProps} />}
+        {listWeeks(month, firstWeekday).map((week, row) => (
+          <View key={row} style={[styles.week, { height: rowHeight * zoom }]}>
+            {week.map((date, column) => (
+              <Fragment key={column}>
+                {date ? renderDay(date) : <View style={styles.spacer} />}
+              </Fragment>
+            ))}
+          </View>
+        ))}
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  grid: { alignSelf: "center" },
   weekdayRow: { flexDirection: "row", alignItems: "center" },
   weekday: { flex: 1, paddingHorizontal: 0 },
   week: { flexDirection: "row" },

@@ -2,6 +2,7 @@ import { memo, useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { SCREEN_PADDING, TOUCH_TARGET_SIZE } from "../../constants/layout";
 import { useDateFormat, useToday } from "../../contexts/CalendarContext";
+import useChangedDates from "../../hooks/calendar/useChangedDates";
 import useIsDiaryEmpty from "../../hooks/calendar/useIsDiaryEmpty";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
 import { useMonthQuery } from "../../hooks/diary/diaryQueries";
@@ -9,7 +10,7 @@ import { DAYS_PER_WEEK, getMonth, listWeeks } from "../../utils/dates/dates";
 import Card from "../common/Card";
 import ReadErrorView from "../common/ReadErrorView";
 import DamageNotice from "./DamageNotice";
-import DayCell, { getNumberCenterY } from "./DayCell";
+import DayCell from "./DayCell";
 import { DAY_NUMBER_HEIGHT } from "./DayNumber";
 import MonthGrid from "./MonthGrid";
 import OnThisDay from "./OnThisDay";
@@ -27,12 +28,12 @@ function computeLayout({ width, height }, { heightRatio, minRowHeight }, weekCou
   // A narrow screen gives up its margins so that each column stays a full touch target.
   const spareWidth = width - DAYS_PER_WEEK * TOUCH_TARGET_SIZE - 2 * CARD_PADDING;
   const margin = Math.max(0, Math.min(SCREEN_PADDING, spareWidth / 2));
-  const columnWidth = (width - 2 * (margin + CARD_PADDING)) / DAYS_PER_WEEK;
+  const gridWidth = Math.floor(width - 2 * (margin + CARD_PADDING));
   const rowHeight = Math.max(minRowHeight, (height * heightRatio) / weekCount);
   const sketchSize = Math.floor(
-    Math.min(columnWidth - 2, (rowHeight - DAY_NUMBER_HEIGHT) * SKETCH_FILL_RATIO)
+    Math.min(gridWidth / DAYS_PER_WEEK - 2, (rowHeight - DAY_NUMBER_HEIGHT) * SKETCH_FILL_RATIO)
   );
-  return { margin, rowHeight, sketchSize };
+  return { margin, gridWidth, rowHeight, sketchSize };
 }
 
 /** The card of one month. With `showsMemory`, the current month has "On this day" below it. */
@@ -43,9 +44,11 @@ function MonthPage({ month, showsMemory }) {
   const isDiaryEmpty = useIsDiaryEmpty();
   const scrollViewRef = useRef(null);
   const { data, error, refetch } = useMonthQuery(month);
+  // Only a sketch that is saved while the month is on screen draws itself.
+  const animatedDates = useChangedDates(data?.daysByDate);
   const isCurrentMonth = month === getMonth(today);
   const filledGrid = isCurrentMonth || frame.isCompact ? FILLED_GRID : TALL_GRID;
-  const { margin, rowHeight, sketchSize } = computeLayout(
+  const { margin, gridWidth, rowHeight, sketchSize } = computeLayout(
     frame,
     isDiaryEmpty ? EMPTY_GRID : filledGrid,
     listWeeks(month, firstWeekday).length
@@ -56,6 +59,7 @@ function MonthPage({ month, showsMemory }) {
       <DayCell
         date={date}
         {...data.daysByDate.get(date)}
+        isAnimated={animatedDates.has(date)}
         isToday={date === today}
         isFuture={date > today}
         showsPlaceholder={data.daysByDate.size === 0}
@@ -75,8 +79,10 @@ function MonthPage({ month, showsMemory }) {
         <MonthGrid
           month={month}
           daysByDate={data?.daysByDate}
+          excludedDates={animatedDates}
+          width={gridWidth}
           rowHeight={rowHeight}
-          numberCenterY={getNumberCenterY(rowHeight, sketchSize)}
+          sketchSize={sketchSize}
           renderDay={renderDay}
         />
       </Card>

@@ -5,13 +5,14 @@ import { SCREEN_PADDING } from "../../constants/layout";
 import { useDateFormat } from "../../contexts/CalendarContext";
 import { createThemedStyles } from "../../contexts/ThemeContext";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
-import DayCell, { getNumberCenterY } from "../Calendar/DayCell";
+import DayCell from "../Calendar/DayCell";
 import MonthGrid from "../Calendar/MonthGrid";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import EntryLine from "../common/EntryLine";
 import Stepper from "../common/Stepper";
 
+const CARD_PADDING = 4;
 const ROW_HEIGHT = 60;
 const SKETCH_SIZE = 38;
 
@@ -19,7 +20,8 @@ const SKETCH_SIZE = 38;
 export default function PreviewMonth({ months, initialIndex }) {
   const { t } = useLingui();
   const styles = useStyles();
-  const { isNarrow } = useSafeFrame();
+  const { width, isNarrow } = useSafeFrame();
+  const margin = isNarrow ? 8 : SCREEN_PADDING;
   const { formatMonthAndYear, formatShortDay } = useDateFormat();
   const [index, setIndex] = useState(initialIndex);
   const { month, days } = months[index];
@@ -31,7 +33,7 @@ export default function PreviewMonth({ months, initialIndex }) {
   );
 
   return (
-    <Card radius="large" style={[styles.card, { marginHorizontal: isNarrow ? 8 : SCREEN_PADDING }]}>
+    <Card radius="large" style={[styles.card, { marginHorizontal: margin }]}>
       <Stepper
         previousLabel={t`Previous month`}
         nextLabel={t`Next month`}
@@ -54,8 +56,9 @@ export default function PreviewMonth({ months, initialIndex }) {
         <MonthGrid
           month={month}
           daysByDate={daysByDate}
+          width={Math.floor(width - 2 * (margin + CARD_PADDING))}
           rowHeight={ROW_HEIGHT}
-          numberCenterY={getNumberCenterY(ROW_HEIGHT, SKETCH_SIZE)}
+          sketchSize={SKETCH_SIZE}
           renderDay={renderDay}
         />
       </View>
@@ -75,7 +78,7 @@ export default function PreviewMonth({ months, initialIndex }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { padding: 4 },
+  card: { padding: CARD_PADDING },
   title: { flex: 1 },
   grid: { pointerEvents: "none" },
   example: {

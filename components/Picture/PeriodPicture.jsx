@@ -1,5 +1,4 @@
 import { StyleSheet, View } from "react-native";
-import { TEXT_STYLES } from "../../constants/typography";
 import { useDateFormat, useToday } from "../../contexts/CalendarContext";
 import { useZoom } from "../../contexts/ZoomContext";
 import { getPeriodType } from "../../utils/dates/periods";
@@ -16,6 +15,7 @@ import { PICTURE_CONTENT_WIDTH } from "./PictureFrame";
 
 const YEAR_GRID_HEIGHT = 460;
 const MONTH_ROW_HEIGHT = 70;
+const MONTH_SKETCH_SIZE = 45;
 
 function PictureTitle({ children }) {
   return (
@@ -39,12 +39,12 @@ function YearPicture({ period, daysByDate, mode }) {
 function MonthPicture({ period, daysByDate }) {
   const { formatMonthAndYear } = useDateFormat();
   const today = useToday();
+  const zoom = useZoom();
 
   function renderDay(date) {
     const day = daysByDate.get(date);
     return (
-      <View style={styles.monthCell}>
-        {day?.sketch && <PencilSketch sketch={day.sketch} size={45} date={date} />}
+      <View style={[styles.monthCell, { paddingTop: MONTH_SKETCH_SIZE * zoom }]}>
         <DayNumber
           date={date}
           mood={day?.entry.mood}
@@ -60,8 +60,9 @@ function MonthPicture({ period, daysByDate }) {
       <MonthGrid
         month={period}
         daysByDate={daysByDate}
+        width={PICTURE_CONTENT_WIDTH}
         rowHeight={MONTH_ROW_HEIGHT}
-        numberCenterY={MONTH_ROW_HEIGHT - TEXT_STYLES.handwritingNumber.lineHeight / 2}
+        sketchSize={MONTH_SKETCH_SIZE}
         renderDay={renderDay}
       />
     </View>
@@ -90,7 +91,7 @@ export default function PeriodPicture({ period, daysByDate, mode }) {
 }
 
 const styles = StyleSheet.create({
-  monthCell: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
+  monthCell: { flex: 1, alignItems: "center", justifyContent: "center" },
   day: { alignItems: "center" },
   line: { alignSelf: "stretch" }
 });

@@ -1,9 +1,13 @@
 import { Pressable, StyleSheet } from "react-native";
 
 /** A Pressable with the button role that dims while it is pressed. */
-export default function Touchable({ style, role = "button", ...props }) {
+export default function Touchable({ style, pressedStyle, role = "button", ...props }) {
   return (
-    <Pressable role={role} style={({ pressed }) => [style, pressed && styles.pressed]} {...props} />
+    <Pressable
+      role={role}
+      style={({ pressed }) => [style, pressed && [styles.pressed, pressedStyle]]}
+      {...props}
+    />
   );
 }
 

@@ -14,7 +14,7 @@ function listFillColors(root) {
   return root.findAll((node) => node.type === "RNSVGPath").map((path) => path.props.fill?.payload);
 }
 
-const listCellColors = () => listFillColors(screen.getByTestId(`sketch-${TODAY}`));
+const listCellColors = () => listFillColors(screen.getByTestId("month-sketches-2026-10"));
 const getRedWash = (options) => processColor(getPalette(options).tones.red.wash);
 
 async function chooseGraphite() {

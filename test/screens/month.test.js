@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { ScrollView } from "react-native";
 import {
   TODAY,
@@ -17,11 +17,14 @@ const launchWithDates = (...dates) =>
 const launchWithMood = (mood) =>
   launchApp({ diary: { entries: [{ ...createEntry("2026-10-05"), mood }] } });
 
-const listPathData = (testId) =>
-  screen
-    .getByTestId(testId)
-    .findAllByType("RNSVGPath")
-    .map((path) => path.props.d);
+// The first four values of a matrix rotate and scale, and the last two translate.
+const getRotation = (testId) => screen.getByTestId(testId).props.matrix.slice(0, 4);
+
+/** Returns the `[row, column]` of the point `[x, y]` in the five weeks of October 2026. */
+function getCellIndex([x, y]) {
+  const { vbWidth, vbHeight } = screen.getByTestId("month-sketches-2026-10").props;
+  return [Math.floor((5 * y) / vbHeight), Math.floor((7 * x) / vbWidth)];
+}
 
 function launchInRegion(preferences) {
   return launchApp({
@@ -48,10 +51,23 @@ describe("calendar", () => {
     );
   });
 
-  test("a mood is a dab in the day's column", async () => {
+  test("a mood is a dab in the day's cell", async () => {
     await launchWithMood(4);
-    // Monday is the second column of 48 units, and the dab is 32 wide.
-    expect(screen.getByTestId("mood-dab-4").props.d.match(/M[^m]+/g)).toEqual(["M56 0"]);
+    const [, origin] = screen.getByTestId("mood-dab-4").props.d.match(/^M([^m]+)/);
+    expect(getCellIndex(origin.split(" ").map(Number))).toEqual([1, 1]);
+  });
+
+  test("a sketch is in the day's cell", async () => {
+    await launchWithDates("2026-10-14");
+    const [a, b, c, d, e, f] = screen.getByTestId("sketch-2026-10-14").props.matrix;
+    const center = [(a + c) / 2 + e, (b + d) / 2 + f];
+    expect(getCellIndex(center)).toEqual([2, 3]);
+  });
+
+  test("a month's sketches share one Svg root", async () => {
+    await launchWithDates("2026-10-05", "2026-10-06");
+    const root = within(screen.getByTestId("month-sketches-2026-10"));
+    expect(root.getAllByTestId(/^sketch-/)).toHaveLength(2);
   });
 
   test("a day cell reads its mood", async () => {
@@ -61,7 +77,7 @@ describe("calendar", () => {
 
   test("one drawing differs between two dates", async () => {
     await launchWithDates("2026-10-05", "2026-10-06");
-    expect(listPathData("sketch-2026-10-05")).not.toEqual(listPathData("sketch-2026-10-06"));
+    expect(getRotation("sketch-2026-10-05")).not.toEqual(getRotation("sketch-2026-10-06"));
   });
 
   test("the week starts on the device's first weekday", async () => {

@@ -21,8 +21,10 @@ export function listDrawingTerms(slug, language) {
   return getTermsBySlug(language).get(slug) ?? [];
 }
 
+const getNamesBySlug = memoizeByKey((language) => loadWordData(language, "drawingNames"));
+
 /** Returns the name of the drawing `slug` in `language`, or in English if it has no translation. */
 export function getDrawingName(slug, language) {
-  const namesBySlug = loadWordData(language, "drawingNames");
+  const namesBySlug = getNamesBySlug(language);
   return Object.hasOwn(namesBySlug, slug) ? namesBySlug[slug] : undefined;
 }

@@ -1,5 +1,6 @@
 // Path data for polylines in view box units.
 import { getDistance } from "./geometry.js";
+import { createPointFormatter } from "./viewBox.js";
 
 // A vertex that turns by more than about 55 degrees is a corner and stays sharp.
 const MIN_SMOOTH_COSINE = 0.57;
@@ -19,6 +20,13 @@ export function toPolylineData(points) {
   }
   // A single point needs a zero-length line to be drawn as a dot.
   return points.length === 1 ? `${pathData}L${pathData.slice(1)}` : pathData;
+}
+
+/** Returns `rings` as closed subpaths, transformed by `matrix`. */
+export function toRingData(rings, matrix) {
+  const formatRingPoint = createPointFormatter(matrix);
+  const formatRing = (ring) => ring.map((point) => formatRingPoint(point[0], point[1])).join("L");
+  return `M${rings.map(formatRing).join("ZM")}Z`;
 }
 
 function formatPointTowards(point, neighbor, distance) {

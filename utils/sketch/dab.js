@@ -1,10 +1,9 @@
 // A dab is a short zigzag of a soft pencil. Lengths are in points.
 import { MOODS } from "../../constants/pencils.js";
-import { memoizeByKey } from "../common/memoizeByKey.js";
-import { memoizeByReference } from "../common/memoizeByReference.js";
 import { createRandom } from "./random.js";
 
 const getDabStrokeWidth = (height) => height * 0.3;
+const formatOrigin = (left, top) => `M${left.toFixed(1)} ${top.toFixed(1)}`;
 
 /** Returns a zigzag that fills `width` by `height`, in commands relative to the top left corner. */
 function createDabData(width, height, seed) {
@@ -35,25 +34,19 @@ export function renderMoodDab(mood, width, height, palette) {
   };
 }
 
-// `layout` is a constant, so each of its five dabs is computed once.
-const getRowDabs = memoizeByReference(({ width, height }) =>
-  memoizeByKey((mood) => createDabData(width, height, mood))
-);
-
-/**
- * Returns one path for each mood in `moods`, with a dab in the centre of each of its columns.
- * `layout` is `{ columnWidth, width, height }`.
- */
-export function renderDabRow(moods, layout, palette) {
-  const { columnWidth, width, height } = layout;
-  const toDabData = (mood, column) =>
-    `M${(column + 0.5) * columnWidth - width / 2} 0${getRowDabs(layout)(mood)}`;
-  return MOODS.filter((mood) => moods.includes(mood)).map((mood) => ({
-    d: moods.map((other, column) => (other === mood ? toDabData(mood, column) : "")).join(""),
-    stroke: palette.moodDabs[mood],
-    strokeWidth: getDabStrokeWidth(height),
-    testID: `mood-dab-${mood}`
-  }));
+/** Returns one path for each mood in `cells` of `{ mood, left, top }`, with the dab behind a number. */
+export function renderNumberDabs(cells, width, height, palette) {
+  return MOODS.flatMap((mood) => {
+    const moodCells = cells.filter((cell) => cell.mood === mood);
+    if (moodCells.length === 0) return [];
+    const dabData = createDabData(width, height, mood);
+    return {
+      d: moodCells.map(({ left, top }) => formatOrigin(left, top) + dabData).join(""),
+      stroke: palette.moodDabs[mood],
+      strokeWidth: getDabStrokeWidth(height),
+      testID: `mood-dab-${mood}`
+    };
+  });
 }
 
 /** Returns one path for each mood in `cells` of `{ mood, left, top }`, with a dab of `size` a cell. */
@@ -61,8 +54,7 @@ export function renderDabGrid(cells, size, palette) {
   const variants = [1, 2, 3, 4, 5].map((seed) => createDabData(size, size * 0.86, seed));
   const pathDataByMood = new Map();
   cells.forEach(({ mood, left, top }, index) => {
-    const origin = `M${left.toFixed(1)} ${(top + size * 0.07).toFixed(1)}`;
-    const dabData = origin + variants[index % variants.length];
+    const dabData = formatOrigin(left, top + size * 0.07) + variants[index % variants.length];
     pathDataByMood.set(mood, (pathDataByMood.get(mood) ?? "") + dabData);
   });
   return [...pathDataByMood].map(([mood, pathData]) => ({

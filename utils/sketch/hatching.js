@@ -18,8 +18,8 @@ function getCrescentRow({ rows, rowCount, gap }, rowIndex, depth) {
  * Returns straight lines to stroke, `gap` apart and twice as dense in the crescent of `depth`.
  * They enclose no area, so they can share one path with the rings of the fill.
  */
-export function createHatchLines(rings, { degrees, gap, depth }, getRandom) {
-  const scan = scanRings(rings, degrees, gap / 2);
+export function createHatchLines(rings, { degrees, gap, depth, matrix }, getRandom) {
+  const scan = scanRings(rings, degrees, gap / 2, matrix);
   const { formatPoint } = scan;
   let pathData = "";
   scan.rows.forEach((fullRow, rowIndex) => {

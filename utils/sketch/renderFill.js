@@ -1,20 +1,22 @@
 // The three levels of detail of a fill. Their constants are tuned to give the same mean tone.
 import { memoizeByReference } from "../common/memoizeByReference.js";
-import { toCurveData, toPolylineData } from "./curves.js";
+import { toCurveData, toRingData } from "./curves.js";
 import { createGrainPath } from "./grain.js";
 import { createGrainLines, createHatchLines, createHatchMarks } from "./hatching.js";
 import { createRandom } from "./random.js";
 import { parseSvgPath } from "./svgPath.js";
-import { UNIT_MATRIX, VIEW_SIZE, createMatrix } from "./viewBox.js";
+import {
+  IDENTITY_MATRIX,
+  UNIT_MATRIX,
+  VIEW_SIZE,
+  createMatrix,
+  multiplyMatrices
+} from "./viewBox.js";
 
 // Colour slips slightly off the outline, as it does when shading by hand.
 const HATCH_MATRIX = createMatrix({ x: 7, y: 7 });
 
 export const getFillRings = memoizeByReference((fill) => parseSvgPath(fill.svgPath, VIEW_SIZE));
-
-const getRingData = memoizeByReference(
-  (fill) => `${getFillRings(fill).map(toPolylineData).join("Z")}Z`
-);
 
 /** Returns the distance between hatch lines: 2.3 pt in a month cell and 3.4 pt on Day detail. */
 const getHatchGap = (size) => VIEW_SIZE * size ** -0.785;
@@ -29,22 +31,25 @@ export function renderFlatFill(fill, _size, palette) {
   return [{ d: fill.svgPath, fill: palette.tones[fill.color].flat, transform: UNIT_MATRIX }];
 }
 
-/** Returns a single path, whose fill is the wash and whose stroke is the hatching. */
-export function renderHatchedFill(fill, size, palette, seed) {
+/** Returns the rings of `fill` and their hatch lines as path data, transformed by `sketchMatrix`. */
+export function createHatchedData(fill, size, palette, seed, sketchMatrix) {
   const getRandom = createFillRandom(fill, seed);
-  const { wash, hatch } = palette.tones[fill.color];
-  const gap = getHatchGap(size);
-  const layer = { degrees: getRandom(38, 62), gap, depth: 0.22 * getDepthSign(palette) };
-  return [
-    {
-      d: getRingData(fill) + createHatchLines(getFillRings(fill), layer, getRandom),
-      fill: wash,
-      stroke: hatch,
-      strokeWidth: gap * 0.5,
-      strokeOpacity: 0.74,
-      transform: HATCH_MATRIX
-    }
-  ];
+  const rings = getFillRings(fill);
+  const matrix = multiplyMatrices(sketchMatrix, HATCH_MATRIX);
+  const depth = 0.22 * getDepthSign(palette);
+  const layer = { degrees: getRandom(38, 62), gap: getHatchGap(size), depth, matrix };
+  return toRingData(rings, matrix) + createHatchLines(rings, layer, getRandom);
+}
+
+/** Returns the props of a path of createHatchedData: its fill is the wash, its stroke the hatching. */
+export function getHatchedStyle(color, size, palette) {
+  const { wash, hatch } = palette.tones[color];
+  return { fill: wash, stroke: hatch, strokeWidth: getHatchGap(size) * 0.5, strokeOpacity: 0.74 };
+}
+
+export function renderHatchedFill(fill, size, palette, seed) {
+  const d = createHatchedData(fill, size, palette, seed, IDENTITY_MATRIX);
+  return [{ ...getHatchedStyle(fill.color, size, palette), d }];
 }
 
 /** Returns a wash, three layers of pencil marks that model the form, and the paper's grain. */

@@ -1,24 +1,13 @@
-// Many small sketches in one Svg root. Each Path is a native view, so parts of the same colour share
-// a path across sketches.
+// Many small sketches in one Svg root, in which parts of the same colour share a path.
 import { WHITE } from "../../constants/pencils.js";
 import { UNIT_COUNT, getGridData, isMainLine } from "./gridData.js";
+import { addToLayers } from "./layers.js";
 import { listVisibleFills } from "./palette.js";
 import { renderPlainLine } from "./renderLine.js";
 import { getSketchParts } from "./renderSketch.js";
 
 // White is painted only on dark paper, where it would hide the light lines of a face.
 const WHITE_OPACITY = 0.4;
-
-/** Appends each of `parts` to a layer of its colour that lies above the layer of the part before. */
-function addToLayers(layers, parts, origin) {
-  let layerIndex = 0;
-  for (const part of parts) {
-    while (layerIndex < layers.length && layers[layerIndex].color !== part.color) layerIndex += 1;
-    layers[layerIndex] ??= { color: part.color, pathData: "" };
-    layers[layerIndex].pathData += origin + getGridData(part);
-    layerIndex += 1;
-  }
-}
 
 /** Returns `{ fillPaths, linePaths }` in points for `cells` of `{ sketch, left, top, testID }`. */
 export function renderGrid(cells, size, palette) {
@@ -30,7 +19,7 @@ export function renderGrid(cells, size, palette) {
   for (const { sketch, left, top, testID } of cells) {
     const { lines, fills } = getSketchParts(sketch, size);
     const origin = `M${Math.round(left / unitSize)} ${Math.round(top / unitSize)}`;
-    addToLayers(fillLayers, listVisibleFills(fills, palette), origin);
+    addToLayers(fillLayers, listVisibleFills(fills, palette), (fill) => origin + getGridData(fill));
     if (lines.length === 0) continue;
     let svgPath = "";
     for (const line of lines) {

@@ -42,6 +42,11 @@ const getDarkPaperLines = memoizeLatest(splitInnerLines);
 const getThumbnail = memoizeByReference(createThumbnail);
 const toOutline = (svgPath) => ({ color: GRAPHITE, width: STROKE_WIDTHS.medium, svgPath });
 
+const getLibraryParts = memoizeByReference(({ svgPath, fills }) => ({
+  lines: svgPath ? [toOutline(svgPath)] : [],
+  fills
+}));
+
 // Keeps an outline's identity, and so its rendered paths, while the user draws on it.
 const largeOutlinesByPath = new QuickLRU({ maxSize: 4 });
 
@@ -53,11 +58,11 @@ function getLargeOutline(svgPath) {
 /** Returns the `{ lines, fills }` that show a Sketch or a thumbnail at `size`. */
 export function getSketchParts(sketch, size) {
   if (sketch.lines) return sketch;
-  const isLarge = size >= MIN_LARGE_SIZE;
-  const isUserSketch = Boolean(sketch.strokes) || sketch.source === "generated";
-  if (isUserSketch && !isLarge) return getThumbnail(sketch);
-  const getOutline = isLarge ? getLargeOutline : toOutline;
-  const outlines = sketch.svgPath ? [getOutline(sketch.svgPath)] : [];
+  if (size < MIN_LARGE_SIZE) {
+    const isUserSketch = Boolean(sketch.strokes) || sketch.source === "generated";
+    return isUserSketch ? getThumbnail(sketch) : getLibraryParts(sketch);
+  }
+  const outlines = sketch.svgPath ? [getLargeOutline(sketch.svgPath)] : [];
   return { lines: outlines.concat(sketch.strokes ?? []), fills: sketch.fills };
 }
 
@@ -69,22 +74,28 @@ export function createTiltMatrix(sketch, date) {
   return createMatrix({ degrees, scale });
 }
 
+/** Returns the paths of the lines in the result of getSketchParts. */
+export function renderLines({ lines, fills }, size, palette, isPrint = false) {
+  const { renderLine } = getDetail(size);
+  const visibleLines = palette.isDark
+    ? lines.flatMap((line) => getDarkPaperLines(line, fills))
+    : lines;
+  return visibleLines.flatMap((line) => renderLine(line, size, palette, isPrint));
+}
+
 /**
  * Converts a Sketch or a thumbnail, shown at `size` points, to `{ fillPaths, linePaths }`. Each path
  * is the props of an SVG path in VIEW_BOX under ROOT_PROPS, in painting order. `date` seeds the tilt
  * and the hatching. `isPrint` omits dashed passes, which a PDF stores as one shape per dash.
  */
 export function renderSketch(sketch, size, palette, { date, isPrint = false } = {}) {
-  const { lines, fills } = getSketchParts(sketch, size);
-  const { renderFill, renderLine } = getDetail(size);
+  const parts = getSketchParts(sketch, size);
+  const { renderFill } = getDetail(size);
   const seed = date ? hashText(date) : 0;
-  const fillPaths = listVisibleFills(fills, palette).flatMap((fill) =>
+  const fillPaths = listVisibleFills(parts.fills, palette).flatMap((fill) =>
     renderFill(fill, size, palette, seed, isPrint)
   );
-  const visibleLines = palette.isDark
-    ? lines.flatMap((line) => getDarkPaperLines(line, fills))
-    : lines;
-  const linePaths = visibleLines.flatMap((line) => renderLine(line, size, palette, isPrint));
+  const linePaths = renderLines(parts, size, palette, isPrint);
   if (!date) return { fillPaths, linePaths };
 
   const tilt = createTiltMatrix(sketch, date);

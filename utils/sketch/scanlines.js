@@ -1,7 +1,13 @@
 // Intersects rings with parallel lines. In a scan's frame, `u` runs along a line, up and to the
 // right, and `v` runs across the lines, down and to the right. A row is the sorted `u` values where
 // one line crosses the rings, so each pair of values is a span inside the fill (even-odd rule).
-import { VIEW_SIZE, toRadians } from "./viewBox.js";
+import {
+  IDENTITY_MATRIX,
+  VIEW_SIZE,
+  createPointFormatter,
+  multiplyMatrices,
+  toRadians
+} from "./viewBox.js";
 
 /** Inserts `value` into the ascending `values`. A row is too short for Array.sort to pay off. */
 function insertSorted(values, value) {
@@ -15,9 +21,10 @@ function insertSorted(values, value) {
 
 /**
  * Scans `rings` with lines that rise at `degrees` (0 to 90) and are `gap` apart. `rows[index]` is
- * the row at `v = index * gap`, or undefined if that line misses the rings.
+ * the row at `v = index * gap`, or undefined if that line misses the rings. `formatPoint(u, v)`
+ * returns a point in the frame of the rings, transformed by `matrix`.
  */
-export function scanRings(rings, degrees, gap) {
+export function scanRings(rings, degrees, gap, matrix = IDENTITY_MATRIX) {
   const cosine = Math.cos(toRadians(degrees));
   const sine = Math.sin(toRadians(degrees));
   const rows = new Array(Math.ceil((VIEW_SIZE * Math.SQRT2) / gap));
@@ -45,7 +52,9 @@ export function scanRings(rings, degrees, gap) {
       startRow = endRow;
     }
   }
-  const formatPoint = (u, v) => `${(u * cosine + v * sine) | 0} ${(v * cosine - u * sine) | 0}`;
+  const formatPoint = createPointFormatter(
+    multiplyMatrices(matrix, [cosine, -sine, sine, cosine, 0, 0])
+  );
   return { rows, rowCount, gap, formatPoint };
 }
 

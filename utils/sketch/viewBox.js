@@ -6,6 +6,8 @@ export const VIEW_BOX = `0 0 ${VIEW_SIZE} ${VIEW_SIZE}`;
 
 const CENTER = VIEW_SIZE / 2;
 
+export const IDENTITY_MATRIX = [1, 0, 0, 1, 0, 0];
+
 // Maps a stored path, which is in the unit square, to the view box.
 export const UNIT_MATRIX = [VIEW_SIZE, 0, 0, VIEW_SIZE, 0, 0];
 
@@ -30,6 +32,12 @@ export function multiplyMatrices(outer, inner) {
     outer[0] * inner[4] + outer[2] * inner[5] + outer[4],
     outer[1] * inner[4] + outer[3] * inner[5] + outer[5]
   ];
+}
+
+/** Returns `formatPoint(x, y)`, which applies `matrix` and formats the result as two integers. */
+export function createPointFormatter(matrix) {
+  const [a, b, c, d, e, f] = matrix;
+  return (x, y) => `${(a * x + c * y + e) | 0} ${(b * x + d * y + f) | 0}`;
 }
 
 /** Returns the props of `path` with `matrix` applied after its own transform. */
