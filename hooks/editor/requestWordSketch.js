@@ -1,14 +1,15 @@
-import { z } from "zod";
+import * as v from "valibot";
 import { SKETCH_TIMEOUT_MS } from "../../constants/limits";
+import { createEmptyList, createIntegerSchema, parseIfValid } from "../../utils/common/validation";
 import { fillsSchema, svgPathSchema } from "../../utils/diary/schemas";
 import { createWordSketch } from "../../utils/editor/draft";
 import { WordSketchError } from "../../utils/editor/WordSketchError";
 
 // An older server sends neither fills nor variantCount. The lines are a whole sketch without them.
-const replySchema = z.object({
+const replySchema = v.object({
   svgPath: svgPathSchema,
-  fills: fillsSchema.catch([]),
-  variantCount: z.int().positive().catch(Infinity)
+  fills: v.fallback(fillsSchema, createEmptyList),
+  variantCount: v.fallback(createIntegerSchema(1), Infinity)
 });
 
 /**
@@ -27,7 +28,7 @@ export async function requestWordSketch(sketchService, { word, language, variant
   ]);
   clearTimeout(timer);
 
-  const { data } = replySchema.safeParse(reply);
+  const data = parseIfValid(replySchema, reply);
   if (!data) throw new WordSketchError(reply.error ?? "unavailable");
   return {
     sketch: createWordSketch({ ...data, word }),

@@ -1,5 +1,6 @@
-import { z } from "zod";
+import * as v from "valibot";
 import { parseJson } from "../../utils/common/parseJson";
+import { parseIfValid } from "../../utils/common/validation";
 
 // Outside the diary's keys, so that a restore and Delete all keep it.
 const KEY = "pencilday:backup-location";
@@ -15,14 +16,14 @@ const PROVIDER_NAMES = {
   "org.nextcloud.documents": "Nextcloud"
 };
 
-const locationSchema = z.object({ directoryUri: z.string() });
+const locationSchema = v.object({ directoryUri: v.string() });
 
 /**
  * Resolves to the tree URI of the Android backup directory, or to null if none was chosen. An
  * invalid value is also null, because choosing the directory again replaces it without loss.
  */
 export async function readDirectoryUri(keyValueStore) {
-  const location = locationSchema.safeParse(parseJson(await keyValueStore.getItem(KEY))).data;
+  const location = parseIfValid(locationSchema, parseJson(await keyValueStore.getItem(KEY)));
   return location?.directoryUri ?? null;
 }
 

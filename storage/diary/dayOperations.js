@@ -1,4 +1,5 @@
 // The operations on one or two days. Each resolves to a change, which undoChange accepts.
+import * as v from "valibot";
 import { entrySchema, userSketchSchema } from "../../utils/diary/schemas";
 import { isLibraryId } from "../../utils/sketch/library";
 import { encodeRecords } from "../keyValue/encoding";
@@ -70,7 +71,7 @@ async function changeDays(connection, { dates, addedDays, removesDraft }) {
 
 export async function saveEntry(connection, { date, text, mood, sketch, originalDate, savedAt }) {
   const originalEntries = await readEntries(connection.reader, originalDate ? [originalDate] : []);
-  const entry = entrySchema.parse({
+  const entry = v.parse(entrySchema, {
     date,
     text,
     sketchId: sketch.id,
@@ -81,7 +82,7 @@ export async function saveEntry(connection, { date, text, mood, sketch, original
   });
   const day = {
     entry: { ...entry, hasNote: originalEntries[0]?.hasNote },
-    sketch: isLibraryId(sketch.id) ? sketch : userSketchSchema.parse(sketch)
+    sketch: isLibraryId(sketch.id) ? sketch : v.parse(userSketchSchema, sketch)
   };
   const dates = [...new Set([date, originalDate ?? date])];
   await connection.ensureStateStored();

@@ -1,19 +1,20 @@
-import { z } from "zod";
+import * as v from "valibot";
+import { createEmptyList, createIntegerSchema, defaultToNull } from "../../utils/common/validation";
 
-const optionalString = z.string().nullable().default(null);
+const optionalString = defaultToNull(v.string());
 
 /** State that belongs to this installation and is not part of a backup. */
-export const deviceStateSchema = z.object({
+export const deviceStateSchema = v.object({
   // Whether the days changed since the last upload.
-  isBackupPending: z.boolean().default(true),
+  isBackupPending: v.optional(v.boolean(), true),
   // The portable settings of the last upload, as JSON.
   backedUpSettings: optionalString,
   // The cloud file has every day that was last edited by this time. null if that is unknown.
   backedUpUntil: optionalString,
   // Starts the hourly limit. A backup that the user asked for does not.
   lastAutomaticBackupAt: optionalString,
-  backupErrorCode: z
-    .enum([
+  backupErrorCode: defaultToNull(
+    v.picklist([
       "unavailable",
       "conflict",
       "damaged",
@@ -22,25 +23,23 @@ export const deviceStateSchema = z.object({
       "too_large",
       "export_failed"
     ])
-    .nullable()
-    .default(null),
+  ),
   backupFailingSince: optionalString,
   // The exportedAt values of the cloud files that this diary wrote, restored or merged.
-  ownedBackupTimes: z.array(z.string()).default([]),
+  ownedBackupTimes: v.optional(v.array(v.string()), createEmptyList),
   // The unreadable parts of the diary that the cloud file already lacks.
-  acceptedDamagedIds: z.array(z.string()).default([]),
-  isBackupInvitationDismissed: z.boolean().default(false),
+  acceptedDamagedIds: v.optional(v.array(v.string()), createEmptyList),
+  isBackupInvitationDismissed: v.optional(v.boolean(), false),
   // The last restore, merge or import, until a day changes. The other fields describe the diary
   // before it.
-  undoPoint: z
-    .object({
-      source: z.enum(["backup", "import"]),
-      dayCount: z.int(),
-      ownedBackupTimes: z.array(z.string())
+  undoPoint: defaultToNull(
+    v.object({
+      source: v.picklist(["backup", "import"]),
+      dayCount: createIntegerSchema(0),
+      ownedBackupTimes: v.array(v.string())
     })
-    .nullable()
-    .default(null),
-  isReminderBlocked: z.boolean().default(false)
+  ),
+  isReminderBlocked: v.optional(v.boolean(), false)
 });
 
-export const DEFAULT_DEVICE_STATE = deviceStateSchema.parse({});
+export const DEFAULT_DEVICE_STATE = v.parse(deviceStateSchema, {});

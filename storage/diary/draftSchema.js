@@ -1,4 +1,5 @@
-import { z } from "zod";
+import * as v from "valibot";
+import { createEmptyList } from "../../utils/common/validation";
 import {
   dateSchema,
   fillsSchema,
@@ -8,39 +9,39 @@ import {
   svgPathSchema
 } from "../../utils/diary/schemas";
 
-const selectionSchema = z.discriminatedUnion("type", [
-  z.object({ type: z.literal("existing"), sketchId: z.string() }),
-  z.object({
-    type: z.literal("generated"),
-    word: z.string(),
+const selectionSchema = v.variant("type", [
+  v.object({ type: v.literal("existing"), sketchId: v.string() }),
+  v.object({
+    type: v.literal("generated"),
+    word: v.string(),
     svgPath: svgPathSchema,
-    fills: fillsSchema.default([])
+    fills: v.optional(fillsSchema, createEmptyList)
   })
 ]);
 
-const drawingSchema = z.object({
-  id: z.string().nullable(),
-  source: z.enum(["generated", "drawn"]),
+const drawingSchema = v.object({
+  id: v.nullable(v.string()),
+  source: v.picklist(["generated", "drawn"]),
   label: labelSchema,
-  svgPath: svgPathSchema.nullable(),
+  svgPath: v.nullable(svgPathSchema),
   strokes: strokesSchema,
   fills: fillsSchema
 });
 
-export const draftSchema = z.object({
+export const draftSchema = v.object({
   // null means "today", whichever date that is at the moment of saving.
-  date: dateSchema.nullable(),
+  date: v.nullable(dateSchema),
   // The date of the last edit.
   writtenOn: dateSchema,
   // The date of the entry that is being edited.
-  originalDate: dateSchema.nullable(),
-  text: z.string(),
-  mood: moodSchema.nullable(),
+  originalDate: v.nullable(dateSchema),
+  text: v.string(),
+  mood: v.nullable(moodSchema),
   // The sketch chosen in the Library or Word tab.
-  selection: selectionSchema.nullable(),
+  selection: v.nullable(selectionSchema),
   drawing: drawingSchema,
   // null until the user types a name.
-  drawingName: z.string().nullable(),
+  drawingName: v.nullable(v.string()),
   // Whether `drawing`, once it is complete, takes precedence over `selection`.
-  isDrawingSelected: z.boolean()
+  isDrawingSelected: v.boolean()
 });

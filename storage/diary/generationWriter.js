@@ -1,3 +1,4 @@
+import * as v from "valibot";
 import { splitIntoBatches } from "../../utils/common/batches";
 import { memoizeByReference } from "../../utils/common/memoizeByReference";
 import { getMonth } from "../../utils/dates/dates";
@@ -15,7 +16,7 @@ import { createRecordReader } from "./recordReader";
 const BATCH_SIZE = 12;
 
 // Many entries can share one sketch.
-const parseSketch = memoizeByReference((sketch) => userSketchSchema.parse(sketch));
+const parseSketch = memoizeByReference((sketch) => v.parse(userSketchSchema, sketch));
 
 const hasSameJson = (first, second) =>
   first === second || JSON.stringify(first) === JSON.stringify(second);
@@ -42,7 +43,7 @@ export function createGenerationWriter(store, keys, initialMonths, reportSteps) 
     const storedSketches = await readSketches(reader, sketchIds);
     const daysByDate = new Map();
     for (const value of entries) {
-      const entry = entrySchema.parse(value);
+      const entry = v.parse(entrySchema, value);
       if (daysByDate.has(entry.date)) throw new Error(`entries has the date ${entry.date} twice`);
       let sketch = storedSketches.get(entry.sketchId);
       if (sketchesById.has(entry.sketchId)) {

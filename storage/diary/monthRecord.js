@@ -1,3 +1,4 @@
+import { parseIfValid } from "../../utils/common/validation";
 import { getMonth } from "../../utils/dates/dates";
 import { decodeRecord } from "../keyValue/encoding";
 import { monthSchema, storedEntrySchema } from "./records";
@@ -14,7 +15,7 @@ export function validateEntries(month, values) {
   const entriesByDate = new Map();
   const invalidValues = [];
   for (const value of values) {
-    const entry = storedEntrySchema.safeParse(value).data;
+    const entry = parseIfValid(storedEntrySchema, value);
     if (entry && getMonth(entry.date) === month && !entriesByDate.has(entry.date)) {
       entriesByDate.set(entry.date, entry);
     } else {

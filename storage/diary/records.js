@@ -1,36 +1,37 @@
 // The records of a generation. docs/storage.md explains their fields.
-import { z } from "zod";
+import * as v from "valibot";
 import { entrySchema, userSketchSchema } from "../../utils/diary/schemas";
 import { isValidThumbnail } from "../../utils/sketch/thumbnail";
 
-export const indexSchema = z.object({ months: z.array(z.string().regex(/^\d{4}-\d{2}$/)) });
+const createPatternListSchema = (pattern) => v.array(v.pipe(v.string(), v.regex(pattern)));
+
+export const indexSchema = v.object({ months: createPatternListSchema(/^\d{4}-\d{2}$/) });
 
 // Entries are validated one by one, so that one invalid entry does not hide its month.
-export const monthSchema = z.object({
-  entries: z.array(z.unknown()),
-  notePageIds: z.record(z.string(), z.array(z.string().regex(/^\d{4}-\d{2}:\d+$/))).catch({}),
-  damagedValue: z.string().optional()
+export const monthSchema = v.object({
+  entries: v.array(v.unknown()),
+  notePageIds: v.fallback(
+    v.record(v.string(), createPatternListSchema(/^\d{4}-\d{2}:\d+$/)),
+    () => ({})
+  ),
+  damagedValue: v.optional(v.string())
 });
 
-// The next two schemas are compiled, because Search and export validate thousands of records.
-export const storedEntrySchema = z.compile(
-  entrySchema.omit({ note: true }).extend({
-    hasNote: z.literal(true).optional(),
-    sketchLabel: z.string().optional(),
-    sketchSource: z.string().optional()
-  })
-);
+export const storedEntrySchema = v.object({
+  ...v.omit(entrySchema, ["note"]).entries,
+  hasNote: v.optional(v.literal(true)),
+  sketchLabel: v.optional(v.string()),
+  sketchSource: v.optional(v.string())
+});
 
-export const sketchRecordSchema = z.compile(
-  z.object({ sketch: userSketchSchema, isShared: z.boolean() })
-);
+export const sketchRecordSchema = v.object({ sketch: userSketchSchema, isShared: v.boolean() });
 
-export const thumbnailsSchema = z.object({ thumbnails: z.array(z.custom(isValidThumbnail)) });
+export const thumbnailsSchema = v.object({ thumbnails: v.array(v.custom(isValidThumbnail)) });
 
-export const notePageSchema = z.object({ notes: z.record(z.string(), z.string()) });
+export const notePageSchema = v.object({ notes: v.record(v.string(), v.string()) });
 
-export const sketchNamesSchema = z.object({
-  names: z.array(z.object({ sketchId: z.string(), label: z.string() }))
+export const sketchNamesSchema = v.object({
+  names: v.array(v.object({ sketchId: v.string(), label: v.string() }))
 });
 
 /** Returns the Entry in `entry`, without the fields that only storage uses. */

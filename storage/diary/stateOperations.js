@@ -1,4 +1,5 @@
 // The operations on the settings, the device state, the summary and the draft.
+import * as v from "valibot";
 import { STORAGE_VERSION } from "../../constants/storage";
 import { settingsSchema } from "../../utils/diary/schemas";
 import { decodeRecord, encodeRecords } from "../keyValue/encoding";
@@ -9,7 +10,7 @@ import { toSummary } from "./summary";
 export function mergeStateChanges(state, changes) {
   const settings = { ...state.settings, ...changes.settings, schemaVersion: STORAGE_VERSION };
   return {
-    settings: settingsSchema.parse(settings),
+    settings: v.parse(settingsSchema, settings),
     deviceState: { ...state.deviceState, ...changes.deviceState }
   };
 }

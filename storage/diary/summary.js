@@ -1,5 +1,6 @@
 // The summary record. `yearCounts` has, for each day of the year, the number of years with an entry.
-import { z } from "zod";
+import * as v from "valibot";
+import { createIntegerSchema } from "../../utils/common/validation";
 
 const MAX_DAYS_PER_MONTH = 31;
 const YEAR_COUNTS_LENGTH = 12 * MAX_DAYS_PER_MONTH;
@@ -7,10 +8,10 @@ const YEAR_COUNTS_LENGTH = 12 * MAX_DAYS_PER_MONTH;
 const isYearCounts = (value) =>
   Array.isArray(value) && value.length === YEAR_COUNTS_LENGTH && value.every(Number.isInteger);
 
-export const summarySchema = z.object({
-  dayCount: z.int().min(0),
-  lostDayCount: z.int().min(0),
-  yearCounts: z.custom(isYearCounts)
+export const summarySchema = v.object({
+  dayCount: createIntegerSchema(0),
+  lostDayCount: createIntegerSchema(0),
+  yearCounts: v.custom(isYearCounts)
 });
 
 export const toSummary = ({ dayCount, lostDayCount, yearCounts }) => ({

@@ -1,6 +1,7 @@
 // Every stored value is a JSON object with a schemaVersion.
 import { STORAGE_VERSION } from "../../constants/storage";
 import { parseJson } from "../../utils/common/parseJson";
+import { parseIfValid } from "../../utils/common/validation";
 
 /** A `schemaVersion` in `record` takes precedence over the current one. */
 export function encodeRecord(record) {
@@ -15,5 +16,5 @@ export function encodeRecords(records) {
 /** Returns the record in `value`, or null if `value` is absent or does not match `schema`. */
 export function decodeRecord(value, schema, schemaVersion = STORAGE_VERSION) {
   const record = parseJson(value);
-  return record?.schemaVersion === schemaVersion ? (schema.safeParse(record).data ?? null) : null;
+  return record?.schemaVersion === schemaVersion ? (parseIfValid(schema, record) ?? null) : null;
 }

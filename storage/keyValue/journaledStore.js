@@ -1,5 +1,6 @@
-import { z } from "zod";
+import * as v from "valibot";
 import { parseJson } from "../../utils/common/parseJson";
+import { parseIfValid } from "../../utils/common/validation";
 import { countBytes } from "../../utils/text/countBytes";
 import { encodeRecord } from "./encoding";
 import { JOURNAL_KEY } from "./keys";
@@ -10,7 +11,9 @@ const MAX_VALUE_BYTES = 2000000;
 const MAX_BYTES_PER_CODE_UNIT = 3;
 
 // The same in every format version, so that a commit of an earlier release can be completed.
-const journalSchema = z.object({ changes: z.array(z.tuple([z.string(), z.string().nullable()])) });
+const journalSchema = v.object({
+  changes: v.array(v.strictTuple([v.string(), v.nullable(v.string())]))
+});
 
 function assertReadableSize([key, value]) {
   if (value === null || value.length * MAX_BYTES_PER_CODE_UNIT <= MAX_VALUE_BYTES) return;
@@ -29,7 +32,7 @@ function assertReadableSize([key, value]) {
  * Calls must not overlap.
  */
 export async function openJournaledStore(keyValueStore) {
-  const journal = journalSchema.safeParse(parseJson(await keyValueStore.getItem(JOURNAL_KEY))).data;
+  const journal = parseIfValid(journalSchema, parseJson(await keyValueStore.getItem(JOURNAL_KEY)));
   // The committed changes that have not been copied to their own keys yet.
   let pendingChanges = new Map(journal?.changes);
   // A write that rejects can still reach the disk, where the next launch would apply it.

@@ -1,14 +1,19 @@
 // The root, `{ schemaVersion, generation, hasStaleKeys }`, names the current generation and its
 // format version. Its shape is the same in every version.
-import { z } from "zod";
+import * as v from "valibot";
 import { STORAGE_VERSION } from "../../constants/storage";
 import { parseJson } from "../../utils/common/parseJson";
+import { createIntegerSchema, parseIfValid } from "../../utils/common/validation";
 import { encodeRecord } from "./encoding";
 import { ROOT_KEY, createKeys, getKeyGeneration } from "./keys";
 import { RootKeyError } from "./storageErrors";
 
-const versionSchema = z.object({ schemaVersion: z.int().min(1) });
-const rootSchema = versionSchema.extend({ generation: z.int().min(0), hasStaleKeys: z.boolean() });
+const versionSchema = v.object({ schemaVersion: createIntegerSchema(1) });
+const rootSchema = v.object({
+  ...versionSchema.entries,
+  generation: createIntegerSchema(0),
+  hasStaleKeys: v.boolean()
+});
 
 function assertSupportedVersion(schemaVersion) {
   if (schemaVersion > STORAGE_VERSION) {
@@ -22,8 +27,8 @@ export async function readRoot(store) {
   const [value] = await store.read([ROOT_KEY]);
   if (value === null) return null;
   const record = parseJson(value);
-  assertSupportedVersion(versionSchema.safeParse(record).data?.schemaVersion);
-  const root = rootSchema.safeParse(record).data;
+  assertSupportedVersion(parseIfValid(versionSchema, record)?.schemaVersion);
+  const root = parseIfValid(rootSchema, record);
   if (!root) throw new RootKeyError("damaged_root", `The value of ${ROOT_KEY} is invalid`);
   return root;
 }
@@ -51,7 +56,7 @@ async function createRootFor(store, storedKeys, generation) {
   const root = { schemaVersion: STORAGE_VERSION, generation, hasStaleKeys: false };
   for (const key of storedKeys.filter((storedKey) => getKeyGeneration(storedKey) === generation)) {
     const [value] = await store.read([key]);
-    const schemaVersion = versionSchema.safeParse(parseJson(value)).data?.schemaVersion;
+    const schemaVersion = parseIfValid(versionSchema, parseJson(value))?.schemaVersion;
     assertSupportedVersion(schemaVersion);
     if (schemaVersion) return { ...root, schemaVersion };
   }

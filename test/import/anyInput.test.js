@@ -1,4 +1,5 @@
 import * as fc from "fast-check";
+import * as v from "valibot";
 import { describeImportError } from "../../hooks/import/errorMessages";
 import { createI18n } from "../../locales/i18n";
 import { entrySchema, userSketchSchema } from "../../utils/diary/schemas";
@@ -47,9 +48,9 @@ async function expectDaysOrRefusal(content) {
     return;
   }
   const { entries, sketches } = result.contents;
-  const sketchIds = sketches.map((sketch) => userSketchSchema.parse(sketch).id);
+  const sketchIds = sketches.map((sketch) => v.parse(userSketchSchema, sketch).id);
   expect(entries.length).toBeGreaterThan(0);
-  for (const { sketchId } of entries.map((entry) => entrySchema.parse(entry))) {
+  for (const { sketchId } of entries.map((entry) => v.parse(entrySchema, entry))) {
     expect(sketchIds.includes(sketchId) || getLibrarySketch(sketchId) !== null).toBe(true);
   }
 }

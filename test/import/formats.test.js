@@ -1,3 +1,4 @@
+import * as v from "valibot";
 import { userSketchSchema } from "../../utils/diary/schemas";
 import versionOneBackup from "../fixtures/version-1/backup.json";
 import { importContent, importEntry, importJson, readSample } from "./support/importHarness";
@@ -118,7 +119,7 @@ describe("Joodle", () => {
     const { contents } = await importDrawing(
       Array.from({ length: 221 }, (_, index) => createLine(index))
     );
-    const { strokes, svgPath } = userSketchSchema.parse(contents.sketches[0]);
+    const { strokes, svgPath } = v.parse(userSketchSchema, contents.sketches[0]);
     expect(strokes.length + svgPath.match(/M/g).length).toBe(221);
   });
 

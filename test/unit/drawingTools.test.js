@@ -1,4 +1,5 @@
 import * as fc from "fast-check";
+import * as v from "valibot";
 import { draftSchema } from "../../storage/diary/draftSchema";
 import { BLANK_DRAWING } from "../../utils/editor/drawing";
 import { DEFAULT_TOOL, applyTool } from "../../utils/editor/tools";
@@ -92,7 +93,7 @@ describe("fill", () => {
   test("is refused when the fills could no longer be stored", () => {
     const largeFill = { color: "red", svgPath: `M0 0${"L.1 0L0 .1".repeat(5996)}` };
     const drawing = { ...createStrokeDrawing(SQUARE), fills: Array(5).fill(largeFill) };
-    expect(draftSchema.shape.drawing.safeParse(drawing).success).toBe(true);
+    expect(v.is(draftSchema.entries.drawing, drawing)).toBe(true);
     expect(fillAt(drawing, CENTER).errorCode).toBe("fill_limit");
   });
 });
@@ -164,7 +165,7 @@ test("any gestures give a drawing that can be stored", () => {
       (current, { mode, points }) => applyTool(current, points, { ...DEFAULT_TOOL, mode }).drawing,
       { ...BLANK_DRAWING, svgPath: `${SQUARE}M.5 .5` }
     );
-    expect(draftSchema.shape.drawing.safeParse(drawing).error).toBeUndefined();
+    expect(v.safeParse(draftSchema.entries.drawing, drawing).issues).toBeUndefined();
   });
   fc.assert(property, { seed: 1 });
 });

@@ -1,4 +1,5 @@
 import * as fc from "fast-check";
+import * as v from "valibot";
 import { entrySchema } from "../../utils/diary/schemas";
 import {
   countCharacters,
@@ -77,7 +78,7 @@ test("any normalized text is either empty or can be stored", () => {
     fc.string({ unit: "binary", maxLength: 200, size: "max" }),
     (input) => {
       const text = normalizeEntryText(input);
-      expect(entrySchema.shape.text.safeParse(text).success).toBe(text !== "");
+      expect(v.is(entrySchema.entries.text, text)).toBe(text !== "");
     }
   );
   fc.assert(property, { seed: 1 });

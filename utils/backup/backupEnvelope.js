@@ -1,4 +1,5 @@
-import { z } from "zod";
+import * as v from "valibot";
+import { createEmptyList, createIntegerSchema } from "../common/validation";
 import { timestampSchema } from "../diary/schemas";
 import { BackupFileError } from "./BackupFileError";
 import { APP_NAME, assertBackupSize, hasBackupPrefix, hasBackupSuffix } from "./backupFormat";
@@ -9,12 +10,12 @@ import { BACKUP_VERSION, migrateBackupFile } from "./backupMigrations";
 const MIN_IDENTIFIABLE_LENGTH = 200;
 const ENCODING_SAMPLE_LENGTH = 4000;
 
-const envelopeSchema = z.object({
-  schemaVersion: z.int().min(1),
-  exportedAt: timestampSchema.nullable().catch(null),
-  entries: z.array(z.unknown()),
-  sketches: z.array(z.unknown()).catch([]),
-  settings: z.looseObject({}).catch({})
+const envelopeSchema = v.object({
+  schemaVersion: createIntegerSchema(1),
+  exportedAt: v.fallback(timestampSchema, null),
+  entries: v.array(v.unknown()),
+  sketches: v.fallback(v.array(v.unknown()), createEmptyList),
+  settings: v.fallback(v.looseObject({}), {})
 });
 
 // Other apps' files also have schemaVersion, exportedAt and entries.
@@ -61,7 +62,7 @@ export async function parseEnvelope(text, options) {
     const detail = `schemaVersion ${value.schemaVersion} is above ${BACKUP_VERSION}`;
     throw new BackupFileError("newer_version", detail);
   }
-  const { data, error } = envelopeSchema.safeParse(value);
-  if (error) throw new BackupFileError("malformed", z.prettifyError(error));
-  return migrateBackupFile(data);
+  const { output, issues } = v.safeParse(envelopeSchema, value);
+  if (issues) throw new BackupFileError("malformed", v.summarize(issues));
+  return migrateBackupFile(output);
 }

@@ -1,10 +1,11 @@
 // Validates the parts of a backup file one by one, and keeps whatever is readable of each.
+import { parseIfValid } from "../common/validation";
 import { dateSchema, entrySchema, settingsSchema, userSketchSchema } from "../diary/schemas";
 import { getLibrarySketch } from "../sketch/library";
 import { normalizeEntryText, replaceLineBreaks } from "../text/entryText";
 import { PORTABLE_SETTING_NAMES, REPLACEMENT_SKETCH_ID } from "./backupFormat";
 
-const parseField = (schema, value, name) => schema.shape[name].safeParse(value[name]).data;
+const parseField = (schema, value, name) => parseIfValid(schema.entries[name], value[name]);
 
 /** Returns `{ settings, omissions }`, where `settings` has the valid portable settings. */
 export function salvageSettings(value) {
@@ -21,11 +22,11 @@ export function salvageSettings(value) {
 
 /** Returns `{ sketch, isComplete }`, or null if the sketch's lines are unreadable. */
 export function salvageSketch(value) {
-  const validSketch = userSketchSchema.safeParse(value).data;
+  const validSketch = parseIfValid(userSketchSchema, value);
   if (validSketch) return { sketch: validSketch, isComplete: true };
   if (!value) return null;
 
-  const { data: sketch } = userSketchSchema.safeParse({
+  const sketch = parseIfValid(userSketchSchema, {
     ...value,
     label: parseField(userSketchSchema, value, "label") ?? "",
     fills: parseField(userSketchSchema, value, "fills") ?? [],
@@ -39,9 +40,9 @@ export function salvageSketch(value) {
  * `sketchResultsById` maps each id to its result of salvageSketch.
  */
 export function salvageEntry(value, { sketchResultsById, hasDecodingErrors }) {
-  const date = dateSchema.safeParse(value?.date).data ?? null;
+  const date = parseIfValid(dateSchema, value?.date) ?? null;
   const wholeText = typeof value?.text === "string" ? replaceLineBreaks(value.text).trim() : "";
-  const text = entrySchema.shape.text.safeParse(wholeText).data ?? normalizeEntryText(wholeText);
+  const text = parseIfValid(entrySchema.entries.text, wholeText) ?? normalizeEntryText(wholeText);
   if (!date || !text) return { entry: null, omissions: [{ code: "invalid_entry", date }] };
 
   const [mood, note, createdAt, updatedAt] = ["mood", "note", "createdAt", "updatedAt"].map(

@@ -10,6 +10,9 @@ import { MIN_DATE } from "../../constants/limits";
 export const DAYS_PER_WEEK = 7;
 export const MAX_WEEK_COUNT = 6;
 
+const MIN_MONTH_LENGTH = 28;
+const DATE_PATTERN = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
+
 const padNumber = (value) => String(value).padStart(2, "0");
 
 /** Returns the local calendar date of `instant`. */
@@ -22,13 +25,15 @@ export function toInstant(date, time = "12:00") {
   return parseISO(`${date}T${time}`);
 }
 
-export function isValidDate(value) {
+/** Parses only the days that some months lack, because a diary has thousands of dates to check. */
+export function isCalendarDate(text) {
   return (
-    typeof value === "string" &&
-    /^\d{4}-\d{2}-\d{2}$/.test(value) &&
-    value >= MIN_DATE &&
-    isValid(toInstant(value))
+    DATE_PATTERN.test(text) && (getDayNumber(text) <= MIN_MONTH_LENGTH || isValid(toInstant(text)))
   );
+}
+
+export function isValidDate(value) {
+  return typeof value === "string" && value >= MIN_DATE && isCalendarDate(value);
 }
 
 export const getYear = (dateOrMonth) => Number(dateOrMonth.slice(0, 4));

@@ -1,17 +1,18 @@
 // The data model. Storage and the backup parser validate with the same schemas, so whatever the
 // app can read from storage, it can also restore from a backup.
-import { z } from "zod";
+import * as v from "valibot";
 import {
   MAX_LABEL_LENGTH,
   MAX_STROKE_COUNT,
   MAX_STROKE_POINT_COUNT,
   MAX_STROKE_WIDTH,
   MAX_TEXT_LENGTH,
-  MIN_DATE,
   MIN_STROKE_WIDTH
 } from "../../constants/limits";
 import { GRAPHITE, MOODS, PENCIL_NAMES } from "../../constants/pencils";
 import { STORAGE_VERSION } from "../../constants/storage";
+import { createEmptyList, defaultToNull } from "../common/validation";
+import { isCalendarDate, isValidDate } from "../dates/dates";
 import { isLibraryId } from "../sketch/library";
 import { isValidSvgPath } from "../sketch/svgPath";
 import { isValidFill } from "../sketch/thumbnail";
@@ -24,6 +25,16 @@ const MAX_POINT_JSON_LENGTH = 52;
 const MAX_FILLS_JSON_LENGTH = 300000;
 const MAX_TIMESTAMP_LENGTH = 40;
 const MAX_LANGUAGE_TAG_LENGTH = 35;
+
+// Valibot's isoTimestamp accepts other separators and offsets, which Date.parse need not read.
+const TIMESTAMP_PATTERN =
+  /^.{10}T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?(?:Z|[+-](?:[01]\d|2[0-3]):[0-5]\d)$/;
+
+const isTimestamp = (value) =>
+  typeof value === "string" &&
+  value.length <= MAX_TIMESTAMP_LENGTH &&
+  TIMESTAMP_PATTERN.test(value) &&
+  isCalendarDate(value.slice(0, 10));
 
 const isCoordinate = (value) => typeof value === "number" && value >= 0 && value <= 1;
 const isPoint = (value) =>
@@ -43,66 +54,78 @@ function isWithinStorageLimit(strokes) {
   );
 }
 
-export const dateSchema = z.iso.date().refine((date) => date >= MIN_DATE);
-export const timestampSchema = z.iso.datetime({ offset: true }).max(MAX_TIMESTAMP_LENGTH);
-export const svgPathSchema = z.custom(isValidSvgPath);
-export const moodSchema = z.literal(MOODS);
-export const labelSchema = z.string().refine((label) => isWithinLength(label, MAX_LABEL_LENGTH));
-const sketchIdSchema = z.string().regex(/^[\w:-]{1,64}$/);
+export const dateSchema = v.custom(isValidDate);
+export const timestampSchema = v.custom(isTimestamp);
+export const svgPathSchema = v.custom(isValidSvgPath);
+export const moodSchema = v.picklist(MOODS);
+export const labelSchema = v.pipe(
+  v.string(),
+  v.check((label) => isWithinLength(label, MAX_LABEL_LENGTH))
+);
+const sketchIdSchema = v.pipe(v.string(), v.regex(/^[\w:-]{1,64}$/));
 
-export const strokesSchema = z
-  .array(
-    z.object({
-      points: z.custom(isPointList),
-      width: z.number().min(MIN_STROKE_WIDTH).max(MAX_STROKE_WIDTH),
-      color: z.enum(PENCIL_NAMES).default(GRAPHITE)
-    })
-  )
-  .max(MAX_STROKE_COUNT)
-  .refine(isWithinStorageLimit, `longer than ${MAX_STROKES_JSON_LENGTH} characters as JSON`);
+const strokeSchema = v.object({
+  points: v.custom(isPointList),
+  width: v.pipe(v.number(), v.minValue(MIN_STROKE_WIDTH), v.maxValue(MAX_STROKE_WIDTH)),
+  color: v.optional(v.picklist(PENCIL_NAMES), GRAPHITE)
+});
 
-export const fillsSchema = z
-  .array(z.object({ color: z.string(), svgPath: z.string() }).refine(isValidFill))
-  .refine(
+export const strokesSchema = v.pipe(
+  v.array(strokeSchema),
+  v.maxLength(MAX_STROKE_COUNT),
+  v.check(isWithinStorageLimit, `longer than ${MAX_STROKES_JSON_LENGTH} characters as JSON`)
+);
+
+export const fillsSchema = v.pipe(
+  v.array(v.pipe(v.object({ color: v.string(), svgPath: v.string() }), v.check(isValidFill))),
+  v.check(
     (fills) => JSON.stringify(fills).length <= MAX_FILLS_JSON_LENGTH,
     `longer than ${MAX_FILLS_JSON_LENGTH} characters as JSON`
-  );
+  )
+);
 
-export const entrySchema = z.object({
+export const entrySchema = v.object({
   date: dateSchema,
-  text: z.string().refine((text) => text.trim() !== "" && isWithinLength(text, MAX_TEXT_LENGTH)),
+  text: v.pipe(
+    v.string(),
+    v.check((text) => text.trim() !== "" && isWithinLength(text, MAX_TEXT_LENGTH))
+  ),
   sketchId: sketchIdSchema,
-  mood: moodSchema.nullable().default(null),
-  note: z.string().nullable().default(null),
+  mood: defaultToNull(moodSchema),
+  note: defaultToNull(v.string()),
   createdAt: timestampSchema,
   updatedAt: timestampSchema
 });
 
-export const userSketchSchema = z
-  .object({
-    id: sketchIdSchema.refine((id) => !isLibraryId(id)),
-    source: z.enum(["generated", "drawn"]),
+export const userSketchSchema = v.pipe(
+  v.object({
+    id: v.pipe(
+      sketchIdSchema,
+      v.check((id) => !isLibraryId(id))
+    ),
+    source: v.picklist(["generated", "drawn"]),
     label: labelSchema,
-    strokes: strokesSchema.min(1).nullable(),
-    svgPath: svgPathSchema.nullable(),
-    fills: fillsSchema.default([]),
+    strokes: v.nullable(v.pipe(strokesSchema, v.nonEmpty())),
+    svgPath: v.nullable(svgPathSchema),
+    fills: v.optional(fillsSchema, createEmptyList),
     createdAt: timestampSchema
-  })
-  .refine(
+  }),
+  v.check(
     ({ source, strokes, svgPath }) => svgPath !== null || (source === "drawn" && strokes !== null),
     "has no lines"
-  );
+  )
+);
 
-export const settingsSchema = z.object({
-  reminderOn: z.boolean(),
-  reminderTime: z.iso.time({ precision: -1 }),
-  lockOn: z.boolean(),
-  backupOn: z.boolean(),
-  lastBackupAt: timestampSchema.nullable(),
-  sketchStyle: z.enum(["color", "graphite"]).default("color"),
+export const settingsSchema = v.object({
+  reminderOn: v.boolean(),
+  reminderTime: v.pipe(v.string(), v.isoTime()),
+  lockOn: v.boolean(),
+  backupOn: v.boolean(),
+  lastBackupAt: v.nullable(timestampSchema),
+  sketchStyle: v.optional(v.picklist(["color", "graphite"]), "color"),
   // A BCP 47 tag. null follows the phone.
-  language: z.string().max(MAX_LANGUAGE_TAG_LENGTH).nullable().default(null),
-  schemaVersion: z.literal(STORAGE_VERSION)
+  language: defaultToNull(v.pipe(v.string(), v.maxLength(MAX_LANGUAGE_TAG_LENGTH))),
+  schemaVersion: v.literal(STORAGE_VERSION)
 });
 
 export const DEFAULT_SETTINGS = {

@@ -1,3 +1,4 @@
+import * as v from "valibot";
 import { MAX_STROKE_COUNT, STROKE_WIDTHS } from "../../constants/limits";
 import { GRAPHITE } from "../../constants/pencils";
 import { fillsSchema } from "../diary/schemas";
@@ -25,7 +26,7 @@ function applyFill(drawing, points, { color }) {
   if (!svgPath) return { drawing, errorCode: "not_enclosed" };
 
   const fills = addFill(drawing.fills, { color, svgPath }, point);
-  if (!fillsSchema.safeParse(fills).success) return { drawing, errorCode: "fill_limit" };
+  if (!v.is(fillsSchema, fills)) return { drawing, errorCode: "fill_limit" };
   return { drawing: editDrawing(drawing, { fills }) };
 }
 

@@ -1,8 +1,9 @@
 // Version 2 adds moods, notes, colours, thumbnails and the summary, and replaces a sketch's
 // referenceCount with isShared. A value that version 1 could not decode is copied unchanged, so it
 // is still there, and still damaged.
-import { z } from "zod";
+import * as v from "valibot";
 import { splitIntoBatches } from "../../../utils/common/batches";
+import { createIntegerSchema } from "../../../utils/common/validation";
 import { DEFAULT_SETTINGS, userSketchSchema } from "../../../utils/diary/schemas";
 import { getThumbnail } from "../../diary/dayReads";
 import { UNKNOWN_LOST_DAY_COUNT } from "../../diary/initialState";
@@ -20,12 +21,12 @@ import { migrateDraft } from "./migrateDraft";
 const BATCH_SIZE = 12;
 
 // The version 2 schemas read version 1 sketches and entries, because each new field has a default.
-const oldSketchRecordSchema = z.object({
+const oldSketchRecordSchema = v.object({
   sketch: userSketchSchema,
-  referenceCount: z.int().min(1)
+  referenceCount: createIntegerSchema(1)
 });
-const oldDraftSchema = z.looseObject({ strokes: z.array(z.looseObject({})) });
-const anyRecordSchema = z.looseObject({});
+const oldDraftSchema = v.looseObject({ strokes: v.array(v.looseObject({})) });
+const anyRecordSchema = v.looseObject({});
 
 const decodeVersion1 = (value, schema) => decodeRecord(value, schema, 1);
 const encodeVersion2 = (record) => encodeRecord({ ...record, schemaVersion: 2 });
