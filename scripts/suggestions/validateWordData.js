@@ -120,7 +120,8 @@ function listTermErrors(language) {
         ...cues,
         ...careTerms,
         ...cautionTerms,
-        ...parseLists([neutral, care.identity, care.member, care.ordinary, care.pleasant])
+        ...parseLists([neutral, care.identity, care.member]),
+        ...parseLists(EVIDENCE_LIST_NAMES.map((listName) => care[listName]))
       ].filter((term) => !term.split(WORD_JOINER).every(isReachable))
     ),
     ...formatErrors(

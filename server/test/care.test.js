@@ -93,6 +93,8 @@ test.each([
   ["a drink and an unknown word", "es", "qzxv vodka"],
   ["more words of another language", "es", "no puedo estar viva"],
   ["a drink and a relative who is not company", "en", "mum's wine"],
+  ["an occasion and a verb in the past tense", "en", "shelved the wedding"],
+  ["a ring and a word without a picture", "en", "bricked the ring"],
   ["a crib and a verb", "de", "Wiege verschenken"],
   ["a means and an abstract word", "en", "rope decision"]
 ])("letters an unrecognized phrase with %s", async (_description, language, phrase) => {

@@ -88,6 +88,8 @@ describe("a drawing that needs positive evidence", () => {
     ["a relative who is not company", "en", "Dad's on the whisky", "cocktail"],
     ["an unexplained birthday", "en", "Birthday, zilch, tumbleweed", "cake"],
     ["a negated birthday", "en", "They didn't mention my birthday", "cake"],
+    ["a mere hint", "en", "My favourite lipstick was discontinued", "smile"],
+    ["a doubt term", "en", "His present is still wrapped", "gift"],
     ["no addressee", "es", "Escribí la carta", "letter"]
   ])("is withheld for %s in the %s %s", (_reason, language, text, slug) => {
     expect(suggestSlugs(text, language)).not.toContain(slug);
@@ -96,6 +98,7 @@ describe("a drawing that needs positive evidence", () => {
   it.each([
     ["en", "Beers with Tom", "beer"],
     ["en", "Wine with Mum", "wine"],
+    ["en", "Still loving my gift", "gift"],
     ["en", "Baby's first smile", "baby"],
     ["en", "Letter from Grandma", "letter"],
     ["zh", "和朋友喝啤酒", "beer"]

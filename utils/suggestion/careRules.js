@@ -65,10 +65,18 @@ const STRICTLY_GUARDED_SLUGS = new Set([
   ...DRINK_SLUGS,
   ...splitList("baby couple two-women two-men medicine letter")
 ]);
-const GUARDED_SLUGS = new Set([...STRICTLY_GUARDED_SLUGS, ...OCCASION_SLUGS, "ring", "haircut"]);
+const GUARDED_SLUGS = new Set([
+  ...STRICTLY_GUARDED_SLUGS,
+  ...OCCASION_SLUGS,
+  ...splitList("ring haircut laugh")
+]);
 
-// The elephant and the cow stand for the animals that people are called as an insult.
-const RISKY_SLUGS = [...FESTIVE_SLUGS, ...GUARDED_SLUGS, ...splitList("bouquet elephant cow")];
+// The elephant, the cow and the fish stand for the animals that people are called as an insult.
+const RISKY_SLUGS = [
+  ...FESTIVE_SLUGS,
+  ...GUARDED_SLUGS,
+  ...splitList("bouquet money chart handshake heart elephant cow fish")
+];
 
 // Pets are named after these: "Goodbye, Biscuit".
 const TREAT_SLUGS = splitList(`
@@ -84,10 +92,9 @@ const FOOD_SLUGS = [
 ];
 
 // What a person can lose, sell or be refused for good, unlike a key or an umbrella.
-const POSSESSION_SLUGS = splitList(`
-  house car money chart briefcase office handshake school friends family child boy heart dog cat
-  rabbit horse
-`);
+const POSSESSION_SLUGS = splitList(
+  "house car briefcase office school friends family child boy dog cat rabbit horse"
+);
 
 /** The drawings that would hurt if a line were painful in wording that no topic lists. */
 const WITHHELD_SLUGS_BY_CAUTION = {
@@ -98,7 +105,8 @@ const WITHHELD_SLUGS_BY_CAUTION = {
   habit: new Set(DRINK_SLUGS),
   unexplainedWord: STRICTLY_GUARDED_SLUGS,
   unexplainedPhrase: GUARDED_SLUGS,
-  doubtfulOccasion: new Set([...OCCASION_SLUGS, ...splitList("cake cupcake gift champagne")]),
+  doubt: new Set([...FESTIVE_SLUGS, ...GUARDED_SLUGS].filter((slug) => slug !== "exam")),
+  doubtfulOccasion: new Set([...OCCASION_SLUGS, ...splitList("cake cupcake gift champagne ring")]),
   unpleasant: STRICTLY_GUARDED_SLUGS,
   relative: new Set(DRINK_SLUGS),
   unaddressed: new Set(["letter"])
@@ -106,7 +114,9 @@ const WITHHELD_SLUGS_BY_CAUTION = {
 const SLUGS_WITHHELD_BY_NEGATION = new Set([
   ...DRINK_SLUGS,
   ...OCCASION_SLUGS,
-  ...splitList("medicine baby gift graduation ring bouquet")
+  ...splitList(
+    "medicine baby gift graduation ring bouquet laugh handshake couple two-women two-men"
+  )
 ]);
 
 /** The cautions of a line about a bad day. */
@@ -115,8 +125,8 @@ export const SETBACK_LIST_NAMES = ["eating", "loss", "parting", "setback"];
 /** Lists of common words, which never make a line painful. They may repeat other lists' terms. */
 export const CAUTION_LIST_NAMES = [...SETBACK_LIST_NAMES, "habit"];
 
-/** Lists of words without a drawing that count as positive evidence. */
-export const EVIDENCE_LIST_NAMES = ["ordinary", "pleasant"];
+/** Lists of words that are evidence against or for a good day. The first list with a term wins. */
+export const EVIDENCE_LIST_NAMES = ["doubt", "pleasant", "ordinary"];
 
 const isWithheld = (slug, cautions) =>
   cautions.some((listName) => WITHHELD_SLUGS_BY_CAUTION[listName].has(slug));
@@ -137,6 +147,8 @@ export const IDENTITY_SLUGS = new Set(
 
 const MIN_AMBIGUOUS_TERM_COUNT = 2;
 const MIN_CUED_SCORE = 0.5;
+// Above the score of one related cue.
+const MIN_DIRECT_SCORE = 0.6;
 const SCORE_STEP = 0.05;
 
 /**
@@ -158,6 +170,13 @@ export function isSlugAllowed(slug, { topics, isSensitive, cautions, hasNegation
   if (isSensitive && FESTIVE_SLUGS.has(slug)) return false;
   if (hasNegation && SLUGS_WITHHELD_BY_NEGATION.has(slug)) return false;
   return slug !== GRAVESTONE_SLUG && !isWithheld(slug, cautions);
+}
+
+/** Tests for a festive drawing that `line` only hints at, and that any caution rules out. */
+export function isDoubtfulHint(slug, score, { cautions, hasNegation }) {
+  return (
+    FESTIVE_SLUGS.has(slug) && score < MIN_DIRECT_SCORE && (hasNegation || cautions.length > 0)
+  );
 }
 
 /**

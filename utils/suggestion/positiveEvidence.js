@@ -3,7 +3,7 @@ import { splitList } from "./tokenize.js";
 import { CARE_FILLER_CLASS, END_CLASS, NUMBER_CLASS } from "./wordClasses.js";
 
 const PLEASANT_SLUGS = splitList("smile laugh calm excited grateful friends");
-const OCCASION_SLUGS = splitList("party balloons");
+const OCCASION_SLUGS = splitList("party balloons wedding");
 const SORROW_SLUGS = splitList("sad lonely broken-heart");
 const JOY_SLUGS = splitList("smile excited");
 const UPSET_SLUGS = [...SORROW_SLUGS, ...splitList("crying angry argument")];
@@ -50,15 +50,14 @@ function countUnexplainedTokens(words, matches, capitalizedTokens) {
 
 /**
  * Returns a caution of careRules.js for each reason to doubt that a line is ordinary or pleasant.
- * `evidenceMatches` are its `ordinary` and `pleasant` terms.
+ * `evidenceMatches` are its `doubt`, `pleasant` and `ordinary` terms.
  */
 export function listEvidenceCautions(
   { words, cueMatches, evidenceMatches, capitalizedTokens, hasNegation },
   { hasSpaces, capitalizesNouns, toleratedTokenCount = 0 }
 ) {
-  const isPleasant =
-    evidenceMatches.some(({ entry }) => entry.listName === "pleasant") ||
-    hasCue(cueMatches, PLEASANT_SLUGS);
+  const hasTerm = (listName) => evidenceMatches.some(({ entry }) => entry.listName === listName);
+  const isPleasant = hasTerm("pleasant") || hasCue(cueMatches, PLEASANT_SLUGS);
   const hasRelative = hasCue(cueMatches, RELATIVE_SLUGS);
   const hasAddressee = hasRelative || (!capitalizesNouns && capitalizedTokens.size > 0);
   const toleratedCount =
@@ -71,6 +70,7 @@ export function listEvidenceCautions(
   return [
     excessCount > 0 && "unexplainedWord",
     hasUnexplainedPhrase && "unexplainedPhrase",
+    hasTerm("doubt") && !hasTerm("pleasant") && "doubt",
     // A birthday cues a cake and a gift, which the day may have lacked.
     isDoubtful && cueMatches.some(isOccasionCue) && "doubtfulOccasion",
     hasCue(cueMatches, UNPLEASANT_SLUGS, LEVEL_WEIGHTS.weak) && "unpleasant",

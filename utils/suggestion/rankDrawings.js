@@ -1,5 +1,5 @@
 import { analyzeLine } from "./analyzeLine.js";
-import { isSlugAllowed, listQuietCandidates } from "./careRules.js";
+import { isDoubtfulHint, isSlugAllowed, listQuietCandidates } from "./careRules.js";
 import { findCompletions } from "./findCompletions.js";
 import { addScore, scoreMatches } from "./scoreMatches.js";
 
@@ -12,6 +12,9 @@ const MIN_STRONG_SCORE = 0.45;
 /** Returns `{ slug, score }` candidates for the `analyzeLine` result `line`, best first. */
 export function listCandidates(line, completedSlugs = []) {
   const scoresBySlug = scoreMatches(line.cueMatches);
+  scoresBySlug.forEach((score, slug) => {
+    if (isDoubtfulHint(slug, score, line)) scoresBySlug.delete(slug);
+  });
   for (const slug of completedSlugs) addScore(scoresBySlug, slug, COMPLETION_SCORE);
   const candidates = [];
   scoresBySlug.forEach((score, slug) => {

@@ -1,4 +1,5 @@
 import { memoizeByReference } from "../common/memoizeByReference.js";
+import { splitList } from "./tokenize.js";
 
 // Drawings that fit many lines rank below the subject of the line.
 const GENERIC_SLUG_FACTORS = {
@@ -47,8 +48,10 @@ const NEGATED_SLUGS = {
   champagne: "tea"
 };
 
-// A meal that was not eaten may have been refused.
-const MEAL_SLUG = "dinner";
+// A negated cue does not suggest these at all, because their absence may hurt: "no cake".
+const OMITTED_SLUGS_IF_NEGATED = new Set(
+  splitList("dinner cake cupcake christmas-tree money couple two-women two-men")
+);
 
 const NEGATED_FACTOR = 0.6;
 // The opposite of a weak cue means nothing: "not free" does not imply sadness.
@@ -79,7 +82,7 @@ export function scoreMatches(cueMatches) {
     const matchFactor = confidence * (isNegated ? NEGATED_FACTOR : 1);
     listCues(entry.weights)
       .filter(([, weight]) => weight > (isNegated ? MIN_NEGATED_WEIGHT : 0))
-      .filter(([cuedSlug]) => !(isNegated && cuedSlug === MEAL_SLUG))
+      .filter(([cuedSlug]) => !(isNegated && OMITTED_SLUGS_IF_NEGATED.has(cuedSlug)))
       .forEach(([cuedSlug, weight], rank) => {
         const slug = isNegated ? (NEGATED_SLUGS[cuedSlug] ?? cuedSlug) : cuedSlug;
         const slugFactor = GENERIC_SLUG_FACTORS[slug] ?? 1;

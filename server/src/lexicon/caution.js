@@ -47,10 +47,11 @@ function getPhraseText(word, segments, language) {
   return segments.map(({ english, text }) => english ?? text).join(" ");
 }
 
-/** Tests for a verb or an abstract word, which only a symbol stands for: "tested", "cuts". */
+/** Tests for a verb or an abstract word, which has a symbol or no picture: "tested", "cuts". */
 function isAbstractWord(segment, language) {
-  const { text, role, targets, isLiteral, isExact, category } = segment;
-  if (role || category || !targets || (isLiteral && isExact !== false)) return false;
+  const { text, role, targets, isKnown, isLiteral, isExact, category } = segment;
+  const isConcrete = targets && isLiteral && isExact !== false;
+  if (role || category || isConcrete || !(targets || isKnown)) return false;
   if (language.hasCaution(text, Caution.ORDINARY)) return false;
   return !SOCIABLE_SUBJECTS.has(getSubject(segment)) && !PEOPLE_SUBJECTS.has(getSubject(segment));
 }
@@ -79,7 +80,7 @@ function removeSubjects(match, subjects) {
   return isHarmless(match.targets[0][0]) && targets.length > 0 ? { ...match, targets } : undefined;
 }
 
-/** Reduces the `match` of a negative phrase to its mundane thing, if that is the main subject. */
+/** Reduces the `match` of a doubtful phrase to its mundane thing, if that is the main subject. */
 function keepMundaneSubject(match, segments) {
   const subject = getSubject(match);
   if (!MUNDANE_SUBJECTS.has(subject) || segments.some(isLivingBeing)) return undefined;
@@ -105,7 +106,9 @@ export function restrictPhraseMatch(match, { word, segments, language, english }
   const isSentence = language.hasCaution(text, Caution.CLAUSE);
   if (isSentence) {
     const isPlain = !hasWarning && !isAbstract && !hasSleepingThing(segments);
-    if (!isUnderstood || (!isPlain && countSubjects(segments) > 1)) return undefined;
+    if (!isUnderstood || (!isPlain && countSubjects(segments) > 1)) {
+      return keepMundaneSubject(match, segments);
+    }
   }
 
   if (!isUnderstood || hasWarning || language.hasCaution(text, Caution.QUALIFIER)) {

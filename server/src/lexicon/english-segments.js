@@ -9,12 +9,18 @@ import { Category, HeadPosition } from "./word-classes.js";
 
 const MIN_UNVERIFIED_COMPOUND_LENGTH = 7;
 
+/** Tests for a verb that has the picture of a noun with the same stem: "pawned". */
+function isPastTense(text, row) {
+  return row?.matchType === MatchType.INFLECTION && text.endsWith("ed");
+}
+
 /** Reads `tokens` as `Segment`s, each with the columns of its row in the terms table. */
 export function listEnglishSegments(tokens, rowsByTerm) {
   const texts = segmentTokens(tokens, (run) => findRow(rowsByTerm, run));
   return texts.map((text, index) => {
     const row = findRow(rowsByTerm, text);
-    return { ...row, text, isKnown: Boolean(row), role: getEnglishRole(text, texts[index + 1]) };
+    const role = getEnglishRole(text, texts[index + 1]);
+    return { ...row, text, isKnown: Boolean(row), role, isExact: !isPastTense(text, row) };
   });
 }
 

@@ -15,7 +15,7 @@ import { Caution } from "./word-classes.js";
  * @property {string[][]} [targets]
  * @property {string} [matchType]
  * @property {boolean} [isLiteral] Whether `targets` show the thing itself rather than a symbol.
- * @property {boolean} [isExact] False for a word listed after the `;`, such as a verb.
+ * @property {boolean} [isExact] False for a word listed after the `;` and for an English past tense.
  */
 
 function indexEntries(groups) {

@@ -101,7 +101,7 @@ export const SOCIABLE_SUBJECTS = createSubjectSet(
 export const MUNDANE_SUBJECTS = createSubjectSet(`
   alarm clock, bicycle, boiler, book, bus, camera, cap, car key, charger, coat, computer,
   contact lens, credit card, dishwasher, earbuds, earrings, email, fridge, glasses, gloves, handbag,
-  hat, headset, jacket, kettle, key, keychain, laptop, laundry, low battery, map, microwave, music,
+  hat, headset, jacket, kettle, key, keychain, laptop, laundry, low battery, map, microwave, mug, music,
   notebook, oven, parcel, passport, pen, pencil, plane, printer, purse, receipt, remote control,
   router, satchel, scarf, shoe, slippers, smartphone, sneaker, socks, suitcase, sunglasses, tablet,
   taxi, television, ticket, tooth, tram, umbrella, wallet, watch, water bottle, battery, ferry
