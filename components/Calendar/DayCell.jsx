@@ -28,7 +28,6 @@ function DayCell({
   const styles = useStyles();
   const describeEntry = useEntryDescription();
   const { formatFullDate } = useDateFormat();
-  const Sketch = isAnimated ? AnimatedSketch : PencilSketch;
 
   // An entry from another time zone can be in the future, and still opens.
   const isDisabled = isFuture && !entry;
@@ -41,16 +40,10 @@ function DayCell({
     else openEditor(isToday ? {} : { date });
   }
 
-  return (
-    <Touchable
-      aria-label={[dateLabel, entry ? describeEntry(entry) : t`no entry`].join(", ")}
-      disabled={isDisabled}
-      onPress={handlePress}
-      testID={`day-${date}`}
-      style={[styles.cell, isToday && styles.today, isToday && !entry && styles.emptyToday]}
-      pressedStyle={entry && styles.pressed}
-    >
-      {entry && (isAnimated || !sketch) ? (
+  function renderContent() {
+    if (entry && (isAnimated || !sketch)) {
+      const Sketch = isAnimated ? AnimatedSketch : PencilSketch;
+      return (
         <Sketch
           key={entry.sketchId}
           sketch={sketch}
@@ -58,14 +51,36 @@ function DayCell({
           date={date}
           testID={`sketch-${date}`}
         />
-      ) : (
-        <View style={[styles.blank, { height: sketchSize }]}>
-          {isToday && !entry && <Icon name="plus" size={20} color={colors.primary} />}
-          {!isToday && showsPlaceholder && (
-            <View style={[styles.placeholder, isFuture && styles.futurePlaceholder]} />
-          )}
-        </View>
-      )}
+      );
+    }
+    if (entry || !(isToday || showsPlaceholder)) return null;
+    return (
+      <View style={[styles.blank, { height: sketchSize }]}>
+        {isToday ? (
+          <Icon name="plus" size={20} color={colors.primary} />
+        ) : (
+          <View style={[styles.placeholder, isFuture && styles.futurePlaceholder]} />
+        )}
+      </View>
+    );
+  }
+
+  const content = renderContent();
+  return (
+    <Touchable
+      aria-label={[dateLabel, entry ? describeEntry(entry) : t`no entry`].join(", ")}
+      disabled={isDisabled}
+      onPress={handlePress}
+      testID={`day-${date}`}
+      style={[
+        styles.cell,
+        !content && { paddingTop: sketchSize },
+        isToday && styles.today,
+        isToday && !entry && styles.emptyToday
+      ]}
+      pressedStyle={entry && styles.pressed}
+    >
+      {content}
       <DayNumber date={date} mood={entry?.mood} color={numberColor} />
     </Touchable>
   );

@@ -7,6 +7,7 @@ import { useZoom } from "../../contexts/ZoomContext";
 import { describeMoodCount } from "../../hooks/calendar/moodDescriptions";
 import { countMoods } from "../../utils/calendar/countMoods";
 import { DAYS_PER_WEEK, MAX_WEEK_COUNT, getMonth, listMonthsOfYear } from "../../utils/dates/dates";
+import { groupByMonth } from "../../utils/diary/groupByMonth";
 import AppText from "../common/AppText";
 import Touchable from "../common/Touchable";
 import MiniMonth from "./MiniMonth";
@@ -42,10 +43,11 @@ export default function YearGrid({
     (monthHeight - MONTH_NAME_HEIGHT) / MAX_WEEK_COUNT,
     columnWidth * MAX_ROW_ASPECT_RATIO
   );
+  const daysByMonth = groupByMonth(daysByDate.values(), ({ entry }) => entry.date);
   const Container = onMonthPress ? Touchable : View;
 
   function getButtonProps(month) {
-    const days = [...daysByDate.values()].filter(({ entry }) => entry.date.startsWith(month));
+    const days = daysByMonth.get(month) ?? [];
     const dayCount = days.length;
     const descriptions =
       mode === "feelings"

@@ -55,7 +55,8 @@ function HandwritingText({ children, plainText = String(children), ...props }) {
  */
 export default function AppText({ variant = "body", ...props }) {
   const textStyle = TEXT_STYLES[variant];
-  if (textStyle.fontFamily === FONTS.handwriting)
+  // A number is in the Latin font in every language.
+  if (textStyle.fontFamily === FONTS.handwriting && typeof props.children !== "number")
     return <HandwritingText variant={variant} {...props} />;
   return <StyledText variant={variant} textStyle={textStyle} {...props} />;
 }

@@ -2,7 +2,6 @@
 // have no time zone, so a time zone change cannot move them.
 import { add } from "date-fns/add";
 import { millisecondsInDay } from "date-fns/constants";
-import { isValid } from "date-fns/isValid";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import { MIN_DATE } from "../../constants/limits";
@@ -10,7 +9,6 @@ import { MIN_DATE } from "../../constants/limits";
 export const DAYS_PER_WEEK = 7;
 export const MAX_WEEK_COUNT = 6;
 
-const MIN_MONTH_LENGTH = 28;
 const DATE_PATTERN = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
 
 const padNumber = (value) => String(value).padStart(2, "0");
@@ -25,11 +23,9 @@ export function toInstant(date, time = "12:00") {
   return parseISO(`${date}T${time}`);
 }
 
-/** Parses only the days that some months lack, because a diary has thousands of dates to check. */
+/** Returns whether `text` is a "YYYY-MM-DD" that exists. A day past its month's end rolls over. */
 export function isCalendarDate(text) {
-  return (
-    DATE_PATTERN.test(text) && (getDayNumber(text) <= MIN_MONTH_LENGTH || isValid(toInstant(text)))
-  );
+  return DATE_PATTERN.test(text) && new Date(text).getUTCDate() === getDayNumber(text);
 }
 
 export function isValidDate(value) {

@@ -25,8 +25,14 @@ export function toPolylineData(points) {
 /** Returns `rings` as closed subpaths, transformed by `matrix`. */
 export function toRingData(rings, matrix) {
   const formatRingPoint = createPointFormatter(matrix);
-  const formatRing = (ring) => ring.map((point) => formatRingPoint(point[0], point[1])).join("L");
-  return `M${rings.map(formatRing).join("ZM")}Z`;
+  let pathData = "";
+  for (const ring of rings) {
+    for (let index = 0; index < ring.length; index += 1) {
+      pathData += (index === 0 ? "M" : "L") + formatRingPoint(ring[index][0], ring[index][1]);
+    }
+    pathData += "Z";
+  }
+  return pathData;
 }
 
 function formatPointTowards(point, neighbor, distance) {

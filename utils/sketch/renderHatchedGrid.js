@@ -7,20 +7,24 @@ import { createHatchedData, getHatchedStyle } from "./renderFill.js";
 import { createTiltMatrix, getSketchParts, renderLines } from "./renderSketch.js";
 import { VIEW_SIZE, multiplyMatrices, transformPath } from "./viewBox.js";
 
+// Grid units are coarser than those of the view box, because short numbers format faster.
+const UNIT_COUNT = 200;
+const SCALE = UNIT_COUNT / VIEW_SIZE;
+
 /**
  * Returns `{ fillPaths, linePaths }` in points for `cells` of `{ sketch, date, left, top, testID }`.
  * A cell's first line has its `testID`.
  */
 export function renderHatchedGrid(cells, size, palette) {
-  const unitSize = size / VIEW_SIZE;
+  const unitSize = size / UNIT_COUNT;
   const unitsToPoints = [unitSize, 0, 0, unitSize, 0, 0];
   const fillLayers = [];
   const linePaths = [];
 
   for (const { sketch, date, left, top, testID } of cells) {
     const parts = getSketchParts(sketch, size);
-    const offset = [1, 0, 0, 1, left / unitSize, top / unitSize];
-    const matrix = multiplyMatrices(offset, createTiltMatrix(sketch, date));
+    const placement = [SCALE, 0, 0, SCALE, left / unitSize, top / unitSize];
+    const matrix = multiplyMatrices(placement, createTiltMatrix(sketch, date));
     const seed = hashText(date);
     addToLayers(fillLayers, listVisibleFills(parts.fills, palette), (fill) =>
       createHatchedData(fill, size, palette, seed, matrix)
@@ -32,10 +36,14 @@ export function renderHatchedGrid(cells, size, palette) {
     linePaths.push(...paths);
   }
 
-  const fillPaths = fillLayers.map(({ color, pathData }) => ({
-    ...getHatchedStyle(color, size, palette),
-    d: pathData,
-    transform: unitsToPoints
-  }));
+  const fillPaths = fillLayers.map(({ color, pathData }) => {
+    const style = getHatchedStyle(color, size, palette);
+    return {
+      ...style,
+      d: pathData,
+      strokeWidth: style.strokeWidth * SCALE,
+      transform: unitsToPoints
+    };
+  });
   return { fillPaths, linePaths };
 }
