@@ -75,7 +75,7 @@ const GUARDED_SLUGS = new Set([
 const RISKY_SLUGS = [
   ...FESTIVE_SLUGS,
   ...GUARDED_SLUGS,
-  ...splitList("bouquet money chart handshake heart elephant cow fish")
+  ...splitList("bouquet money chart handshake heart rainbow elephant cow fish")
 ];
 
 // Pets are named after these: "Goodbye, Biscuit".

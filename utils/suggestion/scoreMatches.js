@@ -38,7 +38,6 @@ const NEGATED_SLUGS = {
   stressed: "calm",
   angry: "calm",
   sad: "calm",
-  crying: "calm",
   lonely: "friends",
   ill: "smile",
   // A drink that was not taken may have been given up.
@@ -50,7 +49,9 @@ const NEGATED_SLUGS = {
 
 // A negated cue does not suggest these at all, because their absence may hurt: "no cake".
 const OMITTED_SLUGS_IF_NEGATED = new Set(
-  splitList("dinner cake cupcake christmas-tree money couple two-women two-men")
+  splitList(
+    "dinner cake cupcake christmas-tree money chart dancing crying couple two-women two-men"
+  )
 );
 
 const NEGATED_FACTOR = 0.6;
