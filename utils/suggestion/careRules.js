@@ -92,9 +92,9 @@ const FOOD_SLUGS = [
 ];
 
 // What a person can lose, sell or be refused for good, unlike a key or an umbrella.
-const POSSESSION_SLUGS = splitList(
-  "house car briefcase office school friends family child boy dog cat rabbit horse"
-);
+const POSSESSION_SLUGS = splitList(`
+  house car suitcase briefcase office school friends family child boy dog cat rabbit horse bird
+`);
 
 /** The drawings that would hurt if a line were painful in wording that no topic lists. */
 const WITHHELD_SLUGS_BY_CAUTION = {
