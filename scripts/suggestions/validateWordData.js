@@ -27,6 +27,7 @@ const KEYS_BY_FILE = {
     "fillers",
     "identity",
     "member",
+    "doubt",
     ...CARE_LIST_NAMES,
     ...CAUTION_LIST_NAMES,
     ...EVIDENCE_LIST_NAMES
@@ -120,7 +121,7 @@ function listTermErrors(language) {
         ...cues,
         ...careTerms,
         ...cautionTerms,
-        ...parseLists([neutral, care.identity, care.member]),
+        ...parseLists([neutral, care.identity, care.member, care.doubt]),
         ...parseLists(EVIDENCE_LIST_NAMES.map((listName) => care[listName]))
       ].filter((term) => !term.split(WORD_JOINER).every(isReachable))
     ),

@@ -130,8 +130,10 @@ describe("identity words", () => {
     const allowedSlugs = libraryItems
       .filter(({ category }) => category === "people" || category === "feelings")
       .map(({ slug }) => slug);
-    const violations = parseTerms(loadWordData(language, "care").identity, { hasSpaces: false })
-      .map((term) => term.replaceAll("_", " "))
+    const { identity, classes } = loadWordData(language, "care");
+    const getFirstMember = (className) => splitList(classes[className])[0];
+    const violations = parseTerms(identity, { hasSpaces: false })
+      .map((term) => term.replace(/@[a-z]+/g, getFirstMember).replaceAll("_", " "))
       .filter((text) => !rankDrawings(text, language).isPainful)
       .filter((text) => suggestSlugs(text, language).some((slug) => !allowedSlugs.includes(slug)));
     expect(violations).toEqual([]);

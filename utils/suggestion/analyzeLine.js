@@ -19,8 +19,8 @@ function listCautions(cautionMatches, careMatches, cueMatches) {
 }
 
 function analyzeInLanguage(text, language) {
-  const { grammar, cueTable, careTable, cautionTable, evidenceTable, memberTable, readWords } =
-    getLanguageIndex(language);
+  const { grammar, readWords, ...tables } = getLanguageIndex(language);
+  const { cueTable, careTable, cautionTable, evidenceTable, doubtTable, memberTable } = tables;
   const words = readWords(text);
   const memberMatches = findMatches(words, memberTable);
   const cueMatches = removePeopleNameCues(findMatches(words, cueTable), memberMatches);
@@ -29,7 +29,7 @@ function analyzeInLanguage(text, language) {
   const topics = listTopics(careMatches);
   const cautions = listCautions(findMatches(words, cautionTable), careMatches, cueMatches);
   const capitalizedTokens = findCapitalizedTokens(text, grammar);
-  const evidenceMatches = findMatches(words, evidenceTable);
+  const evidenceMatches = [...findMatches(words, evidenceTable), ...findMatches(words, doubtTable)];
   const hasNegation = cueMatches.some(isNegation);
   const evidence = { words, cueMatches, evidenceMatches, capitalizedTokens, hasNegation };
   const isParting = cautions.includes("parting") || topics.some(({ name }) => name === "death");

@@ -96,6 +96,9 @@ const POSSESSION_SLUGS = splitList(`
   house car suitcase briefcase office school friends family child boy dog cat rabbit horse bird
 `);
 
+// These hurt only after a real setback, and fit a line that merely complains.
+const NEUTRAL_SLUGS = new Set(splitList("exam haircut sunglasses pumpkin ferris-wheel"));
+
 /** The drawings that would hurt if a line were painful in wording that no topic lists. */
 const WITHHELD_SLUGS_BY_CAUTION = {
   parting: new Set([...RISKY_SLUGS, ...TREAT_SLUGS]),
@@ -105,7 +108,9 @@ const WITHHELD_SLUGS_BY_CAUTION = {
   habit: new Set(DRINK_SLUGS),
   unexplainedWord: STRICTLY_GUARDED_SLUGS,
   unexplainedPhrase: GUARDED_SLUGS,
-  doubt: new Set([...FESTIVE_SLUGS, ...GUARDED_SLUGS].filter((slug) => slug !== "exam")),
+  doubt: new Set(
+    [...FESTIVE_SLUGS, ...GUARDED_SLUGS, "bouquet"].filter((slug) => !NEUTRAL_SLUGS.has(slug))
+  ),
   doubtfulOccasion: new Set([...OCCASION_SLUGS, ...splitList("cake cupcake gift champagne ring")]),
   unpleasant: STRICTLY_GUARDED_SLUGS,
   relative: new Set(DRINK_SLUGS),
@@ -125,8 +130,8 @@ export const SETBACK_LIST_NAMES = ["eating", "loss", "parting", "setback"];
 /** Lists of common words, which never make a line painful. They may repeat other lists' terms. */
 export const CAUTION_LIST_NAMES = [...SETBACK_LIST_NAMES, "habit"];
 
-/** Lists of words that are evidence against or for a good day. The first list with a term wins. */
-export const EVIDENCE_LIST_NAMES = ["doubt", "pleasant", "ordinary"];
+/** Lists of words that count as positive evidence. The first list with a term wins. */
+export const EVIDENCE_LIST_NAMES = ["pleasant", "ordinary"];
 
 const isWithheld = (slug, cautions) =>
   cautions.some((listName) => WITHHELD_SLUGS_BY_CAUTION[listName].has(slug));

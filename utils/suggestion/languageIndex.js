@@ -103,12 +103,15 @@ function* buildIndex(language) {
   const careTable = yield* createCareTable(care, CARE_LIST_NAMES, grammar);
   const cautionTable = yield* createCareTable(care, CAUTION_LIST_NAMES, grammar);
   const evidenceTable = yield* createCareTable(care, EVIDENCE_LIST_NAMES, grammar);
+  // Separate, because one Korean word can have an `ordinary` stem and a `doubt` ending.
+  const doubtTable = yield* createCareTable(care, ["doubt"], grammar);
   const memberTable = yield* createCareTable(care, ["member"], grammar);
   const readWords = createWordReader(grammar, listWordClasses(grammar, care), [
     cueTable,
     careTable,
     cautionTable,
     evidenceTable,
+    doubtTable,
     memberTable
   ]);
   indexesByLanguage.set(language, {
@@ -117,6 +120,7 @@ function* buildIndex(language) {
     careTable,
     cautionTable,
     evidenceTable,
+    doubtTable,
     memberTable,
     readWords
   });
@@ -126,9 +130,9 @@ function* buildIndex(language) {
 export const getIndexSteps = memoizeByKey(buildIndex);
 
 /**
- * Returns `{ grammar, cueTable, careTable, cautionTable, evidenceTable, memberTable, readWords }`
- * for `language`, built on first use. An entry of `cueTable` has `weights` by slug, flags, or both.
- * An entry of the other tables has the `listName` of its list in care.json.
+ * Returns `{ grammar, cueTable, careTable, cautionTable, evidenceTable, doubtTable, memberTable,
+ * readWords }` for `language`, built on first use. An entry of `cueTable` has `weights` by slug,
+ * flags, or both. An entry of the other tables has the `listName` of its list in care.json.
  */
 export function getLanguageIndex(language) {
   runSteps(getIndexSteps(language));
