@@ -93,7 +93,8 @@ const FOOD_SLUGS = [
 
 // What a person can lose, sell or be refused for good, unlike a key or an umbrella.
 const POSSESSION_SLUGS = splitList(`
-  house car suitcase briefcase office school friends family child boy dog cat rabbit horse bird
+  house car bicycle guitar piano laptop suitcase plane map briefcase office school friends family
+  child boy dog cat rabbit horse bird
 `);
 
 // These hurt only after a real setback, and fit a line that merely complains.
@@ -177,11 +178,11 @@ export function isSlugAllowed(slug, { topics, isSensitive, cautions, hasNegation
   return slug !== GRAVESTONE_SLUG && !isWithheld(slug, cautions);
 }
 
-/** Tests for a festive drawing that `line` only hints at, and that any caution rules out. */
+/** Tests for a festive drawing that `line` only hints at, although it may not be a happy one. */
 export function isDoubtfulHint(slug, score, { cautions, hasNegation }) {
-  return (
-    FESTIVE_SLUGS.has(slug) && score < MIN_DIRECT_SCORE && (hasNegation || cautions.length > 0)
-  );
+  const isDoubtful =
+    hasNegation || cautions.includes("unexplainedWord") || cautions.includes("unpleasant");
+  return isDoubtful && FESTIVE_SLUGS.has(slug) && score < MIN_DIRECT_SCORE;
 }
 
 /**
