@@ -14,6 +14,7 @@ export const LIGHT_COLORS = {
   primaryContainer: "#F8ECEC",
   inversePrimary: "#F3B9BF",
   border: "#ECE4DB",
+  divider: "#D9CCBF",
   scrim: "rgba(42, 32, 26, 0.45)",
   shadow: "rgba(110, 80, 60, 0.12)"
 };
@@ -34,6 +35,7 @@ export const DARK_COLORS = {
   primaryContainer: "#402C2D",
   inversePrimary: "#9C3B47",
   border: "#3D3632",
+  divider: "#574C46",
   scrim: "rgba(0, 0, 0, 0.62)",
   shadow: "rgba(0, 0, 0, 0.3)"
 };

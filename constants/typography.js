@@ -39,6 +39,8 @@ export function getMaxFontScale(variant) {
 
 // For text in a grid or a toolbar, which cannot wrap or scroll.
 export const MAX_COMPACT_FONT_SCALE = 1.25;
+// Layouts drop decoration from this scale on, and secondary text stops growing at it.
+export const LARGE_FONT_SCALE = 1.5;
 
 // Caveat's glyphs are small for their font size. `sizeScale` gives each script the same visual size.
 export const HANDWRITING_FONTS = {

@@ -16,7 +16,7 @@ export default function DataScreen() {
       <RestoreSection>
         <ImportRow />
       </RestoreSection>
-      <SettingsSection title={t`Take days out`}>
+      <SettingsSection title={t({ message: "Export", comment: "A section title, so a noun" })}>
         <ExportCopyRow />
         <SpreadsheetRow />
         <BookRow />

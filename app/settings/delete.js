@@ -1,12 +1,14 @@
 import { useLingui } from "@lingui/react/macro";
 import DeleteAllForm from "../../components/Backup/DeleteAllForm";
-import SettingsPage from "../../components/Settings/SettingsPage";
+import Screen from "../../components/common/Screen";
+import TopBar from "../../components/common/TopBar";
 
 export default function DeleteAllScreen() {
   const { t } = useLingui();
   return (
-    <SettingsPage title={t`Delete all data`}>
+    <Screen avoidsKeyboard>
+      <TopBar title={t`Delete all data`} />
       <DeleteAllForm />
-    </SettingsPage>
+    </Screen>
   );
 }

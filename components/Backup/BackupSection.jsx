@@ -52,6 +52,7 @@ export default function BackupSection() {
       <SettingsRow
         icon="upload-cloud"
         label={t`Back up now`}
+        isCommand
         onPress={() => runAction(backUpNow)}
       />
       {destinationType === "directory" && (

@@ -16,6 +16,13 @@ import PencilSketch from "../Sketch/PencilSketch";
 const SKETCH_SIZE = 76;
 const MOOD_SIZE = 26;
 
+// An imported note starts with the day's line, which the card already shows.
+function getNotePreview({ text, note }) {
+  if (!note) return "";
+  const [firstLine, ...otherLines] = note.split("\n");
+  return firstLine.trim() === text ? otherLines.join("\n").trim() : note;
+}
+
 /** One of the two versions of a date, as a radio button. `label` says where it is from. */
 export default function DayVersion({
   day: { entry, sketch },
@@ -32,6 +39,7 @@ export default function DayVersion({
   const { date, time } = useInstantFormat()(entry.updatedAt);
   const isEditedThatDay = date === useDateFormat().formatShortDate(entry.date);
   const editTime = isEditedThatDay ? t`Saved at ${time}` : t`Saved ${date}\nat ${time}`;
+  const notePreview = getNotePreview(entry);
   const description = describeEntry({ ...entry, sketchLabel: sketch?.label });
 
   return (
@@ -60,9 +68,9 @@ export default function DayVersion({
       </View>
       <View style={styles.texts}>
         <EntryLine text={entry.text} variant="handwritingSmall" isCentered />
-        {Boolean(entry.note) && (
+        {notePreview !== "" && (
           <AppText variant="caption" color="textSecondary" isCentered numberOfLines={3}>
-            {entry.note}
+            {notePreview}
           </AppText>
         )}
       </View>

@@ -1,20 +1,25 @@
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { SCREEN_PADDING } from "../../constants/layout";
+import { MAX_COMPACT_FONT_SCALE } from "../../constants/typography";
 import { useStoredState } from "../../contexts/StorageContext";
 import { useColors } from "../../contexts/ThemeContext";
 import useBackupAction from "../../hooks/backup/useBackupAction";
 import useBackupFlow from "../../hooks/backup/useBackupFlow";
 import useDeleteAllFlow from "../../hooks/backup/useDeleteAllFlow";
 import useExclusiveAction from "../../hooks/common/useExclusiveAction";
+import useKeyboardVisible from "../../hooks/common/useKeyboardVisible";
+import useSafeFrame from "../../hooks/common/useSafeFrame";
+import ActionCard from "../common/ActionCard";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
-import Card from "../common/Card";
-import Notice from "../common/Notice";
+import MessageView from "../common/MessageView";
 import TextField from "../common/TextField";
 import { BACKUP_OVERLAYS } from "./backupOverlays";
 
+/** The field and its button stay above the keyboard, while the warning scrolls. */
 export default function DeleteAllForm() {
   const { t } = useLingui();
   const colors = useColors();
@@ -23,6 +28,8 @@ export default function DeleteAllForm() {
   const runBackupAction = useBackupAction();
   const runAction = useExclusiveAction();
   const [input, setInput] = useState("");
+  const { isCompact } = useSafeFrame();
+  const hasDrawing = !useKeyboardVisible() && !isCompact;
   const dayCount = useStoredState((state) => state.dayCount);
   // With backup on, deleting backs up by itself.
   const offersBackup = useStoredState(
@@ -39,18 +46,31 @@ export default function DeleteAllForm() {
     message: t`Your diary is still on this phone. Please try again.`
   };
 
+  const warning = t`${plural(dayCount, {
+    0: "Every setting on this phone will be erased for good. A backup in your cloud storage is kept.",
+    one: "The # day on this phone, its drawing and every setting will be erased for good. A backup in your cloud storage is kept.",
+    other:
+      "All # days on this phone, their drawings and every setting will be erased for good. A backup in your cloud storage is kept."
+  })}`;
+
   return (
     <>
-      <Card style={styles.card}>
-        <AppText>
-          {t`${plural(dayCount, {
-            0: "Every setting on this phone will be erased for good. A backup in your cloud storage is kept.",
-            one: "The # day on this phone, its drawing and every setting will be erased for good. A backup in your cloud storage is kept.",
-            other:
-              "All # days on this phone, their drawings and every setting will be erased for good. A backup in your cloud storage is kept."
-          })}`}
-        </AppText>
-        <AppText variant="label" aria-hidden>
+      <MessageView
+        slug={hasDrawing ? "broom" : null}
+        title={t`Erase your diary?`}
+        message={warning}
+      >
+        {offersBackup && (
+          <ActionCard
+            title={t`Some days are not backed up yet.`}
+            actionLabel={t`Back up first`}
+            onAction={() => runBackupAction(backUpNow)}
+            style={styles.backupOffer}
+          />
+        )}
+      </MessageView>
+      <View style={styles.confirmation}>
+        <AppText variant="label" maxScale={MAX_COMPACT_FONT_SCALE} aria-hidden>
           {confirmationLabel}
         </AppText>
         <TextField
@@ -62,28 +82,18 @@ export default function DeleteAllForm() {
           onChangeText={setInput}
           style={{ borderColor: colors.decoration }}
         />
-      </Card>
-      {offersBackup && (
-        <>
-          <Notice icon="cloud-off" message={t`Some days are not backed up yet.`} />
-          <Button
-            label={t`Back up first`}
-            icon="upload-cloud"
-            variant="secondary"
-            onPress={() => runBackupAction(backUpNow)}
-          />
-        </>
-      )}
-      <Button
-        label={t`Delete everything`}
-        icon="trash-2"
-        disabled={input.trim().toUpperCase() !== confirmationWord.toUpperCase()}
-        onPress={() => runAction(deleteAll, failureDialog)}
-      />
+        <Button
+          label={t`Delete everything`}
+          icon="trash-2"
+          disabled={input.trim().toUpperCase() !== confirmationWord.toUpperCase()}
+          onPress={() => runAction(deleteAll, failureDialog)}
+        />
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10, padding: 18 }
+  backupOffer: { alignSelf: "stretch", marginTop: 12 },
+  confirmation: { gap: 8, paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: 12 }
 });

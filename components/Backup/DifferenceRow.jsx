@@ -1,22 +1,28 @@
 import { memo, useContext } from "react";
 import { StyleSheet, View } from "react-native";
+import { LARGE_FONT_SCALE, MAX_COMPACT_FONT_SCALE } from "../../constants/typography";
 import { useDateFormat } from "../../contexts/CalendarContext";
 import { FontScaleContext } from "../../contexts/FontScaleContext";
 import AppText from "../common/AppText";
 import DayVersion from "./DayVersion";
 
 const SIDES = ["local", "incoming"];
-// Above this, a word of the line no longer fits half of the screen.
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.5;
 
 /** A date and its two versions. `labels` names each side. */
 function DifferenceRow({ difference, labels, showsEditTime, selectedSide, onSelect }) {
   const title = useDateFormat().formatFullDate(difference.date);
-  const isSideBySide = useContext(FontScaleContext) <= MAX_SIDE_BY_SIDE_FONT_SCALE;
+  // At a larger scale, a word of the line no longer fits half of the screen.
+  const isSideBySide = useContext(FontScaleContext) <= LARGE_FONT_SCALE;
 
   return (
     <View style={styles.row}>
-      <AppText variant="handwriting" color="textSecondary" role="heading" style={styles.title}>
+      <AppText
+        variant="handwriting"
+        color="textSecondary"
+        role="heading"
+        maxScale={MAX_COMPACT_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </AppText>
       <View role="radiogroup" style={[styles.versions, isSideBySide && styles.columns]}>

@@ -3,6 +3,7 @@ import { useLingui } from "@lingui/react/macro";
 import { useMemo } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { SCREEN_PADDING } from "../../constants/layout";
+import { MAX_COMPACT_FONT_SCALE } from "../../constants/typography";
 import useSideSelection from "../../hooks/backup/useSideSelection";
 import AppText from "../common/AppText";
 import OverlayScreen from "../common/OverlayScreen";
@@ -40,8 +41,8 @@ export default function DifferencesScreen({ plan: { differences }, source, onClo
 
   const header = (
     <View style={styles.header}>
-      <AppText color="textSecondary" isCentered>
-        {t`${plural(dateCount, { one: "# date has two versions.\nEvery other day is kept.", other: "# dates have two versions.\nEvery other day is kept." })}`}
+      <AppText color="textSecondary" isCentered maxScale={MAX_COMPACT_FONT_SCALE}>
+        {t`${plural(dateCount, { one: "# date has two versions.\nAll other days are kept.", other: "# dates have two versions.\nAll other days are kept." })}`}
       </AppText>
       {dateCount > 1 && (
         <SegmentedControl

@@ -12,6 +12,7 @@ export default function ExportCopyRow() {
       icon="share"
       label={t`Export a copy`}
       detail={t`One file that Pencilday can restore`}
+      isCommand
       onPress={() => runAction(exportCopy)}
     />
   );

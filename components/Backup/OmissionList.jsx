@@ -63,6 +63,7 @@ export default function OmissionList({ omissions }) {
 const useStyles = createThemedStyles((colors) => ({
   list: {
     gap: 6,
+    marginTop: 4,
     paddingHorizontal: 14,
     paddingVertical: 12,
     borderRadius: RADII.small,

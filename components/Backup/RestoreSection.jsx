@@ -16,7 +16,7 @@ export default function RestoreSection({ children }) {
   const runAction = useBackupAction();
 
   return (
-    <SettingsSection title={t`Bring days in`}>
+    <SettingsSection title={t`Restore and import`}>
       <SettingsRow
         icon="download-cloud"
         label={t`Restore`}
@@ -28,6 +28,7 @@ export default function RestoreSection({ children }) {
           icon="rotate-ccw"
           label={undoSource === "import" ? t`Undo the import` : t`Undo the restore`}
           detail={t`Possible until you next change a day`}
+          isCommand
           onPress={() => runAction(confirmUndo)}
         />
       )}

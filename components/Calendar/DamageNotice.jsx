@@ -6,10 +6,10 @@ import Notice from "../common/Notice";
 export default function DamageNotice({ scope, style }) {
   const { t } = useLingui();
   const messages = {
-    day: t`Part of this day couldn't be read. It is kept on your phone as it is, and a backup may bring it back.`,
-    month: t`Part of this month couldn't be read. It is kept on your phone as it is, and a backup may bring it back.`,
-    year: t`Part of this year couldn't be read. It is kept on your phone as it is, and a backup may bring it back.`,
-    diary: t`Part of your diary couldn't be read. It is kept on your phone as it is, and a backup may bring it back.`
+    day: t`Part of this day couldn't be read. It stays on your phone, and a backup may restore it.`,
+    month: t`Part of this month couldn't be read. It stays on your phone, and a backup may restore it.`,
+    year: t`Part of this year couldn't be read. It stays on your phone, and a backup may restore it.`,
+    diary: t`Part of your diary couldn't be read. It stays on your phone, and a backup may restore it.`
   };
   return <Notice message={messages[scope]} maxScale={MAX_COMPACT_FONT_SCALE} style={style} />;
 }

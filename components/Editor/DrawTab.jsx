@@ -57,7 +57,7 @@ export default function DrawTab({ editor, picker, onFieldFocus, onConfirm }) {
               maxScale={1.5}
               style={[styles.hint, styles.topHint]}
             >
-              {t`Add a line to make it a drawing`}
+              {t`Add a stroke to make it a drawing`}
             </AppText>
           )}
           <DrawingCanvas

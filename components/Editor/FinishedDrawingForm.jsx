@@ -20,7 +20,7 @@ export default function FinishedDrawingForm({ name, onChangeName, onFieldFocus, 
         onFocus={onFieldFocus}
       />
       <AppText variant="caption" color="textSecondary" isCentered maxScale={1.25}>
-        {t`It is suggested when you write its name.`}
+        {t`Write its name in a line to use it again.`}
       </AppText>
       <Button
         label={t`Keep drawing`}

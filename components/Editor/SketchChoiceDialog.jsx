@@ -11,7 +11,7 @@ export default function SketchChoiceDialog({ shownSketch, chosenSketch, onClose 
   const tileWidth = Math.floor(useSafeFrame().width * 0.41);
   const dismiss = () => onClose(null);
   const options = [
-    { sketch: shownSketch, caption: t`This one` },
+    { sketch: shownSketch, caption: t`The new one` },
     { sketch: chosenSketch, caption: t`Chosen earlier` }
   ];
 

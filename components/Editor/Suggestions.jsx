@@ -21,7 +21,7 @@ export default function Suggestions({ editor: { draft, sketch }, picker, tileWid
     return (
       <View style={[styles.hint, { height: getTileHeight(tileWidth) }]}>
         <AppText variant="caption" color="textSecondary" isCentered maxScale={1.5}>
-          {t`Drawings that fit appear here as you write.`}
+          {t`Drawings that fit your line appear here. Or pick any below.`}
         </AppText>
       </View>
     );

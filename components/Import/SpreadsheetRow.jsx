@@ -12,6 +12,7 @@ export default function SpreadsheetRow() {
       icon="file-text"
       label={t`Export a spreadsheet`}
       detail={t`Lines, moods and notes as CSV`}
+      isCommand
       onPress={() => runAction(exportSpreadsheet)}
     />
   );

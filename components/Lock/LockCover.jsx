@@ -1,19 +1,22 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import useAnnouncement from "../../hooks/common/useAnnouncement";
+import useIsTextOnly from "../../hooks/common/useIsTextOnly";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
 import AppText from "../common/AppText";
 import Screen from "../common/Screen";
+import ScrollArea from "../common/ScrollArea";
 import AppMark from "../Sketch/AppMark";
 
 /** The mark on a full page of paper, which hides the diary. */
 export default function LockCover({ message, detail, children }) {
   const { isCompact } = useSafeFrame();
+  const isTextOnly = useIsTextOnly();
   useAnnouncement([message, detail].filter(Boolean).join(". "));
   return (
     <View style={StyleSheet.absoluteFill}>
       <Screen>
-        <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-          <AppMark size={isCompact ? 140 : 190} />
+        <ScrollArea contentContainerStyle={styles.content}>
+          {!isTextOnly && <AppMark size={isCompact ? 140 : 190} />}
           <AppText variant="handwritingLarge" color="textSecondary" role="heading">
             Pencilday
           </AppText>
@@ -25,7 +28,7 @@ export default function LockCover({ message, detail, children }) {
               </AppText>
             )}
           </View>
-        </ScrollView>
+        </ScrollArea>
         {children}
       </Screen>
     </View>
@@ -33,6 +36,6 @@ export default function LockCover({ message, detail, children }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: 32 },
+  content: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: 24 },
   messages: { minHeight: 72, gap: 6, marginTop: 4 }
 });

@@ -37,7 +37,7 @@ export default function PictureFrame({ zoom = 1, hasWordSketch, children, ...vie
                   isCentered
                   maxScale={CREDIT_FONT_SCALE}
                 >
-                  {t`Word sketches use art adapted from OpenMoji (openmoji.org), CC BY-SA 4.0`}
+                  {t`Word sketches use art adapted from OpenMoji (openmoji.org), CC BY-SA 4.0,\nand KanjiVG (kanjivg.tagaini.net), CC BY-SA 3.0`}
                 </AppText>
               )}
             </View>

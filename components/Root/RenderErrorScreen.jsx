@@ -3,6 +3,7 @@ import { useLingui } from "@lingui/react/macro";
 import { useState } from "react";
 import { DEFAULT_LANGUAGE } from "../../constants/languages";
 import { useServices } from "../../contexts/ServicesContext";
+import useAppFonts from "../../hooks/common/useAppFonts";
 import { createI18n } from "../../locales/i18n";
 import MessageView from "../common/MessageView";
 import Screen from "../common/Screen";
@@ -18,6 +19,9 @@ function createFallbackI18n(locale) {
 
 function ErrorMessage({ onRetry }) {
   const { t } = useLingui();
+  // The error can occur before DiaryLoader has loaded the fonts.
+  const areFontsReady = useAppFonts();
+  if (!areFontsReady) return null;
   return (
     <Screen>
       <MessageView

@@ -21,5 +21,5 @@ export default function Credits() {
       text: t`Built with React Native and Expo (MIT), Notifee (Apache 2.0), Simplify.js (BSD 2-Clause) and other open-source libraries.`
     }
   ];
-  return <TopicList title={t`Credits and licences`} topics={topics} />;
+  return <TopicList title={t`Credits and licences`} topics={topics} isSmallPrint />;
 }

@@ -1,8 +1,10 @@
 import { useLingui } from "@lingui/react/macro";
+import { Platform } from "react-native";
 import TopicList from "./TopicList";
 
 export default function PrivacyTopics() {
   const { t } = useLingui();
+  const isAndroid = Platform.OS === "android";
   const topics = [
     {
       title: t`Your diary stays on your phone`,
@@ -10,15 +12,23 @@ export default function PrivacyTopics() {
     },
     {
       title: t`Only one word is ever sent`,
-      text: t`“Sketch it”, under your line or in the Word tab, sends only that word and its language, and only when you tap it. Our server keeps neither the word nor your address.`
+      text: t`“Sketch it”, under your line or in the Word tab, sends only that word and its language, and only when you tap it. Our server keeps neither the word nor your IP address.`
     },
     {
       title: t`The lock keeps it private`,
-      text: t`With the face lock on, the diary is hidden in the app switcher. On Android this also blocks screenshots.`
+      text: isAndroid
+        ? t`With the face lock on, the diary is hidden in the app switcher and screenshots are blocked.`
+        : t`With the face lock on, the diary is hidden in the app switcher.`
+    },
+    {
+      title: t`It moves with you`,
+      text: isAndroid
+        ? t`The diary is included in your phone's own system backup, so it can move with you to a new phone, though Android leaves out a very large diary.`
+        : t`The diary is included in your phone's own system backup, so it can move with you to a new phone.`
     },
     {
       title: t`Backups are yours`,
-      text: t`The diary is included in your phone's own system backup, so it can move with you to a new phone, though Android leaves out a very large diary. Pencilday's backup goes only to the storage that you choose. That file has no password, so keep it somewhere private.`
+      text: t`Pencilday's backup goes only to the storage that you choose. That file has no password, so keep it somewhere private.`
     }
   ];
   return <TopicList title={t`Privacy`} topics={topics} />;

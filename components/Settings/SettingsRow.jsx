@@ -1,11 +1,15 @@
 import { StyleSheet, View } from "react-native";
 import { useColors } from "../../contexts/ThemeContext";
+import useIsTextOnly from "../../hooks/common/useIsTextOnly";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
 import SwitchIndicator from "./SwitchIndicator";
 
-/** A button row, or a switch if `isOn` is given. The whole row is the touch target. */
+/**
+ * A button row, or a switch if `isOn` is given. The whole row is the touch target. `isCommand` is
+ * for a row that acts instead of opening a page or a choice, and so has no chevron.
+ */
 export default function SettingsRow({
   icon,
   label,
@@ -13,10 +17,12 @@ export default function SettingsRow({
   isDetailWarning,
   value,
   isOn,
+  isCommand,
   isDestructive,
   onPress
 }) {
   const colors = useColors();
+  const isTextOnly = useIsTextOnly();
   const isSwitch = isOn !== undefined;
 
   return (
@@ -27,7 +33,9 @@ export default function SettingsRow({
       onPress={onPress}
       style={styles.row}
     >
-      <Icon name={icon} size={20} color={isDestructive ? colors.primary : undefined} />
+      {!isTextOnly && (
+        <Icon name={icon} size={20} color={isDestructive ? colors.primary : undefined} />
+      )}
       <View style={styles.texts}>
         <View style={styles.labelAndValue}>
           <AppText color={isDestructive ? "primary" : "text"} style={styles.label}>
@@ -41,11 +49,8 @@ export default function SettingsRow({
           </AppText>
         )}
       </View>
-      {isSwitch ? (
-        <SwitchIndicator isOn={isOn} />
-      ) : (
-        <Icon name="chevron-right" size={18} color={colors.decoration} />
-      )}
+      {isSwitch && <SwitchIndicator isOn={isOn} />}
+      {!isSwitch && !isCommand && <Icon name="chevron-right" size={18} color={colors.decoration} />}
     </Touchable>
   );
 }
@@ -57,7 +62,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 12,
     paddingHorizontal: 16,
-    paddingVertical: 9
+    paddingVertical: 11
   },
   texts: { flex: 1 },
   // Large text or a long translation moves the value below the label.

@@ -1,5 +1,6 @@
 import { Children, Fragment } from "react";
 import { View } from "react-native";
+import { LARGE_FONT_SCALE } from "../../constants/typography";
 import { createThemedStyles } from "../../contexts/ThemeContext";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
@@ -9,7 +10,13 @@ export default function SettingsSection({ title, children }) {
   return (
     <View>
       {title && (
-        <AppText variant="handwriting" color="textSecondary" role="heading" style={styles.title}>
+        <AppText
+          variant="handwriting"
+          color="textSecondary"
+          role="heading"
+          maxScale={LARGE_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </AppText>
       )}

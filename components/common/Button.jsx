@@ -1,13 +1,11 @@
 import { StyleSheet } from "react-native";
 import { RADII, TOUCH_TARGET_SIZE } from "../../constants/layout";
+import { LARGE_FONT_SCALE } from "../../constants/typography";
 import { useColors } from "../../contexts/ThemeContext";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
-
-// Buttons do not scroll, so on a short screen larger labels would leave no room for the content.
-const SHORT_SCREEN_MAX_FONT_SCALE = 1.5;
 
 const VARIANTS = {
   primary: { background: "primary", foreground: "onPrimary" },
@@ -20,6 +18,7 @@ export default function Button({
   label,
   icon,
   variant = "primary",
+  labelVariant = "button",
   isCompact,
   disabled,
   style,
@@ -43,11 +42,12 @@ export default function Button({
     >
       {icon && <Icon name={icon} size={18} color={colors[foreground]} />}
       <AppText
-        variant="button"
+        variant={labelVariant}
         color={foreground}
         isCentered
         isCompact={isCompact}
-        maxScale={isShortScreen && !isCompact ? SHORT_SCREEN_MAX_FONT_SCALE : undefined}
+        // Buttons do not scroll, so larger labels would leave a short screen no room for content.
+        maxScale={isShortScreen && !isCompact ? LARGE_FONT_SCALE : undefined}
         style={styles.label}
       >
         {label}

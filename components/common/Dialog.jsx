@@ -1,4 +1,4 @@
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles } from "../../contexts/ThemeContext";
@@ -6,6 +6,7 @@ import useAnnouncement from "../../hooks/common/useAnnouncement";
 import AppText from "./AppText";
 import Button from "./Button";
 import Card from "./Card";
+import ScrollArea from "./ScrollArea";
 
 /** A sheet at the bottom of the screen. `actions` are Button props. Shown through useOverlay. */
 export default function Dialog({ title, message, actions = [], onDismiss, children }) {
@@ -31,7 +32,7 @@ export default function Dialog({ title, message, actions = [], onDismiss, childr
         onAccessibilityEscape={onDismiss}
         style={styles.card}
       >
-        <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+        <ScrollArea contentContainerStyle={styles.content}>
           <AppText variant="handwritingTitle" role="heading" isCentered>
             {title}
           </AppText>
@@ -41,7 +42,7 @@ export default function Dialog({ title, message, actions = [], onDismiss, childr
             </AppText>
           )}
           {children}
-        </ScrollView>
+        </ScrollArea>
         <View style={styles.actions}>
           {actions.map((action) => (
             <Button key={action.label} {...action} />
@@ -61,7 +62,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.scrim
   },
   card: { flexShrink: 1, overflow: "hidden" },
-  content: { gap: 8, paddingHorizontal: 16, paddingTop: 22, paddingBottom: 6 },
+  content: { gap: 8, paddingHorizontal: 16, paddingTop: 21, paddingBottom: 7 },
   message: { paddingHorizontal: 8 },
-  actions: { gap: 8, paddingHorizontal: 16, paddingTop: 12, paddingBottom: 14 }
+  actions: { gap: 8, paddingHorizontal: 16, paddingTop: 12, paddingBottom: 16 }
 }));

@@ -8,7 +8,7 @@ import EntryLine from "./EntryLine";
 import Touchable from "./Touchable";
 
 const SKETCH_SIZE = 60;
-// Larger handwriting would break inside words beside the sketch.
+// Larger text would break inside words beside the sketch.
 const MAX_LINE_SCALE = 1.4;
 
 /**
@@ -41,7 +41,12 @@ export default function EntryRow({
           )}
         </View>
         <View style={styles.texts}>
-          <AppText variant="caption" color="textSecondary" style={styles.caption}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxScale={MAX_LINE_SCALE}
+            style={styles.caption}
+          >
             {caption}
             {captionSuffix}
           </AppText>

@@ -1,42 +1,39 @@
-import { useContext } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SCREEN_PADDING } from "../../constants/layout";
-import { FontScaleContext } from "../../contexts/FontScaleContext";
+import useIsTextOnly from "../../hooks/common/useIsTextOnly";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
 import { getLibrarySketch, toLibraryId } from "../../utils/sketch/library";
 import PencilSketch from "../Sketch/PencilSketch";
 import AppText from "./AppText";
 import Button from "./Button";
-
-// From this font scale on, a short screen gives the drawing's room to the text.
-const LARGE_FONT_SCALE = 1.5;
+import ScrollArea from "./ScrollArea";
 
 /**
- * An empty or error state: the library drawing `slug`, a title, a message and what to do next. The
- * button stays visible while the rest scrolls.
+ * An empty or error state: the optional library drawing `slug`, a title, a message and what to do
+ * next. The button stays visible while the rest scrolls.
  */
 export default function MessageView({ slug, title, message, actionLabel, onAction, children }) {
   const { isCompact } = useSafeFrame();
-  const isTextOnly = useContext(FontScaleContext) >= LARGE_FONT_SCALE && isCompact;
+  const isTextOnly = useIsTextOnly();
   return (
     <View style={styles.frame}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
+      <ScrollArea
         style={styles.scrollView}
         contentContainerStyle={[styles.content, isTextOnly && styles.textOnlyContent]}
       >
-        {!isTextOnly && (
+        {slug && !isTextOnly && (
           <PencilSketch sketch={getLibrarySketch(toLibraryId(slug))} size={isCompact ? 104 : 150} />
         )}
-        <AppText variant="handwritingTitle" role="heading" isCentered>
-          {title}
-        </AppText>
-        <AppText color="textSecondary" isCentered>
-          {message}
-        </AppText>
+        <View style={[styles.texts, !isTextOnly && styles.insetTexts]}>
+          <AppText variant="handwritingTitle" role="heading" isCentered>
+            {title}
+          </AppText>
+          <AppText color="textSecondary" isCentered>
+            {message}
+          </AppText>
+        </View>
         {children}
-      </ScrollView>
+      </ScrollArea>
       {actionLabel && <Button label={actionLabel} onPress={onAction} style={styles.action} />}
     </View>
   );
@@ -45,7 +42,9 @@ export default function MessageView({ slug, title, message, actionLabel, onActio
 const styles = StyleSheet.create({
   frame: { flexGrow: 1, flexShrink: 1, justifyContent: "center" },
   scrollView: { flexGrow: 0 },
-  content: { alignItems: "center", gap: 6, paddingHorizontal: 32, paddingVertical: 16 },
-  textOnlyContent: { paddingHorizontal: SCREEN_PADDING },
-  action: { minWidth: 180, alignSelf: "center", margin: SCREEN_PADDING, marginTop: 6 }
+  content: { alignItems: "center", gap: 6, padding: SCREEN_PADDING },
+  textOnlyContent: { paddingVertical: 8 },
+  texts: { alignSelf: "stretch", gap: 6 },
+  insetTexts: { paddingHorizontal: 16 },
+  action: { minWidth: 180, alignSelf: "center", margin: SCREEN_PADDING, marginTop: 8 }
 });

@@ -49,6 +49,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SCREEN_PADDING,
     paddingVertical: 10,
     borderTopWidth: 1,
-    borderTopColor: colors.border
+    borderTopColor: colors.divider
   }
 }));

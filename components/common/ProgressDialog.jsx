@@ -17,5 +17,5 @@ export default function ProgressDialog({ title, percent, onCancel }) {
 }
 
 const styles = StyleSheet.create({
-  progress: { margin: 12 }
+  progress: { marginHorizontal: 12, marginTop: 12 }
 });

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADII, TOUCH_TARGET_SIZE } from "../../constants/layout";
+import { LARGE_FONT_SCALE } from "../../constants/typography";
 import { createThemedStyles } from "../../contexts/ThemeContext";
 import useAnnouncement from "../../hooks/common/useAnnouncement";
 import AppText from "./AppText";
@@ -36,12 +37,18 @@ export default function Toast({ message, action, onHide }) {
       style={[styles.container, { bottom: bottom + BOTTOM_OFFSET }]}
     >
       <Animated.View entering={FadeIn.duration(150)} style={styles.toast}>
-        <AppText variant="label" color="background" isCentered style={styles.message}>
+        <AppText
+          variant="label"
+          color="background"
+          isCentered
+          maxScale={LARGE_FONT_SCALE}
+          style={styles.message}
+        >
           {message}
         </AppText>
         {action && (
           <Touchable onPress={handleActionPress} style={styles.action}>
-            <AppText variant="label" color="inversePrimary">
+            <AppText variant="label" color="inversePrimary" maxScale={LARGE_FONT_SCALE}>
               {action.label}
             </AppText>
           </Touchable>
@@ -57,7 +64,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     borderRadius: RADII.medium,
-    backgroundColor: colors.text
+    backgroundColor: colors.text,
+    boxShadow: `0 4px 12px ${colors.shadow}`
   },
   message: { flexShrink: 1, paddingHorizontal: 20, paddingVertical: 12 },
   action: {

@@ -28,7 +28,7 @@ export default function useBackupStatus() {
     }
     const { date, time, isToday } = formatInstant(lastBackupAt);
     if (errorCode) {
-      return isToday ? t`Not backed up since today, ${time}` : t`Not backed up since ${date}`;
+      return isToday ? t`Not backed up since ${time} today` : t`Not backed up since ${date}`;
     }
     return isToday ? t`Last backup today, ${time}` : t`Last backup ${date}, ${time}`;
   }

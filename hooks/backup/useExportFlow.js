@@ -25,7 +25,7 @@ export default function useExportFlow() {
   const confirmPartialCopy = (dayCount) =>
     showDialog({
       title: t`Some days can't be read`,
-      message: t`This copy will hold the ${plural(dayCount, { one: "# day", other: "# days" })} that can. Keep any older backup too.`,
+      message: t`This copy will hold only the ${plural(dayCount, { one: "# readable day", other: "# readable days" })}. Keep any older backup too.`,
       actions: [{ label: t`Export these days`, value: true }]
     });
 

@@ -6,7 +6,7 @@ function listCredits(i18n, hasWordSketch) {
     hasWordSketch &&
       msg`Word sketches are redrawn from Pencilday's own drawings and from OpenMoji (CC BY-SA 4.0, openmoji.org), Hugeicons (MIT), Lucide and Lucide Lab (ISC), Tabler Icons (MIT) and IconPark (Apache 2.0). A sketch adapted from OpenMoji is also under CC BY-SA 4.0 (creativecommons.org/licenses/by-sa/4.0).`,
     hasWordSketch &&
-      msg`Lettering uses EMS Allure and EMS Elfin (SIL Open Font License), KanjiVG by Ulrich Apel (CC BY-SA 3.0, kanjivg.tagaini.net) and Make Me a Hanzi (Arphic Public License).`,
+      msg`Lettering uses EMS Allure and EMS Elfin (SIL Open Font License), KanjiVG by Ulrich Apel (CC BY-SA 3.0, kanjivg.tagaini.net) and Make Me a Hanzi (Arphic Public License). Lettering adapted from KanjiVG is also under CC BY-SA 3.0 (creativecommons.org/licenses/by-sa/3.0).`,
     msg`Typefaces: Caveat, Inter, Klee One, Ma Shan Zheng and Nanum Pen Script (SIL Open Font License 1.1).`
   ];
   return credits.filter(Boolean).map((credit) => i18n._(credit));

@@ -25,8 +25,10 @@ export const waitForYear = (page) =>
     .waitFor();
 export const selectRainSuggestion = (page) => pressControl(page.getByTestId("suggestions"), "rain");
 export const writeLine = (text) => runSteps(fill("Your line", text), selectRainSuggestion);
-export const reopen = (path, scenarios) => (page) =>
-  page.goto(new URL(`${path}?scenarios=${scenarios}`, page.url()).href);
+export const reopen = (path, scenarios) => (page) => {
+  const fontScaleScenario = page.url().match(/font-scale-[\d.]+/)?.[0] ?? "";
+  return page.goto(new URL(`${path}?scenarios=${scenarios},${fontScaleScenario}`, page.url()).href);
+};
 export const enableBackup = runSteps(toggle(/^Automatic backup/), waitForText("Backed up"));
 export const createScene = (path, scenarios, ...steps) => ({
   path,

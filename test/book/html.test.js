@@ -62,3 +62,8 @@ test.each([
 ])("a book with a %s credits OpenMoji: %s", async (_name, expected, sketch) => {
   expect((await writeHtml({}, { sketch })).includes("OpenMoji")).toBe(expected);
 });
+
+test("a book with a word sketch links the licence of KanjiVG", async () => {
+  const html = await writeHtml({}, { sketch: createGeneratedSketch("own") });
+  expect(html).toContain("creativecommons.org/licenses/by-sa/3.0");
+});

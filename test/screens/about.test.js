@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { launchApp, pressControl } from "../support/appDriver";
 
 test("About shows the version, what is sent and the art credits", async () => {
@@ -12,4 +13,9 @@ test("About opens the configured privacy policy", async () => {
   const { appInfo, webBrowser } = await launchApp({ url: "/settings/about" });
   await pressControl("Privacy policy");
   expect(webBrowser.open).toHaveBeenCalledWith(appInfo.privacyPolicyUrl);
+});
+
+test("About names Android only on Android", async () => {
+  await launchApp({ url: "/settings/about" });
+  expect(screen.queryAllByText(/Android/)).toHaveLength(Platform.OS === "android" ? 1 : 0);
 });

@@ -90,7 +90,7 @@ describe("automatic backup", () => {
   test.each(["silent", "hang"])("that fails (%s) shows Not backed up since", async (failure) => {
     await launchAfterFailure(failure);
     await pressControl("Settings");
-    expect(screen.getByText(/^Not backed up since today, 20:14/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Not backed up since 20:14 today/)).toBeOnTheScreen();
   });
 
   test("does not run while it is off", async () => {

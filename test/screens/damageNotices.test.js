@@ -4,7 +4,7 @@ import { launchApp } from "../support/appDriver";
 import { createEntry, seedDiary } from "../support/diaryFixtures";
 import { createTestServices } from "../support/testServices";
 
-const NOTICE = /couldn't be read. It is kept on your phone/;
+const NOTICE = /couldn't be read. It stays on your phone/;
 const entries = [createEntry("2026-03-04"), { ...createEntry("2026-04-01"), note: "A note" }];
 
 async function launchWithDamage(url, keyPattern) {

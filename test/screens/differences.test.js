@@ -64,3 +64,9 @@ test("only the first rows of 1,000 differing dates are rendered", async () => {
   expect(screen.getByText(/^1,000 dates have two versions/)).toBeOnTheScreen();
   expect(screen.getAllByRole("radio").length).toBeLessThanOrEqual(16);
 });
+
+test("a note's preview leaves out a first line that repeats the day's line", async () => {
+  const fileEntry = { ...createEntry("2026-01-01", "File 1"), note: "File 1\nStayed up late." };
+  await openDifferences(LOCAL_ENTRIES, [fileEntry]);
+  expect(screen.getByText("Stayed up late.")).toBeOnTheScreen();
+});

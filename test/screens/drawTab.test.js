@@ -33,7 +33,7 @@ describe("the pencil", () => {
     await tapCanvas([50, 50]);
     expect(getButton("Done")).toBeDisabled();
     expect(getButton("Save")).toBeDisabled();
-    expect(screen.getByText("Add a line to make it a drawing")).toBeOnTheScreen();
+    expect(screen.getByText("Add a stroke to make it a drawing")).toBeOnTheScreen();
   });
 
   test("a stroke has the chosen width and colour", async () => {

@@ -48,6 +48,11 @@ test.each(PERIODS)("the picture of %s with a word sketch credits OpenMoji", asyn
   expect(getPicture().getByText(/OpenMoji/)).toBeOnTheScreen();
 });
 
+test("a picture with a word sketch credits KanjiVG, the source of Japanese lettering", async () => {
+  await launchAt("/picture/2026", createGeneratedSketch("own"));
+  expect(getPicture().getByText(/KanjiVG .*CC BY-SA 3\.0/)).toBeOnTheScreen();
+});
+
 test("a picture without a word sketch has no credit", async () => {
   await launchAt("/picture/2026");
   expect(getPicture().queryByText(/OpenMoji/)).toBeNull();

@@ -145,7 +145,7 @@ describe("Save with a preview that is not in use", () => {
 
   test("can save the preview", async () => {
     const { keyValueStore } = await saveWithPreview();
-    await pressControl("This one");
+    await pressControl("The new one");
     expect((await readStoredDiary(keyValueStore)).sketches).toMatchObject([{ label: "seagull" }]);
   });
 

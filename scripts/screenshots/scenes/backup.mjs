@@ -45,13 +45,19 @@ export default {
   "backup-failed": createScene(PAGE, SAMPLE, failBackup),
   "backup-conflict": createMainScene(PAGE, TWO_PHONES, "Back up now", waitForText("Keep both")),
   "backup-overwrite": createScene(PAGE, TWO_PHONES, "Back up now", "Replace the backup"),
-  "backup-unreadable": createScene(PAGE, `${SAMPLE},cloud-truncated`, "Back up now"),
+  "backup-unreadable": createScene(
+    PAGE,
+    `${SAMPLE},cloud-truncated`,
+    "Back up now",
+    waitForText("The backup there can't be read")
+  ),
   "backup-repair": createScene(
     PAGE,
     SAMPLE,
     enableBackup,
     reopen(PAGE, "damaged-month"),
-    "Back up now"
+    "Back up now",
+    waitForText("Repair from the backup?")
   ),
   "export-damaged": createScene(PAGE, `${SAMPLE},damaged-month`, /^Export a copy/),
 
@@ -83,6 +89,11 @@ export default {
   "restore-truncated": createScene(PAGE, "", pickFile('{"schemaVersion":1,"entr')),
 
   "delete-all": createMainScene("/settings/delete", SAMPLE),
+  "delete-all-keyboard": createMainScene(
+    "/settings/delete",
+    `${SAMPLE},keyboard`,
+    fill("Type DELETE to confirm", "DELETE")
+  ),
   "delete-all-unsaved": createScene(
     PAGE,
     SAMPLE,
