@@ -5,7 +5,7 @@ import {
   CARE_LIST_NAMES,
   CAUTION_LIST_NAMES,
   EVIDENCE_LIST_NAMES
-} from "../../utils/suggestion/careRules.js";
+} from "../../utils/suggestion/careLists.js";
 import { getGrammar } from "../../utils/suggestion/grammar.js";
 import { getLanguageIndex, LEVEL_WEIGHTS } from "../../utils/suggestion/languageIndex.js";
 import { suggestSlugs } from "../../utils/suggestion/rankDrawings.js";

@@ -36,9 +36,20 @@ describe("a named own sketch", () => {
   it.each([
     ["Gave up wine", "wine"],
     ["Bought rope to hang myself", "rope"],
-    ["He died in a car crash", "car"]
+    ["He died in a car crash", "car"],
+    ["Beer for breakfast", "beer"]
   ])("is omitted from %s", (text, label) => {
     expect(suggestWithSketch(text, createSketch(label))).not.toContain(`own:${label}`);
+  });
+
+  it("is omitted from a painful line unless it is a finger drawing", () => {
+    expect(suggestWithSketch("Biscuit died", createSketch("Biscuit", "word"))).not.toContain(
+      "own:Biscuit"
+    );
+  });
+
+  it("is kept after a parting term, although its name is a food", () => {
+    expect(suggestWithSketch("goodbye biscuit", createSketch("Biscuit"))).toContain("own:Biscuit");
   });
 });
 

@@ -1,6 +1,6 @@
 import { toLibraryId } from "../sketch/library";
-import { isFestiveOrHazardSlug } from "../suggestion/careRules";
 import { detectLanguages } from "../suggestion/detectLanguages";
+import { isFestiveOrHazardSlug } from "../suggestion/drawingGroups";
 import { rankDrawings } from "../suggestion/rankDrawings";
 import { findBest } from "./findBest";
 import { averageMoods, findLabelLanguage, getCustomLabel } from "./moodLabels";

@@ -3,16 +3,25 @@ import { simplifySpelling, WORD_JOINER } from "./tokenize.js";
 
 // A shorter hiragana spelling of a katakana word occurs inside too many other words.
 const MIN_HIRAGANA_ALIAS_LENGTH = 4;
-export const TERMS_PER_STEP = 500;
+const TERMS_PER_STEP = 300;
+// A class name, such as "@pet", or one character.
+const UNSPACED_SEGMENT = /@[a-z]+|[^]/g;
 
-/** Maps terms to entries, and records the prefixes that `findMatches` needs to extend a match. */
+/** Splits a term or a word form into the keys of a trie: words, or else characters. */
+export function splitSegments(text, { hasSpaces }) {
+  return hasSpaces ? text.split(WORD_JOINER) : (text.match(UNSPACED_SEGMENT) ?? []);
+}
+
+const createNode = () => ({ term: null, entry: null, children: null });
+
+/** Maps terms to entries, both in `entriesByTerm` and in the trie that `findMatches` walks. */
 export class TermTable {
   /** Words of the class `fillerClass` may occur at any `WORD_JOINER` of a term. */
   constructor(grammar, fillerClass) {
     this.grammar = grammar;
     this.fillerClass = fillerClass;
     this.entriesByTerm = new Map();
-    this.prefixes = new Set();
+    this.rootNode = createNode();
     this.phraseWords = new Set();
   }
 
@@ -21,17 +30,18 @@ export class TermTable {
     const entry = this.entriesByTerm.get(term);
     if (entry) return entry;
     this.entriesByTerm.set(term, newEntry);
-    if (!this.grammar.hasSpaces) {
-      for (let length = 1; length < term.length; length += 1)
-        this.prefixes.add(term.slice(0, length));
-    } else if (term.includes(WORD_JOINER)) {
-      let prefix = "";
-      for (const word of term.split(WORD_JOINER)) {
-        this.prefixes.add(prefix);
-        this.phraseWords.add(word);
-        prefix = prefix === "" ? word : prefix + WORD_JOINER + word;
-      }
+    const segments = splitSegments(term, this.grammar);
+    const isPhrase = this.grammar.hasSpaces && segments.length > 1;
+    let node = this.rootNode;
+    for (let index = 0; index < segments.length; index += 1) {
+      const segment = segments[index];
+      if (isPhrase) this.phraseWords.add(segment);
+      node.children ??= new Map();
+      if (!node.children.has(segment)) node.children.set(segment, createNode());
+      node = node.children.get(segment);
     }
+    node.term = term;
+    node.entry = newEntry;
     return newEntry;
   }
 

@@ -1,22 +1,14 @@
-import { listTopics } from "./careRules.js";
+import { listTopics } from "./careTopics.js";
 import { detectLanguages } from "./detectLanguages.js";
-import { containsMatch, findMatches, findOverlappingMatches } from "./findMatches.js";
+import { findMatches, findOverlappingMatches } from "./findMatches.js";
 import { getLanguageIndex } from "./languageIndex.js";
 import { markNegatedMatches } from "./negation.js";
-import { hasSorrowCue, listEvidenceCautions } from "./positiveEvidence.js";
+import { listEvidenceCautions } from "./positiveEvidence.js";
 import { findCapitalizedTokens, removeNameCues, removePeopleNameCues } from "./properNames.js";
+import { listTermCautions, removeHarmlessMatches } from "./termCautions.js";
 
 const isNegation = ({ entry, isNegated }) =>
   isNegated || entry.negatesFollowing || entry.negatesPreceding;
-
-/** Returns the list names of the `cautionMatches` outside harmless terms. Sorrow is a setback too. */
-function listCautions(cautionMatches, careMatches, cueMatches) {
-  const harmlessMatches = careMatches.filter(({ entry }) => entry.listName === "harmless");
-  const listNames = cautionMatches
-    .filter((match) => !harmlessMatches.some((outerMatch) => containsMatch(outerMatch, match)))
-    .map(({ entry }) => entry.listName);
-  return hasSorrowCue(cueMatches) ? [...listNames, "setback"] : listNames;
-}
 
 function analyzeInLanguage(text, language) {
   const { grammar, readWords, ...tables } = getLanguageIndex(language);
@@ -27,7 +19,8 @@ function analyzeInLanguage(text, language) {
   markNegatedMatches(cueMatches, words, grammar);
   const careMatches = findOverlappingMatches(words, careTable);
   const topics = listTopics(careMatches);
-  const cautions = listCautions(findMatches(words, cautionTable), careMatches, cueMatches);
+  const cautionMatches = removeHarmlessMatches(findMatches(words, cautionTable), careMatches);
+  const cautions = listTermCautions(cautionMatches, cueMatches);
   const capitalizedTokens = findCapitalizedTokens(text, grammar);
   const evidenceMatches = [...findMatches(words, evidenceTable), ...findMatches(words, doubtTable)];
   const hasNegation = cueMatches.some(isNegation);

@@ -1,6 +1,5 @@
 import { GAP_TOKEN, WORD_JOINER } from "./tokenize.js";
 
-const GAP_SUFFIX = WORD_JOINER + GAP_TOKEN;
 const MAX_GAP_WORD_COUNT = 4;
 const MAX_GAP_CHARACTER_COUNT = 8;
 const SHORT_HIRAGANA_TERM = /^[ぁ-ゖ]{2}$/;
@@ -11,57 +10,66 @@ function selectLonger(firstMatch, secondMatch) {
   return secondMatch.endIndex > firstMatch.endIndex ? secondMatch : firstMatch;
 }
 
-function findTermAfterGap(words, gapIndex, prefix, table) {
+/** Returns the trie node after the `WORD_JOINER` that follows `node`, if a term has one there. */
+function getJoinerNode(node, { grammar }) {
+  return grammar.hasSpaces ? node : node.children.get(WORD_JOINER);
+}
+
+function findTermAfterGap(words, gapIndex, node, table) {
   const lastIndex =
     gapIndex + (table.grammar.hasSpaces ? MAX_GAP_WORD_COUNT : MAX_GAP_CHARACTER_COUNT);
   for (let wordIndex = gapIndex; wordIndex <= lastIndex; wordIndex += 1) {
-    const match = findLongestTerm(words, wordIndex, prefix, table);
+    const match = findLongestTerm(words, wordIndex, node, table, true);
     if (match) return { ...match, gapIndex };
     if (wordIndex >= words.length || words[wordIndex].isDelimiter) break;
   }
   return null;
 }
 
-/** Returns the longest term in which `prefix` is followed by more characters, a word or a gap. */
-function findContinuation(words, wordIndex, prefix, table) {
-  const { prefixes, grammar, ignoresGaps } = table;
-  let longest = null;
-  if (!grammar.hasSpaces) {
-    longest = findLongestTerm(words, wordIndex, prefix, table);
-    if (!prefixes.has(prefix + WORD_JOINER)) return longest;
-  }
-  longest = selectLonger(longest, findLongestTerm(words, wordIndex, prefix + WORD_JOINER, table));
-  const gapPrefix = prefix + GAP_SUFFIX;
-  if (ignoresGaps || !prefixes.has(gapPrefix)) return longest;
-  return selectLonger(longest, findTermAfterGap(words, wordIndex, gapPrefix + WORD_JOINER, table));
+/** Returns the longest term that continues from `node` with more characters, a word or a gap. */
+function findContinuation(words, wordIndex, node, table) {
+  let longest = table.grammar.hasSpaces
+    ? null
+    : findLongestTerm(words, wordIndex, node, table, false);
+  const joinerNode = getJoinerNode(node, table);
+  if (!joinerNode?.children) return longest;
+  longest = selectLonger(longest, findLongestTerm(words, wordIndex, joinerNode, table, true));
+  const gapNode = joinerNode.children.get(GAP_TOKEN);
+  if (!gapNode || table.ignoresGaps) return longest;
+  const afterGapNode = getJoinerNode(gapNode, table);
+  return selectLonger(longest, findTermAfterGap(words, wordIndex, afterGapNode, table));
 }
 
-/** Returns the longest term that continues `prefix` at `wordIndex`, or null. */
-function findLongestTerm(words, wordIndex, prefix, table) {
+/** Returns the longest term below the trie node `startNode` that matches at `wordIndex`, or null. */
+function findLongestTerm(words, wordIndex, startNode, table, skipsFillers) {
   if (wordIndex >= words.length) return null;
-  const { entriesByTerm, prefixes, fillerClass } = table;
   let longest = null;
-  // Indexed, because an import runs this loop millions of times in an interpreter.
+  // Indexed, because an import runs these loops millions of times in an interpreter.
   const { readings } = words[wordIndex];
   for (let index = 0; index < readings.length; index += 1) {
-    const { form, length, isEnding, isNegated } = readings[index];
-    if (isEnding && prefix === "") continue;
-    const term = prefix + form;
-    const endIndex = wordIndex + length;
-    const entry = entriesByTerm.get(term);
-    if (entry) longest = selectLonger(longest, { term, entry, endIndex, isNegated });
-    if (prefixes.has(term)) {
-      longest = selectLonger(longest, findContinuation(words, endIndex, term, table));
+    const reading = readings[index];
+    const { segments } = reading;
+    let node = startNode;
+    for (let depth = 0; node && depth < segments.length; depth += 1) {
+      node = node.children?.get(segments[depth]);
     }
-    if (form === fillerClass && prefix.endsWith(WORD_JOINER)) {
-      longest = selectLonger(longest, findLongestTerm(words, endIndex, prefix, table));
+    if (node && !(reading.isEnding && startNode === table.rootNode)) {
+      const { term, entry, children } = node;
+      const { length, isNegated } = reading;
+      const endIndex = wordIndex + length;
+      if (entry) longest = selectLonger(longest, { term, entry, endIndex, isNegated });
+      if (children) longest = selectLonger(longest, findContinuation(words, endIndex, node, table));
+    }
+    if (skipsFillers && reading.form === table.fillerClass) {
+      const match = findLongestTerm(words, wordIndex + reading.length, startNode, table, true);
+      longest = selectLonger(longest, match);
     }
   }
   return longest;
 }
 
 function findMatchAt(words, startIndex, table) {
-  const match = findLongestTerm(words, startIndex, "", table);
+  const match = findLongestTerm(words, startIndex, table.rootNode, table, false);
   if (match) {
     match.startIndex = startIndex;
     match.confidence = words[startIndex].confidence;
@@ -107,12 +115,10 @@ function hidesMatch(outerMatch, innerMatch) {
   return containsMatch(outerMatch, innerMatch) && !endsInGap;
 }
 
-/** Returns the longest match at `startIndex` and, if it has a gap, the longest one without. */
-function listMatchesAt(words, startIndex, table) {
-  const match = findMatchAt(words, startIndex, table);
-  if (!match) return [];
+/** Returns `match` and, if it has a gap, the longest match without one at the same position. */
+function addGaplessMatch(match, words, table) {
   const gaplessMatch =
-    match.gapIndex && findMatchAt(words, startIndex, { ...table, ignoresGaps: true });
+    match.gapIndex && findMatchAt(words, match.startIndex, { ...table, ignoresGaps: true });
   return gaplessMatch ? [match, gaplessMatch] : [match];
 }
 
@@ -121,7 +127,9 @@ export function findOverlappingMatches(words, table) {
   const matches = [];
   let openMatches = [];
   for (let startIndex = 0; startIndex < words.length; startIndex += 1) {
-    for (const match of listMatchesAt(words, startIndex, table)) {
+    const longestMatch = findMatchAt(words, startIndex, table);
+    if (!longestMatch) continue;
+    for (const match of addGaplessMatch(longestMatch, words, table)) {
       if (openMatches.some((outerMatch) => hidesMatch(outerMatch, match))) continue;
       matches.push(match);
       openMatches = [...openMatches.filter(({ endIndex }) => endIndex > startIndex), match];

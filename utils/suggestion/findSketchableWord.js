@@ -1,7 +1,7 @@
 import { loadWordData } from "../../locales/wordData.js";
 import { memoizeByKey } from "../common/memoizeByKey.js";
 import { analyzeLine } from "./analyzeLine.js";
-import { SETBACK_LIST_NAMES } from "./careRules.js";
+import { SETBACK_LIST_NAMES } from "./careLists.js";
 import { containsMatch, findMatches } from "./findMatches.js";
 import { getGrammar } from "./grammar.js";
 import { findNameMatches, isInsideLongerTerm } from "./ownSketchNames.js";

@@ -3,15 +3,11 @@ import { splitIntoBatches } from "../common/batches.js";
 import { memoizeByKey } from "../common/memoizeByKey.js";
 import { runSteps } from "../common/steps.js";
 import { listItemTerms } from "../search/drawingTerms.js";
-import {
-  CARE_LIST_NAMES,
-  CAUTION_LIST_NAMES,
-  EVIDENCE_LIST_NAMES,
-  IDENTITY_SLUGS
-} from "./careRules.js";
+import { CARE_LIST_NAMES, CAUTION_LIST_NAMES, EVIDENCE_LIST_NAMES } from "./careLists.js";
+import { IDENTITY_SLUGS } from "./drawingGroups.js";
 import { getGrammar } from "./grammar.js";
-import { TERMS_PER_STEP, TermTable } from "./TermTable.js";
-import { parseTerms, tokenize, WORD_JOINER } from "./tokenize.js";
+import { TermTable } from "./TermTable.js";
+import { parseTerms, splitList, tokenize, WORD_JOINER } from "./tokenize.js";
 import { CARE_FILLER_CLASS, FILLER_CLASS, listWordClasses } from "./wordClasses.js";
 import { createWordReader } from "./wordReader.js";
 
@@ -19,6 +15,8 @@ const NAME_WEIGHT = 1.1;
 const FIRST_TAG_WEIGHT = 1;
 const TAG_WEIGHT_STEP = 0.01;
 export const LEVEL_WEIGHTS = { direct: 0.95, related: 0.55, weak: 0.25, excluded: 0 };
+// A pattern with "{a,b}" expands to several terms.
+const PATTERNS_PER_STEP = 50;
 const SINGLE_WORD = /^[a-z]+$/;
 
 /** Returns the term that matches `tokens`. */
@@ -51,16 +49,26 @@ function addCues(table, slug, cuesByLevel = {}) {
   }
 }
 
-function addFlag(table, list, flagName) {
-  for (const term of parseTerms(list, table.grammar)) table.addTerm(term)[flagName] = true;
+/** Calls `visitTerm` with each term of `list`, in steps. */
+function* visitTerms(list, grammar, visitTerm) {
+  for (const patterns of splitIntoBatches(splitList(list), PATTERNS_PER_STEP)) {
+    yield;
+    parseTerms(patterns, grammar).forEach(visitTerm);
+  }
 }
 
-function restrictIdentityTerms(table, list) {
-  for (const term of parseTerms(list, table.grammar)) {
+function* addFlag(table, list, flagName) {
+  yield* visitTerms(list, table.grammar, (term) => {
+    table.addTerm(term)[flagName] = true;
+  });
+}
+
+function* restrictIdentityTerms(table, list) {
+  yield* visitTerms(list, table.grammar, (term) => {
     const entry = table.addTerm(term);
     const cues = Object.entries(entry.weights ?? {}).filter(([slug]) => IDENTITY_SLUGS.has(slug));
     Object.assign(entry, { isIdentity: true, weights: Object.fromEntries(cues) });
-  }
+  });
 }
 
 function* createCueTable(language, grammar) {
@@ -72,12 +80,12 @@ function* createCueTable(language, grammar) {
     addCues(table, item.slug, loadEmojiCues()[item.slug]);
     yield;
   }
-  restrictIdentityTerms(table, loadWordData(language, "care").identity);
-  addFlag(table, neutral, "isNeutral");
-  addFlag(table, loadWordData(language, "functionWords"), "isCommon");
-  addFlag(table, grammar.commonWords, "isCommon");
-  addFlag(table, grammar.negators.before, "negatesFollowing");
-  addFlag(table, grammar.negators.after, "negatesPreceding");
+  yield* restrictIdentityTerms(table, loadWordData(language, "care").identity);
+  yield* addFlag(table, neutral, "isNeutral");
+  yield* addFlag(table, loadWordData(language, "functionWords"), "isCommon");
+  yield* addFlag(table, grammar.commonWords, "isCommon");
+  yield* addFlag(table, grammar.negators.before, "negatesFollowing");
+  yield* addFlag(table, grammar.negators.after, "negatesPreceding");
   yield* table.addAliasesInSteps();
   return table;
 }
@@ -85,10 +93,7 @@ function* createCueTable(language, grammar) {
 function* createCareTable(care, listNames, grammar) {
   const table = new TermTable(grammar, CARE_FILLER_CLASS);
   for (const listName of listNames) {
-    for (const terms of splitIntoBatches(parseTerms(care[listName], grammar), TERMS_PER_STEP)) {
-      yield;
-      for (const term of terms) table.addTerm(term, { listName });
-    }
+    yield* visitTerms(care[listName], grammar, (term) => table.addTerm(term, { listName }));
   }
   yield* table.addAliasesInSteps();
   return table;
@@ -98,7 +103,9 @@ const indexesByLanguage = new Map();
 
 function* buildIndex(language) {
   const grammar = getGrammar(language);
+  yield;
   const care = loadWordData(language, "care");
+  yield;
   const cueTable = yield* createCueTable(language, grammar);
   const careTable = yield* createCareTable(care, CARE_LIST_NAMES, grammar);
   const cautionTable = yield* createCareTable(care, CAUTION_LIST_NAMES, grammar);
@@ -106,6 +113,7 @@ function* buildIndex(language) {
   // Separate, because one Korean word can have an `ordinary` stem and a `doubt` ending.
   const doubtTable = yield* createCareTable(care, ["doubt"], grammar);
   const memberTable = yield* createCareTable(care, ["member"], grammar);
+  yield;
   const readWords = createWordReader(grammar, listWordClasses(grammar, care), [
     cueTable,
     careTable,

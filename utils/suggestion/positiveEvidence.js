@@ -1,12 +1,11 @@
+import { hasCue } from "./hasCue.js";
 import { LEVEL_WEIGHTS } from "./languageIndex.js";
 import { splitList } from "./tokenize.js";
 import { CARE_FILLER_CLASS, END_CLASS, NUMBER_CLASS } from "./wordClasses.js";
 
 const PLEASANT_SLUGS = splitList("smile laugh calm excited grateful friends");
-const OCCASION_SLUGS = splitList("party balloons wedding");
-const SORROW_SLUGS = splitList("sad lonely broken-heart");
-const JOY_SLUGS = splitList("smile excited");
-const UPSET_SLUGS = [...SORROW_SLUGS, ...splitList("crying angry argument")];
+const CELEBRATION_SLUGS = splitList("party balloons wedding");
+const UPSET_SLUGS = splitList("sad lonely broken-heart crying angry argument");
 const UNPLEASANT_SLUGS = [...UPSET_SLUGS, "anxious", "stressed"];
 const RELATIVE_SLUGS = splitList("mother father grandparents family couple child boy");
 
@@ -16,22 +15,8 @@ const MINOR_TOKEN = /^(?:[ぁ-ゖー]|[a-z]{1,2})$/;
 const MAX_UNEXPLAINED_SHARE_IF_PLEASANT = 1 / 3;
 const UNSPACED_WORD_LENGTH = 2;
 
-function hasCue(cueMatches, slugs, minWeight = LEVEL_WEIGHTS.related) {
-  return cueMatches.some(
-    ({ entry: { weights }, isNegated }) =>
-      weights && !isNegated && slugs.some((slug) => weights[slug] >= minWeight)
-  );
-}
-
-/** Tests whether `cueMatches` name a sorrow or negate a joy: "lonely", "not happy". */
-export function hasSorrowCue(cueMatches) {
-  const negatesJoy = ({ entry: { weights }, isNegated }) =>
-    isNegated && JOY_SLUGS.some((slug) => weights?.[slug] >= LEVEL_WEIGHTS.direct);
-  return hasCue(cueMatches, SORROW_SLUGS, LEVEL_WEIGHTS.direct) || cueMatches.some(negatesJoy);
-}
-
 const isOccasionCue = ({ entry: { weights } }) =>
-  OCCASION_SLUGS.some((slug) => weights?.[slug] >= LEVEL_WEIGHTS.related);
+  CELEBRATION_SLUGS.some((slug) => weights?.[slug] >= LEVEL_WEIGHTS.related);
 
 const isWritingCue = ({ entry: { weights } }) => weights?.writing > (weights?.letter ?? 0);
 

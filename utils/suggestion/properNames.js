@@ -1,4 +1,4 @@
-import { IDENTITY_SLUGS } from "./careRules.js";
+import { IDENTITY_SLUGS } from "./drawingGroups.js";
 import { splitList, tokenize } from "./tokenize.js";
 
 const INNER_CAPITALIZED_WORD = /[^\s.!?] +(?=([A-ZÀ-Þ][a-zß-ÿœ]+))/g;
@@ -12,6 +12,7 @@ const NAMESAKE_SLUGS = splitList(`
 /** Returns the set of the tokens of `text` that are in title case and do not start a sentence. */
 export function findCapitalizedTokens(text, grammar) {
   const capitalizedWords = Array.from(text.matchAll(INNER_CAPITALIZED_WORD), ([, word]) => word);
+  if (capitalizedWords.length === 0) return new Set();
   return new Set(tokenize(capitalizedWords.join(" "), grammar));
 }
 
@@ -37,6 +38,7 @@ export function isBesideMember(match, memberMatches) {
 
 /** Makes a match neutral if it may be the name of a people: the bird in "Crow elder". */
 export function removePeopleNameCues(cueMatches, memberMatches) {
+  if (memberMatches.length === 0) return cueMatches;
   return cueMatches.map((match) =>
     isBesideMember(match, memberMatches) &&
     NAMESAKE_SLUGS.some((slug) => match.entry.weights?.[slug])

@@ -1,5 +1,6 @@
 import { analyzeLine } from "./analyzeLine.js";
-import { isDoubtfulHint, isSlugAllowed, listQuietCandidates } from "./careRules.js";
+import { isDoubtfulHint, isSlugAllowed } from "./careRules.js";
+import { listQuietCandidates } from "./careTopics.js";
 import { findCompletions } from "./findCompletions.js";
 import { addScore, scoreMatches } from "./scoreMatches.js";
 

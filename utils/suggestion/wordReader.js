@@ -3,6 +3,7 @@ import { memoizeByKey } from "../common/memoizeByKey.js";
 import { splitCompound } from "./compounds.js";
 import { addSimplifiedKeys, appendValue } from "./grammar.js";
 import { listSpellingVariants } from "./spellingVariants.js";
+import { splitSegments } from "./TermTable.js";
 import { parseTerms, simplifySpelling, splitTokens, SYMBOL, tokenize } from "./tokenize.js";
 import { END_CLASS, NUMBER_CLASS, UNKNOWN_CLASS } from "./wordClasses.js";
 import { listWordForms } from "./wordForms.js";
@@ -20,11 +21,9 @@ function createWord(text, readings, confidence) {
   };
 }
 
-function createReading(form, { length = 1, isEnding = false, isNegated = false } = {}) {
-  return { form, length, isEnding, isNegated };
+function createReading(form, grammar, { length = 1, isEnding = false, isNegated = false } = {}) {
+  return { form, segments: splitSegments(form, grammar), length, isEnding, isNegated };
 }
-
-const END_OF_LINE = createWord("", [createReading(END_CLASS)], 1);
 
 function indexClasses(wordClasses, grammar) {
   const classesByWord = new Map();
@@ -36,13 +35,20 @@ function indexClasses(wordClasses, grammar) {
   return classesByWord;
 }
 
+function hasTokensAt(words, wordIndex, tokens) {
+  for (let offset = 0; offset < tokens.length; offset += 1) {
+    if (words[wordIndex + offset]?.text !== tokens[offset]) return false;
+  }
+  return true;
+}
+
 /** Without spaces, an ending, an irregular form or a class member spans several tokens. */
 function createSequenceReader(grammar, classesByWord) {
   const sequencesByToken = new Map();
   function addSequence(text, form, options) {
     const tokens = splitTokens(text);
     if (tokens.length === 1 && !options) return;
-    const reading = createReading(form, { ...options, length: tokens.length });
+    const reading = createReading(form, grammar, { ...options, length: tokens.length });
     appendValue(sequencesByToken, tokens[0], { tokens, reading });
   }
   for (const [text, forms] of [...grammar.irregularForms, ...classesByWord]) {
@@ -53,15 +59,13 @@ function createSequenceReader(grammar, classesByWord) {
   }
 
   return (word, wordIndex, words) => {
-    const readings = sequencesByToken
-      .get(word.text)
-      ?.filter(({ tokens }) =>
-        tokens.every((token, offset) => words[wordIndex + offset]?.text === token)
-      )
+    const sequences = sequencesByToken.get(word.text);
+    if (!sequences) return word;
+    const readings = sequences
+      .filter(({ tokens }) => hasTokensAt(words, wordIndex, tokens))
       .map(({ reading }) => reading);
-    return readings
-      ? createWord(word.text, [...word.readings, ...readings], word.confidence)
-      : word;
+    if (readings.length === 0) return word;
+    return createWord(word.text, word.readings.concat(readings), word.confidence);
   };
 }
 
@@ -97,7 +101,7 @@ export function createWordReader(grammar, wordClasses, tables) {
   function readPart(part, confidence) {
     return createWord(
       part,
-      listForms(part).map((form) => createReading(form)),
+      listForms(part).map((form) => createReading(form, grammar)),
       confidence
     );
   }
@@ -108,7 +112,7 @@ export function createWordReader(grammar, wordClasses, tables) {
       if (token.length === 1 || word.readings.some(({ form }) => isKnown(form))) return [word];
       const resolution = resolveUnknownToken(token);
       if (!resolution)
-        return [createWord(token, [...word.readings, createReading(UNKNOWN_CLASS)], 1)];
+        return [createWord(token, [...word.readings, createReading(UNKNOWN_CLASS, grammar)], 1)];
       return resolution.parts.map((part) => ({
         ...readPart(part, resolution.confidence),
         typedWord: word
@@ -116,10 +120,11 @@ export function createWordReader(grammar, wordClasses, tables) {
     },
     new QuickLRU({ maxSize: MAX_CACHED_TOKEN_COUNT })
   );
+  const endOfLine = createWord("", [createReading(END_CLASS, grammar)], 1);
   const addSequences = grammar.hasSpaces ? null : createSequenceReader(grammar, classesByWord);
 
   return (text) => {
-    const words = [...tokenize(text, grammar).flatMap(readToken), END_OF_LINE];
+    const words = [...tokenize(text, grammar).flatMap(readToken), endOfLine];
     return addSequences ? words.map(addSequences) : words;
   };
 }

@@ -1,3 +1,4 @@
+import { analyzePhrase } from "./analyze-phrase.js";
 import { createCareMatch, hasQuietPicture, markQuietMatch, UNCLEAR_TOPIC } from "./care.js";
 import { restrictPhraseMatch } from "./caution.js";
 import { correctEnglishSegments } from "./english-segments.js";
@@ -54,7 +55,7 @@ export async function resolveWord(word, requestedTag, repository) {
   // A listed term is understood, whatever its words suggest.
   if (segments.length === 1) return markQuietMatch(match);
   if (topic === UNCLEAR_TOPIC && !hasQuietPicture(match)) return undefined;
-  const { language } = reading;
-  const restrictedMatch = restrictPhraseMatch(match, { word, segments, language, english });
+  const phrase = analyzePhrase({ word, segments, language: reading.language, english });
+  const restrictedMatch = restrictPhraseMatch(match, phrase);
   return restrictedMatch && markQuietMatch(restrictedMatch);
 }
