@@ -22,7 +22,7 @@ export default function ImportScreen() {
       <TopBar title={t`Import a diary`} />
       <ScrollView contentContainerStyle={styles.content}>
         <ImportIntro />
-        <SourceList />
+        <SourceList onChoose={chooseFile} />
       </ScrollView>
       <BottomActions buttons={[{ label: t`Choose a file`, icon: "folder", onPress: chooseFile }]} />
     </Screen>

@@ -30,10 +30,16 @@ export default function DateOrderDialog({ question: { dateText, text, choices },
           {dateText}
         </AppText>
         {text !== "" && (
-          <EntryLine text={text} variant="handwritingSmall" isCentered numberOfLines={2} />
+          <EntryLine
+            text={text}
+            variant="handwritingSmall"
+            isCentered
+            numberOfLines={2}
+            maxScale={1.25}
+          />
         )}
       </View>
-      <AppText variant="caption" color="textSecondary" isCentered>
+      <AppText variant="caption" color="textSecondary" isCentered maxScale={1.25}>
         {t`The file's other dates will be read the same way.`}
       </AppText>
     </Dialog>

@@ -13,8 +13,9 @@ import EntryLine from "../common/EntryLine";
 import Stepper from "../common/Stepper";
 
 const CARD_PADDING = 4;
-const ROW_HEIGHT = 60;
-const SKETCH_SIZE = 38;
+// A row leaves a gap under its numbers, so that each belongs clearly to the sketch above it.
+const REGULAR_GRID = { rowHeight: 65, sketchSize: 38 };
+const NARROW_GRID = { rowHeight: 62, sketchSize: 35 };
 
 /** One of the `months` of listPreviewMonths as it will look, with its first day's line. */
 export default function PreviewMonth({ months, initialIndex }) {
@@ -22,6 +23,7 @@ export default function PreviewMonth({ months, initialIndex }) {
   const styles = useStyles();
   const { width, isNarrow } = useSafeFrame();
   const margin = isNarrow ? 8 : SCREEN_PADDING;
+  const { rowHeight, sketchSize } = isNarrow ? NARROW_GRID : REGULAR_GRID;
   const { formatMonthAndYear, formatShortDay } = useDateFormat();
   const [index, setIndex] = useState(initialIndex);
   const { month, days } = months[index];
@@ -29,7 +31,7 @@ export default function PreviewMonth({ months, initialIndex }) {
   const daysByDate = new Map(days.map((day) => [day.entry.date, day]));
 
   const renderDay = (date) => (
-    <DayCell date={date} {...daysByDate.get(date)} sketchSize={SKETCH_SIZE} />
+    <DayCell date={date} {...daysByDate.get(date)} sketchSize={sketchSize} />
   );
 
   return (
@@ -57,8 +59,8 @@ export default function PreviewMonth({ months, initialIndex }) {
           month={month}
           daysByDate={daysByDate}
           width={Math.floor(width - 2 * (margin + CARD_PADDING))}
-          rowHeight={ROW_HEIGHT}
-          sketchSize={SKETCH_SIZE}
+          rowHeight={rowHeight}
+          sketchSize={sketchSize}
           renderDay={renderDay}
         />
       </View>

@@ -3,11 +3,12 @@ import { StyleSheet, View } from "react-native";
 import { APP_NAMES } from "../../constants/importFormats";
 import { getLibrarySketch, toLibraryId } from "../../utils/sketch/library";
 import AppText from "../common/AppText";
+import Touchable from "../common/Touchable";
 import SettingsSection from "../Settings/SettingsSection";
 import PencilSketch from "../Sketch/PencilSketch";
 
-/** The apps that can be imported, and which of their exports to choose. */
-export default function SourceList() {
+/** The apps that can be imported, and which of their exports to choose. A row calls `onChoose`. */
+export default function SourceList({ onChoose }) {
   const { t } = useLingui();
   const sources = [
     { slug: "smile", name: APP_NAMES["daylio-csv"], hint: t`Its CSV export, or a .daylio backup` },
@@ -20,7 +21,12 @@ export default function SourceList() {
   return (
     <SettingsSection title={t`Which file?`}>
       {sources.map(({ slug, name, hint }) => (
-        <View key={slug} accessible style={styles.row}>
+        <Touchable
+          key={slug}
+          accessibilityHint={t`Choose a file`}
+          onPress={onChoose}
+          style={styles.row}
+        >
           <PencilSketch sketch={getLibrarySketch(toLibraryId(slug))} size={40} />
           <View style={styles.texts}>
             <AppText>{name}</AppText>
@@ -28,7 +34,7 @@ export default function SourceList() {
               {hint}
             </AppText>
           </View>
-        </View>
+        </Touchable>
       ))}
     </SettingsSection>
   );

@@ -37,6 +37,13 @@ async function answerQuestionsAndImport() {
   await pressAndWait(IMPORT_BUTTON);
 }
 
+test("a tap on an app's row opens the file picker", async () => {
+  const { backupFiles } = await launchImport();
+  backupFiles.pick.mockResolvedValue(createMemoryFile(TWO_DAYS));
+  await pressAndWait(/^Daylio/);
+  expect(screen.getByText("From Daylio")).toBeOnTheScreen();
+});
+
 test.each(Object.entries(expectedDaysBySample))(
   "%s gives its expected days",
   async (name, expectedDays) => {
