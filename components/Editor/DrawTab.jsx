@@ -1,5 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import { Keyboard, Platform, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCREEN_PADDING } from "../../constants/layout";
 import useLayoutSize from "../../hooks/common/useLayoutSize";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
@@ -19,6 +20,7 @@ const CANVAS_MARGIN = SCREEN_PADDING + (Platform.OS === "android" ? 16 : 0);
 export default function DrawTab({ editor, picker, onFieldFocus, onConfirm }) {
   const { t } = useLingui();
   const { width } = useSafeFrame();
+  const { bottom } = useSafeAreaInsets();
   const [area, handleLayout] = useLayoutSize({ width: width - 2 * CANVAS_MARGIN, height: width });
   const canvasSize = Math.floor(Math.max(MIN_CANVAS_SIZE, Math.min(area.width, area.height)));
   const { draft, sketch, drawnSketch } = editor;
@@ -35,7 +37,7 @@ export default function DrawTab({ editor, picker, onFieldFocus, onConfirm }) {
   }
 
   return (
-    <View style={styles.tab}>
+    <View style={[styles.tab, bottom === 0 && styles.tabAtScreenEdge]}>
       <View style={styles.canvasArea} onLayout={handleLayout}>
         <Card radius="large" style={styles.card}>
           {isBlank && (
@@ -93,7 +95,8 @@ export default function DrawTab({ editor, picker, onFieldFocus, onConfirm }) {
 }
 
 const styles = StyleSheet.create({
-  tab: { flex: 1, gap: 8, paddingBottom: 8 },
+  tab: { flex: 1, gap: 4 },
+  tabAtScreenEdge: { paddingBottom: 6 },
   canvasArea: {
     flex: 1,
     minHeight: MIN_CANVAS_SIZE,

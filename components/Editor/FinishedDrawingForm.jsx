@@ -2,13 +2,15 @@ import { useLingui } from "@lingui/react/macro";
 import { StyleSheet, View } from "react-native";
 import { RADII, SCREEN_PADDING } from "../../constants/layout";
 import { MAX_LABEL_LENGTH } from "../../constants/limits";
+import useKeyboardVisible from "../../hooks/common/useKeyboardVisible";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
 import LimitedTextField from "./LimitedTextField";
 
-/** Replaces the toolbar after Done. */
+/** Replaces the toolbar after Done. Above the keyboard there is room only for the field. */
 export default function FinishedDrawingForm({ name, onChangeName, onFieldFocus, onKeepDrawing }) {
   const { t } = useLingui();
+  const isKeyboardVisible = useKeyboardVisible();
   return (
     <View style={styles.form}>
       <LimitedTextField
@@ -19,22 +21,26 @@ export default function FinishedDrawingForm({ name, onChangeName, onFieldFocus, 
         onChangeText={onChangeName}
         onFocus={onFieldFocus}
       />
-      <AppText variant="caption" color="textSecondary" isCentered maxScale={1.25}>
-        {t`Write its name in a line to use it again.`}
-      </AppText>
-      <Button
-        label={t`Keep drawing`}
-        icon="edit-2"
-        variant="secondary"
-        isCompact
-        onPress={onKeepDrawing}
-        style={styles.button}
-      />
+      {!isKeyboardVisible && (
+        <>
+          <AppText variant="caption" color="textSecondary" isCentered maxScale={1.25}>
+            {t`Write its name in a line to use it again.`}
+          </AppText>
+          <Button
+            label={t`Keep drawing`}
+            icon="edit-2"
+            variant="secondary"
+            isCompact
+            onPress={onKeepDrawing}
+            style={styles.button}
+          />
+        </>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  form: { gap: 6, paddingHorizontal: SCREEN_PADDING },
+  form: { gap: 6, paddingVertical: 4, paddingHorizontal: SCREEN_PADDING },
   button: { marginTop: 2, borderRadius: RADII.small }
 });

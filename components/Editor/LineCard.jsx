@@ -16,7 +16,7 @@ import MoodPicker from "./MoodPicker";
 
 // Most lines fit `minRows`, so the suggestions rarely move while typing. A longer line makes the
 // field grow, up to `maxRows` where the keyboard or the canvas needs the room.
-const COMPACT_LAYOUT = { variant: "handwritingSmall", lineHeight: 24, minRows: 2, sketchSize: 48 };
+const COMPACT_LAYOUT = { variant: "handwritingSmall", lineHeight: 24, minRows: 2, sketchSize: 44 };
 const LAYOUTS = {
   regular: { variant: "handwriting", lineHeight: 27, minRows: 3, sketchSize: 76 },
   compact: COMPACT_LAYOUT,
@@ -55,7 +55,7 @@ export default function LineCard({
 
   return (
     <Card style={styles[layout]}>
-      <View style={[styles.lineRow, layout === "singleRow" && styles.centeredRow]}>
+      <View style={[styles.lineRow, layout !== "regular" && styles.centeredRow]}>
         <ChosenSketch sketch={sketch} size={sketchSize} />
         <TextInput
           ref={inputRef}

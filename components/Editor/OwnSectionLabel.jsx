@@ -4,6 +4,7 @@ import { TOUCH_TARGET_SIZE } from "../../constants/layout";
 import AppText from "../common/AppText";
 import Touchable from "../common/Touchable";
 import SectionLabel from "./SectionLabel";
+import { TILE_GAP } from "./Tile";
 
 /** The title of "Yours", with the button that expands it from one row to all of the user's sketches. */
 export default function OwnSectionLabel({ isEmpty, canExpand, isExpanded, onChangeExpanded }) {
@@ -37,10 +38,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "flex-end", justifyContent: "space-between" },
   button: {
     height: TOUCH_TARGET_SIZE,
+    // Reaches into the gap above, so that this title is as high as the others.
+    marginTop: -TILE_GAP,
     justifyContent: "flex-end",
     paddingLeft: 16,
     paddingRight: 4,
-    paddingBottom: 7
+    paddingBottom: 6
   },
   hint: { paddingHorizontal: 3, paddingBottom: 12 }
 });

@@ -21,5 +21,5 @@ function SectionLabel({ section }) {
 export default memo(SectionLabel);
 
 const styles = StyleSheet.create({
-  label: { paddingTop: 2, paddingBottom: 4 }
+  label: { paddingTop: 8, paddingBottom: 4 }
 });

@@ -51,7 +51,7 @@ export default function StrokeWidthPicker({ tool, onChange, isCollapsible, style
         <RoundOption
           key={width}
           label={label}
-          isSelected={width === tool.width}
+          isSelected={tool.mode === "pencil" && width === tool.width}
           onPress={() => chooseWidth(width)}
         >
           <StrokeSample color={tool.color} width={width} />

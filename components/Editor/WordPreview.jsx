@@ -9,7 +9,15 @@ import IconButton from "../common/IconButton";
 import AnimatedSketch from "../Sketch/AnimatedSketch";
 import PencilSketch from "../Sketch/PencilSketch";
 
-export default function WordPreview({ word, sketch, isLoading, isRepeat, sketchSize, onDrawOn }) {
+export default function WordPreview({
+  word,
+  sketch,
+  isLoading,
+  isRepeat,
+  hasError,
+  sketchSize,
+  onDrawOn
+}) {
   const { t } = useLingui();
   const colors = useColors();
 
@@ -33,7 +41,7 @@ export default function WordPreview({ word, sketch, isLoading, isRepeat, sketchS
             size={sketchSize}
             testID="word-sketch"
           />
-          <EntryLine text={word} maxScale={1.5} style={styles.word} />
+          <EntryLine text={word} maxScale={1.25} style={styles.word} />
           {isRepeat && (
             <AppText variant="caption" color="textSecondary" isCentered>
               {t`No more new pictures, so they now repeat.`}
@@ -54,10 +62,12 @@ export default function WordPreview({ word, sketch, isLoading, isRepeat, sketchS
           sketch={getLibrarySketch(toLibraryId("writing"))}
           size={Math.floor(sketchSize / 2)}
         />
-        <AppText variant="handwriting" color="textSecondary" isCentered>
-          {t`Any word can be a drawing`}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" isCentered>
+        {!hasError && (
+          <AppText variant="handwriting" color="textSecondary" isCentered maxScale={1.25}>
+            {t`Any word can be a drawing`}
+          </AppText>
+        )}
+        <AppText variant="caption" color="textSecondary" isCentered maxScale={1.5}>
           {t`Only that word leaves your phone, never your line.`}
         </AppText>
       </>
@@ -72,7 +82,14 @@ export default function WordPreview({ word, sketch, isLoading, isRepeat, sketchS
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 4, padding: 12 },
+  card: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 4,
+    paddingHorizontal: 12,
+    paddingVertical: 6
+  },
   word: { textAlign: "center" },
   drawOnButton: { position: "absolute", top: 8, right: 8 }
 });

@@ -41,7 +41,10 @@ export default function WordTab({ picker, onFieldFocus, onConfirm }) {
 
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        contentContainerStyle={[styles.content, !preview && styles.contentWithoutActions]}
+        keyboardShouldPersistTaps="handled"
+      >
         <View style={styles.form}>
           <LimitedTextField
             label={t`Type any word`}
@@ -63,13 +66,19 @@ export default function WordTab({ picker, onFieldFocus, onConfirm }) {
           />
         </View>
         {message && (
-          <Notice icon={isOnline ? "alert-circle" : "wifi-off"} variant="label" message={message} />
+          <Notice
+            icon={isOnline ? "alert-circle" : "wifi-off"}
+            variant="label"
+            message={message}
+            maxScale={1.5}
+          />
         )}
         <WordPreview
           word={word}
           sketch={preview}
           isRepeat={isRepeat}
           isLoading={isLoading}
+          hasError={Boolean(message)}
           sketchSize={Math.floor(height * (isCompact ? 0.24 : 0.32))}
           onDrawOn={() => picker.drawOnSketch(preview)}
         />
@@ -99,6 +108,7 @@ export default function WordTab({ picker, onFieldFocus, onConfirm }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: 10, paddingHorizontal: SCREEN_PADDING, paddingBottom: 4 },
+  contentWithoutActions: { paddingBottom: 12 },
   form: { flexDirection: "row", gap: 8 },
   field: { flex: 1 },
   submit: { borderRadius: RADII.small }

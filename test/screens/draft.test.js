@@ -191,6 +191,12 @@ test("adding today asks about another day's draft instead of opening it", async 
   expect(screen.getByText("Another day is unfinished")).toBeOnTheScreen();
 });
 
+test("the question about a draft names its date", async () => {
+  const services = await killWithDraft();
+  await launchApp({ services, time: "2026-10-23T21:00", url: "/editor?date=2026-10-05" });
+  expect(screen.getByText("Thursday, October 22, 2026")).toBeOnTheScreen();
+});
+
 test("a link to the editor shows the draft after the lock, without asking to discard it", async () => {
   const services = await startDraft({ diary: { settings: { lockOn: true } } });
   await advanceTime(1000);

@@ -93,6 +93,12 @@ describe("fill and eraser", () => {
     expect(screen.getByText("Tap inside a closed shape to colour it")).toBeOnTheScreen();
   });
 
+  test("no pencil width is selected while the eraser is", async () => {
+    await openTab("Draw");
+    await chooseOption("Eraser");
+    expect(screen.getByRole("radio", { name: "Medium pencil" })).not.toBeChecked();
+  });
+
   test("the eraser removes an earlier stroke and keeps the later one", async () => {
     await openTab("Draw");
     await drawStroke(V_STROKE);

@@ -23,6 +23,14 @@ test("while a word is typed, the line makes room and Save stays", async () => {
   expect(screen.getByRole("button", { name: "Save" })).toBeOnTheScreen();
 });
 
+test("the name of a finished drawing is the last control above the keyboard", async () => {
+  await openTab("Draw");
+  await drawStroke(V_STROKE);
+  await pressControl("Done");
+  expect(screen.getByLabelText("Name it, if you like")).toBeOnTheScreen();
+  expect(screen.queryByText("Keep drawing")).toBeNull();
+});
+
 test("the pencil widths open from one button", async () => {
   const services = await openTab("Draw");
   await pressControl("Pencil width");

@@ -63,6 +63,11 @@ test.each([
   expect(screen.getByText(message)).toBeOnTheScreen();
 });
 
+test("a refused word is not followed by the promise that any word works", async () => {
+  await sketchWord("xyzzy");
+  expect(screen.queryByText("Any word can be a drawing")).toBeNull();
+});
+
 test("the spinner gives way to a message after 15 s", async () => {
   await openTab("Word");
   await typeText("Type any word", "slow");

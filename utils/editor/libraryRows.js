@@ -2,7 +2,7 @@
 // `{ sketchId }`, with `label` and the `date` of its last use if it is one of the user's sketches.
 import { splitIntoBatches } from "../common/batches";
 import { searchLibrary, searchOwnSketches } from "../search/searchLibrary";
-import { getLibrarySketch, libraryItems, toLibraryId } from "../sketch/library";
+import { getLibrarySketch, isLibraryId, libraryItems, toLibraryId } from "../sketch/library";
 
 export const TILES_PER_ROW = 4;
 
@@ -28,10 +28,11 @@ export function createSection(section, tiles) {
   return [{ key: section, section }, ...createTileRows(section, tiles)];
 }
 
+/** Without a library drawing, "Recent" would only repeat the first row of "Yours". */
 export function listRecentRows(recentEntries, ownSketches) {
   const sketchIds = [...new Set(recentEntries.map((entry) => entry.sketchId))];
   const tiles = listTiles(sketchIds, ownSketches).slice(0, TILES_PER_ROW);
-  return tiles.length > 0 ? createSection("recent", tiles) : [];
+  return tiles.some((tile) => isLibraryId(tile.sketchId)) ? createSection("recent", tiles) : [];
 }
 
 export function listCategoryRows() {

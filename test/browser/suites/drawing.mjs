@@ -142,6 +142,12 @@ test("the canvas stays where it is when midnight passes", async (context) => {
   assert.deepEqual(await canvas.boundingBox(), box);
 });
 
+test("on a 390 x 844 phone the canvas is as wide as the tabs above it", async (context) => {
+  const { page, canvas } = await openCanvas(context, PHONES.regular);
+  const tabsBox = await page.getByRole("tablist").boundingBox();
+  assert.equal((await canvas.boundingBox()).width, tabsBox.width);
+});
+
 test("a 320 x 568 phone has a full-width canvas and 44 pt tools on the screen", async (context) => {
   const { page, canvas } = await openCanvas(context, PHONES.small);
   assert.ok((await canvas.boundingBox()).width >= 280);
