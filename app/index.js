@@ -39,7 +39,7 @@ export default function MonthScreen() {
         previous={previousMonth}
         next={nextMonth}
         onChange={showMonth}
-        renderPage={(key) => <MonthPage month={key} showsMemory={!hasStatusCard} />}
+        renderPage={(key) => <MonthPage month={key} hasStatusCard={hasStatusCard} />}
         testID="month-pager"
       />
       <View

@@ -1,7 +1,9 @@
 import { useLingui } from "@lingui/react/macro";
 import { StyleSheet } from "react-native";
+import { SCREEN_PADDING } from "../../constants/layout";
 import { useDateFormat } from "../../contexts/CalendarContext";
 import { useStoredState } from "../../contexts/StorageContext";
+import useSafeFrame from "../../hooks/common/useSafeFrame";
 import useMonthRange from "../../hooks/diary/useMonthRange";
 import { getYear, shiftMonth } from "../../utils/dates/dates";
 import { getPeriodType } from "../../utils/dates/periods";
@@ -14,6 +16,7 @@ import Stepper from "../common/Stepper";
 export function PeriodStepper({ period, onChange }) {
   const { t } = useLingui();
   const { formatMonthAndYear } = useDateFormat();
+  const { isNarrow } = useSafeFrame();
   const { firstMonth, lastMonth } = useMonthRange();
   if (getPeriodType(period) === "year") {
     return <YearStepper year={getYear(period)} onChange={(year) => onChange(String(year))} />;
@@ -26,11 +29,11 @@ export function PeriodStepper({ period, onChange }) {
       onNext={period < lastMonth ? () => onChange(shiftMonth(period, 1)) : null}
     >
       <AppText
-        variant="handwritingSmall"
+        variant={isNarrow ? "handwritingSmall" : "handwriting"}
         role="heading"
         maxScale={1}
         isCentered
-        style={styles.month}
+        style={isNarrow ? styles.narrowMonth : styles.month}
       >
         {formatMonthAndYear(period)}
       </AppText>
@@ -60,6 +63,7 @@ export function PeriodTypeControl({ period, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  month: { width: 124 },
-  typeControl: { width: 272, alignSelf: "center" }
+  month: { width: 172 },
+  narrowMonth: { width: 124 },
+  typeControl: { marginHorizontal: SCREEN_PADDING }
 });

@@ -6,6 +6,7 @@ import { useDateFormat } from "../../contexts/CalendarContext";
 import { createThemedStyles, useColors } from "../../contexts/ThemeContext";
 import { openDay, openEditor } from "../../hooks/common/navigation";
 import useEntryDescription from "../../hooks/diary/useEntryDescription";
+import { DAYS_PER_WEEK } from "../../utils/dates/dates";
 import Icon from "../common/Icon";
 import Touchable from "../common/Touchable";
 import AnimatedSketch from "../Sketch/AnimatedSketch";
@@ -89,7 +90,13 @@ function DayCell({
 export default memo(DayCell);
 
 const useStyles = createThemedStyles((colors) => ({
-  cell: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: 14 },
+  // With flex 1, the border of today would widen its cell and move the week off its dabs.
+  cell: {
+    width: `${100 / DAYS_PER_WEEK}%`,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 14
+  },
   today: { borderWidth: 1.5, borderColor: colors.highlight },
   emptyToday: { backgroundColor: colors.primaryContainer },
   // Touchable makes this translucent, which dims the sketch behind the cell.

@@ -8,7 +8,7 @@ import { createThemedStyles } from "../../contexts/ThemeContext";
 import useMonthRange from "../../hooks/diary/useMonthRange";
 import { getMonth, getYear, listMonthsOfYear } from "../../utils/dates/dates";
 import AppText from "../common/AppText";
-import ChoiceDialog from "../common/ChoiceDialog";
+import Dialog from "../common/Dialog";
 import Touchable from "../common/Touchable";
 import YearStepper from "./YearStepper";
 
@@ -21,6 +21,7 @@ export default function MonthChooser({ month: selectedMonth, onClose }) {
   const { lastMonth } = useMonthRange();
   const entryMonths = useStoredState((state) => state.months);
   const [year, setYear] = useState(getYear(selectedMonth));
+  const dismiss = () => onClose(null);
 
   function renderMonth(month) {
     const isSelected = month === selectedMonth;
@@ -49,14 +50,17 @@ export default function MonthChooser({ month: selectedMonth, onClose }) {
   }
 
   return (
-    <ChoiceDialog
+    <Dialog
       title={t`Go to a month`}
-      actions={[{ label: t`Back to today`, value: getMonth(today) }]}
-      onClose={onClose}
+      actions={[
+        { label: t`Back to today`, variant: "secondary", onPress: () => onClose(getMonth(today)) },
+        { label: t`Cancel`, variant: "plain", onPress: dismiss }
+      ]}
+      onDismiss={dismiss}
     >
       <YearStepper year={year} onChange={setYear} />
       <View style={styles.grid}>{listMonthsOfYear(year).map(renderMonth)}</View>
-    </ChoiceDialog>
+    </Dialog>
   );
 }
 

@@ -9,8 +9,8 @@ import MonthSketches from "./MonthSketches";
 const WEEKDAY_ROW_HEIGHT = 32;
 
 /**
- * Weekday names above the weeks of `month`. `renderDay(date)` returns a cell with flex 1, which leaves
- * `sketchSize` above its number: MonthSketches draws the days of `daysByDate` behind the cells.
+ * Weekday names above the weeks of `month`. `renderDay(date)` returns a cell one column wide, which
+ * leaves `sketchSize` above its number: MonthSketches draws `daysByDate` behind the cells.
  */
 export default function MonthGrid({ renderDay, ...sketchesProps }) {
   const { month, daysByDate, width, rowHeight } = sketchesProps;

@@ -11,7 +11,7 @@ import Card from "../common/Card";
 import ReadErrorView from "../common/ReadErrorView";
 import DamageNotice from "./DamageNotice";
 import DayCell from "./DayCell";
-import { DAY_NUMBER_HEIGHT } from "./DayNumber";
+import { useDayNumberHeight } from "./DayNumber";
 import MonthGrid from "./MonthGrid";
 import OnThisDay from "./OnThisDay";
 
@@ -19,39 +19,41 @@ const CARD_PADDING = 4;
 // The remaining gap shows that a number belongs to the sketch above it, not the one below.
 const SKETCH_FILL_RATIO = 0.9;
 // `heightRatio` is the grid's share of the screen. An empty grid leaves room for the prompt, and
-// a tall one takes the room of the memory.
+// a tall one takes the room of the memory or the status card.
 const TALL_GRID = { heightRatio: 0.6, minRowHeight: 50 };
 const FILLED_GRID = { heightRatio: 0.5, minRowHeight: 50 };
 const EMPTY_GRID = { heightRatio: 0.41, minRowHeight: TOUCH_TARGET_SIZE };
 
-function computeLayout({ width, height }, { heightRatio, minRowHeight }, weekCount) {
+function computeLayout({ width, height }, { heightRatio, minRowHeight }, weekCount, numberHeight) {
   // A narrow screen gives up its margins so that each column stays a full touch target.
   const spareWidth = width - DAYS_PER_WEEK * TOUCH_TARGET_SIZE - 2 * CARD_PADDING;
   const margin = Math.max(0, Math.min(SCREEN_PADDING, spareWidth / 2));
   const gridWidth = Math.floor(width - 2 * (margin + CARD_PADDING));
   const rowHeight = Math.max(minRowHeight, (height * heightRatio) / weekCount);
   const sketchSize = Math.floor(
-    Math.min(gridWidth / DAYS_PER_WEEK - 2, (rowHeight - DAY_NUMBER_HEIGHT) * SKETCH_FILL_RATIO)
+    Math.min(gridWidth / DAYS_PER_WEEK - 2, (rowHeight - numberHeight) * SKETCH_FILL_RATIO)
   );
   return { margin, gridWidth, rowHeight, sketchSize };
 }
 
-/** The card of one month. With `showsMemory`, the current month has "On this day" below it. */
-function MonthPage({ month, showsMemory }) {
+/** The card of one month. Unless `hasStatusCard`, the current month has "On this day" below it. */
+function MonthPage({ month, hasStatusCard }) {
   const today = useToday();
   const { firstWeekday } = useDateFormat();
   const frame = useSafeFrame();
   const isDiaryEmpty = useIsDiaryEmpty();
+  const numberHeight = useDayNumberHeight();
   const scrollViewRef = useRef(null);
   const { data, error, refetch } = useMonthQuery(month);
   // Only a sketch that is saved while the month is on screen draws itself.
   const animatedDates = useChangedDates(data?.daysByDate);
   const isCurrentMonth = month === getMonth(today);
-  const filledGrid = isCurrentMonth || frame.isCompact ? FILLED_GRID : TALL_GRID;
+  const filledGrid = isCurrentMonth || hasStatusCard || frame.isCompact ? FILLED_GRID : TALL_GRID;
   const { margin, gridWidth, rowHeight, sketchSize } = computeLayout(
     frame,
     isDiaryEmpty ? EMPTY_GRID : filledGrid,
-    listWeeks(month, firstWeekday).length
+    listWeeks(month, firstWeekday).length,
+    numberHeight
   );
 
   const renderDay = (date) =>
@@ -72,10 +74,10 @@ function MonthPage({ month, showsMemory }) {
     <ScrollView
       ref={scrollViewRef}
       alwaysBounceVertical={false}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingHorizontal: margin }]}
     >
-      {data?.isDamaged && <DamageNotice scope="month" style={styles.notice} />}
-      <Card radius="large" style={[styles.card, { marginHorizontal: margin }]}>
+      {data?.isDamaged && <DamageNotice scope="month" />}
+      <Card radius="large" style={styles.card}>
         <MonthGrid
           month={month}
           daysByDate={data?.daysByDate}
@@ -86,7 +88,7 @@ function MonthPage({ month, showsMemory }) {
           renderDay={renderDay}
         />
       </Card>
-      {showsMemory && isCurrentMonth && (
+      {!hasStatusCard && isCurrentMonth && (
         <OnThisDay onExpanded={({ y }) => scrollViewRef.current.scrollTo({ y })} />
       )}
     </ScrollView>
@@ -97,6 +99,5 @@ export default memo(MonthPage);
 
 const styles = StyleSheet.create({
   content: { gap: 12, paddingTop: 4, paddingBottom: 8 },
-  notice: { marginHorizontal: SCREEN_PADDING },
   card: { paddingHorizontal: CARD_PADDING, paddingVertical: 8 }
 });

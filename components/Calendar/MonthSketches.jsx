@@ -6,10 +6,10 @@ import { DAYS_PER_WEEK, listWeeks } from "../../utils/dates/dates";
 import { renderNumberDabs } from "../../utils/sketch/dab";
 import { renderHatchedGrid } from "../../utils/sketch/renderHatchedGrid";
 import SketchSvg from "../Sketch/SketchSvg";
-import { DAY_NUMBER_HEIGHT, useDayNumberLineHeight } from "./DayNumber";
+import { useDayNumberHeight } from "./DayNumber";
 
-const DAB_WIDTH_RATIO = 2 / 3;
-const DAB_HEIGHT = DAY_NUMBER_HEIGHT + 1;
+// A dab grows with its number, which is dark in both themes and unreadable beside the dab.
+const DAB_MARGIN = { x: 8, y: 0.5 };
 // Handwritten digits lean to the right and sit low in their line.
 const DAB_OFFSET = { x: 1.5, y: 0.5 };
 
@@ -20,10 +20,11 @@ const DAB_OFFSET = { x: 1.5, y: 0.5 };
 function MonthSketches({ month, daysByDate, excludedDates, width, rowHeight, sketchSize }) {
   const palette = usePalette();
   const { firstWeekday } = useDateFormat();
-  const numberLineHeight = useDayNumberLineHeight();
+  const numberHeight = useDayNumberHeight();
   const weeks = listWeeks(month, firstWeekday);
   const columnWidth = width / DAYS_PER_WEEK;
-  const dabWidth = columnWidth * DAB_WIDTH_RATIO;
+  const dabHeight = numberHeight + 2 * DAB_MARGIN.y;
+  const dabWidth = numberHeight + 2 * DAB_MARGIN.x;
   const sketchCells = [];
   const dabCells = [];
 
@@ -37,14 +38,14 @@ function MonthSketches({ month, daysByDate, excludedDates, width, rowHeight, ske
       dabCells.push({
         mood: day.entry.mood,
         left: centerX - dabWidth / 2 + DAB_OFFSET.x,
-        top: centerY + (sketchSize - DAB_HEIGHT) / 2 + DAB_OFFSET.y
+        top: centerY + (sketchSize - dabHeight) / 2 + DAB_OFFSET.y
       });
       if (!day.sketch || excludedDates?.has(date)) return;
       sketchCells.push({
         sketch: day.sketch,
         date,
         left: centerX - sketchSize / 2,
-        top: centerY - (sketchSize + numberLineHeight) / 2,
+        top: centerY - (sketchSize + numberHeight) / 2,
         testID: `sketch-${date}`
       });
     })
@@ -54,7 +55,7 @@ function MonthSketches({ month, daysByDate, excludedDates, width, rowHeight, ske
   return (
     <View style={styles.frame}>
       <SketchSvg
-        fillPaths={[...renderNumberDabs(dabCells, dabWidth, DAB_HEIGHT, palette), ...fillPaths]}
+        fillPaths={[...renderNumberDabs(dabCells, dabWidth, dabHeight, palette), ...fillPaths]}
         linePaths={linePaths}
         width={width}
         height={Math.ceil(rowHeight * weeks.length)}

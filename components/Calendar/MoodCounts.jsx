@@ -11,7 +11,7 @@ import { VIEW_SIZE, transformPath } from "../../utils/sketch/viewBox";
 import AppText from "../common/AppText";
 import SketchSvg from "../Sketch/SketchSvg";
 
-const FACE_SIZE = 25;
+const FACE_SIZE = 22;
 const FACE_GAP = 3;
 
 /** Returns the paths of the face of `mood` in points, starting at `left`. */

@@ -2,7 +2,6 @@ import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { useState } from "react";
 import { View } from "react-native";
-import { SCREEN_PADDING } from "../../constants/layout";
 import { useToday } from "../../contexts/CalendarContext";
 import { createThemedStyles } from "../../contexts/ThemeContext";
 import { useMemoriesQuery } from "../../hooks/diary/diaryQueries";
@@ -59,7 +58,7 @@ export default function OnThisDay({ onExpanded }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  list: { gap: 10, paddingHorizontal: SCREEN_PADDING },
+  list: { gap: 10 },
   expandButton: {
     width: 72,
     alignItems: "center",

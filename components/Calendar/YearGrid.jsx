@@ -15,9 +15,19 @@ import MiniMonth from "./MiniMonth";
 const ROW_COUNT = 4;
 // Three months in a row leave two gutters, each wider than a day.
 const MONTH_WIDTH_RATIO = 0.3;
-// Spare height goes between the months, not between their weeks.
+const MONTH_GAP = 8;
 const MAX_ROW_ASPECT_RATIO = 1.15;
 const MONTH_NAME_HEIGHT = TEXT_STYLES.handwritingSmall.lineHeight;
+
+/** Spare height first separates a sixth week from the next month's name, and then the weeks. */
+function computeRowHeight(weeksHeight, columnWidth) {
+  const squareRowHeight = Math.min(weeksHeight / MAX_WEEK_COUNT, columnWidth);
+  const spacedRowHeight = Math.min(
+    (weeksHeight - MONTH_GAP) / MAX_WEEK_COUNT,
+    columnWidth * MAX_ROW_ASPECT_RATIO
+  );
+  return Math.max(squareRowHeight, spacedRowHeight);
+}
 
 /**
  * Twelve months fitted into `width` by `height`. `mode` is "drawings" or "feelings". With
@@ -39,10 +49,7 @@ export default function YearGrid({
   const monthWidth = Math.floor(width * MONTH_WIDTH_RATIO);
   const monthHeight = Math.floor(height / ROW_COUNT);
   const columnWidth = monthWidth / DAYS_PER_WEEK;
-  const rowHeight = Math.min(
-    (monthHeight - MONTH_NAME_HEIGHT) / MAX_WEEK_COUNT,
-    columnWidth * MAX_ROW_ASPECT_RATIO
-  );
+  const rowHeight = computeRowHeight(monthHeight - MONTH_NAME_HEIGHT, columnWidth);
   const daysByMonth = groupByMonth(daysByDate.values(), ({ entry }) => entry.date);
   const Container = onMonthPress ? Touchable : View;
 

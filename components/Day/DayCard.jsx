@@ -1,5 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
+import { useContext } from "react";
 import { StyleSheet, View } from "react-native";
+import { FontScaleContext } from "../../contexts/FontScaleContext";
 import { describeMood } from "../../hooks/calendar/moodDescriptions";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
 import { getSketchName } from "../../utils/search/sketchTerms";
@@ -11,23 +13,26 @@ import MoodFace from "../Sketch/MoodFace";
 import PencilSketch from "../Sketch/PencilSketch";
 
 const MOOD_FACE_SIZE = 40;
+const LARGE_FONT_SCALE = 1.5;
 
-function getSketchSize({ width, height, isCompact }, hasNote) {
+function getSketchSize({ width, height, isCompact }, fontScale, hasNote) {
   const fullSize = Math.min(width * 0.82, height * (isCompact ? 0.31 : 0.42));
-  // A smaller sketch lets the start of the note show without scrolling.
-  return Math.floor(hasNote ? fullSize * 0.62 : fullSize);
+  // A smaller sketch lets an enlarged line, or the start of the note, show without scrolling.
+  if (fontScale >= LARGE_FONT_SCALE) return Math.floor(fullSize * 0.62);
+  return Math.floor(hasNote ? fullSize * 0.76 : fullSize);
 }
 
 export default function DayCard({ day: { entry, sketch, isDamaged } }) {
   const { t, i18n } = useLingui();
   const frame = useSafeFrame();
+  const fontScale = useContext(FontScaleContext);
 
   return (
     <Card radius="large" style={styles.card}>
       <View accessible role="img" aria-label={getSketchName(entry, i18n.locale) || t`Your drawing`}>
         <PencilSketch
           sketch={sketch}
-          size={getSketchSize(frame, entry.hasNote)}
+          size={getSketchSize(frame, fontScale, entry.hasNote)}
           date={entry.date}
           testID={`large-sketch-${entry.date}`}
         />

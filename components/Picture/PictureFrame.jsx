@@ -15,7 +15,7 @@ export const PICTURE_CONTENT_WIDTH = PICTURE_WIDTH - 2 * PADDING;
 /** Light paper with the mark, `zoom` times PICTURE_WIDTH wide, whatever the theme and text size. */
 export default function PictureFrame({ zoom = 1, hasWordSketch, children, ...viewProps }) {
   const { t } = useLingui();
-  const sizeStyle = { width: PICTURE_WIDTH * zoom, padding: PADDING * zoom, gap: 12 * zoom };
+  const sizeStyle = { width: PICTURE_WIDTH * zoom, padding: PADDING * zoom, gap: 18 * zoom };
 
   return (
     <ThemeContext value={LIGHT_COLORS}>
@@ -23,7 +23,7 @@ export default function PictureFrame({ zoom = 1, hasWordSketch, children, ...vie
         <ZoomContext value={zoom}>
           <View collapsable={false} style={[styles.paper, sizeStyle]} {...viewProps}>
             {children}
-            <View>
+            <View style={{ gap: 5 * zoom }}>
               <View style={styles.signature}>
                 <AppMark size={28} />
                 <AppText variant="handwritingSmall" color="textSecondary">

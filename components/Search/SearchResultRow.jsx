@@ -11,6 +11,9 @@ import { splitByMatches } from "../../utils/search/splitByMatches";
 import AppText from "../common/AppText";
 import EntryRow from "../common/EntryRow";
 
+// A larger passage would outweigh the line, and push the match out of its three lines.
+const MAX_PASSAGE_SCALE = 1.4;
+
 /**
  * Shows the sketch's name, its tag or the note's passage where the line does not explain the match.
  * Reads its own thumbnail, so that only the rows near the screen read one.
@@ -47,7 +50,13 @@ function SearchResultRow({ entry, terms, searchIndex, noteMatch }) {
       accessibilityHint={passage}
       footer={
         passage && (
-          <AppText variant="caption" color="textSecondary" numberOfLines={3} style={styles.passage}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={3}
+            maxScale={MAX_PASSAGE_SCALE}
+            style={styles.passage}
+          >
             {highlightMatches(passage)}
           </AppText>
         )

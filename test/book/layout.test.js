@@ -131,6 +131,16 @@ test("the widest title does not touch the cover's drawings", () => {
   expect(firstLine.y).toBeGreaterThan(sketch.y + sketch.size);
 });
 
+test("a cover title of two lines is smaller than a title of one", () => {
+  const getTitleSize = (title) =>
+    listTextElements(
+      layOutCover({ period: "2025", days: [createDay("2025-09-04")] }, title, createContext())
+    )[0].fontSize;
+  expect(getTitleSize("The year that we all moved to the sea")).toBeLessThan(
+    getTitleSize("Our year")
+  );
+});
+
 test("a Japanese line does not start with a full stop", () => {
   expect(wrapText("雨の日。散歩", STYLE, 30)).toEqual(["雨の", "日。散", "歩"]);
 });

@@ -1,5 +1,12 @@
 import { getPeriodType } from "../dates/periods";
-import { fitHandwriting, layOutThumbnail, positionBlocks, sumHeights } from "./blocks";
+import {
+  createSpacer,
+  fitHandwriting,
+  layOutHandwriting,
+  layOutThumbnail,
+  positionBlocks,
+  sumHeights
+} from "./blocks";
 import { CONTENT, PAGE_HEIGHT, PAGE_WIDTH } from "./paper";
 
 // The [columnCount, rowCount] of the bands above and below the title, largest first.
@@ -12,6 +19,7 @@ const BAND_GRIDS = [
   [3, 1]
 ];
 const TITLE_AREA_HEIGHT = 184;
+const TITLE_GAP = 6;
 const MAX_COLUMN_PITCH = 104;
 const SKETCH_FRACTION = 0.9;
 const NEUTRAL_MOOD = 3;
@@ -49,6 +57,13 @@ function layOutBands(days, [columnCount, rowCount], centerY) {
   });
 }
 
+/** Two lines at the size of a single one would fill the area between the bands. */
+function fitTitle(title, language) {
+  const blocks = layOutHandwriting(title, { size: 44, language });
+  if (blocks.length === 1) return blocks;
+  return fitHandwriting(title, { sizes: [34, 26, 20], maxLineCount: 2, language });
+}
+
 function layOutTitle({ period, days }, title, { dateFormat, language, messages }) {
   const isYear = getPeriodType(period) === "year";
   const periodName = isYear ? period : dateFormat.formatMonthAndYear(period);
@@ -56,7 +71,7 @@ function layOutTitle({ period, days }, title, { dateFormat, language, messages }
   const fitText = (text, sizes, options) =>
     fitHandwriting(text, { sizes, language, maxLineCount: 1, ...options });
   const headings = title
-    ? [...fitText(title, [44, 34, 26, 20], { maxLineCount: 2 }), ...fitText(periodName, [28])]
+    ? [...fitTitle(title, language), createSpacer(TITLE_GAP), ...fitText(periodName, [26])]
     : fitText(periodName, [84, 56, 44]);
   return [...headings, ...fitText(summary, [22, 18], { color: "textSecondary", lineSpacing: 1.4 })];
 }

@@ -7,6 +7,7 @@ const PNG_SIGNATURE = "89504e470d0a1a0a";
 const PNG_WIDTH_OFFSET = 16;
 // The browser stand-in paints 8 million pixels in JavaScript.
 const EXPORT_TIMEOUT_MS = 120 * 1000;
+const MIN_CARD_GAP = 16;
 
 async function exportPicture(context, path, phone) {
   const { page } = await openApp(context, path, phone);
@@ -42,6 +43,36 @@ for (const period of ["2025", "2026-09", "2026-10-19"]) {
     assert.ok(largePhoneImage.equals(smallPhoneImage));
   });
 }
+
+test("the cell of today is as wide as the others", async (context) => {
+  const { page } = await openApp(context, "/?scenarios=sample-diary");
+
+  const todayBox = await page.getByTestId("day-2026-10-22").boundingBox();
+  const otherBox = await page.getByTestId("day-2026-10-15").boundingBox();
+
+  assert.equal(Math.round(todayBox.width), Math.round(otherBox.width));
+});
+
+test("a past month fits above the backup card", async (context) => {
+  const { page } = await openApp(context, "/?scenarios=sample-diary,backup-invitation");
+  await page.getByRole("button", { name: "Turn on" }).waitFor();
+  await pressControl(page, "Previous month");
+
+  const lastDayBox = await page.getByTestId("day-2026-09-30").boundingBox();
+  const statusBox = await page.getByTestId("status-area").boundingBox();
+
+  assert.ok(statusBox.y - (lastDayBox.y + lastDayBox.height) >= MIN_CARD_GAP);
+});
+
+test("a day's line shows without scrolling on a small phone with double text", async (context) => {
+  const path = "/day/2026-10-21?scenarios=sample-diary,font-scale-2";
+  const { page } = await openApp(context, path, PHONES.small);
+
+  const lineBox = await page.getByText("Left my umbrella on the bus again").boundingBox();
+  const editBox = await page.getByRole("button", { name: "Edit" }).boundingBox();
+
+  assert.ok(lineBox.y + lineBox.height <= editBox.y);
+});
 
 async function dragRight(page, control) {
   await control.hover({ position: { x: 20, y: 20 } });
