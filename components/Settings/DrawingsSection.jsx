@@ -44,9 +44,10 @@ function SketchStyleOption({ sketchStyle, label }) {
 export default function DrawingsSection() {
   const { t } = useLingui();
   const styles = useStyles();
+  const title = t({ message: "Drawings", context: "drawing style" });
   return (
-    <SettingsSection title={t`Drawings`}>
-      <View role="radiogroup" aria-label={t`Drawings`} style={styles.options}>
+    <SettingsSection title={title}>
+      <View role="radiogroup" aria-label={title} style={styles.options}>
         <SketchStyleOption
           sketchStyle="color"
           label={t({ message: "Colour", context: "drawing style" })}

@@ -1,3 +1,4 @@
+import { NO_BREAK_SPACE } from "../../constants/typography";
 import { useDateFormat, useToday } from "../../contexts/CalendarContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { toLocalTime } from "../../utils/dates/localTime";
@@ -10,6 +11,10 @@ export default function useInstantFormat() {
 
   return (instant) => {
     const { date, time } = toLocalTime(instant, clock.getTimeZone());
-    return { date: formatShortDate(date), time: formatTime(time), isToday: date === today };
+    return {
+      date: formatShortDate(date),
+      time: formatTime(time).replaceAll(" ", NO_BREAK_SPACE),
+      isToday: date === today
+    };
   };
 }

@@ -1,9 +1,13 @@
 import { BackupFileError } from "../../utils/backup/BackupFileError";
 import { countLostBackupDays } from "../../utils/backup/planMerge";
+import { scaleProgress } from "../../utils/common/scaleProgress";
 import { serializePortableSettings } from "./backupSchedule";
 import { createCloudFile } from "./cloudFile";
 import { compareWithDiary } from "./diaryComparison";
 import { exportDiary } from "./diaryExport";
+
+// The cloud write reports no progress, and a full bar during it would look stuck.
+const EXPORT_PROGRESS_SHARE = 0.8;
 
 // The file is held as one string, whose memory a single emoji would double.
 async function exportAsciiText(diary, exportedAt, options) {
@@ -52,7 +56,7 @@ export async function uploadDiary({ diary, backupStore, clock }, options) {
   const { ownedBackupTimes, acceptedDamagedIds } = deviceState;
   const exportedAt = clock.now().toISOString();
   const { text, dayCount, damagedIds, revision } = await exportAsciiText(diary, exportedAt, {
-    onProgress,
+    onProgress: scaleProgress(onProgress, 0, EXPORT_PROGRESS_SHARE),
     signal
   });
   // The user can have deleted or redrawn the damaged day, and a read can fail only once.

@@ -106,6 +106,12 @@ describe("on a full disk", () => {
   });
 });
 
+test("the progress of a backup leaves room for the cloud write", async () => {
+  const onProgress = jest.fn();
+  await runBackup(await openSeededStorage(CONTENTS), { onProgress });
+  expect(onProgress).toHaveBeenLastCalledWith(0.8);
+});
+
 describe("concurrent operations", () => {
   test("another phone's write during the export is a conflict", async () => {
     const storage = await openBackedUpStorage();
