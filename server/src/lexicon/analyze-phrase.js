@@ -26,11 +26,14 @@ function hasUnknownWord(segments, language) {
 }
 
 /** Tests for a negator, a word of `WARNING_SUBJECTS` or a translation of a negative English word. */
-function isWarningWord(segment, english) {
+function isWarningWord(segment, language, english) {
+  const hasWarningSubject =
+    WARNING_SUBJECTS.has(getSubject(segment)) &&
+    !language.hasCaution(segment.text, Caution.ORDINARY);
   return (
     segment.role === Role.NEGATOR ||
     segment.role === Role.TRAILING_NEGATOR ||
-    WARNING_SUBJECTS.has(getSubject(segment)) ||
+    hasWarningSubject ||
     english.hasCaution(segment.english ?? "", Caution.NEGATIVE)
   );
 }
@@ -78,9 +81,10 @@ export function analyzePhrase({ word, segments, language, english }) {
     isNegative: language.hasCaution(text, Caution.NEGATIVE),
     isSentence: language.hasCaution(text, Caution.CLAUSE),
     hasQualifier: language.hasCaution(text, Caution.QUALIFIER),
+    hasHabitWord: language.hasCaution(text, Caution.HABIT),
     hasCompanyWord: language.hasCaution(text, Caution.COMPANY),
     hasUnknownWord: hasUnknownWord(segments, language),
-    hasWarningWord: segments.some((segment) => isWarningWord(segment, english)),
+    hasWarningWord: segments.some((segment) => isWarningWord(segment, language, english)),
     hasAbstractWord: segments.some((segment) => isAbstractWord(segment, language)),
     hasSleepingThing: hasSleepingThing(segments),
     hasPerson: segments.some(isPersonWord),

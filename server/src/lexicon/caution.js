@@ -2,6 +2,7 @@ import { hasQuietPicture } from "./care.js";
 import {
   ADDICTIVE_SUBJECTS,
   GUARDED_SUBJECTS,
+  HARMFUL_SUBJECTS,
   MUNDANE_SUBJECTS,
   NOUN_PHRASE_SUBJECTS,
   RISKY_SUBJECTS
@@ -44,6 +45,7 @@ export function restrictPhraseMatch(match, phrase) {
   }
   if (phrase.isSentence) return removeSubjects(match, NOUN_PHRASE_SUBJECTS);
   if (phrase.hasAbstractWord) return removeSubjects(match, GUARDED_SUBJECTS);
-  const mayBeHabit = phrase.hasPerson && !phrase.hasCompanyWord;
-  return mayBeHabit ? removeSubjects(match, ADDICTIVE_SUBJECTS) : match;
+  if (phrase.hasHabitWord) return removeSubjects(match, HARMFUL_SUBJECTS);
+  const mayBeDrinker = phrase.hasPerson && !phrase.hasCompanyWord;
+  return mayBeDrinker ? removeSubjects(match, ADDICTIVE_SUBJECTS) : match;
 }

@@ -30,8 +30,10 @@ export const Caution = Object.freeze({
   NEGATIVE: "negative",
   /** A pronoun or an auxiliary, which makes the phrase a sentence: "I", "was". */
   CLAUSE: "clause",
-  /** A word of habit, amount or intent, which a plain noun phrase lacks: "again", "whole". */
+  /** A word of repetition, amount or intent, which a plain noun phrase lacks: "again", "whole". */
   QUALIFIER: "qualifier",
+  /** A word that casts doubt only on a means of harm or an addictive thing: "bought", "morning". */
+  HABIT: "habit",
   /** A word of company, without which a person beside a drink may be its drinker: "with". */
   COMPANY: "company",
   /** A harmless word, which restricts nothing although it has no picture or only a symbol: "craft". */
