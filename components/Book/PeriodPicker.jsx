@@ -33,6 +33,8 @@ export function PeriodStepper({ period, onChange }) {
         role="heading"
         maxScale={1}
         isCentered
+        isCompact
+        adjustsFontSizeToFit
         style={isNarrow ? styles.narrowMonth : styles.month}
       >
         {formatMonthAndYear(period)}

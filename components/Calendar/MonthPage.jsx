@@ -18,18 +18,28 @@ import OnThisDay from "./OnThisDay";
 const CARD_PADDING = 4;
 // The remaining gap shows that a number belongs to the sketch above it, not the one below.
 const SKETCH_FILL_RATIO = 0.9;
-// `heightRatio` is the grid's share of the screen. An empty grid leaves room for the prompt, and
-// a tall one takes the room of the memory or the status card.
-const TALL_GRID = { heightRatio: 0.6, minRowHeight: 50 };
-const FILLED_GRID = { heightRatio: 0.5, minRowHeight: 50 };
-const EMPTY_GRID = { heightRatio: 0.41, minRowHeight: TOUCH_TARGET_SIZE };
+// The weeks take `heightRatio` of the screen, but leave `reservedHeight` to the rest of it. The
+// memory reserves none, because it scrolls with the grid.
+const GRIDS = {
+  abovePrompt: { heightRatio: 0.5, reservedHeight: 404, minRowHeight: TOUCH_TARGET_SIZE },
+  aboveStatusCard: { heightRatio: 0.5, reservedHeight: 330, minRowHeight: TOUCH_TARGET_SIZE },
+  aboveMemory: { heightRatio: 0.5, reservedHeight: 0, minRowHeight: 50 },
+  alone: { heightRatio: 0.6, reservedHeight: 250, minRowHeight: 50 }
+};
 
-function computeLayout({ width, height }, { heightRatio, minRowHeight }, weekCount, numberHeight) {
+function selectGrid({ isDiaryEmpty, hasStatusCard, isCurrentMonth }) {
+  if (isDiaryEmpty) return GRIDS.abovePrompt;
+  if (hasStatusCard) return GRIDS.aboveStatusCard;
+  return isCurrentMonth ? GRIDS.aboveMemory : GRIDS.alone;
+}
+
+function computeLayout({ width, height }, grid, weekCount, numberHeight) {
   // A narrow screen gives up its margins so that each column stays a full touch target.
   const spareWidth = width - DAYS_PER_WEEK * TOUCH_TARGET_SIZE - 2 * CARD_PADDING;
   const margin = Math.max(0, Math.min(SCREEN_PADDING, spareWidth / 2));
   const gridWidth = Math.floor(width - 2 * (margin + CARD_PADDING));
-  const rowHeight = Math.max(minRowHeight, (height * heightRatio) / weekCount);
+  const weeksHeight = Math.min(height * grid.heightRatio, height - grid.reservedHeight);
+  const rowHeight = Math.max(grid.minRowHeight, weeksHeight / weekCount);
   const sketchSize = Math.floor(
     Math.min(gridWidth / DAYS_PER_WEEK - 2, (rowHeight - numberHeight) * SKETCH_FILL_RATIO)
   );
@@ -48,10 +58,9 @@ function MonthPage({ month, hasStatusCard }) {
   // Only a sketch that is saved while the month is on screen draws itself.
   const animatedDates = useChangedDates(data?.daysByDate);
   const isCurrentMonth = month === getMonth(today);
-  const filledGrid = isCurrentMonth || hasStatusCard || frame.isCompact ? FILLED_GRID : TALL_GRID;
   const { margin, gridWidth, rowHeight, sketchSize } = computeLayout(
     frame,
-    isDiaryEmpty ? EMPTY_GRID : filledGrid,
+    selectGrid({ isDiaryEmpty, hasStatusCard, isCurrentMonth }),
     listWeeks(month, firstWeekday).length,
     numberHeight
   );

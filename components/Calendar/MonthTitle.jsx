@@ -29,7 +29,14 @@ export default function MonthTitle({ month, previousMonth, nextMonth, onChange }
       onNext={nextMonth && (() => onChange(nextMonth))}
     >
       <Touchable accessibilityHint={t`Choose a month`} onPress={chooseMonth} style={styles.title}>
-        <AppText variant="title" color="textSecondary" isCompact style={styles.text}>
+        {/* "Septiembre de 2026" is too wide for 320 pt even at the default text size. */}
+        <AppText
+          variant="title"
+          color="textSecondary"
+          isCompact
+          adjustsFontSizeToFit
+          style={styles.text}
+        >
           {formatMonthAndYear(month)}
         </AppText>
         <Icon name="chevron-down" size={16} />

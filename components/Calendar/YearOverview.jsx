@@ -78,6 +78,12 @@ const styles = StyleSheet.create({
   overview: { flexGrow: 1, gap: 10, paddingTop: 2, paddingBottom: 10 },
   modeControl: { width: 240, alignSelf: "center" },
   notice: { marginHorizontal: 8 },
-  controlRow: { flexDirection: "row", justifyContent: "center", gap: 8, marginBottom: 8 },
+  controlRow: {
+    flexDirection: "row",
+    justifyContent: "center",
+    gap: 8,
+    marginTop: 4,
+    marginBottom: 8
+  },
   saveButton: { alignSelf: "center", marginBottom: 8, paddingHorizontal: 24 }
 });

@@ -64,6 +64,20 @@ test("a past month fits above the backup card", async (context) => {
   assert.ok(statusBox.y - (lastDayBox.y + lastDayBox.height) >= MIN_CARD_GAP);
 });
 
+test("the last week shows above the backup card on a small phone", async (context) => {
+  const { page } = await openApp(
+    context,
+    "/?scenarios=sample-diary,backup-invitation",
+    PHONES.small
+  );
+  await page.getByRole("button", { name: "Turn on" }).click({ trial: true });
+
+  const lastDayBox = await page.getByTestId("day-2026-10-31").boundingBox();
+  const statusBox = await page.getByTestId("status-area").boundingBox();
+
+  assert.ok(lastDayBox.y + lastDayBox.height <= statusBox.y);
+});
+
 test("a day's line shows without scrolling on a small phone with double text", async (context) => {
   const path = "/day/2026-10-21?scenarios=sample-diary,font-scale-2";
   const { page } = await openApp(context, path, PHONES.small);
