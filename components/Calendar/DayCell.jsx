@@ -104,8 +104,8 @@ const useStyles = createThemedStyles((colors) => ({
   blank: { alignItems: "center", justifyContent: "center" },
   placeholder: {
     height: "82%",
+    maxHeight: 36,
     aspectRatio: 1,
-    marginTop: "auto",
     borderRadius: RADII.large,
     borderWidth: 1,
     borderStyle: "dashed",

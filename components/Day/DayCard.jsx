@@ -1,6 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import { useContext } from "react";
 import { StyleSheet, View } from "react-native";
+import { LARGE_FONT_SCALE } from "../../constants/typography";
 import { FontScaleContext } from "../../contexts/FontScaleContext";
 import { describeMood } from "../../hooks/calendar/moodDescriptions";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
@@ -13,13 +14,13 @@ import MoodFace from "../Sketch/MoodFace";
 import PencilSketch from "../Sketch/PencilSketch";
 
 const MOOD_FACE_SIZE = 40;
-const LARGE_FONT_SCALE = 1.5;
 
 function getSketchSize({ width, height, isCompact }, fontScale, hasNote) {
   const fullSize = Math.min(width * 0.82, height * (isCompact ? 0.31 : 0.42));
   // A smaller sketch lets an enlarged line, or the start of the note, show without scrolling.
-  if (fontScale >= LARGE_FONT_SCALE) return Math.floor(fullSize * 0.62);
-  return Math.floor(hasNote ? fullSize * 0.76 : fullSize);
+  const hasLargeText = fontScale >= LARGE_FONT_SCALE;
+  if (hasLargeText && isCompact) return Math.floor(fullSize * 0.62);
+  return Math.floor(hasLargeText || hasNote ? fullSize * 0.76 : fullSize);
 }
 
 export default function DayCard({ day: { entry, sketch, isDamaged } }) {
