@@ -1,7 +1,8 @@
 import { useLingui } from "@lingui/react/macro";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import BottomActions from "../components/common/BottomActions";
 import Screen from "../components/common/Screen";
+import ScrollArea from "../components/common/ScrollArea";
 import TopBar from "../components/common/TopBar";
 import ImportIntro from "../components/Import/ImportIntro";
 import SourceList from "../components/Import/SourceList";
@@ -20,10 +21,10 @@ export default function ImportScreen() {
   return (
     <Screen>
       <TopBar title={t`Import a diary`} />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollArea contentContainerStyle={styles.content}>
         <ImportIntro />
         <SourceList onChoose={chooseFile} />
-      </ScrollView>
+      </ScrollArea>
       <BottomActions buttons={[{ label: t`Choose a file`, icon: "folder", onPress: chooseFile }]} />
     </Screen>
   );

@@ -113,7 +113,7 @@ export default function LibraryTab({ editor, picker, wasLineFocusedLast, onField
             label={t`Sketch “${query}”`}
             icon="edit-2"
             variant="secondary"
-            onPress={() => picker.openWordTab(query)}
+            onPress={() => picker.sketchQuery(query)}
           />
         </View>
       }

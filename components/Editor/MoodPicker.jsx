@@ -42,5 +42,6 @@ export default memo(MoodPicker);
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
-  otherFace: { opacity: 0.5 }
+  // On dark paper, a lower opacity would turn the colours brown.
+  otherFace: { opacity: 0.85, transform: [{ scale: 0.8 }] }
 });

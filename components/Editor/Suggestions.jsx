@@ -20,7 +20,7 @@ export default function Suggestions({ editor: { draft, sketch }, picker, tileWid
   if (tiles.length === 0 && !hasWordTile) {
     return (
       <View style={[styles.hint, { height: getTileHeight(tileWidth) }]}>
-        <AppText variant="caption" color="textSecondary" isCentered maxScale={1.5}>
+        <AppText variant="caption" color="textSecondary" isCentered maxScale={1.25}>
           {t`Drawings that fit your line appear here. Or pick any below.`}
         </AppText>
       </View>

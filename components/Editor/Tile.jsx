@@ -43,7 +43,7 @@ export default function Tile({
 const useStyles = createThemedStyles((colors) => ({
   tile: {
     paddingVertical: 3,
-    paddingHorizontal: 1,
+    paddingHorizontal: 2,
     borderRadius: RADII.small,
     borderWidth: 1,
     borderColor: colors.border,
@@ -51,7 +51,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selectedTile: {
     paddingVertical: 2,
-    paddingHorizontal: 0,
+    paddingHorizontal: 1,
     borderWidth: 2,
     borderColor: colors.highlight,
     backgroundColor: colors.primaryContainer

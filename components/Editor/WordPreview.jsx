@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: 4,
     paddingHorizontal: 12,
-    paddingVertical: 6
+    paddingVertical: 4
   },
   word: { textAlign: "center" },
   drawOnButton: { position: "absolute", top: 8, right: 8 }

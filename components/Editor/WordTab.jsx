@@ -1,5 +1,5 @@
 import { useLingui } from "@lingui/react/macro";
-import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { RADII, SCREEN_PADDING } from "../../constants/layout";
 import { MAX_WORD_LENGTH } from "../../constants/limits";
 import useAnnouncement from "../../hooks/common/useAnnouncement";
@@ -8,6 +8,7 @@ import useSafeFrame from "../../hooks/common/useSafeFrame";
 import BottomActions from "../common/BottomActions";
 import Button from "../common/Button";
 import Notice from "../common/Notice";
+import ScrollArea from "../common/ScrollArea";
 import LimitedTextField from "./LimitedTextField";
 import WordPreview from "./WordPreview";
 
@@ -41,9 +42,8 @@ export default function WordTab({ picker, onFieldFocus, onConfirm }) {
 
   return (
     <>
-      <ScrollView
+      <ScrollArea
         contentContainerStyle={[styles.content, !preview && styles.contentWithoutActions]}
-        keyboardShouldPersistTaps="handled"
       >
         <View style={styles.form}>
           <LimitedTextField
@@ -82,7 +82,7 @@ export default function WordTab({ picker, onFieldFocus, onConfirm }) {
           sketchSize={Math.floor(height * (isCompact ? 0.24 : 0.32))}
           onDrawOn={() => picker.drawOnSketch(preview)}
         />
-      </ScrollView>
+      </ScrollArea>
       {preview && (
         <BottomActions
           buttons={[

@@ -55,5 +55,5 @@ export default function WordTile({ request, width, selectedSketch, picker }) {
 }
 
 const styles = StyleSheet.create({
-  word: { alignSelf: "stretch", textAlign: "center" }
+  word: { alignSelf: "stretch", marginHorizontal: 2, textAlign: "center" }
 });

@@ -5,6 +5,7 @@ import { SCREEN_PADDING } from "../../constants/layout";
 import { useDateFormat } from "../../contexts/CalendarContext";
 import { createThemedStyles } from "../../contexts/ThemeContext";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
+import { DAYS_PER_WEEK } from "../../utils/dates/dates";
 import DayCell from "../Calendar/DayCell";
 import MonthGrid from "../Calendar/MonthGrid";
 import AppText from "../common/AppText";
@@ -13,9 +14,9 @@ import EntryLine from "../common/EntryLine";
 import Stepper from "../common/Stepper";
 
 const CARD_PADDING = 4;
-// A row leaves a gap under its numbers, so that each belongs clearly to the sketch above it.
-const REGULAR_GRID = { rowHeight: 65, sketchSize: 38 };
-const NARROW_GRID = { rowHeight: 62, sketchSize: 35 };
+const SKETCH_TO_COLUMN_RATIO = 0.78;
+// A day's number and a gap, so that the number belongs clearly to the sketch above it.
+const HEIGHT_BELOW_SKETCH = 26;
 
 /** One of the `months` of listPreviewMonths as it will look, with its first day's line. */
 export default function PreviewMonth({ months, initialIndex }) {
@@ -23,7 +24,8 @@ export default function PreviewMonth({ months, initialIndex }) {
   const styles = useStyles();
   const { width, isNarrow } = useSafeFrame();
   const margin = isNarrow ? 8 : SCREEN_PADDING;
-  const { rowHeight, sketchSize } = isNarrow ? NARROW_GRID : REGULAR_GRID;
+  const gridWidth = Math.floor(width - 2 * (margin + CARD_PADDING));
+  const sketchSize = Math.round((gridWidth / DAYS_PER_WEEK) * SKETCH_TO_COLUMN_RATIO);
   const { formatMonthAndYear, formatShortDay } = useDateFormat();
   const [index, setIndex] = useState(initialIndex);
   const { month, days } = months[index];
@@ -58,8 +60,8 @@ export default function PreviewMonth({ months, initialIndex }) {
         <MonthGrid
           month={month}
           daysByDate={daysByDate}
-          width={Math.floor(width - 2 * (margin + CARD_PADDING))}
-          rowHeight={rowHeight}
+          width={gridWidth}
+          rowHeight={sketchSize + HEIGHT_BELOW_SKETCH}
           sketchSize={sketchSize}
           renderDay={renderDay}
         />

@@ -3,11 +3,16 @@ import { Keyboard } from "react-native";
 import { useServices } from "../../contexts/ServicesContext";
 import { sharesSketchParts } from "../../utils/editor/draft";
 import { DEFAULT_TOOL } from "../../utils/editor/tools";
+import { normalizeWord } from "../../utils/text/entryText";
+import useIsOnline from "../common/useIsOnline";
+import useLanguage from "../language/useLanguage";
 import useWordSketch from "./useWordSketch";
 
 /** The state of the three tabs that outlasts a change of tab. Takes useEditorState's values. */
 export default function useSketchPicker({ draft, dispatch, sketch, drawnSketch }) {
   const { haptics } = useServices();
+  const isOnline = useIsOnline();
+  const language = useLanguage();
   const [tab, setTab] = useState(draft.isDrawingSelected ? "draw" : "library");
   const [tool, setTool] = useState(DEFAULT_TOOL);
   const [isDrawingFinished, setIsDrawingFinished] = useState(false);
@@ -37,17 +42,19 @@ export default function useSketchPicker({ draft, dispatch, sketch, drawnSketch }
     setTab(newTab);
   }, []);
 
-  function openWordTab(word) {
-    wordSketch.changeInput(word);
-    changeTab("word");
-  }
-
   /** Selects the sketch of `{ word, language }` when it arrives. The Word tab explains a failure. */
   function sketchWord(request) {
     wordSketch.requestWord(request, {
       onSketch: selectSketch,
       onError: () => setTab((currentTab) => (currentTab === "library" ? "word" : currentTab))
     });
+  }
+
+  /** Sketches a search's `query` in the Word tab. Offline, it only enters the query there. */
+  function sketchQuery(query) {
+    changeTab("word");
+    if (isOnline) sketchWord({ word: normalizeWord(query), language });
+    else wordSketch.changeInput(query);
   }
 
   function drawOnSketch(baseSketch) {
@@ -73,8 +80,8 @@ export default function useSketchPicker({ draft, dispatch, sketch, drawnSketch }
     changeTool: (changes) => setTool({ ...tool, ...changes }),
     changeSketch,
     selectSketch,
-    openWordTab,
     sketchWord,
+    sketchQuery,
     drawOnSketch,
     finishDrawing
   };

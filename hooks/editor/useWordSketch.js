@@ -51,7 +51,7 @@ export default function useWordSketch() {
     mutate({ word, language, variant }, { onSuccess: setResult });
   }
 
-  /** Enters `request.word`, a word of the line, in the field and requests its first variant. */
+  /** Enters `request.word`, a word of the line or of a search, in the field and requests its first variant. */
   function requestWord(request, { onSketch, onError }) {
     function handleResult(newResult) {
       setResult(newResult);

@@ -54,6 +54,22 @@ test("a search without a result offers the text to the Word tab", async () => {
   expect(screen.getByLabelText("Type any word")).toHaveDisplayValue("seagull");
 });
 
+test("one tap sketches and selects the text of a search without a result", async () => {
+  await openTab("Library");
+  await typeText("Search drawings", "Seagull");
+  await pressControl("Sketch “Seagull”");
+  expect(screen.getByLabelText("Drawing: seagull")).toBeOnTheScreen();
+});
+
+test("offline, a search without a result sends nothing", async () => {
+  const services = createTestServices();
+  services.network.isOnline = false;
+  await openTab("Library", { services });
+  await typeText("Search drawings", "seagull");
+  await pressControl("Sketch “seagull”");
+  expect(services.sketchService.requestSketch).not.toHaveBeenCalled();
+});
+
 describe("the Sketch it tile", () => {
   async function writeAboutHeron(services) {
     const launchedServices = await launchApp({ services });

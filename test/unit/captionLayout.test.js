@@ -3,9 +3,9 @@ import { Font } from "fonteditor-core";
 import { LANGUAGES } from "../../constants/languages";
 import { CAPTION_LETTER_SPACING, layOutCaption } from "../../utils/editor/captionLayout";
 
-// A tile of a 320 pt phone gives layOutCaption 54 pt, and cuts its caption at 62 pt.
+// A tile of a 320 pt phone gives layOutCaption 54 pt, and cuts its caption at 60 pt.
 const LAYOUT_WIDTH = 54;
-const AVAILABLE_WIDTH = 62;
+const AVAILABLE_WIDTH = 60;
 
 const fontPath = require
   .resolve("@expo-google-fonts/inter")

@@ -21,6 +21,8 @@ const HERON_LINE = "Biscuit barked at a heron in the rain";
 const FAKE_SERVICE = "fake-sketch-service";
 
 const chooseOption = (name) => (page) => pressControl(page, name, "radio");
+const waitForTile = (name) => (page) =>
+  page.getByRole("button", { name }).locator("svg").first().waitFor();
 const drawFace = (page) => drawStrokes(page, FACE_STROKES);
 const sketchWord = (word) =>
   runSteps(fill("Your line", LINE), selectTab("Word"), fill("Type any word", word), "Sketch it");
@@ -48,7 +50,9 @@ export default {
     "Add today",
     fill("Your line", "Fed Bubbles, then coffee")
   ),
-  "editor-all-own": createScene("/editor", SAMPLE, "Show all", (page) => page.mouse.wheel(0, 280)),
+  "editor-all-own": createScene("/editor", SAMPLE, "Show all", waitForTile("hammock"), (page) =>
+    page.mouse.wheel(0, 280)
+  ),
   "editor-which-drawing": createMainScene(
     "/editor",
     FAKE_SERVICE,
@@ -83,7 +87,8 @@ export default {
     "",
     writeLine(LINE),
     (page) => page.waitForTimeout(600),
-    reopen("/editor", "&date=2026-10-20")
+    reopen("/editor", "&date=2026-10-20"),
+    waitForText("Finish it")
   ),
   "word-empty": createScene("/editor", "", selectTab("Word")),
   "word-result": createMainScene("/editor", "", sketchWord("lighthouse"), "Use"),
