@@ -27,7 +27,9 @@ export const selectRainSuggestion = (page) => pressControl(page.getByTestId("sug
 export const writeLine = (text) => runSteps(fill("Your line", text), selectRainSuggestion);
 export const reopen = (path, scenarios) => (page) => {
   const fontScaleScenario = page.url().match(/font-scale-[\d.]+/)?.[0] ?? "";
-  return page.goto(new URL(`${path}?scenarios=${scenarios},${fontScaleScenario}`, page.url()).href);
+  const url = new URL(path, page.url());
+  url.searchParams.set("scenarios", `${scenarios},${fontScaleScenario}`);
+  return page.goto(url.href);
 };
 export const enableBackup = runSteps(toggle(/^Automatic backup/), waitForText("Backed up"));
 export const createScene = (path, scenarios, ...steps) => ({

@@ -87,7 +87,7 @@ export default {
     "",
     writeLine(LINE),
     (page) => page.waitForTimeout(600),
-    reopen("/editor", "&date=2026-10-20"),
+    reopen("/editor?date=2026-10-20", ""),
     waitForText("Finish it")
   ),
   "word-empty": createScene("/editor", "", selectTab("Word")),
