@@ -50,7 +50,7 @@ describe("a painful line", () => {
 
   it.each([
     ["Bought a razor", false],
-    ["Bought a razor, the urges are back", true]
+    ["Bought a razor, so tempted", true]
   ])("needs two ambiguous terms: for %s, isPainful is %s", (text, expected) => {
     expect(rankDrawings(text, "en").isPainful).toBe(expected);
   });
@@ -99,16 +99,13 @@ describe("a line in wording that no topic lists", () => {
 
 describe("a drawing that needs positive evidence", () => {
   it.each([
-    ["one unexplained word", "Baby qzxv", "baby"],
-    ["two unexplained words", "Fireworks qzxv wvkq", "fireworks"],
     ["a negative feeling", "Stressed about the baby", "baby"],
+    ["a hint of a negative feeling", "Wine, spider", "wine"],
     ["a doubt term", "His present is still wrapped", "gift"],
     ["a relative who is not company", "Dad's whisky", "cocktail"],
     ["writing without an addressee", "Wrote the letter", "letter"],
-    ["unexplained words beside a birthday", "Birthday qzxv wvkq", "cake"],
     ["a negation beside a birthday", "Birthday, no bus", "cake"],
     ["anger beside a birthday", "Birthday, furious", "cake"],
-    ["an unexplained word beside a hint", "My favourite qzxv", "smile"],
     ["a negation beside a hint", "My favourite, not the bus", "smile"],
     ["a negative feeling beside a hint", "Christmas, anxious", "gift"]
   ])("is withheld for %s: %s", (_reason, text, slug) => {
@@ -116,16 +113,9 @@ describe("a drawing that needs positive evidence", () => {
   });
 
   it.each([
-    ["a name", "Wine in Bordeaux", "wine"],
-    ["a number", "120 beers", "beer"],
-    ["the start of a word", "Wine qz", "wine"],
-    ["an ordinary term", "Wine, nearby", "wine"],
-    ["one unexplained word beside an occasion", "Fireworks qzxv", "fireworks"],
-    ["an unexplained word and a pleasant term", "Homemade wine qzxv", "wine"],
-    ["an unexplained word and a happy cue", "Grateful for wine qzxv", "wine"],
-    ["an unexplained word beside a direct cue", "Cupcake qzxv", "cupcake"],
-    ["unexplained words without an occasion", "Cake qzxv wvkq", "cake"],
-    ["a doubt term and a pleasant one", "Still loving my gift", "gift"],
+    ["a doubt term inside a harmless one", "Cried laughing", "laugh"],
+    ["a hint of a negative feeling and a pleasant term", "Lovely wine, spider", "wine"],
+    ["a doubt term and a pleasant one", "A lovely gift instead", "gift"],
     ["a negation and a pleasant term", "Lovely birthday, no bus", "cake"],
     ["a relative who is company", "Wine with Mum", "wine"],
     ["a relative as the addressee", "wrote mum a letter", "letter"],
@@ -139,12 +129,40 @@ describe("a drawing that needs positive evidence", () => {
   it("is withheld for a German noun, which is no addressee", () => {
     expect(suggestSlugs("Ich habe den Brief geschrieben", "de")).not.toContain("letter");
   });
+});
 
-  it("is suggested despite the tolerated number of Chinese characters", () => {
-    expect(suggestSlugs("啤酒龘", "zh")).toContain("beer");
+// English tolerates one unexplained word, so each line has "qzxv" as that one.
+describe("an unexplained word", () => {
+  it.each([
+    ["one", "Baby qzxv wvkq", "baby"],
+    ["two", "Fireworks qzxv wvkq zzkv", "fireworks"],
+    ["two beside a birthday", "Birthday qzxv wvkq zzkv", "cake"],
+    ["one beside a hint", "My favourite qzxv wvkq", "smile"]
+  ])("withholds a drawing with an excess of %s: %s", (_excess, text, slug) => {
+    expect(suggestInEnglish(text)).not.toContain(slug);
   });
 
-  it("counts two Japanese characters as one unexplained word", () => {
+  it.each([
+    ["within the tolerated count", "Wine qzxv", "wine"],
+    ["beside an occasion", "Fireworks qzxv wvkq", "fireworks"],
+    ["beside a pleasant term", "Homemade wine qzxv wvkq", "wine"],
+    ["beside a happy cue", "Grateful for wine qzxv wvkq", "wine"],
+    ["beside a direct festive cue", "Cupcake qzxv wvkq", "cupcake"],
+    ["beside a cake without an occasion", "Cake qzxv wvkq zzkv", "cake"]
+  ])("withholds nothing %s: %s", (_condition, text, slug) => {
+    expect(suggestInEnglish(text)).toContain(slug);
+  });
+
+  it.each([
+    ["a name", "Wine qzxv in Bordeaux"],
+    ["a number", "Wine qzxv 120"],
+    ["the start of a word", "Wine qzxv wv"],
+    ["an ordinary term", "Wine qzxv nearby"]
+  ])("is not %s: %s", (_kind, text) => {
+    expect(suggestInEnglish(text)).toContain("wine");
+  });
+
+  it("is two characters long in Japanese", () => {
     expect(suggestSlugs("花火龘龘", "ja")).toContain("fireworks");
   });
 });

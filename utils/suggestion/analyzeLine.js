@@ -22,7 +22,8 @@ function analyzeInLanguage(text, language) {
   const cautionMatches = removeHarmlessMatches(findMatches(words, cautionTable), careMatches);
   const cautions = listTermCautions(cautionMatches, cueMatches);
   const capitalizedTokens = findCapitalizedTokens(text, grammar);
-  const evidenceMatches = [...findMatches(words, evidenceTable), ...findMatches(words, doubtTable)];
+  const doubtMatches = removeHarmlessMatches(findMatches(words, doubtTable), careMatches);
+  const evidenceMatches = [...findMatches(words, evidenceTable), ...doubtMatches];
   const hasNegation = cueMatches.some(isNegation);
   const evidence = { words, cueMatches, evidenceMatches, capitalizedTokens, hasNegation };
   const isParting = cautions.includes("parting") || topics.some(({ name }) => name === "death");

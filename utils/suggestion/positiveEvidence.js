@@ -52,13 +52,14 @@ export function listEvidenceCautions(
   const hasUnexplainedPhrase = excessCount > (hasSpaces ? 1 : UNSPACED_WORD_LENGTH);
   const isDoubtful =
     hasUnexplainedPhrase || (!isPleasant && (hasNegation || hasCue(cueMatches, UPSET_SLUGS)));
+  const minUnpleasantWeight = isPleasant ? LEVEL_WEIGHTS.related : LEVEL_WEIGHTS.weak;
   return [
     excessCount > 0 && "unexplainedWord",
     hasUnexplainedPhrase && "unexplainedPhrase",
     hasTerm("doubt") && !hasTerm("pleasant") && "doubt",
     // A birthday cues a cake and a gift, which the day may have lacked.
     isDoubtful && cueMatches.some(isOccasionCue) && "doubtfulOccasion",
-    hasCue(cueMatches, UNPLEASANT_SLUGS, LEVEL_WEIGHTS.weak) && "unpleasant",
+    hasCue(cueMatches, UNPLEASANT_SLUGS, minUnpleasantWeight) && "unpleasant",
     // A relative who is not company may be the one who drinks.
     !isPleasant && hasRelative && "relative",
     // A letter that is written to nobody may be a suicide note.
