@@ -9,6 +9,8 @@ import { parseLanguageArguments } from "./suggestions/commandLine.mjs";
 
 const MAX_LINE_WIDTH = 86;
 
+const isAscii = (term) => /^\p{ASCII}*$/u.test(term);
+
 function wrapTerms(terms) {
   const lines = [];
   for (const term of terms) {
@@ -19,14 +21,24 @@ function wrapTerms(terms) {
       lines.push(term);
     }
   }
-  return lines.length > 1 ? lines : lines.join("");
+  return lines;
+}
+
+/** Hermes stores a string with any other character in UTF-16, so ASCII terms get their own lines. */
+function wrapSortedTerms(terms) {
+  const sortedTerms = terms.toSorted();
+  return [
+    ...wrapTerms(sortedTerms.filter(isAscii)),
+    ...wrapTerms(sortedTerms.filter((term) => !isAscii(term)))
+  ];
 }
 
 function formatValue(key, value) {
   if (key === "name") return value;
   if (typeof value === "string" || Array.isArray(value)) {
     const terms = [...new Set(splitList(value))];
-    return wrapTerms(key === "tags" ? terms : terms.sort());
+    const lines = key === "tags" ? wrapTerms(terms) : wrapSortedTerms(terms);
+    return lines.length > 1 ? lines : lines.join("");
   }
   return Object.fromEntries(
     Object.entries(value).map(([childKey, child]) => [childKey, formatValue(childKey, child)])

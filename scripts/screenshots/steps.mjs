@@ -23,7 +23,7 @@ export const waitForYear = (page) =>
     .getByTestId(/^mini-month-/)
     .last()
     .waitFor();
-export const selectRainSuggestion = (page) => pressControl(page.getByTestId("suggestions"), "rain");
+const selectRainSuggestion = (page) => pressControl(page.getByTestId("suggestions"), "rain");
 export const writeLine = (text) => runSteps(fill("Your line", text), selectRainSuggestion);
 export const reopen = (path, scenarios) => (page) => {
   const fontScaleScenario = page.url().match(/font-scale-[\d.]+/)?.[0] ?? "";

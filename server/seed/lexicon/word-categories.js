@@ -40,7 +40,7 @@ function collectDescendants(senseNames, wordNet) {
 }
 
 /** Maps each WordNet term that has a sense of a people, language or religion to its `Category`. */
-export function findWordNetIdentityTerms(wordNet) {
+function findWordNetIdentityTerms(wordNet) {
   const originSynsets = collectDescendants(ORIGIN_SENSES, wordNet);
   const groupSynsets = collectDescendants(GROUP_SENSES, wordNet);
   const isPlace = ({ lexicographerFile }) =>
@@ -62,7 +62,7 @@ export function findWordNetIdentityTerms(wordNet) {
 }
 
 /** Returns the words whose identity sense in WordNet is not their usual one: "fox", "pole". */
-export function readOrdinaryTerms() {
+function readOrdinaryTerms() {
   const records = readKeyedItems("languages/en/ordinary.tsv", (key) => key === "ordinary");
   return new Set(records.map(({ item }) => toTerm(item)));
 }

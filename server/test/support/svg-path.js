@@ -7,7 +7,7 @@ const STROKE = `M${POINT}(?: L${POINT})+`;
 const SVG_PATH_PATTERN = new RegExp(`^${STROKE}(?: ${STROKE})*$`);
 
 /** Asserts the contract of svgPath: M and L only, coordinates within 0..1, at most 16 KB. */
-export function expectValidSvgPath(svgPath) {
+function expectValidSvgPath(svgPath) {
   expect(svgPath).toMatch(SVG_PATH_PATTERN);
   expect(svgPath.length).toBeLessThanOrEqual(16_000);
 }
