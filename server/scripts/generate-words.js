@@ -10,14 +10,17 @@ const MAX_FILE_BYTES = 40_000;
 
 const prettierOptions = await resolveConfig(import.meta.url);
 
-/** Joins the words that share a first character, so that a new word changes only one line. */
+/**
+ * Joins the words that share a first character, so that a new word changes only one line. ASCII words
+ * have their own lines, because Hermes stores a string with any other character in UTF-16.
+ */
 function formatWords(words) {
-  const wordsByInitial = new Map();
+  const wordsByGroup = new Map();
   for (const word of words) {
-    const group = wordsByInitial.get(word[0]) ?? [];
-    wordsByInitial.set(word[0], [...group, word.replaceAll(" ", "_")]);
+    const key = `${word[0]} ${/^\p{ASCII}*$/u.test(word)}`;
+    wordsByGroup.set(key, [...(wordsByGroup.get(key) ?? []), word.replaceAll(" ", "_")]);
   }
-  const lines = [...wordsByInitial.values()].map((group) => group.join(" "));
+  const lines = [...wordsByGroup.values()].map((group) => group.join(" "));
   return format(JSON.stringify(lines), { ...prettierOptions, parser: "json" });
 }
 
