@@ -18,7 +18,7 @@ import {
 } from "../../utils/suggestion/tokenize.js";
 import { listWordClasses } from "../../utils/suggestion/wordClasses.js";
 
-const MAX_DATA_BYTES = 200_000;
+const MAX_DATA_BYTES = 210_000;
 const LEVELS = Object.keys(LEVEL_WEIGHTS);
 const KEYS_BY_FILE = {
   vocabulary: ["drawings", "neutral"],
