@@ -11,6 +11,8 @@ test.each([
   ["a sentence of several subjects and an abstract word", "en", "I sued the bakery"],
   ["a sentence and a thing that sleeps", "en", "pizza is asleep"],
   ["a sentence and a means of harm", "en", "I have a rope"],
+  ["a qualifier, an abstract word and several subjects", "en", "hearing footsteps again"],
+  ["a sentence of several subjects and a qualifier", "en", "I baked bread in a tent again"],
   ["an occasion and a qualifier", "en", "birthday again"],
   ["a drink and a habit word", "en", "beer at work"],
   ["a drink and an unknown word", "en", "qzxv vodka"],

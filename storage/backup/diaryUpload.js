@@ -7,7 +7,7 @@ import { compareWithDiary } from "./diaryComparison";
 import { exportDiary } from "./diaryExport";
 
 // The cloud write reports no progress, and a full bar during it would look stuck.
-const EXPORT_PROGRESS_SHARE = 0.8;
+export const EXPORT_PROGRESS_SHARE = 0.8;
 
 // The file is held as one string, whose memory a single emoji would double.
 async function exportAsciiText(diary, exportedAt, options) {

@@ -29,6 +29,10 @@ function isDoubtfulSentence(phrase) {
   return phrase.hasUnknownWord || (hasDoubtfulWord && phrase.subjectCount > 1);
 }
 
+/** Tests for a qualified phrase that would be drawn word by word: "hearing footsteps again". */
+const isDoubtfulComposition = (phrase) =>
+  phrase.hasQualifier && phrase.subjectCount > 1 && (phrase.hasAbstractWord || phrase.isSentence);
+
 /**
  * Makes `match` harmless in case its phrase is painful in wording that no care pattern has.
  * A negative phrase keeps only a quiet or mundane picture. Only a phrase of concrete or pleasant
@@ -39,7 +43,8 @@ function isDoubtfulSentence(phrase) {
  */
 export function restrictPhraseMatch(match, phrase) {
   if (hasQuietPicture(match)) return match;
-  if (phrase.isNegative || isDoubtfulSentence(phrase)) return keepMundaneSubject(match, phrase);
+  if (phrase.isNegative || isDoubtfulSentence(phrase) || isDoubtfulComposition(phrase))
+    return keepMundaneSubject(match, phrase);
   if (phrase.hasUnknownWord || phrase.hasWarningWord || phrase.hasQualifier) {
     return removeSubjects(match, RISKY_SUBJECTS);
   }
