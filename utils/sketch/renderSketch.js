@@ -14,6 +14,8 @@ import { createMatrix, toRadians, transformPath } from "./viewBox.js";
 const MIN_MEDIUM_SIZE = 24;
 export const MIN_LARGE_SIZE = 96;
 const MAX_TILT_DEGREES = 5;
+// A thumbnail has a line for each pencil and width. With more, second passes only add native views.
+const MAX_DOUBLE_LINE_COUNT = 3;
 
 // The presentation attributes that every rendered path inherits from its root.
 export const ROOT_PROPS = {
@@ -76,7 +78,8 @@ export function createTiltMatrix(sketch, date) {
 
 /** Returns the paths of the lines in the result of getSketchParts. */
 export function renderLines({ lines, fills }, size, palette, isPrint = false) {
-  const { renderLine } = getDetail(size);
+  const isCrowded = size < MIN_LARGE_SIZE && lines.length > MAX_DOUBLE_LINE_COUNT;
+  const renderLine = isCrowded ? renderPlainLine : getDetail(size).renderLine;
   const visibleLines = palette.isDark
     ? lines.flatMap((line) => getDarkPaperLines(line, fills))
     : lines;

@@ -171,3 +171,12 @@ describe.each([MONTH_CELL_SIZE, DETAIL_SIZE])("on dark paper at %d pt", (size) =
     expect(listLineColors(svgPath)).toContain(darkPalette.pencils.graphite);
   });
 });
+
+test.each([
+  [["red", "blue", "green"], 6],
+  [["red", "blue", "green", "pink"], 4]
+])("in a month cell, strokes in %j take %i paths", (colors, expectedPathCount) => {
+  const strokes = colors.map((color) => createTestStroke([0.1, 0.1, 0.9, 0.9], { color }));
+  const { linePaths } = renderSketch(createTestSketch({ strokes }), MONTH_CELL_SIZE, palette);
+  expect(linePaths).toHaveLength(expectedPathCount);
+});
