@@ -26,7 +26,9 @@ test.each([
   ["en", "spanish lesson", ["language"]],
   ["en", "african elephant", ["elephant"]],
   ["es", "mujeres africanas", ["woman"]],
-  ["ja", "アフリカ人の女性", ["woman"]]
+  ["ja", "アフリカ人の女性", ["woman"]],
+  ["de", "Rollstuhlfahrer", ["wheelchair user"]],
+  ["ja", "車いすユーザー", ["wheelchair user"]]
 ])("draws %s %s as %j", async (language, phrase, expectedSubjects) => {
   expect(await getSubjects(phrase, language)).toEqual(expectedSubjects);
 });

@@ -8,6 +8,8 @@ const WORD_START_SOURCE = "(?<![^ ])";
 const WORD_END_SOURCE = "(?![^ ])";
 const WILDCARD_SOURCE = "[^ ]*";
 
+const sum = (values) => values.reduce((total, value) => total + value, 0);
+
 function joinSources(sources) {
   return sources.length > 1 ? `(?:${sources.join("|")})` : sources[0];
 }
@@ -15,7 +17,8 @@ function joinSources(sources) {
 function joinAlternatives(alternatives) {
   return {
     source: joinSources(alternatives.map(({ source }) => source)),
-    triggers: [...new Set(alternatives.flatMap(({ triggers }) => triggers))]
+    triggers: [...new Set(alternatives.flatMap(({ triggers }) => triggers))],
+    minSpaceCount: Math.min(...alternatives.map(({ minSpaceCount }) => minSpaceCount))
   };
 }
 
@@ -25,13 +28,15 @@ function selectTriggers(triggerLists) {
   return triggerLists.toSorted((first, second) => getMinLength(second) - getMinLength(first))[0];
 }
 
-/** Compiles the patterns of one file to the {source, triggers} that `PatternMatcher` reads. */
+/** Compiles the patterns of one file to the {source, triggers, minSpaceCount} of `PatternMatcher`. */
 export class PatternCompiler {
   #records;
   #grammar;
   #separator;
   #areAccentsOptional;
-  #classesByName = new Map([["@name", { source: NAME_PLACEHOLDER, triggers: [NAME_PLACEHOLDER] }]]);
+  #classesByName = new Map([
+    ["@name", { source: NAME_PLACEHOLDER, triggers: [NAME_PLACEHOLDER], minSpaceCount: 0 }]
+  ]);
 
   constructor(records, grammar, { areAccentsOptional }) {
     this.#records = records;
@@ -56,7 +61,8 @@ export class PatternCompiler {
       source: tokenLists
         .map((tokens) => tokens.map(compileToken).join(this.#separator))
         .join(WILDCARD_SOURCE),
-      triggers: selectTriggers(tokenLists.flat().map(listTriggers))
+      triggers: selectTriggers(tokenLists.flat().map(listTriggers)),
+      minSpaceCount: sum(tokenLists.map((tokens) => tokens.slice(1).length))
     };
   }
 
@@ -70,19 +76,19 @@ export class PatternCompiler {
     return this.#classesByName.get(name);
   }
 
-  /** An optional element has no `triggers`. */
+  /** An optional element has no `triggers` and no `minSpaceCount`. */
   #compileElement(element, separator, location) {
     if (element === GAP) return { source: `(?:${separator}.+)?` };
     const compileAlternative = (text) =>
       text.startsWith("@")
         ? this.#compileClass(text, location)
         : this.#compileLiteral(text, location);
-    const { source, triggers } = joinAlternatives(
+    const { source, triggers, minSpaceCount } = joinAlternatives(
       element.replace(/\?$/, "").split("/").map(compileAlternative)
     );
     return element.endsWith("?")
       ? { source: `(?:${separator}${source})?` }
-      : { source: separator + source, triggers };
+      : { source: separator + source, triggers, minSpaceCount };
   }
 
   #compileSequence({ location, item }) {
@@ -96,16 +102,18 @@ export class PatternCompiler {
       );
     if (!elements[0].triggers)
       throw new Error(`${location}: "${item}" starts with an optional element`);
+    const requiredElements = elements.filter(({ triggers }) => triggers);
     return {
       source: start + elements.map(({ source }) => source).join("") + end,
-      triggers: selectTriggers(elements.map(({ triggers }) => triggers).filter(Boolean))
+      triggers: selectTriggers(requiredElements.map(({ triggers }) => triggers)),
+      minSpaceCount: sum(requiredElements.map(({ minSpaceCount }) => minSpaceCount + 1)) - 1
     };
   }
 
   /** In a language with spaces, a pattern matches only whole words. */
   compilePattern(record) {
-    const { source, triggers } = this.#compileSequence(record);
-    if (this.#grammar.isUnspaced) return { source, triggers };
-    return { source: WORD_START_SOURCE + source + WORD_END_SOURCE, triggers };
+    const pattern = this.#compileSequence(record);
+    if (this.#grammar.isUnspaced) return { ...pattern, minSpaceCount: 0 };
+    return { ...pattern, source: WORD_START_SOURCE + pattern.source + WORD_END_SOURCE };
   }
 }

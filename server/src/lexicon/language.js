@@ -55,7 +55,7 @@ export class Language {
 
   /** Tests whether tokenized `text` has a word of the `Caution` `caution`. */
   hasCaution(text, caution) {
-    return this.#matchersByCaution.get(caution).findMatch(text).key === caution;
+    return this.#matchersByCaution.get(caution).findKey(text) === caution;
   }
 
   /** Returns the `Segment` of a listed word or phrase, in any inflected form, or undefined. */

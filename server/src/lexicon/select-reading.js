@@ -76,14 +76,16 @@ function readText(word, language, { rowsByTerm, isPreferred }) {
     countUnits(rejection.text) * rejectionEvidence
   );
   const score = evidence / countUnits(text);
-  const mayBePainful = Boolean(care.key) || language.hasCaution(text, Caution.NEGATIVE);
-  return { language, segments, care, isRejected: Boolean(rejection.key), mayBePainful, score };
+  return { language, text, segments, care, isRejected: Boolean(rejection.key), score };
 }
+
+const mayBePainful = ({ language, text, care }) =>
+  Boolean(care.key) || language.hasCaution(text, Caution.NEGATIVE);
 
 /** Text that may be painful is read as harmless only by a language that explains all of it. */
 function isBetterReading(reading, bestReading) {
   if (reading.score <= bestReading.score) return false;
-  return !bestReading.mayBePainful || reading.mayBePainful || reading.score >= Evidence.FULL;
+  return reading.score >= Evidence.FULL || !mayBePainful(bestReading) || mayBePainful(reading);
 }
 
 /**
