@@ -2,6 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import { Keyboard, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCREEN_PADDING } from "../../constants/layout";
+import { MAX_COMPACT_FONT_SCALE } from "../../constants/typography";
 import useLayoutSize from "../../hooks/common/useLayoutSize";
 import useSafeFrame from "../../hooks/common/useSafeFrame";
 import { isBlankDrawing } from "../../utils/editor/drawing";
@@ -45,7 +46,7 @@ export default function DrawTab({ editor, picker, onFieldFocus, onConfirm }) {
               variant="handwriting"
               color="textSecondary"
               isCentered
-              maxScale={1.25}
+              maxScale={MAX_COMPACT_FONT_SCALE}
               style={styles.hint}
             >
               {t`A few strokes are enough`}

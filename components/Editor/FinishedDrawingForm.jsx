@@ -2,6 +2,7 @@ import { useLingui } from "@lingui/react/macro";
 import { StyleSheet, View } from "react-native";
 import { RADII, SCREEN_PADDING } from "../../constants/layout";
 import { MAX_LABEL_LENGTH } from "../../constants/limits";
+import { MAX_COMPACT_FONT_SCALE } from "../../constants/typography";
 import useKeyboardVisible from "../../hooks/common/useKeyboardVisible";
 import AppText from "../common/AppText";
 import Button from "../common/Button";
@@ -23,7 +24,12 @@ export default function FinishedDrawingForm({ name, onChangeName, onFieldFocus, 
       />
       {!isKeyboardVisible && (
         <>
-          <AppText variant="caption" color="textSecondary" isCentered maxScale={1.25}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            isCentered
+            maxScale={MAX_COMPACT_FONT_SCALE}
+          >
             {t`Write its name in a line to use it again.`}
           </AppText>
           <Button

@@ -1,6 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import { View } from "react-native";
 import { RADII } from "../../constants/layout";
+import { MAX_COMPACT_FONT_SCALE } from "../../constants/typography";
 import { createThemedStyles } from "../../contexts/ThemeContext";
 import useIsOnline from "../../hooks/common/useIsOnline";
 import useSuggestions from "../../hooks/editor/useSuggestions";
@@ -20,7 +21,12 @@ export default function Suggestions({ editor: { draft, sketch }, picker, tileWid
   if (tiles.length === 0 && !hasWordTile) {
     return (
       <View style={[styles.hint, { height: getTileHeight(tileWidth) }]}>
-        <AppText variant="caption" color="textSecondary" isCentered maxScale={1.25}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          isCentered
+          maxScale={MAX_COMPACT_FONT_SCALE}
+        >
           {t`Drawings that fit your line appear here. Or pick any below.`}
         </AppText>
       </View>

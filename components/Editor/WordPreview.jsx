@@ -1,5 +1,6 @@
 import { useLingui } from "@lingui/react/macro";
 import { ActivityIndicator, StyleSheet } from "react-native";
+import { MAX_COMPACT_FONT_SCALE } from "../../constants/typography";
 import { useColors } from "../../contexts/ThemeContext";
 import { getLibrarySketch, toLibraryId } from "../../utils/sketch/library";
 import AppText from "../common/AppText";
@@ -41,7 +42,7 @@ export default function WordPreview({
             size={sketchSize}
             testID="word-sketch"
           />
-          <EntryLine text={word} maxScale={1.25} style={styles.word} />
+          <EntryLine text={word} maxScale={MAX_COMPACT_FONT_SCALE} style={styles.word} />
           {isRepeat && (
             <AppText variant="caption" color="textSecondary" isCentered>
               {t`No more new pictures, so they now repeat.`}
@@ -63,7 +64,12 @@ export default function WordPreview({
           size={Math.floor(sketchSize / 2)}
         />
         {!hasError && (
-          <AppText variant="handwriting" color="textSecondary" isCentered maxScale={1.25}>
+          <AppText
+            variant="handwriting"
+            color="textSecondary"
+            isCentered
+            maxScale={MAX_COMPACT_FONT_SCALE}
+          >
             {t`Any word can be a drawing`}
           </AppText>
         )}

@@ -1,6 +1,7 @@
 import { useLingui } from "@lingui/react/macro";
 import { View } from "react-native";
 import { RADII } from "../../constants/layout";
+import { MAX_COMPACT_FONT_SCALE } from "../../constants/typography";
 import { useDateFormat } from "../../contexts/CalendarContext";
 import { createThemedStyles } from "../../contexts/ThemeContext";
 import AppText from "../common/AppText";
@@ -35,11 +36,11 @@ export default function DateOrderDialog({ question: { dateText, text, choices },
             variant="handwritingSmall"
             isCentered
             numberOfLines={2}
-            maxScale={1.25}
+            maxScale={MAX_COMPACT_FONT_SCALE}
           />
         )}
       </View>
-      <AppText variant="caption" color="textSecondary" isCentered maxScale={1.25}>
+      <AppText variant="caption" color="textSecondary" isCentered maxScale={MAX_COMPACT_FONT_SCALE}>
         {t`The file's other dates will be read the same way.`}
       </AppText>
     </Dialog>

@@ -78,8 +78,8 @@ export function createTiltMatrix(sketch, date) {
 
 /** Returns the paths of the lines in the result of getSketchParts. */
 export function renderLines({ lines, fills }, size, palette, isPrint = false) {
-  const isCrowded = size < MIN_LARGE_SIZE && lines.length > MAX_DOUBLE_LINE_COUNT;
-  const renderLine = isCrowded ? renderPlainLine : getDetail(size).renderLine;
+  const hasManyLines = size < MIN_LARGE_SIZE && lines.length > MAX_DOUBLE_LINE_COUNT;
+  const renderLine = hasManyLines ? renderPlainLine : getDetail(size).renderLine;
   const visibleLines = palette.isDark
     ? lines.flatMap((line) => getDarkPaperLines(line, fills))
     : lines;

@@ -8,7 +8,7 @@ const WORD_START_SOURCE = "(?<![^ ])";
 const WORD_END_SOURCE = "(?![^ ])";
 const WILDCARD_SOURCE = "[^ ]*";
 
-const sum = (values) => values.reduce((total, value) => total + value, 0);
+const sumValues = (values) => values.reduce((total, value) => total + value, 0);
 
 function joinSources(sources) {
   return sources.length > 1 ? `(?:${sources.join("|")})` : sources[0];
@@ -62,7 +62,7 @@ export class PatternCompiler {
         .map((tokens) => tokens.map(compileToken).join(this.#separator))
         .join(WILDCARD_SOURCE),
       triggers: selectTriggers(tokenLists.flat().map(listTriggers)),
-      minSpaceCount: sum(tokenLists.map((tokens) => tokens.slice(1).length))
+      minSpaceCount: sumValues(tokenLists.map((tokens) => tokens.slice(1).length))
     };
   }
 
@@ -106,7 +106,7 @@ export class PatternCompiler {
     return {
       source: start + elements.map(({ source }) => source).join("") + end,
       triggers: selectTriggers(requiredElements.map(({ triggers }) => triggers)),
-      minSpaceCount: sum(requiredElements.map(({ minSpaceCount }) => minSpaceCount + 1)) - 1
+      minSpaceCount: sumValues(requiredElements.map(({ minSpaceCount }) => minSpaceCount + 1)) - 1
     };
   }
 

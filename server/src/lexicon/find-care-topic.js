@@ -9,10 +9,10 @@ function isDefiniteTopic(topic) {
 
 /** Matches the patterns that have `@name`, taking any word without a picture for a name. */
 function findTopicOfName(segments, language) {
-  if (segments.every(({ role, targets }) => role || targets)) return undefined;
   const maskedText = segments
     .map(({ text, role, targets }) => (role || targets ? text : NAME_PLACEHOLDER))
     .join(language.grammar.isUnspaced ? "" : " ");
+  if (!maskedText.includes(NAME_PLACEHOLDER)) return undefined;
   const { key, text } = language.careMatcher.findMatch(maskedText);
   return text?.includes(NAME_PLACEHOLDER) ? key : undefined;
 }
