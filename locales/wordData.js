@@ -6,6 +6,7 @@ const LOADERS = {
     drawingNames: () => require("./en/drawingNames.json"),
     functionWords: () => require("./en/functionWords.json"),
     grammar: () => require("./en/grammar.json"),
+    painModel: () => require("./en/painModel.json"),
     sketchableWords: () => require("./en/sketchableWords.json"),
     vocabulary: () => require("./en/vocabulary.json")
   },
@@ -14,6 +15,7 @@ const LOADERS = {
     drawingNames: () => require("./es/drawingNames.json"),
     functionWords: () => require("./es/functionWords.json"),
     grammar: () => require("./es/grammar.json"),
+    painModel: () => require("./es/painModel.json"),
     sketchableWords: () => require("./es/sketchableWords.json"),
     vocabulary: () => require("./es/vocabulary.json")
   },
@@ -22,6 +24,7 @@ const LOADERS = {
     drawingNames: () => require("./pt/drawingNames.json"),
     functionWords: () => require("./pt/functionWords.json"),
     grammar: () => require("./pt/grammar.json"),
+    painModel: () => require("./pt/painModel.json"),
     sketchableWords: () => require("./pt/sketchableWords.json"),
     vocabulary: () => require("./pt/vocabulary.json")
   },
@@ -30,6 +33,7 @@ const LOADERS = {
     drawingNames: () => require("./fr/drawingNames.json"),
     functionWords: () => require("./fr/functionWords.json"),
     grammar: () => require("./fr/grammar.json"),
+    painModel: () => require("./fr/painModel.json"),
     sketchableWords: () => require("./fr/sketchableWords.json"),
     vocabulary: () => require("./fr/vocabulary.json")
   },
@@ -38,6 +42,7 @@ const LOADERS = {
     drawingNames: () => require("./de/drawingNames.json"),
     functionWords: () => require("./de/functionWords.json"),
     grammar: () => require("./de/grammar.json"),
+    painModel: () => require("./de/painModel.json"),
     sketchableWords: () => require("./de/sketchableWords.json"),
     vocabulary: () => require("./de/vocabulary.json")
   },
@@ -46,6 +51,7 @@ const LOADERS = {
     drawingNames: () => require("./ja/drawingNames.json"),
     functionWords: () => require("./ja/functionWords.json"),
     grammar: () => require("./ja/grammar.json"),
+    painModel: () => require("./ja/painModel.json"),
     sketchableWords: () => require("./ja/sketchableWords.json"),
     vocabulary: () => require("./ja/vocabulary.json")
   },
@@ -54,6 +60,7 @@ const LOADERS = {
     drawingNames: () => require("./ko/drawingNames.json"),
     functionWords: () => require("./ko/functionWords.json"),
     grammar: () => require("./ko/grammar.json"),
+    painModel: () => require("./ko/painModel.json"),
     sketchableWords: () => require("./ko/sketchableWords.json"),
     vocabulary: () => require("./ko/vocabulary.json")
   },
@@ -62,6 +69,7 @@ const LOADERS = {
     drawingNames: () => require("./zh/drawingNames.json"),
     functionWords: () => require("./zh/functionWords.json"),
     grammar: () => require("./zh/grammar.json"),
+    painModel: () => require("./zh/painModel.json"),
     sketchableWords: () => require("./zh/sketchableWords.json"),
     vocabulary: () => require("./zh/vocabulary.json")
   }

@@ -1,77 +1,35 @@
-import { listTopics } from "./careTopics.js";
-import { detectLanguages } from "./detectLanguages.js";
-import { findMatches, findOverlappingMatches } from "./findMatches.js";
-import { getLanguageIndex } from "./languageIndex.js";
-import { markNegatedMatches } from "./negation.js";
-import { listEvidenceCautions } from "./positiveEvidence.js";
-import { findCapitalizedTokens, removeNameCues, removePeopleNameCues } from "./properNames.js";
-import { listTermCautions, removeHarmlessMatches } from "./termCautions.js";
+import { MAX_TEXT_LENGTH } from "../../constants/limits.js";
+import { DISTRESS_TOPIC } from "./careTopics.js";
+import { matchLine } from "./matchLine.js";
+import { getPainLevel } from "./painModel.js";
 
-const isNegation = ({ entry, isNegated }) =>
-  isNegated || entry.negatesFollowing || entry.negatesPreceding;
+// Cautions for words that are merely unknown, which the pain model may overrule.
+const UNEXPLAINED_CAUTIONS = ["unexplainedWord", "unexplainedPhrase"];
 
-function analyzeInLanguage(text, language) {
-  const { grammar, readWords, ...tables } = getLanguageIndex(language);
-  const { cueTable, careTable, cautionTable, evidenceTable, doubtTable, memberTable } = tables;
-  const words = readWords(text);
-  const memberMatches = findMatches(words, memberTable);
-  const cueMatches = removePeopleNameCues(findMatches(words, cueTable), memberMatches);
-  markNegatedMatches(cueMatches, words, grammar);
-  const careMatches = findOverlappingMatches(words, careTable);
-  const topics = listTopics(careMatches);
-  const cautionMatches = removeHarmlessMatches(findMatches(words, cautionTable), careMatches);
-  const cautions = listTermCautions(cautionMatches, cueMatches);
-  const capitalizedTokens = findCapitalizedTokens(text, grammar);
-  const doubtMatches = removeHarmlessMatches(findMatches(words, doubtTable), careMatches);
-  const evidenceMatches = [...findMatches(words, evidenceTable), ...doubtMatches];
-  const hasNegation = cueMatches.some(isNegation);
-  const evidence = { words, cueMatches, evidenceMatches, capitalizedTokens, hasNegation };
-  const isParting = cautions.includes("parting") || topics.some(({ name }) => name === "death");
-  const hasNames = isParting && !grammar.capitalizesNouns;
-  return {
-    language,
-    words,
-    cueMatches: hasNames ? removeNameCues(cueMatches, words, capitalizedTokens) : cueMatches,
-    careMatches,
-    memberMatches,
-    topics,
-    isPainful: topics.length > 0,
-    isSensitive: careMatches.some(({ entry }) => entry.listName === "sensitive"),
-    cautions: [...cautions, ...listEvidenceCautions(evidence, grammar)],
-    hasNegation
-  };
-}
+const CHANGES_BY_PAIN_LEVEL = {
+  certain: () => ({ topics: [DISTRESS_TOPIC], isPainful: true }),
+  likely: ({ cautions }) => ({ cautions: [...cautions, "likelyPain"] }),
+  possible: ({ cautions }) => ({ cautions: [...cautions, "possiblePain"] }),
+  unsure: () => ({}),
+  none: ({ cautions }) => ({
+    cautions: cautions.filter((caution) => !UNEXPLAINED_CAUTIONS.includes(caution))
+  })
+};
 
-/** Returns the share of the line's words that are part of a term. */
-function getCoverage({ words, cueMatches, careMatches }) {
-  const confidences = words.map(() => 0);
-  for (const { startIndex, endIndex, confidence } of [...cueMatches, ...careMatches]) {
-    confidences.fill(confidence, startIndex, endIndex);
-  }
-  return confidences.reduce((sum, confidence) => sum + confidence) / words.length;
-}
-
-function selectAnalysis(text, appLanguage) {
-  return detectLanguages(text, appLanguage)
-    .map((language) => analyzeInLanguage(text, language))
-    .sort(
-      (first, second) =>
-        getCoverage(second) - getCoverage(first) || second.topics.length - first.topics.length
-    )[0];
+function readLine(text, appLanguage) {
+  const line = matchLine(text, appLanguage);
+  // The model is trained on diary lines, and its score grows with a longer text.
+  if (line.isPainful || text.length > MAX_TEXT_LENGTH) return line;
+  return { ...line, ...CHANGES_BY_PAIN_LEVEL[getPainLevel(line)](line) };
 }
 
 // One keystroke analyzes the same text for suggestions and for the sketchable word.
 let lastCall = null;
 
-/**
- * Reads `text` in its language and returns `{ language, words, cueMatches, careMatches,
- * memberMatches, topics, isPainful, isSensitive, cautions, hasNegation }`. Of several possible
- * languages, the one that knows the most words wins; on a tie, one in which the line is painful,
- * and then `appLanguage`.
- */
+/** Returns the result of `matchLine`, with the topics and cautions that the pain model implies. */
 export function analyzeLine(text, appLanguage) {
   if (lastCall?.text !== text || lastCall.appLanguage !== appLanguage) {
-    lastCall = { text, appLanguage, line: selectAnalysis(text, appLanguage) };
+    lastCall = { text, appLanguage, line: readLine(text, appLanguage) };
   }
   return lastCall.line;
 }

@@ -1,11 +1,14 @@
 // Decides which drawings a line may get, given its topics and cautions.
 import {
+  AMUSEMENT_SLUGS,
   DRINK_SLUGS,
   FESTIVE_SLUGS,
   FOOD_SLUGS,
   GUARDED_SLUGS,
+  HAZARD_SLUGS,
   isFestiveOrHazardSlug,
   OCCASION_SLUGS,
+  PEOPLE_SLUGS,
   POSSESSION_SLUGS,
   RISKY_SLUGS,
   STRICTLY_GUARDED_SLUGS,
@@ -35,7 +38,9 @@ const WITHHELD_SLUGS_BY_CAUTION = {
   doubtfulOccasion: new Set([...OCCASION_SLUGS, ...splitList("cake cupcake gift champagne ring")]),
   unpleasant: STRICTLY_GUARDED_SLUGS,
   relative: new Set(DRINK_SLUGS),
-  unaddressed: new Set(["letter"])
+  unaddressed: new Set(["letter"]),
+  possiblePain: new Set(RISKY_SLUGS),
+  likelyPain: new Set([...RISKY_SLUGS, ...HAZARD_SLUGS, ...AMUSEMENT_SLUGS, ...PEOPLE_SLUGS])
 };
 const SLUGS_WITHHELD_BY_NEGATION = new Set([
   ...DRINK_SLUGS,

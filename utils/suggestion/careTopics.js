@@ -40,6 +40,7 @@ const TOPICS = [
 }));
 
 export const TOPIC_NAMES = TOPICS.map(({ name }) => name);
+export const DISTRESS_TOPIC = TOPICS.find(({ name }) => name === "distress");
 
 /**
  * Returns the painful topics of `careMatches`, by priority. Without a topic's term, several
@@ -51,7 +52,7 @@ export function listTopics(careMatches) {
   const topics = TOPICS.filter(({ name }) => matches.some(({ entry }) => entry.listName === name));
   if (topics.length > 0 || new Set(matches.map(({ term }) => term)).size < MIN_AMBIGUOUS_TERM_COUNT)
     return topics;
-  return TOPICS.filter(({ name }) => name === "distress");
+  return [DISTRESS_TOPIC];
 }
 
 /** Returns the topic's first default, then the strong `cuedCandidates`, then its other defaults. */

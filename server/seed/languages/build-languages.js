@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import { ENGLISH, LANGUAGES } from "../../src/lexicon/languages.js";
 import { Category } from "../../src/lexicon/word-classes.js";
 import { readEmojiVocabulary } from "../emoji/emoji-vocabulary.js";
@@ -58,6 +59,11 @@ function buildVocabulary(tag, { grammar, functionWords }) {
   };
 }
 
+function readPainModel(tag) {
+  const url = new URL(`../../data/languages/${tag}/pain-model.json`, import.meta.url);
+  return JSON.parse(readFileSync(url, "utf8"));
+}
+
 /** Builds the row of language `tag`. The English vocabulary is in the terms table instead. */
 export function buildLanguage(tag) {
   const { grammar, functionWords } = readGrammar(tag);
@@ -70,7 +76,8 @@ export function buildLanguage(tag) {
     grammar,
     ...vocabulary,
     carePatterns: buildCarePatterns(tag, grammar),
-    rejectionPatterns: buildRejectionPatterns(tag, grammar)
+    rejectionPatterns: buildRejectionPatterns(tag, grammar),
+    painModel: readPainModel(tag)
   };
 }
 

@@ -1,4 +1,4 @@
-import { hasQuietPicture } from "./care.js";
+import { PainLevel } from "./pain-model.js";
 import {
   ADDICTIVE_SUBJECTS,
   GUARDED_SUBJECTS,
@@ -33,19 +33,25 @@ function isDoubtfulSentence(phrase) {
 const isDoubtfulComposition = (phrase) =>
   phrase.hasQualifier && phrase.subjectCount > 1 && (phrase.hasAbstractWord || phrase.isSentence);
 
+function isDoubtful(phrase, painLevel) {
+  if (phrase.isNegative || [PainLevel.CERTAIN, PainLevel.LIKELY].includes(painLevel)) return true;
+  if (painLevel === PainLevel.NONE) return false;
+  return isDoubtfulSentence(phrase) || isDoubtfulComposition(phrase);
+}
+
 /**
  * Makes `match` harmless in case its phrase is painful in wording that no care pattern has.
  * A negative phrase keeps only a quiet or mundane picture. Only a phrase of concrete or pleasant
  * words keeps one of `GUARDED_SUBJECTS`, or is drawn as a sentence of several subjects.
  *
  * @param {object} phrase The result of `analyzePhrase`.
+ * @param {string} painLevel The `PainLevel` of the phrase.
  * @returns {object | undefined} Undefined if the phrase is to be lettered.
  */
-export function restrictPhraseMatch(match, phrase) {
-  if (hasQuietPicture(match)) return match;
-  if (phrase.isNegative || isDoubtfulSentence(phrase) || isDoubtfulComposition(phrase))
-    return keepMundaneSubject(match, phrase);
-  if (phrase.hasUnknownWord || phrase.hasWarningWord || phrase.hasQualifier) {
+export function restrictPhraseMatch(match, phrase, painLevel) {
+  if (isDoubtful(phrase, painLevel)) return keepMundaneSubject(match, phrase);
+  const hasDoubtfulWord = phrase.hasUnknownWord || phrase.hasWarningWord || phrase.hasQualifier;
+  if (hasDoubtfulWord || painLevel === PainLevel.POSSIBLE) {
     return removeSubjects(match, RISKY_SUBJECTS);
   }
   if (phrase.isSentence) return removeSubjects(match, NOUN_PHRASE_SUBJECTS);

@@ -1,5 +1,6 @@
 import { CARE_TOPICS, UNCLEAR_TOPIC } from "./care.js";
 import { listBaseForms } from "./inflection.js";
+import { PainModel } from "./pain-model.js";
 import { PatternMatcher } from "./pattern-matcher.js";
 import { tokenize } from "./tokenize.js";
 import { Caution } from "./word-classes.js";
@@ -32,7 +33,7 @@ export class Language {
   #entriesByKeyword;
   #matchersByCaution;
 
-  constructor({ tag, grammar, words, keywords, carePatterns, rejectionPatterns }) {
+  constructor({ tag, grammar, words, keywords, carePatterns, rejectionPatterns, painModel }) {
     this.tag = tag;
     this.grammar = grammar;
     this.#entriesByTerm = indexEntries(words);
@@ -47,6 +48,7 @@ export class Language {
       Object.values(Caution).map((caution) => [caution, createMatcher([caution])])
     );
     this.rejectionMatcher = new PatternMatcher(rejectionPatterns, "allowed");
+    this.painModel = new PainModel(painModel);
   }
 
   tokenize(text) {

@@ -1,29 +1,31 @@
 import { analyzePhrase } from "./analyze-phrase.js";
-import { createCareMatch, hasQuietPicture, markQuietMatch, UNCLEAR_TOPIC } from "./care.js";
+import { createCareMatch, hasQuietPicture, markQuietMatch } from "./care.js";
 import { restrictPhraseMatch } from "./caution.js";
-import { correctEnglishSegments } from "./english-segments.js";
-import { findCareTopic } from "./find-care-topic.js";
-import { resolveForeignSegments } from "./foreign-segments.js";
 import { isIdentityWord, resolveIdentityPhrase } from "./identity.js";
-import { ENGLISH } from "./languages.js";
 import { MatchType } from "./match-type.js";
+import { listPainFeatures } from "./pain-features.js";
+import { PainLevel } from "./pain-model.js";
+import { readWord } from "./read-word.js";
 import { resolvePhrase } from "./resolve-phrase.js";
-import { selectReading } from "./select-reading.js";
-import { listLookupKeys } from "./term-lookup.js";
-import { tokenize } from "./tokenize.js";
 
-const MAX_TOKEN_COUNT = 30;
-
-function resolveSegments({ language, segments }, requestedTag, repository) {
-  if (language.tag !== ENGLISH) return resolveForeignSegments(segments, language, repository);
-  return requestedTag === ENGLISH ? correctEnglishSegments(segments, repository) : segments;
-}
-
-function combineSegments(segments, { headPosition }) {
+function combineSegments({ segments, language }) {
+  const { headPosition } = language.grammar;
   if (segments.some(isIdentityWord)) return resolveIdentityPhrase(segments, headPosition);
   if (segments.length > 1) return resolvePhrase(segments, headPosition);
   const [{ matchType, targets }] = segments;
   return targets ? { matchType, targets } : undefined;
+}
+
+/** Returns what may be drawn of `match`, which is undefined for a phrase without a picture. */
+function applyCare(match, reading) {
+  if (match && hasQuietPicture(match)) return match;
+  const phrase = analyzePhrase(reading);
+  const painLevel = reading.language.painModel.getLevel(listPainFeatures(reading, phrase));
+  // An identity is not a hardship, however often it stands in a painful line.
+  if (painLevel === PainLevel.CERTAIN && !reading.segments.some(isIdentityWord)) {
+    return createCareMatch("hardship", reading.segments);
+  }
+  return match && !reading.isUnclear ? restrictPhraseMatch(match, phrase, painLevel) : undefined;
 }
 
 /**
@@ -36,26 +38,13 @@ function combineSegments(segments, { headPosition }) {
  *   `targets`. With `isQuiet`, no variant may add anything to the targets.
  */
 export async function resolveWord(word, requestedTag, repository) {
-  const tokens = tokenize(word);
-  // Compatibility characters can expand to more tokens than the word has characters.
-  if (tokens.length === 0 || tokens.length > MAX_TOKEN_COUNT) return undefined;
+  const reading = await readWord(word, requestedTag, repository);
+  if (!reading) return undefined;
+  if (reading.isRejected) return { matchType: MatchType.REJECTED };
+  if (reading.careTopic) return createCareMatch(reading.careTopic, reading.segments);
 
-  const rowsByTerm = await repository.findTerms(listLookupKeys(tokens));
-  const reading = await selectReading(word, requestedTag, { rowsByTerm, repository });
-  // A painful phrase may quote a rejected word: "porn addiction".
-  if (reading.isRejected && !reading.care.key) return { matchType: MatchType.REJECTED };
-
-  const segments = await resolveSegments(reading, requestedTag, repository);
-  const english = await repository.getLanguage(ENGLISH);
-  const topic = findCareTopic(reading, segments, english);
-  if (topic && topic !== UNCLEAR_TOPIC) return createCareMatch(topic, segments);
-
-  const match = combineSegments(segments, reading.language.grammar);
-  if (!match) return undefined;
+  const literalMatch = combineSegments(reading);
   // A listed term is understood, whatever its words suggest.
-  if (segments.length === 1) return markQuietMatch(match);
-  if (topic === UNCLEAR_TOPIC && !hasQuietPicture(match)) return undefined;
-  const phrase = analyzePhrase({ word, segments, language: reading.language, english });
-  const restrictedMatch = restrictPhraseMatch(match, phrase);
-  return restrictedMatch && markQuietMatch(restrictedMatch);
+  const match = reading.segments.length === 1 ? literalMatch : applyCare(literalMatch, reading);
+  return match && markQuietMatch(match);
 }

@@ -30,5 +30,6 @@ export const languages = pgTable("languages", {
   words: json("words").notNull(),
   keywords: json("keywords").notNull(),
   carePatterns: json("care_patterns").notNull(),
-  rejectionPatterns: json("rejection_patterns").notNull()
+  rejectionPatterns: json("rejection_patterns").notNull(),
+  painModel: json("pain_model").notNull().default({ levels: [], groups: [] })
 });

@@ -1,0 +1,24 @@
+import { matchLine } from "../../utils/suggestion/matchLine.js";
+import { listPainFeatures } from "../../utils/suggestion/painFeatures.js";
+
+/** Returns `example` cut short as it is typed, so that "My dad" alone does not read as painful. */
+function createPrefixExample({ text, hash }) {
+  const length = 1 + (Math.floor(hash / 1000) % text.length);
+  return { text: text.slice(0, length), isPainful: false, hash, isPrefix: true };
+}
+
+/** The pain model of the suggestions. The bundle's size limit determines `featureCount`. */
+export const appTarget = {
+  name: "app",
+  featureCount: 1600,
+  ordinarySharesByLevel: { certain: 0.003, likely: 0.02, possible: 0.08, unsure: 0.4 },
+  getModelPath: (language) => `locales/${language}/painModel.json`,
+  prepareExamples: (examples, language) =>
+    examples
+      .flatMap((example) => (example.isPainful ? example : [example, createPrefixExample(example)]))
+      .map((example) => {
+        const line = matchLine(example.text, language);
+        const isMeasured = !line.isPainful && !example.isPrefix;
+        return { ...example, features: [...listPainFeatures(line)], isMeasured };
+      })
+};

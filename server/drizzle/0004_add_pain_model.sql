@@ -1,0 +1,1 @@
+ALTER TABLE "languages" ADD COLUMN "pain_model" json DEFAULT '{"levels":[],"groups":[]}'::json NOT NULL;
