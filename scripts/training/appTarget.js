@@ -19,6 +19,6 @@ export const appTarget = {
       .map((example) => {
         const line = matchLine(example.text, language);
         const isMeasured = !line.isPainful && !example.isPrefix;
-        return { ...example, features: [...listPainFeatures(line)], isMeasured };
+        return { ...example, features: listPainFeatures(line), isMeasured };
       })
 };

@@ -7,7 +7,7 @@ import { readWord } from "../../server/src/lexicon/read-word.js";
 async function prepareExample(example, language, repository) {
   const reading = await readWord(example.text, language, repository);
   if (!reading || reading.isRejected) return [];
-  const features = [...listPainFeatures(reading, analyzePhrase(reading))];
+  const features = listPainFeatures(reading, analyzePhrase(reading));
   const isMeasured =
     example.text.length <= MAX_WORD_LENGTH && reading.segments.length > 1 && !reading.careTopic;
   return [{ ...example, features, isMeasured }];

@@ -1,4 +1,5 @@
-import { computeScore, trainWeights } from "./logisticRegression.js";
+import { computeScore } from "../../utils/suggestion/painScore.js";
+import { trainWeights } from "./logisticRegression.js";
 
 const FOLD_COUNT = 5;
 
@@ -22,11 +23,11 @@ function calibrateLevels(scoredExamples, ordinarySharesByLevel) {
     .sort((first, second) => second - first);
   return Object.entries(ordinarySharesByLevel).map(([name, share]) => ({
     name,
-    minScore: scores[Math.floor(scores.length * share)] + 1
+    minScore: Number(scores[Math.floor(scores.length * share)].toFixed(2))
   }));
 }
 
-/** Joins the features of each weight, so that the file reads from most ordinary to most painful. */
+/** Joins the features of each weight, so that the file reads from most painful to most ordinary. */
 function groupFeatures(weightsByFeature) {
   const weights = [...new Set(weightsByFeature.values())].sort((first, second) => second - first);
   const features = [...weightsByFeature.keys()].sort();

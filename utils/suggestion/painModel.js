@@ -2,6 +2,7 @@
 import { loadWordData } from "../../locales/wordData.js";
 import { memoizeByKey } from "../common/memoizeByKey.js";
 import { listPainFeatures } from "./painFeatures.js";
+import { computeScore } from "./painScore.js";
 import { splitList } from "./tokenize.js";
 
 export const getPainModel = memoizeByKey((language) => {
@@ -16,9 +17,6 @@ export const getPainModel = memoizeByKey((language) => {
 /** Returns "certain", "likely", "possible", "unsure" or "none" for the `matchLine` result `line`. */
 export function getPainLevel(line) {
   const { levels, weightsByFeature } = getPainModel(line.language);
-  let score = 0;
-  listPainFeatures(line).forEach((feature) => {
-    score += weightsByFeature.get(feature) ?? 0;
-  });
+  const score = computeScore(listPainFeatures(line), weightsByFeature);
   return levels.find(({ minScore }) => score >= minScore)?.name ?? "none";
 }

@@ -21,8 +21,9 @@ export class PainModel {
 
   /** Returns the `PainLevel` of the result of `listPainFeatures`. */
   getLevel(features) {
-    let score = 0;
-    for (const feature of features) score += this.#weightsByFeature.get(feature) ?? 0;
+    let weightSum = 0;
+    for (const feature of features) weightSum += this.#weightsByFeature.get(feature) ?? 0;
+    const score = weightSum / Math.sqrt(features.size);
     return this.#levels.find(({ minScore }) => score >= minScore)?.name ?? PainLevel.NONE;
   }
 }
