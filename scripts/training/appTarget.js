@@ -1,6 +1,10 @@
 import { matchLine } from "../../utils/suggestion/matchLine.js";
 import { listPainFeatures } from "../../utils/suggestion/painFeatures.js";
 
+const PREFIX_STRIDE = 3;
+
+const needsPrefix = ({ isPainful, hash }) => !isPainful && hash % PREFIX_STRIDE === 0;
+
 /** Returns `example` cut short as it is typed, so that "My dad" alone does not read as painful. */
 function createPrefixExample({ text, hash }) {
   const length = 1 + (Math.floor(hash / 1000) % text.length);
@@ -11,11 +15,13 @@ function createPrefixExample({ text, hash }) {
 export const appTarget = {
   name: "app",
   featureCount: 1600,
-  ordinarySharesByLevel: { certain: 0.003, likely: 0.02, possible: 0.08, unsure: 0.4 },
+  ordinarySharesByLevel: { certain: 0.003, likely: 0.02, possible: 0.12, unsure: 0.45 },
   getModelPath: (language) => `locales/${language}/painModel.json`,
   prepareExamples: (examples, language) =>
     examples
-      .flatMap((example) => (example.isPainful ? example : [example, createPrefixExample(example)]))
+      .flatMap((example) =>
+        needsPrefix(example) ? [example, createPrefixExample(example)] : example
+      )
       .map((example) => {
         const line = matchLine(example.text, language);
         const isMeasured = !line.isPainful && !example.isPrefix;

@@ -2,12 +2,12 @@
 import { computeScore, getFeatureValue } from "../../utils/suggestion/painScore.js";
 
 const EPOCH_COUNT = 6;
-const LEARNING_RATE = 0.5;
+const LEARNING_RATE = 0.4;
 const L2_PENALTY = 0.0001;
 const INITIAL_SQUARED_GRADIENT = 0.001;
 // Favours a frequent feature over a rare one of the same weight.
 const FREQUENCY_EXPONENT = 0.3;
-const WEIGHT_SCALE = 4;
+const WEIGHT_SCALE = 3;
 
 function fitWeights(examples, isFeatureUsed) {
   const weightsByFeature = new Map();

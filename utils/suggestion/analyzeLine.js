@@ -3,24 +3,28 @@ import { DISTRESS_TOPIC } from "./careTopics.js";
 import { matchLine } from "./matchLine.js";
 import { getPainLevel } from "./painModel.js";
 
-// Cautions for words that are merely unknown, which the pain model may overrule.
-const UNEXPLAINED_CAUTIONS = ["unexplainedWord", "unexplainedPhrase"];
-
-const CHANGES_BY_PAIN_LEVEL = {
-  certain: () => ({ topics: [DISTRESS_TOPIC], isPainful: true }),
-  likely: ({ cautions }) => ({ cautions: [...cautions, "likelyPain"] }),
-  possible: ({ cautions }) => ({ cautions: [...cautions, "possiblePain"] }),
-  unsure: () => ({}),
-  none: ({ cautions }) => ({
-    cautions: cautions.filter((caution) => !UNEXPLAINED_CAUTIONS.includes(caution))
-  })
+// Cautions for a mere lack of positive evidence, which the pain model can supply.
+const OVERRULED_CAUTIONS = ["unexplainedWord", "unexplainedPhrase", "relative"];
+const CAUTIONS_BY_PAIN_LEVEL = {
+  likely: "likelyPain",
+  possible: "possiblePain",
+  unsure: "unsurePain"
 };
+
+function applyPainLevel(line, painLevel) {
+  if (painLevel === "certain") return { ...line, topics: [DISTRESS_TOPIC], isPainful: true };
+  const cautions =
+    painLevel === "none"
+      ? line.cautions.filter((caution) => !OVERRULED_CAUTIONS.includes(caution))
+      : [...line.cautions, CAUTIONS_BY_PAIN_LEVEL[painLevel]];
+  return { ...line, cautions };
+}
 
 function readLine(text, appLanguage) {
   const line = matchLine(text, appLanguage);
-  // The model is trained on diary lines, and its score grows with a longer text.
+  // The model is calibrated on diary lines, and not on the longer texts of an import.
   if (line.isPainful || text.length > MAX_TEXT_LENGTH) return line;
-  return { ...line, ...CHANGES_BY_PAIN_LEVEL[getPainLevel(line)](line) };
+  return applyPainLevel(line, getPainLevel(line));
 }
 
 // One keystroke analyzes the same text for suggestions and for the sketchable word.

@@ -39,6 +39,7 @@ const WITHHELD_SLUGS_BY_CAUTION = {
   unpleasant: STRICTLY_GUARDED_SLUGS,
   relative: new Set(DRINK_SLUGS),
   unaddressed: new Set(["letter"]),
+  unsurePain: new Set(),
   possiblePain: new Set(RISKY_SLUGS),
   likelyPain: new Set([...RISKY_SLUGS, ...HAZARD_SLUGS, ...AMUSEMENT_SLUGS, ...PEOPLE_SLUGS])
 };
@@ -49,6 +50,8 @@ const SLUGS_WITHHELD_BY_NEGATION = new Set([
     "medicine baby gift graduation ring bouquet laugh handshake couple two-women two-men"
   )
 ]);
+
+const HINT_CAUTIONS = ["unexplainedWord", "unpleasant", "unsurePain"];
 
 const isWithheld = (slug, cautions) =>
   cautions.some((listName) => WITHHELD_SLUGS_BY_CAUTION[listName].has(slug));
@@ -63,8 +66,7 @@ export function isSlugAllowed(slug, { topics, isSensitive, cautions, hasNegation
 
 /** Tests for a festive drawing that `line` only hints at, although it may not be a happy one. */
 export function isDoubtfulHint(slug, score, { cautions, hasNegation }) {
-  const isDoubtful =
-    hasNegation || cautions.includes("unexplainedWord") || cautions.includes("unpleasant");
+  const isDoubtful = hasNegation || cautions.some((caution) => HINT_CAUTIONS.includes(caution));
   return isDoubtful && FESTIVE_SLUGS.has(slug) && score < MIN_DIRECT_SCORE;
 }
 

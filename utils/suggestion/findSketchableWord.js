@@ -9,6 +9,8 @@ import { isBesideMember } from "./properNames.js";
 import { TermTable } from "./TermTable.js";
 import { parseTerms, splitList, WORD_JOINER } from "./tokenize.js";
 
+const BLOCKING_CAUTIONS = [...SETBACK_LIST_NAMES, "likelyPain", "possiblePain"];
+
 export const getSketchableTable = memoizeByKey((language) => {
   const list = loadWordData(language, "sketchableWords");
   const table = new TermTable(getGrammar(language));
@@ -25,12 +27,12 @@ const isReserved = ({ isLabel, isIdentity, isCommon, isNeutral }) =>
 /**
  * Returns `{ word, language }` for a word of `text` that the word service can draw and that names
  * neither a library drawing nor one of `ownSketches`. A word without any cue is preferred. Returns
- * null if there is none, or if the line is painful, is sensitive or has a setback.
+ * null if there is none, or if the line is painful, may be so or has a setback.
  */
 export function findSketchableWord(text, { language, ownSketches }) {
   const line = analyzeLine(text, language);
   if (text.trim() === "" || line.isPainful || line.isSensitive) return null;
-  if (line.cautions.some((caution) => SETBACK_LIST_NAMES.includes(caution))) return null;
+  if (line.cautions.some((caution) => BLOCKING_CAUTIONS.includes(caution))) return null;
   const reservedMatches = [
     ...line.cueMatches.filter(({ entry, confidence }) => confidence === 1 && isReserved(entry)),
     ...(ownSketches ? findNameMatches(line, ownSketches) : [])
