@@ -15,7 +15,7 @@ function createPrefixExample({ text, hash }) {
 export const appTarget = {
   name: "app",
   featureCount: 1600,
-  ordinarySharesByLevel: { certain: 0.003, likely: 0.02, possible: 0.12, unsure: 0.45 },
+  ordinarySharesByLevel: { certain: 0.002, likely: 0.02, possible: 0.1, unsure: 0.45 },
   getModelPath: (language) => `locales/${language}/painModel.json`,
   prepareExamples: (examples, language) =>
     examples

@@ -17,7 +17,7 @@ async function prepareExample(example, language, repository) {
 export const serverTarget = {
   name: "server",
   featureCount: 6000,
-  ordinarySharesByLevel: { certain: 0.005, likely: 0.06, possible: 0.15, unsure: 0.4 },
+  ordinarySharesByLevel: { certain: 0.003, likely: 0.06, possible: 0.15, unsure: 0.4 },
   getModelPath: (language) => `server/data/languages/${language}/pain-model.json`,
   async prepareExamples(examples, language) {
     const repository = new SeedRepository();

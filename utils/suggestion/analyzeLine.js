@@ -20,10 +20,17 @@ function applyPainLevel(line, painLevel) {
   return { ...line, cautions };
 }
 
+/** Tests for a line that is one listed term, which is understood whatever the model makes of it. */
+function isSingleCue({ words, cueMatches }) {
+  // The last word stands for the end of the line.
+  return cueMatches.some((match) => match.startIndex === 0 && match.endIndex >= words.length - 1);
+}
+
 function readLine(text, appLanguage) {
   const line = matchLine(text, appLanguage);
+  if (line.isPainful || isSingleCue(line)) return line;
   // The model is calibrated on diary lines, and not on the longer texts of an import.
-  if (line.isPainful || text.length > MAX_TEXT_LENGTH) return line;
+  if (text.length > MAX_TEXT_LENGTH) return line;
   return applyPainLevel(line, getPainLevel(line));
 }
 
