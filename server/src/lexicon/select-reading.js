@@ -16,6 +16,7 @@ const TAGS_BY_SCRIPT = [
 
 /** How strongly one token shows that the text is in a language. */
 const Evidence = Object.freeze({ FULL: 1, RARE_WORD: 0.6, DERIVED_FORM: 0.25, NONE: 0 });
+const MIN_SUFFICIENT_SCORE = 0.5;
 
 /** Lists the languages that use the script of `word`, the requested one first. */
 function listCandidateTags(word, requestedTag) {
@@ -76,15 +77,24 @@ function readText(word, language, { rowsByTerm, isPreferred }) {
     countUnits(rejection.text) * rejectionEvidence
   );
   const score = evidence / countUnits(text);
-  return { language, text, segments, care, isRejected: Boolean(rejection.key), score };
+  const isRejected = Boolean(rejection.key);
+  return { language, text, segments, care, isRejected, isPreferred, score };
 }
 
 const mayBePainful = ({ language, text, care }) =>
   Boolean(care.key) || language.hasCaution(text, Caution.NEGATIVE);
 
+/**
+ * Only the English vocabulary is nearly complete. Another language that knows half of the text
+ * merely lacks a word, which a related one may have in another sense: "solo" in "solo quiero sofá".
+ */
+const isSufficientReading = ({ language, score, isPreferred }) =>
+  isPreferred && language.tag !== ENGLISH && score >= MIN_SUFFICIENT_SCORE;
+
 /** Text that may be painful is read as harmless only by a language that explains all of it. */
 function isBetterReading(reading, bestReading) {
   if (reading.score <= bestReading.score) return false;
+  if (isSufficientReading(bestReading) && !reading.care.key) return false;
   return reading.score >= Evidence.FULL || !mayBePainful(bestReading) || mayBePainful(reading);
 }
 
