@@ -2,7 +2,6 @@ const expoPreset = require("jest-expo/jest-preset");
 
 // Packages that ship only ES modules, which Jest must transform.
 const ES_MODULE_PACKAGES = [
-  "@formatjs",
   "clipper2-ts",
   "dom-serializer",
   "domelementtype",

@@ -1,19 +1,8 @@
 // Hermes has no Intl.PluralRules, which Lingui's plurals need.
-import "@formatjs/intl-pluralrules/polyfill-force.js";
+import "intl-pluralrules";
 import { setupI18n } from "@lingui/core";
 
-// Metro bundles every module below, but evaluates one only when its function is called.
-const PLURAL_RULE_LOADERS = {
-  en: () => require("@formatjs/intl-pluralrules/locale-data/en.js"),
-  es: () => require("@formatjs/intl-pluralrules/locale-data/es.js"),
-  pt: () => require("@formatjs/intl-pluralrules/locale-data/pt.js"),
-  fr: () => require("@formatjs/intl-pluralrules/locale-data/fr.js"),
-  de: () => require("@formatjs/intl-pluralrules/locale-data/de.js"),
-  ja: () => require("@formatjs/intl-pluralrules/locale-data/ja.js"),
-  ko: () => require("@formatjs/intl-pluralrules/locale-data/ko.js"),
-  zh: () => require("@formatjs/intl-pluralrules/locale-data/zh.js")
-};
-
+// Metro bundles every catalogue, but evaluates one only when its function is called.
 const CATALOG_LOADERS = {
   en: () => require("./en/messages.json"),
   es: () => require("./es/messages.json"),
@@ -27,7 +16,6 @@ const CATALOG_LOADERS = {
 
 /** Returns a Lingui instance that translates into `language`. */
 export function createI18n(language) {
-  PLURAL_RULE_LOADERS[language]();
   const { messages } = CATALOG_LOADERS[language]();
   return setupI18n({ locale: language, messages: { [language]: messages } });
 }

@@ -1,7 +1,11 @@
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
+import { PainLevel, PainModel } from "../src/lexicon/pain-model.js";
 import { useLexicon } from "./support/use-lexicon.js";
 
 const { resolveWord, getSubjects, getAllSubjects } = await useLexicon();
+
+// At this level the cautions alone decide. pain-model.test.js covers the other levels.
+vi.spyOn(PainModel.prototype, "getLevel").mockReturnValue(PainLevel.UNSURE);
 
 test.each([
   ["a negative word", "en", "pizza cancelled"],

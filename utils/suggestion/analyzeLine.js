@@ -1,7 +1,9 @@
 import { MAX_TEXT_LENGTH } from "../../constants/limits.js";
 import { DISTRESS_TOPIC } from "./careTopics.js";
+import { removeMatchedWords } from "./findMatches.js";
 import { matchLine } from "./matchLine.js";
 import { getPainLevel } from "./painModel.js";
+import { FILLER_CLASS } from "./wordClasses.js";
 
 // Cautions for a mere lack of positive evidence, which the pain model can supply.
 const OVERRULED_CAUTIONS = ["unexplainedWord", "unexplainedPhrase", "relative"];
@@ -20,11 +22,14 @@ function applyPainLevel(line, painLevel) {
   return { ...line, cautions };
 }
 
-/** Tests for a line that is one listed term, which is understood whatever the model makes of it. */
-function isSingleCue({ words, cueMatches }) {
-  // The last word stands for the end of the line.
-  return cueMatches.some((match) => match.startIndex === 0 && match.endIndex >= words.length - 1);
-}
+const isFiller = ({ isDelimiter, readings }) =>
+  isDelimiter || readings.some(({ form }) => form === FILLER_CLASS);
+
+/** Tests for a line of one cue and fillers, which leaves nothing to judge: "Our anniversary". */
+const isSingleCue = ({ words, cueMatches }) =>
+  cueMatches.some(
+    (match) => match.entry.weights && removeMatchedWords(words, [match]).every(isFiller)
+  );
 
 function readLine(text, appLanguage) {
   const line = matchLine(text, appLanguage);

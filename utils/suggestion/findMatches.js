@@ -108,6 +108,13 @@ export function containsMatch(outerMatch, innerMatch) {
   );
 }
 
+/** Returns the `words` that are in none of `matches`. */
+export function removeMatchedWords(words, matches) {
+  const isMatchedByIndex = words.map(() => false);
+  for (const { startIndex, endIndex } of matches) isMatchedByIndex.fill(true, startIndex, endIndex);
+  return words.filter((_, index) => !isMatchedByIndex[index]);
+}
+
 // The words in a gap are not part of the term: "passed_*_exam" must not hide "passed away".
 function hidesMatch(outerMatch, innerMatch) {
   const endsInGap =

@@ -1,3 +1,4 @@
+import { removeMatchedWords } from "./findMatches.js";
 import { hasCue } from "./hasCue.js";
 import { LEVEL_WEIGHTS } from "./languageIndex.js";
 import { splitList } from "./tokenize.js";
@@ -22,11 +23,8 @@ const isWritingCue = ({ entry: { weights } }) => weights?.writing > (weights?.le
 
 /** Counts the `words` that are in none of `matches` and are neither grammatical nor capitalized. */
 function countUnexplainedTokens(words, matches, capitalizedTokens) {
-  const isMatchedByIndex = words.map(() => false);
-  for (const { startIndex, endIndex } of matches) isMatchedByIndex.fill(true, startIndex, endIndex);
-  return words.filter(
-    ({ text, readings }, index) =>
-      !isMatchedByIndex[index] &&
+  return removeMatchedWords(words, matches).filter(
+    ({ text, readings }) =>
       !MINOR_TOKEN.test(text) &&
       !capitalizedTokens.has(text) &&
       !readings.some(({ form }) => GRAMMATICAL_CLASSES.includes(form))

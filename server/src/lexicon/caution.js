@@ -34,8 +34,8 @@ const isDoubtfulComposition = (phrase) =>
   phrase.hasQualifier && phrase.subjectCount > 1 && (phrase.hasAbstractWord || phrase.isSentence);
 
 function isDoubtful(phrase, painLevel) {
-  if (phrase.isNegative || [PainLevel.CERTAIN, PainLevel.LIKELY].includes(painLevel)) return true;
-  if (painLevel === PainLevel.NONE) return false;
+  if (phrase.isNegative || painLevel === PainLevel.LIKELY) return true;
+  if (painLevel === PainLevel.NONE && !phrase.hasSleepingThing) return false;
   return isDoubtfulSentence(phrase) || isDoubtfulComposition(phrase);
 }
 

@@ -1,7 +1,7 @@
 import { foldAccents } from "./tokenize.js";
 
-// The first five letters of a word stand for all its forms. Kana, Han and Hangul count singly.
-const STEM_PATTERN = /\b[a-z]{1,5}|[\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Han}\p{sc=Hangul}]/gu;
+// The first six letters of a word stand for all its forms. Kana, Han and Hangul count singly.
+const STEM_PATTERN = /\b[a-z]{1,6}|[\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Han}\p{sc=Hangul}]/gu;
 
 function listSegmentFeatures({ english, targets, role, category, isKnown }) {
   const features = [

@@ -16,11 +16,11 @@ function resolveSegments({ language, segments }, requestedTag, repository) {
 
 /**
  * Finds the language, the segments and the care topic of `word`. With `isUnclear`, a care pattern
- * says that it may be painful.
+ * says that it may be painful. `knownShare` is the share of it that the language explains.
  *
  * @returns {Promise<{word: string, language: object, english: object, segments: object[],
- *   careTopic?: string, isUnclear: boolean} | {isRejected: true} | undefined>} Undefined if `word`
- *   has no tokens or too many.
+ *   knownShare: number, careTopic?: string, isUnclear: boolean} | {isRejected: true} | undefined>}
+ *   Undefined if `word` has no tokens or too many.
  */
 export async function readWord(word, requestedTag, repository) {
   const tokens = tokenize(word);
@@ -37,5 +37,6 @@ export async function readWord(word, requestedTag, repository) {
   const topic = findCareTopic(reading, segments, english);
   const isUnclear = topic === UNCLEAR_TOPIC;
   const careTopic = isUnclear ? undefined : topic;
-  return { word, language: reading.language, english, segments, careTopic, isUnclear };
+  const { language, score: knownShare } = reading;
+  return { word, language, english, segments, knownShare, careTopic, isUnclear };
 }

@@ -8,6 +8,8 @@ import { PainLevel } from "./pain-model.js";
 import { readWord } from "./read-word.js";
 import { resolvePhrase } from "./resolve-phrase.js";
 
+const MAX_DOUBTFUL_KNOWN_SHARE = 0.5;
+
 function combineSegments({ segments, language }) {
   const { headPosition } = language.grammar;
   if (segments.some(isIdentityWord)) return resolveIdentityPhrase(segments, headPosition);
@@ -16,15 +18,21 @@ function combineSegments({ segments, language }) {
   return targets ? { matchType, targets } : undefined;
 }
 
+function getPainLevel(reading, phrase) {
+  // An identity is not a hardship, however often it stands in a painful example.
+  if (reading.segments.some(isIdentityWord)) return PainLevel.UNSURE;
+  const level = reading.language.painModel.getLevel(listPainFeatures(reading, phrase));
+  // Mostly unknown text may be a name or in another language, which lettering suits.
+  const isMostlyUnknown = reading.knownShare <= MAX_DOUBTFUL_KNOWN_SHARE;
+  return level === PainLevel.CERTAIN && isMostlyUnknown ? PainLevel.LIKELY : level;
+}
+
 /** Returns what may be drawn of `match`, which is undefined for a phrase without a picture. */
 function applyCare(match, reading) {
   if (match && hasQuietPicture(match)) return match;
   const phrase = analyzePhrase(reading);
-  const painLevel = reading.language.painModel.getLevel(listPainFeatures(reading, phrase));
-  // An identity is not a hardship, however often it stands in a painful line.
-  if (painLevel === PainLevel.CERTAIN && !reading.segments.some(isIdentityWord)) {
-    return createCareMatch("hardship", reading.segments);
-  }
+  const painLevel = getPainLevel(reading, phrase);
+  if (painLevel === PainLevel.CERTAIN) return createCareMatch("hardship", reading.segments);
   return match && !reading.isUnclear ? restrictPhraseMatch(match, phrase, painLevel) : undefined;
 }
 
