@@ -30,7 +30,7 @@ test.each([
   ["a means of harm and an abstract word", "en", "rope decision"],
   ["a word of failure", "es", "fiesta cancelada"],
   ["a word of parting", "es", "adiós, Canela"],
-  ["an insult", "en", "they called me a monkey"],
+  ["an insult", "en", "they called me a teapot"],
   ["more words of another language", "es", "no puedo estar viva"],
   ["a crib and a verb", "de", "Wiege verschenken"]
 ])("letters a phrase with %s", async (_description, language, phrase) => {

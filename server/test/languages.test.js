@@ -44,6 +44,11 @@ describe("the choice of language", () => {
     await expectPictureOf(englishTerm, word, language);
   });
 
+  test("keeps the requested language if it knows half of a phrase", async () => {
+    // Portuguese knows every word, and reads "cena" as a scene.
+    await expectPictureOf("dinner", "cena de sobras", "es");
+  });
+
   test.each(["bannana", "kittensofa"])("does not correct or split %s in Spanish", async (word) => {
     expect(await resolveWord(word, "es")).toBeUndefined();
   });

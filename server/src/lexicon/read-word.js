@@ -16,7 +16,7 @@ function resolveSegments({ language, segments }, requestedTag, repository) {
 
 /**
  * Finds the language, the segments and the care topic of `word`. With `isUnclear`, a care pattern
- * says that it may be painful. `knownShare` is the share of it that the language explains.
+ * says that it may be painful.
  *
  * @returns {Promise<{word: string, language: object, english: object, segments: object[],
  *   knownShare: number, careTopic?: string, isUnclear: boolean} | {isRejected: true} | undefined>}
@@ -37,6 +37,6 @@ export async function readWord(word, requestedTag, repository) {
   const topic = findCareTopic(reading, segments, english);
   const isUnclear = topic === UNCLEAR_TOPIC;
   const careTopic = isUnclear ? undefined : topic;
-  const { language, score: knownShare } = reading;
+  const { language, knownShare } = reading;
   return { word, language, english, segments, knownShare, careTopic, isUnclear };
 }

@@ -71,14 +71,19 @@ function readText(word, language, { rowsByTerm, isPreferred }) {
   const countUnits = (part) => part?.split(language.grammar.isUnspaced ? "" : " ").length ?? 0;
   const getEvidence = isEnglish ? getEnglishEvidence : getForeignEvidence;
   const rejectionEvidence = isEnglish || isPreferred ? Evidence.FULL : Evidence.DERIVED_FORM;
+  const wordEvidence = segments.reduce(
+    (sum, part) => sum + getEvidence(part, isPreferred) * countUnits(part.text),
+    0
+  );
   const evidence = Math.max(
-    segments.reduce((sum, part) => sum + getEvidence(part, isPreferred) * countUnits(part.text), 0),
+    wordEvidence,
     countUnits(care.text) * careEvidence,
     countUnits(rejection.text) * rejectionEvidence
   );
   const score = evidence / countUnits(text);
+  const knownShare = wordEvidence / countUnits(text);
   const isRejected = Boolean(rejection.key);
-  return { language, text, segments, care, isRejected, isPreferred, score };
+  return { language, text, segments, care, isRejected, isPreferred, knownShare, score };
 }
 
 const mayBePainful = ({ language, text, care }) =>
@@ -103,7 +108,8 @@ function isBetterReading(reading, bestReading) {
  * a false friend never wins.
  *
  * @param {Map} context.rowsByTerm The English rows of the tokens of `word`.
- * @returns {Promise<{language: object, segments: object[], care: object, isRejected: boolean}>}
+ * @returns {Promise<{language: object, segments: object[], care: object, isRejected: boolean,
+ *   knownShare: number}>} `knownShare` is the share of the text that the vocabulary lists.
  */
 export async function selectReading(word, requestedTag, { rowsByTerm, repository }) {
   let bestReading;
