@@ -8,7 +8,7 @@ import { PainLevel } from "./pain-model.js";
 import { readWord } from "./read-word.js";
 import { resolvePhrase } from "./resolve-phrase.js";
 
-const MAX_DOUBTFUL_KNOWN_SHARE = 0.5;
+const MIN_KNOWN_SHARE = 0.6;
 
 function combineSegments({ segments, language }) {
   const { headPosition } = language.grammar;
@@ -23,7 +23,7 @@ function getPainLevel(reading, phrase) {
   if (reading.segments.some(isIdentityWord)) return PainLevel.UNSURE;
   const level = reading.language.painModel.getLevel(listPainFeatures(reading, phrase));
   // Mostly unknown text may be a name or in another language, which lettering suits.
-  const isMostlyUnknown = reading.knownShare <= MAX_DOUBTFUL_KNOWN_SHARE;
+  const isMostlyUnknown = reading.knownShare < MIN_KNOWN_SHARE;
   return level === PainLevel.CERTAIN && isMostlyUnknown ? PainLevel.LIKELY : level;
 }
 
