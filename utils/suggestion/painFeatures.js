@@ -1,3 +1,5 @@
+import QuickLRU from "quick-lru";
+import { memoizeByKey } from "../common/memoizeByKey.js";
 import { memoizeByReference } from "../common/memoizeByReference.js";
 import { TOPIC_NAMES } from "./careTopics.js";
 import { RISKY_SLUGS } from "./drawingGroups.js";
@@ -8,13 +10,12 @@ import { simplifySpelling } from "./tokenize.js";
 
 // The first six letters of a word stand for all its forms. Kana, Han and Hangul count singly.
 const STEM = /\b[a-z]{1,6}|[ぁ-ゖー\u3400-\u9fff가-힣]/g;
+const MAX_CACHED_TOKEN_COUNT = 4000;
+const RISKY_SLUG_SET = new Set(RISKY_SLUGS);
 
-const listStems = memoizeByReference(
-  ({ text }) => simplifySpelling(text).normalize("NFC").match(STEM) ?? []
-);
-
-const listClassNames = memoizeByReference(({ readings }) =>
-  readings.map(({ form }) => form).filter((form) => form.startsWith("@"))
+const listStems = memoizeByKey(
+  (token) => simplifySpelling(token).normalize("NFC").match(STEM) ?? [],
+  new QuickLRU({ maxSize: MAX_CACHED_TOKEN_COUNT })
 );
 
 /** Returns the slug that a cue table's entry suggests most, or undefined if it only hints at any. */
@@ -25,27 +26,42 @@ const findMainSlug = memoizeByReference(
       .sort((first, second) => weights[second] - weights[first])[0]
 );
 
-const isRiskyCue = ({ entry }) => RISKY_SLUGS.includes(findMainSlug(entry));
+const isRiskyCue = ({ entry }) => RISKY_SLUG_SET.has(findMainSlug(entry));
 
-function listCueFeatures(cueMatches) {
-  return cueMatches
-    .filter(({ entry }) => findMainSlug(entry))
-    .map(({ entry, isNegated }) => `${isNegated ? "!" : "="}${findMainSlug(entry)}`);
+function addWordFeatures(features, words) {
+  for (const word of words) {
+    for (const stem of listStems(word.text)) features.add(stem);
+    for (const { form } of word.readings) {
+      if (form.startsWith("@")) features.add(form);
+    }
+  }
 }
 
-function listStemPairs(words) {
-  const stems = ["^", ...words.flatMap(listStems), "$"];
-  return stems.slice(1).map((stem, index) => `${stems[index]}_${stem}`);
+function addCueFeatures(features, cueMatches) {
+  for (const { entry, isNegated } of cueMatches) {
+    const slug = findMainSlug(entry);
+    if (slug && !RISKY_SLUG_SET.has(slug)) features.add(`${isNegated ? "!" : "="}${slug}`);
+  }
+}
+
+function addStemPairs(features, words) {
+  let previousStem = "^";
+  for (const word of words) {
+    for (const stem of listStems(word.text)) {
+      features.add(`${previousStem}_${stem}`);
+      previousStem = stem;
+    }
+  }
+  features.add(`${previousStem}_$`);
 }
 
 /** Omits the topics, so that an example that has one still gives weight to its other words. */
-function listCareFeatures({ careMatches, cautions, hasNegation }) {
-  const listNames = careMatches
-    .map(({ entry }) => entry.listName)
-    .filter((listName) => !TOPIC_NAMES.includes(listName));
-  return [...listNames, ...cautions, ...(hasNegation ? ["negation"] : [])].map(
-    (name) => `#${name}`
-  );
+function addCareFeatures(features, { careMatches, cautions, hasNegation }) {
+  for (const { entry } of careMatches) {
+    if (!TOPIC_NAMES.includes(entry.listName)) features.add(`#${entry.listName}`);
+  }
+  for (const caution of cautions) features.add(`#${caution}`);
+  if (hasNegation) features.add("#negation");
 }
 
 /**
@@ -56,18 +72,11 @@ export function listPainFeatures(line) {
   const { words, cueMatches, careMatches } = line;
   const harmlessMatches = careMatches.filter(({ entry }) => entry.listName === "harmless");
   // The examples pair "birthday" and "wine" with pain on purpose, so these count only in pairs.
-  const contextWords = removeMatchedWords(words, [
-    ...harmlessMatches,
-    ...cueMatches.filter(isRiskyCue)
-  ]);
-  const contextCues = removeHarmlessMatches(cueMatches, careMatches).filter(
-    (match) => !isRiskyCue(match)
-  );
-  return new Set([
-    ...contextWords.flatMap(listStems),
-    ...contextWords.flatMap(listClassNames),
-    ...listCueFeatures(contextCues),
-    ...listStemPairs(removeMatchedWords(words, harmlessMatches)),
-    ...listCareFeatures(line)
-  ]);
+  const riskyMatches = cueMatches.filter(isRiskyCue);
+  const features = new Set();
+  addWordFeatures(features, removeMatchedWords(words, [...harmlessMatches, ...riskyMatches]));
+  addCueFeatures(features, removeHarmlessMatches(cueMatches, careMatches));
+  addStemPairs(features, removeMatchedWords(words, harmlessMatches));
+  addCareFeatures(features, line);
+  return features;
 }
