@@ -17,7 +17,8 @@ test("a certain line gets only quiet drawings", () => {
 
 it.each([
   ["likely", "an amusement", "Tennis in the rain", "tennis"],
-  ["likely", "a person", "Dad in the rain", "father"],
+  ["likely", "a person", "Grandma in the rain", "grandparents"],
+  ["possible", "a parent", "Dad in the rain", "father"],
   ["possible", "a festive drawing", "Fireworks in the rain", "fireworks"],
   ["unsure", "a festive hint", "Final in the rain", "exam"]
 ])("the level %s withholds %s", (painLevel, _kind, text, slug) => {
@@ -27,6 +28,10 @@ it.each([
 
 test("a likely line keeps a neutral drawing", () => {
   expect(suggestAtLevel("likely", "Tennis in the rain")).toContain("rain");
+});
+
+test("a likely line ends with gentle drawings", () => {
+  expect(suggestAtLevel("likely", "Tennis in the rain").slice(-2)).toEqual(["hug", "cloud"]);
 });
 
 test("a possible line offers no word to the word service", () => {

@@ -8,6 +8,7 @@ import {
   HAZARD_SLUGS,
   isFestiveOrHazardSlug,
   OCCASION_SLUGS,
+  PARENT_SLUGS,
   PEOPLE_SLUGS,
   POSSESSION_SLUGS,
   RISKY_SLUGS,
@@ -40,7 +41,7 @@ const WITHHELD_SLUGS_BY_CAUTION = {
   relative: new Set(DRINK_SLUGS),
   unaddressed: new Set(["letter"]),
   unsurePain: new Set(),
-  possiblePain: new Set(RISKY_SLUGS),
+  possiblePain: new Set([...RISKY_SLUGS, ...PARENT_SLUGS]),
   likelyPain: new Set([...RISKY_SLUGS, ...HAZARD_SLUGS, ...AMUSEMENT_SLUGS, ...PEOPLE_SLUGS])
 };
 const SLUGS_WITHHELD_BY_NEGATION = new Set([

@@ -11,6 +11,9 @@ const QUIET_SLUGS = splitList(`
   doctor
 `);
 
+// Fit a painful line, and do not offend an ordinary one that was mistaken for it.
+const GENTLE_SLUGS = splitList("hug cloud");
+
 // By priority. A topic suggests its `defaults` in order, and `allowed` ones if the line cues them.
 const TOPICS = [
   { name: "selfHarm", defaults: "hug sad heart cloud", allowed: "" },
@@ -62,4 +65,10 @@ export function listQuietCandidates({ defaultSlugs }, cuedCandidates) {
     .map(({ slug }) => slug);
   const slugs = new Set([defaultSlugs[0], ...cuedSlugs, ...defaultSlugs]);
   return [...slugs].map((slug, rank) => ({ slug, score: 1 - rank * SCORE_STEP }));
+}
+
+/** Returns `candidates`, followed by those of `GENTLE_SLUGS` that they lack. */
+export function appendGentleCandidates(candidates) {
+  const newSlugs = GENTLE_SLUGS.filter((slug) => !candidates.some((other) => other.slug === slug));
+  return [...candidates, ...newSlugs.map((slug) => ({ slug, score: 0 }))];
 }

@@ -51,14 +51,18 @@ export const POSSESSION_SLUGS = splitList(`
   child boy dog cat rabbit horse bird
 `);
 
-// These read as a joke beside a painful line that cues them by accident: "he hit me", "benched".
+// These read as a joke beside a painful line that cues them by accident: "special game".
 export const AMUSEMENT_SLUGS = splitList(`
   video-game football basketball tennis golf baseball gym cinema television theatre microphone
   beach picnic barbecue snowman snail duck bee shopping-bag knitting fishing
 `);
 
 // The person whom a painful line names may be the one who caused the pain.
-export const PEOPLE_SLUGS = splitList("mother father grandparents family friends child boy");
+export const PARENT_SLUGS = splitList("mother father");
+export const PEOPLE_SLUGS = [
+  ...PARENT_SLUGS,
+  ...splitList("grandparents family friends child boy")
+];
 
 // May be the cause of a death or an illness.
 export const HAZARD_SLUGS = new Set(

@@ -1,6 +1,6 @@
 import { analyzeLine } from "./analyzeLine.js";
 import { isDoubtfulHint, isSlugAllowed } from "./careRules.js";
-import { listQuietCandidates } from "./careTopics.js";
+import { appendGentleCandidates, listQuietCandidates } from "./careTopics.js";
 import { findCompletions } from "./findCompletions.js";
 import { addScore, scoreMatches } from "./scoreMatches.js";
 
@@ -23,7 +23,11 @@ export function listCandidates(line, completedSlugs = []) {
   });
   candidates.sort((first, second) => second.score - first.score);
   if (line.isPainful) return listQuietCandidates(line.topics[0], candidates);
-  return candidates.filter(({ score }) => score >= MIN_RELATIVE_SCORE * candidates[0].score);
+  const fittingCandidates = candidates.filter(
+    ({ score }) => score >= MIN_RELATIVE_SCORE * candidates[0].score
+  );
+  const isLikelyPainful = line.cautions.includes("likelyPain");
+  return isLikelyPainful ? appendGentleCandidates(fittingCandidates) : fittingCandidates;
 }
 
 /**
