@@ -11,7 +11,9 @@ import { simplifySpelling } from "./tokenize.js";
 // The first six letters of a word stand for all its forms. Kana, Han and Hangul count singly.
 const STEM = /\b[a-z]{1,6}|[ぁ-ゖー\u3400-\u9fff가-힣]/g;
 const MAX_CACHED_TOKEN_COUNT = 4000;
-const RISKY_SLUG_SET = new Set(RISKY_SLUGS);
+const JOY_SLUGS = ["smile", "laugh", "excited"];
+// The examples pair "birthday" and "wine" with pain on purpose, so only their context may count.
+const IGNORED_SLUGS = new Set(RISKY_SLUGS.filter((slug) => !JOY_SLUGS.includes(slug)));
 
 const listStems = memoizeByKey(
   (token) => simplifySpelling(token).normalize("NFC").match(STEM) ?? [],
@@ -26,8 +28,6 @@ const findMainSlug = memoizeByReference(
       .sort((first, second) => weights[second] - weights[first])[0]
 );
 
-const isRiskyCue = ({ entry }) => RISKY_SLUG_SET.has(findMainSlug(entry));
-
 function addWordFeatures(features, words) {
   for (const word of words) {
     for (const stem of listStems(word.text)) features.add(stem);
@@ -40,7 +40,7 @@ function addWordFeatures(features, words) {
 function addCueFeatures(features, cueMatches) {
   for (const { entry, isNegated } of cueMatches) {
     const slug = findMainSlug(entry);
-    if (slug && !RISKY_SLUG_SET.has(slug)) features.add(`${isNegated ? "!" : "="}${slug}`);
+    if (slug && !IGNORED_SLUGS.has(slug)) features.add(`${isNegated ? "!" : "="}${slug}`);
   }
 }
 
@@ -71,12 +71,14 @@ function addCareFeatures(features, { careMatches, cautions, hasNegation }) {
 export function listPainFeatures(line) {
   const { words, cueMatches, careMatches } = line;
   const harmlessMatches = careMatches.filter(({ entry }) => entry.listName === "harmless");
-  // The examples pair "birthday" and "wine" with pain on purpose, so these count only in pairs.
-  const riskyMatches = cueMatches.filter(isRiskyCue);
+  const contextWords = removeMatchedWords(words, [
+    ...harmlessMatches,
+    ...cueMatches.filter(({ entry }) => IGNORED_SLUGS.has(findMainSlug(entry)))
+  ]);
   const features = new Set();
-  addWordFeatures(features, removeMatchedWords(words, [...harmlessMatches, ...riskyMatches]));
+  addWordFeatures(features, contextWords);
+  addStemPairs(features, contextWords);
   addCueFeatures(features, removeHarmlessMatches(cueMatches, careMatches));
-  addStemPairs(features, removeMatchedWords(words, harmlessMatches));
   addCareFeatures(features, line);
   return features;
 }
