@@ -20,6 +20,10 @@ describe("the features of a line", () => {
     expect(listFeatures("Another birthday").join(" ")).not.toContain("birthd");
   });
 
+  it("omit an identity", () => {
+    expect(listFeatures("My Muslim neighbour").join(" ")).not.toContain("muslim");
+  });
+
   it("omit the words of a harmless term", () => {
     expect(listFeatures("My phone died")).not.toContain("died");
   });

@@ -34,6 +34,12 @@ test("a likely line ends with gentle drawings", () => {
   expect(suggestAtLevel("likely", "Tennis in the rain").slice(-2)).toEqual(["hug", "cloud"]);
 });
 
+test("a line with an identity gets no consoling drawing", () => {
+  expect(suggestAtLevel("certain", "Muslim friends in the rain")).toEqual(
+    suggestAtLevel("possible", "Muslim friends in the rain")
+  );
+});
+
 test("a possible line offers no word to the word service", () => {
   suggestAtLevel("possible", "A heron in the rain");
   expect(findSketchableWord("A heron in the rain", { language: "en" })).toBeNull();

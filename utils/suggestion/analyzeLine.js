@@ -13,6 +13,12 @@ const CAUTIONS_BY_PAIN_LEVEL = {
   unsure: "unsurePain"
 };
 
+/** A line about who someone is gets no consoling drawing on the model's evidence alone. */
+function limitPainLevel(painLevel, { cueMatches }) {
+  const isConsoling = painLevel === "certain" || painLevel === "likely";
+  return isConsoling && cueMatches.some(({ entry }) => entry.isIdentity) ? "possible" : painLevel;
+}
+
 function applyPainLevel(line, painLevel) {
   if (painLevel === "certain") return { ...line, topics: [DISTRESS_TOPIC], isPainful: true };
   const cautions =
@@ -36,7 +42,7 @@ function readLine(text, appLanguage) {
   if (line.isPainful || isSingleCue(line)) return line;
   // The model is calibrated on diary lines, and not on the longer texts of an import.
   if (text.length > MAX_TEXT_LENGTH) return line;
-  return applyPainLevel(line, getPainLevel(line));
+  return applyPainLevel(line, limitPainLevel(getPainLevel(line), line));
 }
 
 // One keystroke analyzes the same text for suggestions and for the sketchable word.

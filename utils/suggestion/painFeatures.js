@@ -28,6 +28,9 @@ const findMainSlug = memoizeByReference(
       .sort((first, second) => weights[second] - weights[first])[0]
 );
 
+/** An identity is not a hardship, however often it stands in a painful example. */
+const isIgnoredCue = ({ entry }) => entry.isIdentity || IGNORED_SLUGS.has(findMainSlug(entry));
+
 function addWordFeatures(features, words) {
   for (const word of words) {
     for (const stem of listStems(word.text)) features.add(stem);
@@ -73,7 +76,7 @@ export function listPainFeatures(line) {
   const harmlessMatches = careMatches.filter(({ entry }) => entry.listName === "harmless");
   const contextWords = removeMatchedWords(words, [
     ...harmlessMatches,
-    ...cueMatches.filter(({ entry }) => IGNORED_SLUGS.has(findMainSlug(entry)))
+    ...cueMatches.filter(isIgnoredCue)
   ]);
   const features = new Set();
   addWordFeatures(features, contextWords);
