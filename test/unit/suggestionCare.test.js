@@ -131,7 +131,6 @@ describe("a drawing that needs positive evidence", () => {
   });
 });
 
-// English tolerates one unexplained word, so each line has "qzxv" as that one.
 describe("a capitalized word inside a line", () => {
   it("is a name after a parting term", () => {
     expect(suggestInEnglish("So empty without Snowflake")).not.toContain("snowflake");

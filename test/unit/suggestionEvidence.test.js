@@ -5,6 +5,7 @@ jest.mock("../../utils/suggestion/painModel", () => ({ getPainLevel: () => "unsu
 
 const suggestInEnglish = (text) => suggestSlugs(text, "en");
 
+// English tolerates one unexplained word, so each line has "qzxv" as that one.
 describe("an unexplained word", () => {
   it.each([
     ["one", "Baby qzxv wvkq", "baby"],

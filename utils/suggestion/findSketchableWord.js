@@ -27,7 +27,7 @@ const isReserved = ({ isLabel, isIdentity, isCommon, isNeutral }) =>
 /**
  * Returns `{ word, language }` for a word of `text` that the word service can draw and that names
  * neither a library drawing nor one of `ownSketches`. A word without any cue is preferred. Returns
- * null if there is none, or if the line is painful, may be so or has a setback.
+ * null if there is none, or if the line is painful or sensitive, or has one of `BLOCKING_CAUTIONS`.
  */
 export function findSketchableWord(text, { language, ownSketches }) {
   const line = analyzeLine(text, language);

@@ -1,11 +1,11 @@
 import QuickLRU from "quick-lru";
 import { memoizeByKey } from "../common/memoizeByKey.js";
-import { memoizeByReference } from "../common/memoizeByReference.js";
 import { TOPIC_NAMES } from "./careTopics.js";
 import { RISKY_SLUGS } from "./drawingGroups.js";
 import { removeMatchedWords } from "./findMatches.js";
 import { LEVEL_WEIGHTS } from "./languageIndex.js";
-import { removeHarmlessMatches } from "./termCautions.js";
+import { listCues } from "./scoreMatches.js";
+import { listHarmlessMatches, removeHarmlessMatches } from "./termCautions.js";
 import { simplifySpelling } from "./tokenize.js";
 
 // The first six letters of a word stand for all its forms. Kana, Han and Hangul count singly.
@@ -21,12 +21,12 @@ const listStems = memoizeByKey(
 );
 
 /** Returns the slug that a cue table's entry suggests most, or undefined if it only hints at any. */
-const findMainSlug = memoizeByReference(
-  ({ weights = {} }) =>
-    Object.keys(weights)
-      .filter((slug) => weights[slug] >= LEVEL_WEIGHTS.related)
-      .sort((first, second) => weights[second] - weights[first])[0]
-);
+function findMainSlug({ weights }) {
+  const mainCue = weights && listCues(weights)[0];
+  if (!mainCue) return undefined;
+  const [slug, weight] = mainCue;
+  return weight >= LEVEL_WEIGHTS.related ? slug : undefined;
+}
 
 /** An identity is not a hardship, however often it stands in a painful example. */
 const isIgnoredCue = ({ entry }) => entry.isIdentity || IGNORED_SLUGS.has(findMainSlug(entry));
@@ -73,9 +73,8 @@ function addCareFeatures(features, { careMatches, cautions, hasNegation }) {
  */
 export function listPainFeatures(line) {
   const { words, cueMatches, careMatches } = line;
-  const harmlessMatches = careMatches.filter(({ entry }) => entry.listName === "harmless");
   const contextWords = removeMatchedWords(words, [
-    ...harmlessMatches,
+    ...listHarmlessMatches(careMatches),
     ...cueMatches.filter(isIgnoredCue)
   ]);
   const features = new Set();

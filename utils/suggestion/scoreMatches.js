@@ -71,7 +71,8 @@ export function addScore(scoresBySlug, slug, score) {
   );
 }
 
-const listCues = memoizeByReference((weights) =>
+/** Returns the `[slug, weight]` pairs of a cue table entry's `weights`, highest weight first. */
+export const listCues = memoizeByReference((weights) =>
   Object.entries(weights).sort(([, firstWeight], [, secondWeight]) => secondWeight - firstWeight)
 );
 

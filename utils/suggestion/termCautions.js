@@ -13,9 +13,12 @@ function hasSorrowCue(cueMatches) {
   return hasCue(cueMatches, SORROW_SLUGS, LEVEL_WEIGHTS.direct) || cueMatches.some(negatesJoy);
 }
 
+export const listHarmlessMatches = (careMatches) =>
+  careMatches.filter(({ entry }) => entry.listName === "harmless");
+
 /** Returns those of `matches` that no `harmless` term of `careMatches` contains. */
 export function removeHarmlessMatches(matches, careMatches) {
-  const harmlessMatches = careMatches.filter(({ entry }) => entry.listName === "harmless");
+  const harmlessMatches = listHarmlessMatches(careMatches);
   return matches.filter(
     (match) => !harmlessMatches.some((outerMatch) => containsMatch(outerMatch, match))
   );
